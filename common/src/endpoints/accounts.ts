@@ -1,0 +1,62 @@
+import { z } from "zod";
+import { nameSchema, signInCodeSchema, signInRequestSchema, userSchema } from "../schemas/accounts";
+import { idSchema, languageSchema } from "../schemas/basics";
+import { endpoint } from "./endpoint";
+
+export const requestCode = endpoint({
+  method: "POST",
+  path: "/auth/request",
+  summary: "Mail a six-digit code and a sign-in link, in the language of Accept-Language",
+  access: "public",
+  body: signInRequestSchema,
+  output: z.object({ validForMinutes: z.int() }),
+});
+
+export const verifyCode = endpoint({
+  method: "POST",
+  path: "/auth/verify",
+  summary: "Trade a code for a token, and join the class that the request named",
+  access: "public",
+  body: signInCodeSchema,
+  output: z.object({
+    token: z.string(),
+    user: userSchema,
+    /** The class that the invitation led to, or why it could not be joined. */
+    joinedClassId: z.string().nullable(),
+    joinRefusal: z.string().nullable(),
+  }),
+});
+
+export const signOut = endpoint({
+  method: "POST",
+  path: "/auth/sign-out",
+  summary: "End this token",
+  access: "user",
+});
+
+export const getMe = endpoint({
+  method: "GET",
+  path: "/me",
+  summary: "The signed-in person and their classes",
+  access: "user",
+  output: userSchema,
+});
+
+export const updateMe = endpoint({
+  method: "PATCH",
+  path: "/me",
+  summary: "Change one's name, or the language of one's mail",
+  access: "user",
+  body: nameSchema.extend({ language: languageSchema }).partial(),
+  output: userSchema,
+});
+
+export const deleteMe = endpoint({
+  method: "DELETE",
+  path: "/me",
+  summary: "Delete the account. `successors` take over classes that would have no organiser",
+  access: "user",
+  body: z
+    .object({ successors: z.array(z.object({ classId: idSchema, userId: idSchema })).optional() })
+    .optional(),
+});

@@ -1,0 +1,39 @@
+import type { RefusalCatalogue } from "./definition";
+
+export const accountsRefusals = {
+  wrong_code: {
+    status: 401,
+    en: "That code is wrong or has expired.",
+    de: "Der Code ist falsch oder abgelaufen.",
+  },
+  unknown_invitation: {
+    status: 404,
+    en: "This invitation is not valid any more. Ask your organisers for the current link.",
+    de: "Diese Einladung gilt nicht mehr. Frag dein Orga-Team nach dem aktuellen Link.",
+  },
+  removed_from_class: {
+    status: 403,
+    en: "You were removed from this class. An organiser can restore you.",
+    de: "Du wurdest aus diesem Jahrgang entfernt. Das Orga-Team kann dich wieder aufnehmen.",
+  },
+  class_full: {
+    status: 409,
+    en: "A class can have at most {limit} members.",
+    de: "Ein Jahrgang kann höchstens {limit} Mitglieder haben.",
+  },
+  too_many_classes: {
+    status: 409,
+    en: "You can be in at most {limit} classes.",
+    de: "Du kannst in höchstens {limit} Jahrgängen sein.",
+  },
+  last_organiser: {
+    status: 409,
+    en: "A class needs at least one organiser. Promote someone else first.",
+    de: "Ein Jahrgang braucht mindestens eine Person im Orga-Team. Ernenne zuerst jemand anderen.",
+  },
+  unknown_member: {
+    status: 400,
+    en: "That person is not a member of this class.",
+    de: "Diese Person gehört nicht zu diesem Jahrgang.",
+  },
+} satisfies RefusalCatalogue;

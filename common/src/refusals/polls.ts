@@ -1,0 +1,3 @@
+import type { RefusalCatalogue } from "./definition";
+
+export const pollsRefusals = {} satisfies RefusalCatalogue;

@@ -1,0 +1,56 @@
+import type { Language } from "../schemas/basics";
+import { accountsRefusals } from "./accounts";
+import { broadcastsRefusals } from "./broadcasts";
+import { clothingRefusals } from "./clothing";
+import { exportsRefusals } from "./exports";
+import { forumRefusals } from "./forum";
+import { generalRefusals } from "./general";
+import { ideasRefusals } from "./ideas";
+import { mediaRefusals } from "./media";
+import { mottosRefusals } from "./mottos";
+import { pollsRefusals } from "./polls";
+import { profilesRefusals } from "./profiles";
+import { quotesRefusals } from "./quotes";
+import { samplesRefusals } from "./samples";
+import { sponsorsRefusals } from "./sponsors";
+
+const REFUSALS = {
+  ...generalRefusals,
+  ...accountsRefusals,
+  ...clothingRefusals,
+  ...exportsRefusals,
+  ...mottosRefusals,
+  ...ideasRefusals,
+  ...pollsRefusals,
+  ...mediaRefusals,
+  ...profilesRefusals,
+  ...quotesRefusals,
+  ...sponsorsRefusals,
+  ...forumRefusals,
+  ...broadcastsRefusals,
+  ...samplesRefusals,
+};
+
+export type RefusalCode = keyof typeof REFUSALS;
+export type RefusalDetails = Record<string, string | number>;
+
+export const isRefusalCode = (code: string): code is RefusalCode => Object.hasOwn(REFUSALS, code);
+
+export function refusalText(code: RefusalCode, language: Language, details: RefusalDetails = {}) {
+  return REFUSALS[code][language].replace(/\{(\w+)\}/g, (_, name: string) =>
+    String(details[name] ?? ""),
+  );
+}
+
+/** The one error type for everything the service declines to do. */
+export class Refusal extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: RefusalCode,
+    readonly details?: RefusalDetails,
+  ) {
+    super(refusalText(code, "en", details));
+    this.status = REFUSALS[code].status;
+  }
+}

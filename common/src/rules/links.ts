@@ -1,0 +1,22 @@
+/** Pages of the app that mail and push lead to. The app's router uses the same paths. */
+export const APP_PAGES = {
+  signIn: "/app/sign-in",
+  yearbook: "/app/yearbook",
+  clothing: "/app/clothing",
+  orderOverview: "/app/clothing/overview",
+  samples: "/app/samples",
+  ideas: "/app/ideas",
+  mottoVote: "/app/motto-vote",
+  broadcasts: "/app/broadcasts",
+} as const;
+export type AppPage = keyof typeof APP_PAGES;
+
+export const invitationPath = (inviteCode: string): string => `/join/${inviteCode}`;
+
+/** The code travels in the fragment, which browsers send to no server. */
+export const signInPath = (email: string, code: string): string =>
+  `${APP_PAGES.signIn}#email=${encodeURIComponent(email)}&code=${code}`;
+
+/** `class` makes the app switch to that class, for people who are in several. */
+export const classPagePath = (page: AppPage, classId: string): string =>
+  `${APP_PAGES[page]}?class=${classId}`;

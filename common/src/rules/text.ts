@@ -1,0 +1,14 @@
+// PostgreSQL refuses NUL, XML (and so a workbook) refuses most other control characters, and
+// direction overrides would flip the text that follows a name.
+const UNPRINTABLE =
+  // eslint-disable-next-line no-control-regex
+  /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u200b\u202a-\u202e\ufffe\uffff\ud800-\udfff]/gu;
+
+const printable = (text: string) => text.replace(UNPRINTABLE, "").normalize("NFC");
+
+export const cleanLine = (text: string): string => printable(text).replace(/\s+/g, " ").trim();
+
+export const cleanParagraphs = (text: string): string =>
+  printable(text)
+    .replace(/\r\n?|[\v\f]/g, "\n")
+    .trim();

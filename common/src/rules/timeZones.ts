@@ -1,0 +1,48 @@
+import type { Language } from "../schemas/basics";
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat("en", { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const LOCALES = { en: "en-GB", de: "de-DE" } as const;
+
+const STYLES = {
+  full: {
+    weekday: "long",
+    day: "numeric",
+    month: "long",
+    year: "numeric",
+    hour: "2-digit",
+    minute: "2-digit",
+  },
+  short: { day: "numeric", month: "short", hour: "2-digit", minute: "2-digit" },
+  weekday: { weekday: "long", hour: "2-digit", minute: "2-digit" },
+  date: { day: "numeric", month: "long", year: "numeric" },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+// Making a formatter costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** An instant as the class's wall clock shows it. */
+export function formatInstant(
+  instant: string,
+  timeZone: string,
+  language: Language,
+  style: keyof typeof STYLES = "full",
+): string {
+  const key = `${timeZone.toLowerCase()} ${language} ${style}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(LOCALES[language], { ...STYLES[style], timeZone });
+  formatters.set(key, formatter);
+  return formatter.format(new Date(instant));
+}

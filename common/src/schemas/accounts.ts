@@ -1,0 +1,87 @@
+import { z } from "zod";
+import { ACCOUNT_LIMITS } from "../limits/accounts";
+import { isTimeZone } from "../rules/timeZones";
+import { idSchema, instantSchema, languageSchema, line } from "./basics";
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(ACCOUNT_LIMITS.emailLength)
+  .check(z.email({ pattern: z.regexes.html5Email }), z.regex(/@.+\./, "must be an e-mail address"));
+
+export const signInRequestSchema = z.object({
+  email: emailSchema,
+  inviteCode: z.string().trim().pipe(idSchema).optional(),
+});
+
+export const signInCodeSchema = z.object({
+  email: emailSchema,
+  code: z
+    .string()
+    .max(32)
+    .overwrite((code) => code.replace(/[\s-]/g, "")),
+});
+
+export const nameSchema = z.object({
+  firstName: line(ACCOUNT_LIMITS.nameLength),
+  surname: line(ACCOUNT_LIMITS.nameLength),
+});
+
+export const roleSchema = z.enum(["member", "organiser"]);
+export type Role = z.infer<typeof roleSchema>;
+
+export const newClassSchema = z.object({
+  school: line(ACCOUNT_LIMITS.schoolLength),
+  year: z.int().min(2000).max(2100),
+  label: line(ACCOUNT_LIMITS.classLabelLength),
+  timeZone: line(64).refine(isTimeZone, "must be a time zone such as Europe/Berlin").optional(),
+});
+
+export const invitationSchema = z.object({
+  school: z.string(),
+  year: z.int(),
+  label: z.string(),
+});
+
+/** A class as one of its members sees it. */
+export const classSchema = invitationSchema.extend({
+  id: z.string(),
+  timeZone: z.string(),
+  inviteCode: z.string(),
+  inviteUrl: z.string(),
+  createdAt: instantSchema,
+  role: roleSchema,
+});
+export type SchoolClass = z.infer<typeof classSchema>;
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  /** Both names are empty until the person gives them. */
+  firstName: z.string(),
+  surname: z.string(),
+  displayName: z.string(),
+  language: languageSchema,
+  createdAt: instantSchema,
+  isOperator: z.boolean(),
+  classes: z.array(classSchema),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const memberSchema = z.object({
+  userId: z.string(),
+  firstName: z.string(),
+  surname: z.string(),
+  displayName: z.string(),
+  /** The name to show: the display name, numbered from the second person who has it. */
+  distinctName: z.string(),
+  role: roleSchema,
+  joinedAt: instantSchema,
+  removed: z.boolean(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+export const memberChangeSchema = nameSchema
+  .extend({ role: roleSchema, removed: z.literal(false) })
+  .partial();
