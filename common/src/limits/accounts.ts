@@ -7,9 +7,9 @@ export const ACCOUNT_LIMITS = {
   membersPerClass: 2000,
   codeMinutes: 10,
   codeTries: 5,
-  /** Codes per address, and per network address, within `codeMinutes`. */
+  /** Unused codes per address, and per network address, within `codeMinutes`. */
   codesPerAddress: 5,
-  codesPerNetwork: 2000,
+  codesPerNetwork: 1000,
   /** Bounds guessing across codes: about a 1 % chance of a hit in a year of trying. */
   wrongCodesPerAddressPerDay: 30,
 } as const;

@@ -14,7 +14,7 @@ import { quotesRefusals } from "./quotes";
 import { samplesRefusals } from "./samples";
 import { sponsorsRefusals } from "./sponsors";
 
-const REFUSALS = {
+export const REFUSALS = {
   ...generalRefusals,
   ...accountsRefusals,
   ...clothingRefusals,

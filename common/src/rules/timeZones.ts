@@ -46,3 +46,6 @@ export function formatInstant(
   formatters.set(key, formatter);
   return formatter.format(new Date(instant));
 }
+
+export const later = (instant: string, milliseconds: number): string =>
+  new Date(Date.parse(instant) + milliseconds).toISOString();
