@@ -1,0 +1,28 @@
+import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
+import type { FileStore } from "./fileStore";
+
+const READ_CHUNK_BYTES = 1024 * 1024;
+
+export function diskStore(folder: string): FileStore {
+  const pathOf = (key: string) => join(folder, key);
+  const partOf = (key: string) => `${pathOf(key)}.part`;
+  return {
+    async put(key, bytes) {
+      await mkdir(dirname(pathOf(key)), { recursive: true });
+      try {
+        await writeFile(partOf(key), bytes, { flush: true });
+        await rename(partOf(key), pathOf(key));
+      } finally {
+        await rm(partOf(key), { force: true });
+      }
+    },
+    async open(key) {
+      const file = await open(pathOf(key));
+      return file.createReadStream({ highWaterMark: READ_CHUNK_BYTES });
+    },
+    async remove(key) {
+      await Promise.all([pathOf(key), partOf(key)].map((path) => rm(path, { force: true })));
+    },
+  };
+}

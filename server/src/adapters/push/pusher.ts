@@ -1,0 +1,18 @@
+export type PushPlatform = "ios" | "android";
+
+export interface Push {
+  platform: PushPlatform;
+  token: string;
+  title: string;
+  body: string;
+  /** The page of the app that a tap opens. */
+  path: string;
+}
+
+export interface Pusher {
+  /** The platforms whose gateway the operator gave credentials for. */
+  platforms: readonly PushPlatform[];
+  /** Rejects when a later try may succeed. "dead" means that the token is gone for good. */
+  send(push: Push): Promise<"sent" | "dead" | "undeliverable">;
+  close(): Promise<void>;
+}

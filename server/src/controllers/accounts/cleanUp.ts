@@ -1,0 +1,12 @@
+import { GENERAL_LIMITS } from "@yearbook/common/limits/general";
+import { DAY, later } from "@yearbook/common/rules/timeZones";
+import { deleteAnswersBefore } from "../../models/answers";
+import { deleteExpiredCounts } from "../../models/rateCounts";
+import { deleteExpiredCodes } from "../../models/signInCodes";
+import type { Context } from "../call";
+
+export async function forgetExpired({ db, now }: Context): Promise<void> {
+  await deleteExpiredCodes(db, now);
+  await deleteExpiredCounts(db, now);
+  await deleteAnswersBefore(db, later(now, -GENERAL_LIMITS.idempotencyKeyDays * DAY));
+}

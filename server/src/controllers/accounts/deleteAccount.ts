@@ -1,0 +1,44 @@
+import type * as api from "@yearbook/common/endpoints/accounts";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { deleteAnswersAbout } from "../../models/answers";
+import { deleteClass, lockClass } from "../../models/classes";
+import {
+  activeMembersOf,
+  classIdsEverJoined,
+  updateMembership,
+  type MemberKey,
+} from "../../models/members";
+import { deleteEntriesFor } from "../../models/outbox";
+import { deleteCode } from "../../models/signInCodes";
+import { deleteUser, userById } from "../../models/users";
+import type { Context, Controller } from "../call";
+
+async function leaveForGood(context: Context, member: MemberKey, successorId?: string) {
+  const { db, services } = context;
+  const { classId, userId } = member;
+  await lockClass(db, classId);
+  for (const hooks of services.hooks) await hooks.onAccountDeleted?.(context, member);
+  await deleteAnswersAbout(db, member);
+
+  const others = (await activeMembersOf(db, classId)).filter((other) => other.userId !== userId);
+  if (others.length === 0) {
+    for (const hooks of services.hooks) await hooks.onClassDeleted?.(context, classId);
+    await deleteClass(db, classId);
+  } else if (!others.some((other) => other.role === "organiser")) {
+    const heir = successorId ? others.find((other) => other.userId === successorId) : others[0];
+    if (!heir) throw new Refusal("unknown_member");
+    await updateMembership(db, { classId, userId: heir.userId }, { role: "organiser" });
+  }
+}
+
+export const deleteMe: Controller<typeof api.deleteMe> = async (call) => {
+  const { db, userId } = call;
+  for (const classId of await classIdsEverJoined(db, userId)) {
+    const successor = call.body?.successors?.find((choice) => choice.classId === classId);
+    await leaveForGood(call, { classId, userId }, successor?.userId);
+  }
+  const { email } = await userById(db, userId);
+  await deleteCode(db, email);
+  await deleteEntriesFor(db, email);
+  await deleteUser(db, userId);
+};

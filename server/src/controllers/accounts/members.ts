@@ -1,0 +1,43 @@
+import type * as api from "@yearbook/common/endpoints/classes";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { compareNames } from "@yearbook/common/rules/names";
+import { membersOf, updateMembership, type MemberRow } from "../../models/members";
+import { found, requireOrganiser, type Controller } from "../call";
+import { requireRoom } from "./invitations";
+
+const memberIn = (members: MemberRow[], userId: string) =>
+  found(members.find((member) => member.userId === userId));
+
+function requireAnotherOrganiser(members: MemberRow[], userId: string): void {
+  const remains = (member: MemberRow) => member.role === "organiser" && member.userId !== userId;
+  if (!members.some(remains)) throw new Refusal("last_organiser");
+}
+
+export const listMembers: Controller<typeof api.listMembers> = async (call) => {
+  const withRemoved = call.query.include === "removed";
+  if (withRemoved) requireOrganiser(call);
+  const members = await membersOf(call.db, call.classId);
+  return { items: members.filter((member) => withRemoved || !member.removed).sort(compareNames) };
+};
+
+export const updateMember: Controller<typeof api.updateMember> = async (call) => {
+  const { db, classId, params, body } = call;
+  const members = await membersOf(db, classId);
+  const member = memberIn(members, params.userId);
+  const removed = body.removed ?? member.removed;
+  if (removed && body.role) throw new Refusal("unknown_member");
+  if (member.removed && !removed) await requireRoom(db, classId);
+  if (body.role === "member") requireAnotherOrganiser(members, member.userId);
+  await updateMembership(db, params, { ...body, removed: removed ? 1 : 0 });
+  return memberIn(await membersOf(db, classId), member.userId);
+};
+
+export const removeMember: Controller<typeof api.removeMember> = async (call) => {
+  const { db, classId, params, services } = call;
+  const members = await membersOf(db, classId);
+  if (memberIn(members, params.userId).removed) return;
+  requireAnotherOrganiser(members, params.userId);
+  // The role goes too, so that every organiser is an active member and a restored one starts plain.
+  await updateMembership(db, params, { removed: 1, role: "member" });
+  for (const hooks of services.hooks) await hooks.onMemberRemoved?.(call, params);
+};

@@ -1,0 +1,112 @@
+import type { Readable } from "node:stream";
+import type { Endpoint, OutputOf, ParamsOf, Parsed } from "@yearbook/common/endpoints/endpoint";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import type { Role } from "@yearbook/common/schemas/accounts";
+import type { Language } from "@yearbook/common/schemas/basics";
+import type { Dependencies } from "../dependencies";
+import type { Db } from "../models/database/database";
+import type { MemberKey } from "../models/members";
+import type { Timer } from "../models/timers";
+
+/** What a feature adds to events that it does not own. Each runs in the event's transaction. */
+export interface Hooks {
+  /** After the migrations. May throw a StartError. */
+  onStart?(context: Context): Promise<void>;
+  onMemberRemoved?(context: Context, member: MemberKey): Promise<void>;
+  /** Once for each class the person ever joined, before their rows go by cascade. */
+  onAccountDeleted?(context: Context, member: MemberKey): Promise<void>;
+  /** Before the class's rows go by cascade. */
+  onClassDeleted?(context: Context, classId: string): Promise<void>;
+  /** About once an hour, in any process: for deleting what has expired. */
+  onCleanUp?(context: Context): Promise<void>;
+  /** By timer kind. A due timer runs exactly once, holding its class's lock. */
+  timers?: Record<string, (context: Context, timer: Timer) => Promise<void>>;
+}
+
+export interface Services extends Dependencies {
+  hooks: readonly Hooks[];
+}
+
+export interface Context {
+  services: Services;
+  db: Db;
+  /** Read after the locks were taken. */
+  now: string;
+}
+
+export interface UserContext extends Context {
+  userId: string;
+  sessionId: string;
+}
+
+export interface MemberContext extends UserContext {
+  classId: string;
+  role: Role;
+}
+
+export interface Upload {
+  name: string;
+  /** Refuses a file past the endpoint's limit. */
+  read(): Promise<Buffer>;
+}
+
+export interface Download {
+  fileName: string;
+  body: Buffer | Readable;
+  size?: number;
+  /** Overrides the endpoint's media type. */
+  contentType?: string;
+  /** For pictures that a page shows; everything else is an attachment. */
+  inline?: boolean;
+  cacheControl?: string;
+}
+
+type ContextOf<E extends Endpoint> = E["access"] extends "public"
+  ? Context
+  : E["access"] extends "user" | "operator"
+    ? UserContext
+    : MemberContext;
+
+/** A request that has passed access and validation. Unless it is a GET, `db` is a transaction. */
+export type Call<E extends Endpoint> = ContextOf<E> & {
+  params: ParamsOf<E>;
+  query: Parsed<E, "query">;
+  body: Parsed<E, "body">;
+  /** From Accept-Language. */
+  language: Language;
+  networkAddress: string;
+};
+
+/** For work too slow for a transaction. `db` only reads; `write` checks access again. */
+export type SlowCall<E extends Endpoint> = Call<E> & {
+  write<Result>(work: (call: Call<E>) => Promise<Result>): Promise<Result>;
+  file: E["upload"] extends object ? Upload : undefined;
+};
+
+type Reply<E extends Endpoint> = E["download"] extends string
+  ? Download
+  : E["output"] extends object
+    ? OutputOf<E>
+    : void;
+
+export type Controller<E extends Endpoint> = (call: Call<E>) => Promise<Reply<E>>;
+export type SlowController<E extends Endpoint> = (call: SlowCall<E>) => Promise<Reply<E>>;
+
+export function found<Row>(row: Row | undefined | null): Row {
+  if (row === undefined || row === null) throw new Refusal("not_found");
+  return row;
+}
+
+export function requireOrganiser({ role }: MemberContext): void {
+  if (role !== "organiser") throw new Refusal("organisers_only");
+}
+
+/** For editing: only the author. */
+export function requireAuthor({ userId }: MemberContext, authorId: string | null): void {
+  if (authorId !== userId) throw new Refusal("not_yours");
+}
+
+/** For removing: the author, or any organiser. */
+export function requireAuthorOrOrganiser(context: MemberContext, authorId: string | null): void {
+  if (context.role !== "organiser") requireAuthor(context, authorId);
+}

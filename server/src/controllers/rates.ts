@@ -1,0 +1,30 @@
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { MINUTE, later } from "@yearbook/common/rules/timeZones";
+import { keyedDigest } from "../adapters/secrets";
+import { countDown, countUp } from "../models/rateCounts";
+import type { Context } from "./call";
+
+export interface Rate {
+  /** What is counted. Only its hash is stored, so it may name an address. */
+  key: string;
+  limit: number;
+  windowMs: number;
+}
+
+const counterId = ({ services }: Context, { key }: Rate) => keyedDigest(services.secret, key);
+
+/** The details of a 429 that ends at `until`; they also set the Retry-After header. */
+export function waitDetails(now: string, until: string) {
+  const wait = Date.parse(until) - Date.parse(now);
+  return { minutes: Math.ceil(wait / MINUTE), retryAfterSeconds: Math.ceil(wait / 1000) };
+}
+
+/** Counts one use in the database, so that the limit holds across processes and restarts. */
+export async function spend(context: Context, rate: Rate): Promise<void> {
+  const { db, now } = context;
+  const used = await countUp(db, counterId(context, rate), now, later(now, rate.windowMs));
+  if (used.count > rate.limit) throw new Refusal("too_often", waitDetails(now, used.resetsAt));
+}
+
+export const refund = (context: Context, rate: Rate) =>
+  countDown(context.db, counterId(context, rate));

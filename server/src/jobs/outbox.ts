@@ -1,0 +1,59 @@
+import { MINUTE, later } from "@yearbook/common/rules/timeZones";
+import { unseal } from "../adapters/secrets";
+import type { Dependencies } from "../dependencies";
+import {
+  claimEntries,
+  deleteEntry,
+  dueEntries,
+  postponeEntry,
+  type OutboxRow,
+} from "../models/outbox";
+import { forgetPushToken } from "../models/sessions";
+
+type Kind = OutboxRow["kind"];
+
+const BATCH = 10;
+/** Longer than a batch can take before its sends time out. */
+const LEASE = 2 * MINUTE;
+const retryDelay = (attempts: number) => Math.min(500 * 2 ** attempts, MINUTE);
+
+const DELIVER: Record<Kind, (services: Dependencies, entry: OutboxRow) => Promise<unknown>> = {
+  signIn: async ({ mailer, secret }, { target, payload }) =>
+    mailer.send({ ...JSON.parse(await unseal(secret, payload)), to: target, isSignIn: true }),
+  mail: ({ mailer }, { target, payload }) => mailer.send({ ...JSON.parse(payload), to: target }),
+  async push({ pusher, database }, { target, payload }) {
+    const outcome = await pusher.send({ ...JSON.parse(payload), token: target });
+    if (outcome === "dead") await database.write((db) => forgetPushToken(db, target));
+    return outcome;
+  },
+  removeFile: ({ files }, { target }) => files.remove(target),
+};
+
+export const OUTBOX_KINDS = Object.keys(DELIVER) as Kind[];
+
+async function deliver(services: Dependencies, entry: OutboxRow): Promise<void> {
+  const { database, clock, log } = services;
+  const { id, kind, attempts } = entry;
+  try {
+    // A file has to go however late; a message that is stale helps nobody.
+    const stale = kind !== "removeFile" && entry.expiresAt <= clock();
+    const outcome = stale ? "undeliverable" : await DELIVER[kind](services, entry);
+    if (outcome === "undeliverable") log.warn({ kind, attempts }, "gave up on a delivery");
+  } catch (err) {
+    log.warn({ err, kind, attempts }, "a delivery failed and will be tried again");
+    await database.write((db) => postponeEntry(db, id, later(clock(), retryDelay(attempts))));
+    return;
+  }
+  await database.write((db) => deleteEntry(db, id));
+}
+
+/** Delivers one batch of a kind. Says whether any was due. */
+export async function deliverDue(services: Dependencies, kind: Kind): Promise<boolean> {
+  const { database, clock } = services;
+  const now = clock();
+  const ids = (await dueEntries(database.read, kind, now, BATCH)).map(({ id }) => id);
+  if (ids.length === 0) return false;
+  const claimed = await database.write((db) => claimEntries(db, ids, now, later(now, LEASE)));
+  await Promise.all(claimed.map((entry) => deliver(services, entry)));
+  return true;
+}

@@ -1,0 +1,59 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { HOUR } from "@yearbook/common/rules/timeZones";
+import type { Services } from "../controllers/call";
+import { OUTBOX_KINDS, deliverDue } from "./outbox";
+import { fireDue } from "./timers";
+
+interface Job {
+  /** Does one batch and says whether there may be more. */
+  step(): Promise<boolean>;
+  pauseMs: number;
+}
+
+const PAUSE_AFTER_FAILURE = 2000;
+
+async function cleanUp(services: Services): Promise<boolean> {
+  for (const { onCleanUp } of services.hooks) {
+    if (!onCleanUp) continue;
+    await services.database.write((db) => onCleanUp({ services, db, now: services.clock() }));
+  }
+  return false;
+}
+
+/** Each kind has its own loop, so a broadcast or a dead gateway holds up no sign-in code. */
+const jobsOf = (services: Services): Job[] => [
+  { step: () => fireDue(services), pauseMs: 500 },
+  ...OUTBOX_KINDS.map((kind) => ({
+    step: () => deliverDue(services, kind),
+    pauseMs: kind === "signIn" ? 100 : 500,
+  })),
+  { step: () => cleanUp(services), pauseMs: HOUR },
+];
+
+/** Does everything that is due now. */
+export async function runDueJobs(services: Services): Promise<void> {
+  for (const { step } of jobsOf(services)) while (await step());
+}
+
+/** Keeps doing what falls due. The function returned stops it, after the batches in hand. */
+export function startJobs(services: Services): () => Promise<void> {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const loops = jobsOf(services).map(async ({ step, pauseMs }) => {
+    while (!signal.aborted) {
+      const pause = await step().then(
+        (more) => (more ? 0 : pauseMs),
+        (err: unknown) => {
+          services.log.error({ err }, "background work failed and will be tried again");
+          return PAUSE_AFTER_FAILURE;
+        },
+      );
+      // Being stopped is the only way for the sleep to reject.
+      if (pause) await Promise.allSettled([sleep(pause, undefined, { signal })]);
+    }
+  });
+  return async () => {
+    stopping.abort();
+    await Promise.all(loops);
+  };
+}

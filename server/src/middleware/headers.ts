@@ -1,0 +1,28 @@
+import helmet from "@fastify/helmet";
+import type { FastifyInstance } from "fastify";
+import type { Services } from "../controllers/call";
+
+export async function addHeaders(app: FastifyInstance, { settings, clock }: Services) {
+  await app.register(helmet, {
+    strictTransportSecurity: settings.publicUrl.startsWith("https:"),
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", "blob:", "data:"],
+        connectSrc: ["'self'", "blob:", "data:"],
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  app.addHook("onRequest", (_request, reply, done) => {
+    // The app's countdown follows this, not the phone's clock.
+    reply.header("server-time", clock()).header("cache-control", "no-store");
+    done();
+  });
+}

@@ -1,0 +1,95 @@
+import contentDisposition from "content-disposition";
+import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import type { Download, Services, UserContext } from "../controllers/call";
+import type { Db } from "../models/database/database";
+import type { Route } from "../routes/route";
+import { assertGuarded, authenticate, authorise, type Claim } from "./access";
+import { answerOnce } from "./idempotency";
+import { openUpload } from "./upload";
+import { preferredLanguage, validate } from "./validation";
+
+function sendDownload(reply: FastifyReply, download: Download, mediaType: string) {
+  const type = download.inline ? "inline" : "attachment";
+  reply.header("content-disposition", contentDisposition(download.fileName, { type }));
+  if (download.size !== undefined) reply.header("content-length", download.size);
+  if (download.cacheControl) reply.header("cache-control", download.cacheControl);
+  return reply.type(download.contentType ?? mediaType).send(download.body);
+}
+
+/** Wires one route: access, then validation, then its controller, then the reply's schema. */
+export function serveRoute(app: FastifyInstance, services: Services, route: Route): void {
+  assertGuarded(route);
+  const { endpoint } = route;
+  const { database } = services;
+  const controller = route.controller as (call: object) => Promise<unknown>;
+
+  // Parsing drops every field that the schema does not name, so no stored column leaks.
+  const encode = (result: unknown) =>
+    endpoint.output ? JSON.stringify(endpoint.output.parse(result)) : "";
+
+  async function admit(request: FastifyRequest, claim: Claim, db: Db, writes: boolean) {
+    const caller = await authorise(services, db, route, claim, writes);
+    return {
+      services,
+      db,
+      now: services.clock(),
+      language: preferredLanguage(request.headers["accept-language"]),
+      networkAddress: request.ip,
+      ...caller,
+      ...validate(endpoint, claim),
+    };
+  }
+
+  async function runSlow(request: FastifyRequest, claim: Claim) {
+    if (endpoint.upload) await authenticate(database.read, claim.authorization);
+    const upload = endpoint.upload && (await openUpload(request, endpoint.upload.maxBytes));
+    if (upload) claim.body = upload.fields;
+    const write = (work: (call: object) => Promise<unknown>) =>
+      database.write(async (db) => work(await admit(request, claim, db, true)));
+    try {
+      const call = await admit(request, claim, database.read, false);
+      return await controller({ ...call, write, file: upload?.file });
+    } finally {
+      upload?.discardRest();
+    }
+  }
+
+  const runWrite = (request: FastifyRequest, claim: Claim) =>
+    database.write(async (db) => {
+      const call = await admit(request, claim, db, true);
+      const answer = async () => encode(await controller(call));
+      const key = request.headers["idempotency-key"];
+      // Only calls about a class are remembered: the others may end the account itself.
+      if (typeof key !== "string" || !key || !call.classId) return answer();
+      const asked = [endpoint.method, request.url, call.body];
+      return answerOnce(call as UserContext, key, asked, answer);
+    });
+
+  async function handler(request: FastifyRequest, reply: FastifyReply) {
+    const { params, query, body, headers } = request;
+    const claim = { authorization: headers.authorization, params, query, body } as Claim;
+    let json: string;
+    if (route.slow || endpoint.method === "GET") {
+      const result = route.slow
+        ? await runSlow(request, claim)
+        : await controller(await admit(request, claim, database.read, false));
+      if (endpoint.download) return sendDownload(reply, result as Download, endpoint.download);
+      json = encode(result);
+    } else {
+      json = await runWrite(request, claim);
+    }
+    if (!json) return reply.code(204).send();
+    return reply
+      .code(endpoint.creates ? 201 : 200)
+      .type("application/json; charset=utf-8")
+      .send(json);
+  }
+
+  // HEAD would run a download's controller, and so use up a single-use link.
+  app.route({
+    method: endpoint.method,
+    url: endpoint.path,
+    exposeHeadRoute: !endpoint.download,
+    handler,
+  });
+}

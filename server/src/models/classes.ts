@@ -1,0 +1,49 @@
+import { lock, type Db, type LockMode } from "./database/database";
+import type { Tables } from "./tables";
+
+export type ClassRow = Tables["classes"];
+
+/** Every write to a class holds this, so its checks stay true until it commits. */
+export const lockClass = (db: Db, id: string, mode?: LockMode) => lock(db, `class ${id}`, mode);
+
+export const classById = (db: Db, id: string) =>
+  db.selectFrom("classes").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
+
+export const classByInviteCode = (db: Db, inviteCode: string) =>
+  db.selectFrom("classes").selectAll().where("inviteCode", "=", inviteCode).executeTakeFirst();
+
+/** The classes that a person is an active member of, in the order joined. */
+export const classesOf = (db: Db, userId: string) =>
+  db
+    .selectFrom("memberships")
+    .innerJoin("classes", "classes.id", "memberships.classId")
+    .selectAll("classes")
+    .select("role")
+    .where("userId", "=", userId)
+    .where("removed", "=", 0)
+    .orderBy("memberships.id")
+    .execute();
+
+export const insertClass = (db: Db, row: ClassRow) =>
+  db.insertInto("classes").values(row).execute();
+
+export const saveClass = (db: Db, row: ClassRow) =>
+  db.updateTable("classes").set(row).where("id", "=", row.id).execute();
+
+export const deleteClass = (db: Db, id: string) =>
+  db.deleteFrom("classes").where("id", "=", id).execute();
+
+/** A table whose rows have an id and belong to a class. */
+export type ClassRecordTable = {
+  [Name in keyof Tables]: Tables[Name] extends { id: string; classId: string } ? Name : never;
+}[keyof Tables];
+
+export async function classIdOfRecord(db: Db, table: ClassRecordTable, id: string) {
+  const row = await db
+    // All of these tables have the two columns that the query names.
+    .selectFrom(table as "memberships")
+    .select("classId")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  return row?.classId;
+}

@@ -1,0 +1,3 @@
+import type { Db } from "../database/database";
+
+export async function createPolls(_db: Db): Promise<void> {}

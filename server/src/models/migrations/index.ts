@@ -1,0 +1,33 @@
+import type { Db } from "../database/database";
+import { createAccounts } from "./001_accounts";
+import { createWork } from "./002_work";
+import { createClothing } from "./003_clothing";
+import { createExports } from "./004_exports";
+import { createMottos } from "./005_mottos";
+import { createPolls } from "./006_polls";
+import { createIdeas } from "./007_ideas";
+import { createMedia } from "./008_media";
+import { createProfiles } from "./009_profiles";
+import { createQuotes } from "./010_quotes";
+import { createSponsors } from "./011_sponsors";
+import { createForum } from "./012_forum";
+import { createBroadcasts } from "./013_broadcasts";
+import { createSamples } from "./014_samples";
+
+/** In order. A released migration never changes; add a new one. */
+export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
+  "001_accounts": createAccounts,
+  "002_work": createWork,
+  "003_clothing": createClothing,
+  "004_exports": createExports,
+  "005_mottos": createMottos,
+  "006_polls": createPolls,
+  "007_ideas": createIdeas,
+  "008_media": createMedia,
+  "009_profiles": createProfiles,
+  "010_quotes": createQuotes,
+  "011_sponsors": createSponsors,
+  "012_forum": createForum,
+  "013_broadcasts": createBroadcasts,
+  "014_samples": createSamples,
+};

@@ -1,0 +1,49 @@
+import { DAY, later } from "@yearbook/common/rules/timeZones";
+import { newId } from "../adapters/secrets";
+import { inSlices, type Db } from "./database/database";
+import type { Tables } from "./tables";
+
+export type OutboxRow = Tables["outbox"];
+export type OutboxEntry = Pick<OutboxRow, "kind" | "target"> & Partial<OutboxRow>;
+
+const KEEP_TRYING = 7 * DAY;
+
+/** Queues work that leaves the database, in the transaction that calls for it. */
+export function enqueue(db: Db, now: string, entries: readonly OutboxEntry[]): Promise<void> {
+  const defaults = { payload: "", attempts: 0, dueAt: now, expiresAt: later(now, KEEP_TRYING) };
+  return inSlices(entries, (slice) =>
+    db
+      .insertInto("outbox")
+      .values(slice.map((entry) => ({ id: newId(), userId: null, ...defaults, ...entry })))
+      .execute(),
+  );
+}
+
+export const dueEntries = (db: Db, kind: OutboxRow["kind"], now: string, limit: number) =>
+  db
+    .selectFrom("outbox")
+    .select("id")
+    .where("kind", "=", kind)
+    .where("dueAt", "<=", now)
+    .orderBy("dueAt")
+    .limit(limit)
+    .execute();
+
+/** Takes those of the entries that no other process has taken. They fall due again if we die. */
+export const claimEntries = (db: Db, ids: string[], now: string, leaseEnd: string) =>
+  db
+    .updateTable("outbox")
+    .set((row) => ({ dueAt: leaseEnd, attempts: row("attempts", "+", 1) }))
+    .where("id", "in", ids)
+    .where("dueAt", "<=", now)
+    .returningAll()
+    .execute();
+
+export const postponeEntry = (db: Db, id: string, dueAt: string) =>
+  db.updateTable("outbox").set({ dueAt }).where("id", "=", id).execute();
+
+export const deleteEntry = (db: Db, id: string) =>
+  db.deleteFrom("outbox").where("id", "=", id).execute();
+
+export const deleteEntriesFor = (db: Db, target: string) =>
+  db.deleteFrom("outbox").where("target", "=", target).execute();

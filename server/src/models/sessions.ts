@@ -1,0 +1,21 @@
+import type { Insertable } from "kysely";
+import type { Db } from "./database/database";
+import { prepared } from "./database/prepared";
+import type { Tables } from "./tables";
+
+export const sessionById = prepared((db, { id }: { id: string }) =>
+  db.selectFrom("sessions").select("userId").where("id", "=", id),
+);
+
+export const insertSession = (db: Db, session: Insertable<Tables["sessions"]>) =>
+  db.insertInto("sessions").values(session).execute();
+
+export const deleteSession = (db: Db, id: string) =>
+  db.deleteFrom("sessions").where("id", "=", id).execute();
+
+export const forgetPushToken = (db: Db, token: string) =>
+  db
+    .updateTable("sessions")
+    .set({ pushToken: null, pushPlatform: null })
+    .where("pushToken", "=", token)
+    .execute();

@@ -1,0 +1,49 @@
+import type { Role } from "@yearbook/common/schemas/accounts";
+import type { Language } from "@yearbook/common/schemas/basics";
+import type { PushPlatform } from "../../adapters/push/pusher";
+
+export interface AccountsTables {
+  users: {
+    id: string;
+    email: string;
+    firstName: string;
+    surname: string;
+    language: Language;
+    createdAt: string;
+  };
+  sessions: {
+    /** The hash of the token. */
+    id: string;
+    userId: string;
+    pushToken: string | null;
+    pushPlatform: PushPlatform | null;
+    createdAt: string;
+  };
+  signInCodes: {
+    email: string;
+    codeHash: string;
+    inviteCode: string | null;
+    wrongTries: number;
+    expiresAt: string;
+  };
+  classes: {
+    id: string;
+    school: string;
+    year: number;
+    label: string;
+    timeZone: string;
+    inviteCode: string;
+    createdAt: string;
+  };
+  memberships: {
+    id: string;
+    classId: string;
+    userId: string;
+    role: Role;
+    removed: 0 | 1;
+    /** An organiser's correction for this class; null means the person's own. */
+    firstName: string | null;
+    surname: string | null;
+    joinedAt: string;
+  };
+}

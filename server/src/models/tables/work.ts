@@ -1,0 +1,18 @@
+export interface WorkTables {
+  migrations: { name: string };
+  outbox: {
+    id: string;
+    kind: "signIn" | "mail" | "push" | "removeFile";
+    userId: string | null;
+    /** The address, push token or file key. */
+    target: string;
+    payload: string;
+    attempts: number;
+    dueAt: string;
+    expiresAt: string;
+  };
+  timers: { classId: string; kind: string; subjectId: string; dueAt: string };
+  rateCounts: { id: string; count: number; resetsAt: string };
+  /** The first reply to each Idempotency-Key. */
+  answers: { userId: string; key: string; requestHash: string; reply: string; createdAt: string };
+}

@@ -1,0 +1,3 @@
+import type { Feature } from "./route";
+
+export const clothingFeature: Feature = { routes: [] };

@@ -1,0 +1,3 @@
+import type { Feature } from "./route";
+
+export const exportsFeature: Feature = { routes: [] };

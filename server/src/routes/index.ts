@@ -1,0 +1,45 @@
+import * as api from "@yearbook/common/endpoints/service";
+import { getHealth, getServiceInfo } from "../controllers/service";
+import { accountsFeature } from "./accounts";
+import { broadcastsFeature } from "./broadcasts";
+import { clothingFeature } from "./clothing";
+import { exportsFeature } from "./exports";
+import { forumFeature } from "./forum";
+import { ideasFeature } from "./ideas";
+import { mediaFeature } from "./media";
+import { mottosFeature } from "./mottos";
+import { pollsFeature } from "./polls";
+import { profilesFeature } from "./profiles";
+import { quotesFeature } from "./quotes";
+import { samplesFeature } from "./samples";
+import { sponsorsFeature } from "./sponsors";
+import { yearbookFeature } from "./yearbook";
+import { describeApi } from "./openApi";
+import { route, type Feature, type Route } from "./route";
+
+export const FEATURES: Feature[] = [
+  accountsFeature,
+  clothingFeature,
+  exportsFeature,
+  mottosFeature,
+  pollsFeature,
+  ideasFeature,
+  mediaFeature,
+  profilesFeature,
+  quotesFeature,
+  sponsorsFeature,
+  forumFeature,
+  broadcastsFeature,
+  samplesFeature,
+  yearbookFeature,
+];
+
+let description: ReturnType<typeof describeApi> | undefined;
+const getOpenApi = async () => (description ??= describeApi(ROUTES.map((each) => each.endpoint)));
+
+export const ROUTES: Route[] = [
+  route(api.getHealth, getHealth),
+  route(api.getServiceInfo, getServiceInfo),
+  route(api.getOpenApi, getOpenApi),
+  ...FEATURES.flatMap((feature) => feature.routes),
+];

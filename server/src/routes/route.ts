@@ -1,0 +1,37 @@
+import type { Endpoint } from "@yearbook/common/endpoints/endpoint";
+import type { Controller, Hooks, SlowController } from "../controllers/call";
+import type { ClassRecordTable } from "../models/classes";
+import type { LockMode } from "../models/database/database";
+
+export interface RouteOptions {
+  /** The table of the record that `:id` names. That record decides which class is meant. */
+  record?: ClassRecordTable;
+  /** The body field that names the record, where the path does not. */
+  recordField?: string;
+  /** "shared" lets these writes run side by side on PostgreSQL, but beside no other write. */
+  lock?: LockMode;
+}
+
+export interface Route extends RouteOptions {
+  endpoint: Endpoint;
+  controller(call: never): Promise<unknown>;
+  slow: boolean;
+}
+
+/** The controller runs in one transaction with the access check, or on the reader for a GET. */
+export const route = <E extends Endpoint>(
+  endpoint: E,
+  controller: Controller<E>,
+  options?: RouteOptions,
+): Route => ({ endpoint, controller, slow: false, ...options });
+
+/** For uploads, downloads and other controllers that open their own transactions. */
+export const slowRoute = <E extends Endpoint>(
+  endpoint: E,
+  controller: SlowController<E>,
+  options?: RouteOptions,
+): Route => ({ endpoint, controller, slow: true, ...options });
+
+export interface Feature extends Hooks {
+  routes: Route[];
+}

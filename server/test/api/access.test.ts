@@ -1,0 +1,86 @@
+import { removeMember } from "@yearbook/common/endpoints/classes";
+import { getOpenApi } from "@yearbook/common/endpoints/service";
+import { expect, test } from "vitest";
+import { ROUTES } from "../../src/routes";
+import { fillDemoClass } from "../../src/standIn/demoClass";
+import { startWorld } from "../world";
+
+const world = await startWorld();
+const demo = await fillDemoClass(world);
+const { inviteCode } = await world.db.selectFrom("classes").selectAll().executeTakeFirstOrThrow();
+const removed = await world.people.signIn("Rita Removed", inviteCode);
+await demo.organiser.call(removeMember, { params: { userId: removed.userId } });
+
+const CALLERS = {
+  stranger: world.people.stranger(),
+  otherOrganiser: (await world.people.newClass([])).organiser,
+  removed,
+  operator: demo.operator,
+  member: demo.student,
+};
+
+const OUTSIDERS = { stranger: 401, otherOrganiser: 403, removed: 403 };
+const REFUSED = {
+  public: {},
+  user: { stranger: 401 },
+  member: { ...OUTSIDERS, operator: 403 },
+  organiser: { ...OUTSIDERS, operator: 403, member: 403 },
+  operator: { ...OUTSIDERS, member: 403 },
+};
+
+const { paths } = await CALLERS.stranger.call(getOpenApi);
+const operations = Object.entries(paths as any).flatMap(([path, methods]: any) =>
+  Object.entries(methods).map(([method, operation]: any) => ({
+    method: method.toUpperCase(),
+    path: path.replace(/\{(\w+)\}/g, ":$1"),
+    access: operation["x-access"],
+  })),
+);
+
+/** A request about real records of the demo class, so that only the access rule can refuse it. */
+async function argumentsFor({ endpoint, record, recordField }) {
+  const { classId } = demo;
+  const row =
+    record &&
+    (await world.db
+      .selectFrom(record)
+      .select("id")
+      .where("classId", "=", classId)
+      .executeTakeFirst());
+  if (record && !row) throw new Error(`The demo class needs a row in ${record}`);
+  const names = [...endpoint.path.matchAll(/:(\w+)/g)].map(([, name]) => name);
+  const known = { classId, id: row?.id, userId: demo.student.userId };
+  return {
+    params: Object.fromEntries(names.map((name) => [name, known[name] ?? "any"])),
+    query: { classId },
+    body: endpoint.method === "GET" ? undefined : { classId, [recordField ?? "id"]: row?.id },
+    file: endpoint.upload && { name: "a.txt", bytes: Buffer.from("a") },
+  };
+}
+
+test("the document describes every route", () => {
+  expect(operations).toHaveLength(ROUTES.length);
+});
+
+test.each(operations)("$method $path is for: $access", async ({ method, path, access }) => {
+  expect(Object.keys(REFUSED)).toContain(access);
+  const route: any = ROUTES.find((r) => r.endpoint.method === method && r.endpoint.path === path);
+  const args: any = await argumentsFor(route);
+  const statuses = {};
+  for (const name of Object.keys(REFUSED[access])) {
+    statuses[name] = (await CALLERS[name].send(route.endpoint, args)).status;
+  }
+  expect(statuses).toEqual(REFUSED[access]);
+});
+
+test("only these routes are open to strangers", () => {
+  const open = operations.filter(({ access }) => access === "public").map(({ path }) => path);
+  expect(open.filter((path) => !path.startsWith("/downloads/")).sort()).toEqual([
+    "/auth/request",
+    "/auth/verify",
+    "/health",
+    "/invitations/:code",
+    "/openapi.json",
+    "/service",
+  ]);
+});
