@@ -1,3 +1,4 @@
+import { addShippedMottos } from "../controllers/mottos/shipped";
 import type { Feature } from "./route";
 
-export const mottosFeature: Feature = { routes: [] };
+export const mottosFeature: Feature = { routes: [], onStart: ({ db }) => addShippedMottos(db) };

@@ -1,1 +1,18 @@
-export interface MottosTables {}
+import type { Language } from "@yearbook/common/schemas/basics";
+
+export interface MottosTables {
+  mottos: {
+    id: string;
+    /** Title and description may hold `{year}` and `{yy}`. */
+    title: string;
+    description: string;
+    /** A JSON list. */
+    tags: string;
+    language: Language;
+    trademark: 0 | 1;
+  };
+  /** Every shipped motto that was ever added, so that one the operator removed stays away. */
+  shippedMottos: { id: string };
+  /** One row. Its id is replaced with every change to the archive. */
+  mottoVersion: { id: string };
+}
