@@ -1,0 +1,18 @@
+import type { Language } from "@yearbook/common/schemas/basics";
+
+export interface Money {
+  cents: number;
+}
+
+/** A string always stays text, whatever it looks like. A flag reads "yes" or "no". */
+export type Cell = string | number | boolean | Money | null;
+
+export interface Table {
+  columns: readonly string[];
+  rows: readonly (readonly Cell[])[];
+}
+
+const FLAG_WORDS = { en: ["no", "yes"], de: ["nein", "ja"] } as const;
+
+export const flagWord = (flag: boolean, language: Language): string =>
+  FLAG_WORDS[language][flag ? 1 : 0];
