@@ -1,0 +1,20 @@
+export const MEDIA_LIMITS = {
+  photoBytes: 15 * 2 ** 20,
+  /** A PNG pixel can take eight bytes of memory, a JPEG pixel four. */
+  megapixels: { jpeg: 70, png: 35 },
+  photoSidePixels: 20_000,
+  /** How many photos the app takes from one pick. Each is a request of its own. */
+  photosPerBatch: 50,
+  photosPerAlbum: 2000,
+  albumPhotosPerClass: 10_000,
+  albumsPerClass: 200,
+  albumNameLength: 80,
+  documentBytes: 20 * 2 ** 20,
+  documentNameLength: 120,
+  /** A document that no text has taken up by then is deleted. */
+  unusedDocumentHours: 24,
+  unusedDocumentsPerPerson: 20,
+  textsPerClass: 2000,
+  textTitleLength: 120,
+  textBodyLength: 20_000,
+} as const;
