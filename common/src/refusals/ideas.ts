@@ -1,3 +1,59 @@
 import type { RefusalCatalogue } from "./definition";
 
-export const ideasRefusals = {} satisfies RefusalCatalogue;
+export const ideasRefusals = {
+  idea_hidden: {
+    status: 409,
+    en: "The organisers have taken this idea off the list.",
+    de: "Das Orga-Team hat diese Idee von der Liste genommen.",
+  },
+  idea_exists: {
+    status: 409,
+    en: "Your class has this idea already: {text}",
+    de: "Diese Idee hat dein Jahrgang schon: {text}",
+  },
+  idea_in_vote: {
+    status: 409,
+    en: "The class is voting on this idea, so it has to stay as it is until the vote is over.",
+    de: "Über diese Idee wird gerade abgestimmt. Bis zum Ende muss sie so bleiben.",
+  },
+  unknown_idea: {
+    status: 400,
+    en: "One of these ideas is not on this class's list, or not any more.",
+    de: "Eine dieser Ideen steht nicht oder nicht mehr auf eurer Liste.",
+  },
+  merge_with_itself: {
+    status: 400,
+    en: "Choose two different ideas to merge.",
+    de: "Wähle zum Zusammenführen zwei verschiedene Ideen.",
+  },
+  too_many_ideas: {
+    status: 409,
+    en: "A class can collect up to {limit} ideas. Delete one first.",
+    de: "Ein Jahrgang kann bis zu {limit} Ideen sammeln. Lösche zuerst eine.",
+  },
+  too_many_own_ideas: {
+    status: 409,
+    en: "You can add up to {limit} ideas. Delete one of yours first.",
+    de: "Du kannst bis zu {limit} Ideen beitragen. Lösche zuerst eine von deinen.",
+  },
+  shortlist_full: {
+    status: 409,
+    en: "The shortlist holds up to {limit} ideas. Take one off first.",
+    de: "In die engere Wahl passen bis zu {limit} Ideen. Nimm zuerst eine heraus.",
+  },
+  motto_vote_open: {
+    status: 409,
+    en: "A motto vote is still open. Close or cancel it first.",
+    de: "Es läuft noch eine Motto-Abstimmung. Beende sie zuerst oder brich sie ab.",
+  },
+  unknown_motto_option: {
+    status: 400,
+    en: "This idea is not part of the vote.",
+    de: "Diese Idee steht nicht zur Abstimmung.",
+  },
+  no_tie: {
+    status: 409,
+    en: "A run-off needs a tie for first place.",
+    de: "Für eine Stichwahl braucht es einen Gleichstand auf Platz 1.",
+  },
+} satisfies RefusalCatalogue;

@@ -1,0 +1,88 @@
+import { z } from "zod";
+import { idSchema } from "../schemas/basics";
+import {
+  classMottoSchema,
+  mottoStateSchema,
+  mottoVoteSchema,
+  newMottoVoteSchema,
+  typedWordsSchema,
+} from "../schemas/ideas";
+import { closingTimeSchema } from "../schemas/polls";
+import { endpoint } from "./endpoint";
+
+export const getMottoState = endpoint({
+  method: "GET",
+  path: "/classes/:classId/motto",
+  summary: "The class's motto and its latest motto vote",
+  access: "member",
+  output: mottoStateSchema,
+});
+
+export const decideMotto = endpoint({
+  method: "PUT",
+  path: "/classes/:classId/motto",
+  summary: "Set or change the class's motto, and tell the class",
+  access: "organiser",
+  body: typedWordsSchema,
+  output: classMottoSchema,
+});
+
+export const clearMotto = endpoint({
+  method: "DELETE",
+  path: "/classes/:classId/motto",
+  summary: "Leave the class without a motto",
+  access: "organiser",
+});
+
+export const openMottoVote = endpoint({
+  method: "POST",
+  path: "/classes/:classId/motto-votes",
+  summary: "Open a secret vote on two to eight ideas, and tell the class",
+  access: "organiser",
+  body: newMottoVoteSchema,
+  output: mottoVoteSchema,
+  creates: true,
+});
+
+export const openRunOff = endpoint({
+  method: "POST",
+  path: "/motto-votes/:id/run-off",
+  summary: "Open a vote between the ideas that tied for first place",
+  access: "organiser",
+  body: z.object({ closesAt: closingTimeSchema }).optional(),
+  output: mottoVoteSchema,
+  creates: true,
+});
+
+export const updateMottoVote = endpoint({
+  method: "PATCH",
+  path: "/motto-votes/:id",
+  summary: "Move the closing time, or close the vote for good",
+  access: "organiser",
+  body: z.object({ status: z.literal("closed").optional(), closesAt: closingTimeSchema }),
+  output: mottoVoteSchema,
+});
+
+export const deleteMottoVote = endpoint({
+  method: "DELETE",
+  path: "/motto-votes/:id",
+  summary: "Cancel a vote, or discard its result",
+  access: "organiser",
+});
+
+export const getMottoChoice = endpoint({
+  method: "GET",
+  path: "/motto-votes/:id/choice",
+  summary: "The caller's own choice; null once the vote has closed",
+  access: "member",
+  output: z.object({ optionId: z.string().nullable() }),
+});
+
+export const chooseMotto = endpoint({
+  method: "PUT",
+  path: "/motto-votes/:id/choice",
+  summary: "Cast or change the caller's one vote",
+  access: "member",
+  body: z.object({ optionId: idSchema }),
+  output: mottoVoteSchema,
+});

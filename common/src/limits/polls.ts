@@ -1,0 +1,6 @@
+export const POLL_LIMITS = {
+  pollsPerClass: 100,
+  titleLength: 100,
+  questions: 30,
+  questionLength: 200,
+} as const;
