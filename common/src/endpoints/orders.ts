@@ -1,0 +1,90 @@
+import { z } from "zod";
+import { listOf } from "../schemas/basics";
+import {
+  answerChangeSchema,
+  answerSchema,
+  namedOrderSchema,
+  newOrderSchema,
+  orderChangeSchema,
+  orderSchema,
+  rosterSchema,
+  totalSchema,
+} from "../schemas/orders";
+import { endpoint } from "./endpoint";
+
+export const listOrders = endpoint({
+  method: "GET",
+  path: "/classes/:classId/orders",
+  summary: "Active orders by surname: a member's own, or everyone's for an organiser",
+  access: "member",
+  query: z.object({ whose: z.literal("mine").optional() }),
+  output: listOf(namedOrderSchema),
+});
+
+export const placeOrder = endpoint({
+  method: "POST",
+  path: "/classes/:classId/orders",
+  summary: "Order for oneself or, as an organiser, for a member or guest",
+  access: "member",
+  body: newOrderSchema,
+  output: orderSchema,
+  creates: true,
+});
+
+export const updateOrder = endpoint({
+  method: "PATCH",
+  path: "/orders/:id",
+  summary: "Change an order while ordering is open",
+  access: "member",
+  body: orderChangeSchema,
+  output: orderSchema,
+});
+
+export const cancelOrder = endpoint({
+  method: "DELETE",
+  path: "/orders/:id",
+  summary: "Cancel an order while ordering is open",
+  access: "member",
+  query: z.object({ version: z.coerce.number<number>().int().min(1).optional() }),
+});
+
+export const orderTotals = endpoint({
+  method: "GET",
+  path: "/classes/:classId/orders/totals",
+  summary: "Pieces ordered per item, size and colour",
+  access: "organiser",
+  output: listOf(totalSchema),
+});
+
+export const getAnswer = endpoint({
+  method: "GET",
+  path: "/classes/:classId/clothing/answer",
+  summary: "Whether the caller has answered, and their name for the back print",
+  access: "member",
+  output: answerSchema,
+});
+
+export const updateAnswer = endpoint({
+  method: "PATCH",
+  path: "/classes/:classId/clothing/answer",
+  summary: "Say that one is not ordering, or set or decline the name for the back print",
+  access: "member",
+  body: answerChangeSchema,
+  output: answerSchema,
+});
+
+export const getRoster = endpoint({
+  method: "GET",
+  path: "/classes/:classId/roster",
+  summary: "Who has ordered, who is not ordering and who has not answered",
+  access: "organiser",
+  output: rosterSchema,
+});
+
+export const sendReminder = endpoint({
+  method: "POST",
+  path: "/classes/:classId/roster/reminder",
+  summary: "Remind those who have not answered",
+  access: "organiser",
+  output: z.object({ reminded: z.int() }),
+});

@@ -1,0 +1,20 @@
+export const CLOTHING_LIMITS = {
+  itemsPerClass: 100,
+  itemNameLength: 80,
+  /** Sizes, and colours, of one item. */
+  optionsPerItem: 40,
+  optionNameLength: 40,
+  noteLength: 300,
+  articleNumberLength: 40,
+  priceCents: 1_000_000,
+  minimum: 10_000,
+  piecesPerOrder: 10,
+  guestsPerClass: 200,
+  backPrintLength: 40,
+  /** A confirmation mail goes out this long after a person's last change. */
+  confirmationMinutes: 2,
+  /** How long before the deadline the automatic reminder goes out. */
+  reminderLeadHours: 24,
+  /** The least time between two reminders that organisers send. */
+  reminderGapHours: 12,
+} as const;

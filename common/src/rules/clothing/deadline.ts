@@ -1,0 +1,24 @@
+import { Refusal } from "../../refusals/refusal";
+import type { Round, RoundChange } from "../../schemas/clothing";
+
+// Instants are ISO text in UTC, which sorts as time does.
+
+/** Closed from the deadline itself, and before there is one. */
+export const roundState = (deadline: string | null, now: string): Round["state"] =>
+  deadline !== null && now < deadline ? "open" : "closed";
+
+export function requireOpen(deadline: string | null, now: string): asserts deadline is string {
+  if (deadline === null) throw new Refusal("ordering_not_open");
+  if (roundState(deadline, now) === "closed") throw new Refusal("ordering_closed");
+}
+
+export function kindOfChange(
+  before: string | null,
+  after: string,
+  now: string,
+): RoundChange["kind"] {
+  if (before === null) return "opened";
+  if (roundState(after, now) === "closed") return "closed";
+  if (roundState(before, now) === "closed") return "reopened";
+  return after > before ? "extended" : "shortened";
+}

@@ -1,0 +1,88 @@
+import { z } from "zod";
+import { ACCOUNT_LIMITS } from "../limits/accounts";
+import { CLOTHING_LIMITS as LIMITS } from "../limits/clothing";
+import { idSchema, instantSchema, line } from "./basics";
+import { optionNameSchema, seenVersionSchema } from "./clothing";
+
+export const guestSchema = z.object({
+  firstName: line(ACCOUNT_LIMITS.nameLength, 0).default(""),
+  surname: line(ACCOUNT_LIMITS.nameLength),
+});
+
+export const orderChoiceSchema = z.object({
+  itemId: idSchema,
+  size: optionNameSchema,
+  colour: optionNameSchema,
+  quantity: z.int().min(1).max(LIMITS.piecesPerOrder),
+  /** The price that the sender saw. If given, the order is refused at any other. */
+  seenPriceCents: z.int().optional(),
+});
+export type OrderChoice = z.infer<typeof orderChoiceSchema>;
+
+/** Only organisers may name someone else: a member, or a guest. */
+export const newOrderSchema = orderChoiceSchema
+  .extend({ userId: idSchema.optional(), guest: guestSchema.optional() })
+  .refine(({ userId, guest }) => !(userId && guest), "give userId or guest, not both");
+
+export const orderChangeSchema = orderChoiceSchema.partial().extend({ version: seenVersionSchema });
+
+export const orderSchema = z.object({
+  id: z.string(),
+  classId: z.string(),
+  /** Null for a guest's order. */
+  userId: z.string().nullable(),
+  guestId: z.string().nullable(),
+  itemId: z.string(),
+  size: z.string(),
+  colour: z.string(),
+  sizeId: z.string(),
+  colourId: z.string(),
+  quantity: z.int(),
+  status: z.enum(["active", "cancelled"]),
+  /** The price when the order was last saved. What counts is the item's price now. */
+  orderedPriceCents: z.int(),
+  version: z.int(),
+  updatedAt: instantSchema,
+});
+export type Order = z.infer<typeof orderSchema>;
+
+export const namedOrderSchema = orderSchema.extend({
+  ownerName: z.string(),
+  /** The organiser who entered or last changed it for someone else. */
+  enteredByName: z.string().nullable(),
+});
+export type NamedOrder = z.infer<typeof namedOrderSchema>;
+
+export const totalSchema = orderSchema.pick({
+  itemId: true,
+  size: true,
+  colour: true,
+  sizeId: true,
+  colourId: true,
+  quantity: true,
+});
+export type OrderTotal = z.infer<typeof totalSchema>;
+
+export const answerStateSchema = z.enum(["ordered", "notOrdering", "noAnswer"]);
+export type AnswerState = z.infer<typeof answerStateSchema>;
+
+export const backPrintNameSchema = line(LIMITS.backPrintLength);
+
+export const answerSchema = z.object({
+  state: answerStateSchema,
+  /** The person's full name until they choose another. Null if they declined. */
+  backPrintName: z.string().nullable(),
+  backPrintChosen: z.boolean(),
+});
+export type Answer = z.infer<typeof answerSchema>;
+
+export const answerChangeSchema = z
+  .object({ notOrdering: z.boolean(), backPrintName: backPrintNameSchema.nullable() })
+  .partial();
+
+export const rosterSchema = z.object({
+  items: z.array(answerSchema.extend({ userId: z.string(), name: z.string() })),
+  /** Set while organisers must wait before they remind again. */
+  nextReminderAt: instantSchema.nullable(),
+});
+export type Roster = z.infer<typeof rosterSchema>;

@@ -1,0 +1,66 @@
+import { sql } from "kysely";
+import { isPostgres, type Db } from "../database/database";
+import { prepared } from "../database/prepared";
+import type { Tables } from "../tables";
+
+export type Count = Omit<Tables["orderCounts"], "stripe">;
+
+// On PostgreSQL a row stays locked until its commit is on disk. Spreading each sum over a few rows
+// keeps a rush on one hoodie from queueing behind a single one.
+const STRIPES = 8;
+
+const addToStripe = prepared(
+  (db, { itemId, sizeId, colourId, stripe, quantity }: Tables["orderCounts"]) =>
+    db
+      .insertInto("orderCounts")
+      .values({ itemId, sizeId, colourId, stripe, quantity })
+      .onConflict((conflict) =>
+        conflict
+          .columns(["itemId", "sizeId", "colourId", "stripe"])
+          .doUpdateSet((row) => ({ quantity: row("orderCounts.quantity", "+", quantity) })),
+      ),
+);
+
+export const variantKey = ({ itemId, sizeId, colourId }: Omit<Count, "quantity">) =>
+  `${itemId} ${sizeId} ${colourId}`;
+
+/** Takes its rows in one fixed order, so that two opposite edits cannot deadlock. */
+export async function addToCounts(db: Db, changes: Count[]): Promise<void> {
+  const stripe = isPostgres(db) ? Math.floor(Math.random() * STRIPES) : 0;
+  const inOrder = changes.toSorted((a, b) => (variantKey(a) < variantKey(b) ? -1 : 1));
+  for (const change of inOrder) await addToStripe(db, { ...change, stripe });
+}
+
+/** After changing many orders at once. Needs the class's exclusive lock. */
+export async function recount(db: Db, classId: string): Promise<void> {
+  const itemIds = db.selectFrom("clothingItems").select("id").where("classId", "=", classId);
+  await db.deleteFrom("orderCounts").where("itemId", "in", itemIds).execute();
+  const sums = db
+    .selectFrom("orders")
+    .select(({ fn, lit }) => [
+      "itemId",
+      "sizeId",
+      "colourId",
+      lit(0).as("stripe"),
+      fn.sum<number>("quantity").as("quantity"),
+    ])
+    .where("classId", "=", classId)
+    .where("status", "=", "active")
+    .groupBy(["itemId", "sizeId", "colourId"]);
+  await db
+    .insertInto("orderCounts")
+    .columns(["itemId", "sizeId", "colourId", "stripe", "quantity"])
+    .expression(sums)
+    .execute();
+}
+
+/** Pieces per item, size and colour, where there are any. Its cost does not grow with the orders. */
+export const countsOf = prepared((db, { classId }: { classId: string }) =>
+  db
+    .selectFrom("orderCounts")
+    .innerJoin("clothingItems", "clothingItems.id", "orderCounts.itemId")
+    .select(({ fn }) => ["itemId", "sizeId", "colourId", fn.sum<number>("quantity").as("quantity")])
+    .where("classId", "=", classId)
+    .groupBy(["itemId", "sizeId", "colourId"])
+    .having(sql`sum(quantity)`, ">", 0),
+);
