@@ -9,6 +9,7 @@ import { addHeaders } from "./middleware/headers";
 import { serveRoute } from "./middleware/serveRoute";
 import { migrate } from "./models/database/migrate";
 import { FEATURES, ROUTES } from "./routes";
+import { serveAppLinks } from "./routes/appLinks";
 import { serveWebApp } from "./routes/webApp";
 
 /** Many clients send a JSON content type on requests that have no body. */
@@ -43,6 +44,7 @@ export async function buildApp(dependencies: Dependencies, webRoot?: string) {
   await addHeaders(app, services);
   await app.register(multipart);
   for (const route of ROUTES) serveRoute(app, services, route);
+  serveAppLinks(app, settings);
   if (webRoot) await app.register((scope) => serveWebApp(scope, webRoot));
   return { app, services };
 }

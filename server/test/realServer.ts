@@ -1,4 +1,4 @@
-import { spawn } from "node:child_process";
+import { execFile, spawn } from "node:child_process";
 import { once } from "node:events";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -10,6 +10,19 @@ export const BUILT_SERVER = join(import.meta.dirname, "../../dist/server/main.js
 export const OPERATOR = "operator@example.org";
 
 type Environment = Record<string, string>;
+
+/** Runs the built command to its end, with only these settings. */
+export function runCommand(words: string[], settings: Environment = {}) {
+  const env = { PATH: process.env.PATH, PORT: "0", ...settings };
+  return new Promise<{ status: unknown; stdout: string; stderr: string }>((resolve) => {
+    execFile(
+      process.execPath,
+      [BUILT_SERVER, ...words],
+      { env, timeout: 90_000 },
+      (error, stdout, stderr) => resolve({ status: error ? error.code : 0, stdout, stderr }),
+    );
+  });
+}
 
 /** Starts the built server with only these settings. Rejects with its output if it does not come up. */
 export async function spawnServer(
@@ -41,6 +54,8 @@ export async function spawnServer(
   };
 }
 
+export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
+
 /** The built server on a scratch folder, sending its mail to an SMTP server on loopback. */
 export async function startRealServer(settings: Environment = {}, command?: string[]) {
   const smtp = await startSmtpSink();
@@ -49,6 +64,7 @@ export async function startRealServer(settings: Environment = {}, command?: stri
   const server = await spawnServer({ ...defaults, ...settings }, command);
   return {
     ...server,
+    settings: { ...defaults, ...settings },
     smtp,
     dataDir,
     people: new People(server.url, smtp.codeFor),

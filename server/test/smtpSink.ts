@@ -13,11 +13,17 @@ export interface ReceivedMail {
 export async function startSmtpSink(port = 0) {
   const inbox: ReceivedMail[] = [];
   const arrivals = new EventEmitter().setMaxListeners(0);
+  /** Recipients whom the server tells to try later. */
+  const putOff = new Set<string>();
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, done) {
+      const full = Object.assign(new Error(`${address} has a full mailbox`), { responseCode: 452 });
+      done(putOff.has(address) ? full : undefined);
+    },
     onData(stream, session, done) {
       simpleParser(stream).then(({ subject = "", text = "" }) => {
         inbox.push({ to: session.envelope.rcptTo.map(({ address }) => address), subject, text });
@@ -45,6 +51,7 @@ export async function startSmtpSink(port = 0) {
     port: bound,
     url: `smtp://127.0.0.1:${bound}`,
     inbox,
+    putOff,
     take,
     codeFor: async (to: string) => (await take(to, /^\d{6} /)).subject.slice(0, 6),
     close: () => new Promise<void>((resolve) => server.close(resolve)),

@@ -64,8 +64,8 @@ export const generalRefusals = {
   },
   storage_unavailable: {
     status: 503,
-    en: "The server cannot reach its database right now. Please try again shortly.",
-    de: "Der Server erreicht seine Datenbank gerade nicht. Bitte versuche es gleich noch einmal.",
+    en: "The server cannot reach its storage right now. Please try again shortly.",
+    de: "Der Server erreicht seinen Speicher gerade nicht. Bitte versuche es gleich noch einmal.",
   },
   storage_full: {
     status: 507,

@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from "pino";
+import { destination, pino, type DestinationStream, type Logger } from "pino";
 
 export type { Logger };
 
@@ -10,5 +10,8 @@ function describeError(error: Error & { code?: string }) {
   return { code: error.code, stack };
 }
 
-export const createLogger = (level: string, destination?: DestinationStream): Logger =>
-  pino({ level, base: { pid: process.pid }, serializers: { err: describeError } }, destination);
+/** A log that cannot be written, as on a full disk, drops lines rather than end the process. */
+const standardOutput = () => destination({ sync: true, maxLength: 2 ** 20 }).on("error", () => {});
+
+export const createLogger = (level: string, to: DestinationStream = standardOutput()): Logger =>
+  pino({ level, base: { pid: process.pid }, serializers: { err: describeError } }, to);

@@ -1,5 +1,6 @@
 import { MINUTE, later } from "@yearbook/common/rules/timeZones";
 import { unseal } from "../adapters/secrets";
+import { isBackupRunning } from "../backup/workFolder";
 import type { Dependencies } from "../dependencies";
 import {
   claimEntries,
@@ -13,8 +14,8 @@ import { forgetPushToken } from "../models/sessions";
 type Kind = OutboxRow["kind"];
 
 const BATCH = 10;
-/** Longer than a batch can take before its sends time out. */
-const LEASE = 2 * MINUTE;
+/** Short, so that a killed process holds up no sign-in code for long. A slow send renews it. */
+const LEASE = 15_000;
 const retryDelay = (attempts: number) => Math.min(500 * 2 ** attempts, MINUTE);
 
 const DELIVER: Record<Kind, (services: Dependencies, entry: OutboxRow) => Promise<unknown>> = {
@@ -31,20 +32,33 @@ const DELIVER: Record<Kind, (services: Dependencies, entry: OutboxRow) => Promis
 
 export const OUTBOX_KINDS = Object.keys(DELIVER) as Kind[];
 
-async function deliver(services: Dependencies, entry: OutboxRow): Promise<void> {
-  const { database, clock, log } = services;
-  const { id, kind, attempts } = entry;
+/** Says whether the entry is done with. */
+async function tryDelivery(services: Dependencies, entry: OutboxRow): Promise<boolean> {
+  const { clock, log } = services;
+  const { kind, attempts } = entry;
   try {
     // A file has to go however late; a message that is stale helps nobody.
     const stale = kind !== "removeFile" && entry.expiresAt <= clock();
     const outcome = stale ? "undeliverable" : await DELIVER[kind](services, entry);
     if (outcome === "undeliverable") log.warn({ kind, attempts }, "gave up on a delivery");
+    return true;
   } catch (err) {
     log.warn({ err, kind, attempts }, "a delivery failed and will be tried again");
-    await database.write((db) => postponeEntry(db, id, later(clock(), retryDelay(attempts))));
-    return;
+    return false;
   }
-  await database.write((db) => deleteEntry(db, id));
+}
+
+async function deliver(services: Dependencies, entry: OutboxRow): Promise<void> {
+  const { database, clock, log } = services;
+  const postpone = (delay: number) =>
+    database.write((db) => postponeEntry(db, entry.id, later(clock(), delay)));
+  const renewal = setInterval(() => {
+    postpone(LEASE).catch((err: unknown) => log.warn({ err }, "could not renew a lease"));
+  }, LEASE / 3);
+  const done = await tryDelivery(services, entry);
+  clearInterval(renewal);
+  if (done) await database.write((db) => deleteEntry(db, entry.id));
+  else await postpone(retryDelay(entry.attempts));
 }
 
 /** Delivers one batch of a kind. Says whether any was due. */
@@ -53,6 +67,8 @@ export async function deliverDue(services: Dependencies, kind: Kind): Promise<bo
   const now = clock();
   const ids = (await dueEntries(database.read, kind, now, BATCH)).map(({ id }) => id);
   if (ids.length === 0) return false;
+  // Asked after the read: a backup that starts later no longer refers to these files.
+  if (kind === "removeFile" && (await isBackupRunning(services.settings.dataDir))) return false;
   const claimed = await database.write((db) => claimEntries(db, ids, now, later(now, LEASE)));
   await Promise.all(claimed.map((entry) => deliver(services, entry)));
   return true;

@@ -1,6 +1,7 @@
 import { GENERAL_LIMITS } from "@yearbook/common/limits/general";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { StoreError } from "../adapters/files/fileStore";
 import { sizeInWords } from "./upload";
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
@@ -19,7 +20,11 @@ function asRefusal(error: FastifyError): Refusal {
   if (error.statusCode && error.statusCode < 500) {
     return new Refusal("invalid_input", { cause: error.message });
   }
-  if (DATABASE_AWAY.test(error.code) || CONNECTION_LOST.test(error.message)) {
+  if (
+    error instanceof StoreError ||
+    DATABASE_AWAY.test(error.code) ||
+    CONNECTION_LOST.test(error.message)
+  ) {
     return new Refusal("storage_unavailable");
   }
   return new Refusal("server_fault");

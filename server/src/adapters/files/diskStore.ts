@@ -1,6 +1,7 @@
 import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { FileStore } from "./fileStore";
+import { syncFolder } from "./syncFolder";
 
 const READ_CHUNK_BYTES = 1024 * 1024;
 
@@ -9,10 +10,13 @@ export function diskStore(folder: string): FileStore {
   const partOf = (key: string) => `${pathOf(key)}.part`;
   return {
     async put(key, bytes) {
-      await mkdir(dirname(pathOf(key)), { recursive: true });
+      const parent = dirname(pathOf(key));
+      const created = await mkdir(parent, { recursive: true });
+      if (created) await syncFolder(dirname(created));
       try {
         await writeFile(partOf(key), bytes, { flush: true });
         await rename(partOf(key), pathOf(key));
+        await syncFolder(parent);
       } finally {
         await rm(partOf(key), { force: true });
       }

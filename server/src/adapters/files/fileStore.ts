@@ -9,3 +9,6 @@ export interface FileStore {
   /** Succeeds if the file is already gone. */
   remove(key: string): Promise<void>;
 }
+
+/** The store could not be reached, or failed. A later try may succeed. */
+export class StoreError extends Error {}

@@ -1,0 +1,10 @@
+export const CONNECTION_LIMITS = {
+  /** For a whole request to arrive: enough for the largest upload on a weak signal. */
+  requestSeconds: 900,
+  /** For a request's headers to arrive. */
+  headerSeconds: 30,
+  /** A connection on which nothing moves for this long is closed. */
+  silenceSeconds: 120,
+  /** How long a stopping server waits for the requests in hand. */
+  shutdownSeconds: 25,
+} as const;

@@ -1,0 +1,10 @@
+// npm runs this when it makes a package of the checkout (pack, or an install from git), and also
+// after a plain `npm ci` or `npm install` here. Only the first needs a build.
+import { existsSync } from "node:fs";
+import { BUILDS, INSTALL, ensure, markDone } from "./steps.js";
+
+const isPackaging = Boolean(process.env.npm_package_resolved);
+const hasBuildTools = ["tsx", "expo"].every((name) => existsSync(`node_modules/${name}`));
+
+if (isPackaging) for (const step of [INSTALL, ...Object.values(BUILDS)]) ensure(step);
+else if (hasBuildTools) markDone(INSTALL);

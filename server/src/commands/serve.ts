@@ -1,0 +1,51 @@
+import type { Server } from "node:http";
+import type { AddressInfo } from "node:net";
+import { join } from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+import { CONNECTION_LIMITS as LIMITS } from "@yearbook/common/limits/connections";
+import { buildApp } from "../app";
+import { localUrl } from "../config/settings";
+import { attempt } from "../config/startError";
+import { startJobs } from "../jobs/runner";
+import { realDependencies } from "./realDependencies";
+
+function limitWaiting(server: Server): void {
+  server.requestTimeout = LIMITS.requestSeconds * 1000;
+  server.headersTimeout = LIMITS.headerSeconds * 1000;
+  server.setTimeout(LIMITS.silenceSeconds * 1000);
+}
+
+// The handlers stay on: under `npm start`, one Ctrl+C arrives twice.
+const toldToStop = () =>
+  new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
+
+export async function serve(programFolder: string): Promise<void> {
+  const dependencies = await realDependencies(process.env);
+  const { app, services } = await buildApp(dependencies, join(programFolder, "../web"));
+  const { settings, database, mailer, pusher, log } = services;
+  const { host, port } = settings;
+  limitWaiting(app.server);
+  await app.ready();
+  await attempt(`listen on ${host}:${port}`, "set another HOST or PORT", () =>
+    app.listen({ host, port }),
+  );
+
+  // With PORT=0 the port is only known now.
+  const address = localUrl(host, (app.server.address() as AddressInfo).port);
+  if (!process.env.PUBLIC_URL?.trim()) settings.publicUrl = new URL(address).origin;
+  const stopJobs = startJobs(services);
+  const stopping = toldToStop();
+  console.log(`Yearbook Planner is running at ${address}`);
+  if (!settings.smtpUrl) console.log("SMTP_URL is not set, so sign-in codes will show here.");
+
+  await stopping;
+  // A kept-alive connection turns idle only after its reply, and would hold up the close.
+  setInterval(() => app.server.closeIdleConnections(), 50);
+  const finished = Promise.all([app.close(), stopJobs()]).then(async () => {
+    mailer.close();
+    await Promise.all([pusher.close(), database.close()]);
+  });
+  const late = await Promise.race([finished, sleep(LIMITS.shutdownSeconds * 1000, true)]);
+  if (late) log.warn("stopped before all work in hand had finished");
+  process.exit(0);
+}

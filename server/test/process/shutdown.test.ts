@@ -1,0 +1,38 @@
+import { once } from "node:events";
+import { Agent, request } from "node:http";
+import { json } from "node:stream/consumers";
+import { getMe } from "@yearbook/common/endpoints/accounts";
+import { expect, test } from "vitest";
+import { scratchProcess, scratchServer } from "../scratch";
+
+test.each(["SIGTERM", "SIGINT"] as const)("%s lets a request in hand finish", async (signal) => {
+  const server = await scratchServer();
+  const person = await server.people.signIn();
+  const slow = request(`${server.url}/me`, {
+    method: "PATCH",
+    agent: new Agent({ keepAlive: true }),
+    headers: {
+      authorization: `Bearer ${person.token}`,
+      "content-type": "application/json",
+      expect: "100-continue",
+    },
+  });
+  await once(slow, "continue");
+
+  const stopped = server.stop(signal);
+  const reply = () =>
+    fetch(`${server.url}/health`).then(
+      ({ status }) => status,
+      () => "closed",
+    );
+  await expect.poll(reply, { timeout: 20_000 }).toBe("closed");
+  process.kill(server.pid, signal);
+  slow.end(JSON.stringify({ firstName: "Last", surname: "Minute" }));
+  const [response] = await once(slow, "response");
+  expect(await json(response)).toMatchObject({ displayName: "Last Minute" });
+  expect(await stopped).toBe(0);
+  expect(server.output()).not.toContain("stopped before");
+
+  person.url = (await scratchProcess(server.settings)).url;
+  expect((await person.call(getMe)).displayName).toBe("Last Minute");
+});
