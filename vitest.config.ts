@@ -10,6 +10,15 @@ export default defineConfig({
       { test: { ...shared, name: "sqlite", include: [API_TESTS] } },
       { test: { ...shared, name: "postgres", include: [API_TESTS], env: { ON_POSTGRES: "1" } } },
       { test: { ...shared, name: "process", include: ["server/test/process/**/*.test.ts"] } },
+      {
+        test: {
+          ...shared,
+          name: "cluster",
+          include: [API_TESTS, "server/test/cluster/*.test.ts"],
+          env: { ON_POSTGRES: "1", ON_CLUSTER: "1" },
+          globalSetup: "server/test/cluster/tools/setUp.ts",
+        },
+      },
     ],
   },
 });

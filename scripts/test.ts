@@ -1,5 +1,6 @@
 // Runs every test that this machine can run, and says which it cannot. In CI nothing may be skipped.
 import { spawnSync } from "node:child_process";
+import { WEED } from "../server/test/cluster/tools/seaweed";
 import { hasPublicData } from "../server/test/publicData";
 
 const inCi = Boolean(process.env.CI);
@@ -17,12 +18,16 @@ function has(present: unknown, whatIsSkipped: string): boolean {
   return Boolean(present);
 }
 
-const runs = (program: string) => spawnSync(program, ["--version"]).status === 0;
+const runs = (program: string, word = "--version") => spawnSync(program, [word]).status === 0;
 
 const postgres = has(process.env.TEST_DATABASE_URL, "PostgreSQL tests: set TEST_DATABASE_URL");
 const chromium = has(
   runs(process.env.CHROMIUM_PATH ?? "chromium"),
   "browser tests: install Chromium, or set CHROMIUM_PATH",
+);
+const cluster = has(
+  postgres && runs(WEED, "version"),
+  "tests on three processes and S3: set TEST_DATABASE_URL, and install SeaweedFS or set WEED_PATH",
 );
 if (!hasPublicData)
   console.log("Skipping the tests on public sample files: ../shared/data is absent.");
@@ -31,6 +36,7 @@ run("Build", "npm run build");
 run("Rules and API on SQLite", "npx vitest run --project unit --project sqlite");
 if (postgres) run("API on PostgreSQL", "npx vitest run --project postgres");
 run("The server as a process", "npx vitest run --project process");
+if (cluster) run("Three processes, PostgreSQL and S3", "npx vitest run --project cluster");
 run("App components, iOS and Android", "npm test --workspace client");
 if (chromium) run("The app in Chromium", "npx playwright test --config e2e");
 

@@ -5,13 +5,19 @@ import { createLogger } from "../src/adapters/log";
 import { isPostgres } from "../src/models/database/database";
 import { openPostgres } from "../src/models/database/postgres";
 import { startStandIn } from "../src/standIn/standIn";
+import { startCluster } from "./cluster/tools/cluster";
 import { scratchPostgres } from "./postgres";
+
+/** Options that cannot be handed to another process. */
+const ONE_PROCESS_ONLY = ["database", "clock", "newSignInCode", "log", "webRoot"];
 
 /** A stand-in for one test file, on the database under test. Call it at the file's top level. */
 export async function startWorld(options: Parameters<typeof startStandIn>[0] = {}) {
   const postgres = process.env.ON_POSTGRES ? await scratchPostgres() : undefined;
   const database = postgres && openPostgres(postgres.url, createLogger("error"));
-  const standIn = await startStandIn({ ...(database && { database }), ...options });
+  const all = { ...(database && { database }), ...options };
+  const spread = process.env.ON_CLUSTER && !ONE_PROCESS_ONLY.some((name) => name in options);
+  const standIn = await (spread ? startCluster(postgres!.url, all) : startStandIn(all));
   afterAll(async () => {
     await standIn.close();
     await postgres?.drop();
