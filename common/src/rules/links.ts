@@ -5,6 +5,7 @@ export const APP_PAGES = {
   clothing: "/app/clothing",
   orderOverview: "/app/clothing/overview",
   samples: "/app/samples",
+  sampleRequests: "/app/operator/samples",
   ideas: "/app/ideas",
   mottoVote: "/app/motto-vote",
   broadcasts: "/app/broadcasts",

@@ -1,5 +1,7 @@
 import { z } from "zod";
-import { languageSchema } from "./basics";
+import { MOTTO_LIMITS } from "../limits/mottos";
+import { TAG_SEPARATOR, distinctTags } from "../rules/mottos/themes";
+import { languageSchema, line, paragraphs } from "./basics";
 
 export const mottoSchema = z.object({
   id: z.string(),
@@ -11,3 +13,40 @@ export const mottoSchema = z.object({
   trademark: z.boolean(),
 });
 export type Motto = z.infer<typeof mottoSchema>;
+
+const tagSchema = line(MOTTO_LIMITS.tagLength).refine(
+  (tag) => !TAG_SEPARATOR.test(tag),
+  "must not contain a comma, semicolon or vertical bar",
+);
+
+export const mottoFieldsSchema = z.object({
+  title: line(MOTTO_LIMITS.titleLength),
+  description: paragraphs(MOTTO_LIMITS.descriptionLength, 0),
+  tags: z.array(tagSchema).max(MOTTO_LIMITS.tagsPerMotto).transform(distinctTags),
+  language: languageSchema,
+  trademark: z.boolean(),
+});
+export type MottoFields = z.infer<typeof mottoFieldsSchema>;
+
+export const newMottoSchema = mottoFieldsSchema.partial().required({ title: true });
+
+const previewRow = z.object({ row: z.int(), title: z.string() });
+
+export const importPreviewSchema = z.object({
+  /** Send it back as `apply` to carry out exactly this. */
+  version: z.string(),
+  applied: z.boolean(),
+  counts: z.object({ added: z.int(), changed: z.int(), unchanged: z.int(), wrong: z.int() }),
+  added: z.array(previewRow.extend({ looksLike: z.string().optional() })),
+  changed: z.array(
+    previewRow.extend({
+      changes: z.array(
+        z.object({ field: mottoFieldsSchema.keyof(), before: z.string(), after: z.string() }),
+      ),
+    }),
+  ),
+  /** Each message is in the request's language. */
+  wrong: z.array(z.object({ row: z.int(), code: z.string(), message: z.string() })),
+  ignoredColumns: z.array(z.string()),
+});
+export type ImportPreview = z.infer<typeof importPreviewSchema>;

@@ -1,4 +1,5 @@
 import type { Motto } from "@yearbook/common/schemas/mottos";
+import { sql } from "kysely";
 import { newId } from "../adapters/secrets";
 import { inSlices, type Db } from "./database/database";
 import { prepared } from "./database/prepared";
@@ -76,3 +77,39 @@ export const markShipped = (db: Db, ids: readonly string[]) =>
       .values(slice.map((id) => ({ id })))
       .execute(),
   );
+
+// The id, the flags and JSON's punctuation.
+const BYTES_AROUND_ENTRY = 125;
+
+/** How many entries there are, and about how many bytes they make as JSON. */
+export async function archiveSize(db: Db) {
+  const textBytes = sql`octet_length(title) + octet_length(description) + octet_length(tags)`;
+  const { entries, bytes } = await db
+    .selectFrom("mottos")
+    .select(({ fn }) => [
+      fn.countAll<number>().as("entries"),
+      sql<number>`coalesce(sum(${textBytes}), 0)`.as("bytes"),
+    ])
+    .executeTakeFirstOrThrow();
+  return { entries, bytes: bytes + entries * BYTES_AROUND_ENTRY };
+}
+
+/** A class holds an archive entry at most once, so rows are classes. */
+export const classesPerMotto = (db: Db) =>
+  db
+    .selectFrom("ideas")
+    .innerJoin("mottos", "mottos.id", "ideas.mottoId")
+    .select(({ fn }) => ["mottos.id as mottoId", fn.countAll<number>().as("classes")])
+    .groupBy("mottos.id")
+    .execute();
+
+/** The graduation year of each class that a person is in, in the order joined. */
+export const classYearsOf = prepared((db, { userId }: { userId: string }) =>
+  db
+    .selectFrom("memberships")
+    .innerJoin("classes", "classes.id", "memberships.classId")
+    .select(["classId", "year"])
+    .where("userId", "=", userId)
+    .where("removed", "=", 0)
+    .orderBy("memberships.id"),
+);

@@ -1,3 +1,13 @@
-import type { Feature } from "./route";
+import * as api from "@yearbook/common/endpoints/samples";
+import * as samples from "../controllers/samples";
+import { route, type Feature } from "./route";
 
-export const samplesFeature: Feature = { routes: [] };
+export const samplesFeature: Feature = {
+  routes: [
+    route(api.listSamples, samples.listSamples),
+    route(api.requestSample, samples.requestSample),
+    route(api.withdrawSample, samples.withdrawSample, { record: "sampleRequests" }),
+    route(api.listAllSamples, samples.listAllSamples),
+    route(api.answerSample, samples.answerSample),
+  ],
+};

@@ -1,0 +1,45 @@
+import { listOf } from "../schemas/basics";
+import { newSampleSchema, sampleAnswerSchema, sampleSchema } from "../schemas/samples";
+import { endpoint } from "./endpoint";
+
+export const listSamples = endpoint({
+  method: "GET",
+  path: "/classes/:classId/samples",
+  summary: "The class's sample requests, newest first",
+  access: "organiser",
+  output: listOf(sampleSchema),
+});
+
+export const requestSample = endpoint({
+  method: "POST",
+  path: "/classes/:classId/samples",
+  summary: "Ask for a free sample package",
+  access: "organiser",
+  body: newSampleSchema,
+  output: sampleSchema,
+  creates: true,
+});
+
+export const withdrawSample = endpoint({
+  method: "DELETE",
+  path: "/samples/:id",
+  summary: "Withdraw a request that has not been answered",
+  access: "organiser",
+});
+
+export const listAllSamples = endpoint({
+  method: "GET",
+  path: "/samples",
+  summary: "Every class's sample requests, newest first",
+  access: "operator",
+  output: listOf(sampleSchema),
+});
+
+export const answerSample = endpoint({
+  method: "PATCH",
+  path: "/samples/:id",
+  summary: "Set a request's status; the requester is told",
+  access: "operator",
+  body: sampleAnswerSchema,
+  output: sampleSchema,
+});

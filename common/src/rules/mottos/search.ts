@@ -1,0 +1,149 @@
+import { LANGUAGES } from "../../schemas/basics";
+import type { Motto } from "../../schemas/mottos";
+import { fieldOf, findExactly, isReadable, isWordEdge, type Field } from "./fields";
+import { foldWords } from "./fold";
+import { tagKey, tagLabel } from "./themes";
+import { typoFinder, type Span } from "./typo";
+
+export interface Hit {
+  motto: Motto;
+  tagKeys: readonly string[];
+  /** The folded pieces of its text that matched, for `markMatches`. */
+  found: readonly string[];
+}
+
+interface Entry extends Omit<Hit, "found"> {
+  position: number;
+  title: Field;
+  tags: Field;
+  description: Field;
+}
+
+interface Match {
+  score: number;
+  found: string[];
+}
+type Matches = Map<Entry, Match>;
+
+const FIELDS = ["title", "tags", "description"] as const;
+type FieldName = (typeof FIELDS)[number];
+
+const EXACT_SCORE = { title: 100, tags: 55, description: 40 };
+const TYPO_SCORE = { title: 20, tags: 15, description: 5 };
+const WORD_START_BONUS = 12;
+const WORD_END_BONUS = 6;
+const WHOLE_TITLE_BONUS = 80;
+const SHORTEST_WITH_TYPO = { title: 4, tags: 5, description: 5 };
+/** Beside exact matches, a misspelt one must be this much of a title, or it is only noise. */
+const TELLING_SHARE = 0.75;
+const MOST_TERMS = 12;
+
+const shareOf = (field: Field, span: Span) => (span.end - span.start) / field.letters.length;
+
+function matchAt(entry: Entry, name: FieldName, span: Span, base: number): Match {
+  const field = entry[name];
+  const score =
+    base +
+    (isWordEdge(field, span.start) ? WORD_START_BONUS : 0) +
+    (isWordEdge(field, span.end) ? WORD_END_BONUS : 0) +
+    (name === "title" ? WHOLE_TITLE_BONUS * shareOf(field, span) ** 2 : 0);
+  return { score, found: [field.letters.slice(span.start, span.end)] };
+}
+
+function exactMatches(entries: readonly Entry[], term: string): Matches {
+  const matches: Matches = new Map();
+  for (const entry of entries) {
+    for (const name of FIELDS) {
+      const span = findExactly(entry[name], term, name === "title");
+      if (!span) continue;
+      matches.set(entry, matchAt(entry, name, span, EXACT_SCORE[name]));
+      break;
+    }
+  }
+  return matches;
+}
+
+function matchTerm(entries: readonly Entry[], term: string, titleTyposOnly = false): Matches {
+  const matches = exactMatches(entries, term);
+  // A number that is one digit off is another number.
+  if (/^\d+$/.test(term)) return matches;
+  const hasExact = matches.size > 0;
+  const find = typoFinder(term);
+  for (const name of hasExact || titleTyposOnly ? (["title"] as const) : FIELDS) {
+    if (term.length < SHORTEST_WITH_TYPO[name] + (hasExact ? 1 : 0)) continue;
+    for (const entry of entries) {
+      const field = entry[name];
+      if (hasExact && term.length + 1 < field.letters.length * TELLING_SHARE) continue;
+      const span = find(field.letters, (each) => name === "title" || isReadable(field, each));
+      if (span && !matches.has(entry)) {
+        matches.set(entry, matchAt(entry, name, span, TYPO_SCORE[name]));
+      }
+    }
+  }
+  return matches;
+}
+
+/** Every term must match somewhere; each narrows the entries that the next one looks at. */
+function matchAll(entries: readonly Entry[], terms: string[]): Matches {
+  let matches: Matches | undefined;
+  for (const term of terms.sort((a, b) => b.length - a.length)) {
+    const next = matchTerm(matches ? [...matches.keys()] : entries, term);
+    next.forEach((match, entry) => {
+      const before = matches?.get(entry);
+      match.score = match.score / terms.length + (before?.score ?? 0);
+      if (before) match.found.push(...before.found);
+    });
+    matches = next;
+  }
+  return matches ?? new Map();
+}
+
+function matchQuery(entries: readonly Entry[], words: string[]): Matches {
+  const matches = matchAll(entries, [...new Set(words)].slice(0, MOST_TERMS));
+  if (words.length === 1) return matches;
+  // As one term, the query finds a phrase, and forgives a typo in a word too short to have one.
+  matchTerm(entries, words.join(""), true).forEach((phrase, entry) => {
+    const apart = matches.get(entry);
+    if (apart) phrase.score = Math.max(apart.score, phrase.score) + WORD_START_BONUS;
+    matches.set(entry, phrase);
+  });
+  return matches;
+}
+
+function entriesOf(mottos: readonly Motto[]): Entry[] {
+  const byTags = new Map<string, Pick<Entry, "tags" | "tagKeys">>();
+  return mottos.map((motto, position) => {
+    const key = motto.tags.join();
+    const names = (tag: string) => [tag, ...LANGUAGES.map((language) => tagLabel(tag, language))];
+    const { tags, tagKeys } = byTags.get(key) ?? {
+      tags: fieldOf(motto.tags.flatMap(names).join(" ")),
+      tagKeys: motto.tags.map(tagKey),
+    };
+    byTags.set(key, { tags, tagKeys });
+    const title = fieldOf(motto.title);
+    return { motto, position, tagKeys, title, tags, description: fieldOf(motto.description) };
+  });
+}
+
+export type MottoSearch = (query: string) => readonly Hit[];
+
+/** Prepares an archive once. Hits come best first; ties, and an empty query, keep the order given. */
+export function mottoSearch(mottos: readonly Motto[]): MottoSearch {
+  const entries = entriesOf(mottos);
+  const everything = entries.map(({ motto, tagKeys }) => ({ motto, tagKeys, found: [] }));
+  return (query) => {
+    const typed = query.trim();
+    if (!typed) return everything;
+    const words = foldWords(typed);
+    // Folding leaves nothing of a query such as "%" or an emoji.
+    if (!words) {
+      return everything.filter(({ motto }) => (motto.title + motto.description).includes(typed));
+    }
+    const ranked: (Hit & { score: number; position: number })[] = [];
+    matchQuery(entries, words.split(" ")).forEach(({ score, found }, entry) => {
+      const { motto, tagKeys, position } = entry;
+      ranked.push({ motto, tagKeys, found, score, position });
+    });
+    return ranked.sort((a, b) => b.score - a.score || a.position - b.position);
+  };
+}

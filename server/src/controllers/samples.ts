@@ -1,0 +1,84 @@
+import type * as api from "@yearbook/common/endpoints/samples";
+import { SAMPLE_LIMITS } from "@yearbook/common/limits/samples";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { APP_PAGES } from "@yearbook/common/rules/links";
+import { DAY } from "@yearbook/common/rules/timeZones";
+import type { SampleRequest } from "@yearbook/common/schemas/samples";
+import { newId } from "../adapters/secrets";
+import { sampleAnswered, sampleRequested } from "../data/mail/samples";
+import { lockClass } from "../models/classes";
+import type { Db } from "../models/database/database";
+import { enqueue } from "../models/outbox";
+import { deleteSample, insertSample, sampleRequests, updateSample } from "../models/samples";
+import { found, type Context, type Controller } from "./call";
+import { notify } from "./notify";
+import { spend } from "./rates";
+
+const sampleById = async (db: Db, id: string) => found((await sampleRequests(db, { id }))[0]);
+
+function tellOperators({ services: { settings }, db, now }: Context, request: SampleRequest) {
+  const link = settings.publicUrl + APP_PAGES.sampleRequests;
+  const payload = JSON.stringify(sampleRequested(request, link));
+  const mails = settings.operatorEmails.map((target) => ({
+    kind: "mail" as const,
+    target,
+    payload,
+  }));
+  return enqueue(db, now, mails);
+}
+
+export const listSamples: Controller<typeof api.listSamples> = async ({ db, classId }) => ({
+  items: await sampleRequests(db, { classId }),
+});
+
+export const requestSample: Controller<typeof api.requestSample> = async (call) => {
+  const { db, classId, userId: requesterId, body, now: createdAt } = call;
+  const earlier = await sampleRequests(db, { classId });
+  if (earlier.some(({ line, status }) => line === body.line && status === "requested")) {
+    throw new Refusal("sample_already_requested");
+  }
+  const limit = SAMPLE_LIMITS.requestsPerClassPerDay;
+  await spend(call, { key: `samples ${classId}`, limit, windowMs: DAY });
+  const id = newId();
+  await insertSample(db, {
+    id,
+    classId,
+    requesterId,
+    ...body,
+    status: "requested",
+    note: "",
+    createdAt,
+  });
+  const request = await sampleById(db, id);
+  await tellOperators(call, request);
+  return request;
+};
+
+export const withdrawSample: Controller<typeof api.withdrawSample> = async ({ db, params }) => {
+  const { id, status } = await sampleById(db, params.id);
+  if (status !== "requested") throw new Refusal("sample_already_answered");
+  await deleteSample(db, id);
+};
+
+export const listAllSamples: Controller<typeof api.listAllSamples> = async ({ db }) => ({
+  items: await sampleRequests(db),
+});
+
+export const answerSample: Controller<typeof api.answerSample> = async (call) => {
+  const { db, params, body } = call;
+  await lockClass(db, (await sampleById(db, params.id)).classId);
+  // It may have been withdrawn while this waited for the lock.
+  const before = await sampleById(db, params.id);
+  const { status, note = status === before.status ? before.note : "" } = body;
+  if (status === before.status && note === before.note) return before;
+
+  await updateSample(db, before.id, { status, note });
+  const after = { ...before, status, note };
+  await notify(call, {
+    classId: before.classId,
+    to: before.requesterRemoved ? "organisers" : [before.requesterId],
+    page: "samples",
+    wordings: sampleAnswered(after),
+  });
+  return after;
+};
