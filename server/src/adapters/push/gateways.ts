@@ -1,6 +1,31 @@
 import type { Environment } from "../../config/settings";
-import type { Pusher } from "./pusher";
+import type { Gateway, Pusher, PushPlatform } from "./pusher";
+import { readPushSettings } from "./settings";
+import { shortened } from "./shorten";
 
-export function gatewayPusher(_environment: Environment): Pusher {
-  return { platforms: [], send: async () => "undeliverable", close: async () => {} };
+/** Pushes through the gateways that the settings turn on, and loads the code of no other. */
+export function gatewayPusher(environment: Environment): Pusher {
+  const { apns, fcm } = readPushSettings(environment);
+  const gateways = new Map<PushPlatform, Promise<Gateway>>();
+  if (apns)
+    gateways.set(
+      "ios",
+      import("./apns").then(({ apnsGateway }) => apnsGateway(apns)),
+    );
+  if (fcm)
+    gateways.set(
+      "android",
+      import("./fcm").then(({ fcmGateway }) => fcmGateway(fcm)),
+    );
+
+  return {
+    platforms: [...gateways.keys()],
+    async send(push) {
+      const gateway = await gateways.get(push.platform);
+      return gateway ? gateway.send(shortened(push)) : "undeliverable";
+    },
+    async close() {
+      for (const gateway of gateways.values()) await (await gateway).close();
+    },
+  };
 }

@@ -16,3 +16,8 @@ export interface Pusher {
   send(push: Push): Promise<"sent" | "dead" | "undeliverable">;
   close(): Promise<void>;
 }
+
+/** One platform's gateway. */
+export type Gateway = Pick<Pusher, "send" | "close">;
+
+export const GATEWAY_TIMEOUT = 10_000;
