@@ -9,7 +9,7 @@ import {
   postponeEntry,
   type OutboxRow,
 } from "../models/outbox";
-import { forgetPushToken } from "../models/sessions";
+import { forgetPushToken, pushTokenHolder } from "../models/sessions";
 
 type Kind = OutboxRow["kind"];
 
@@ -22,7 +22,10 @@ const DELIVER: Record<Kind, (services: Dependencies, entry: OutboxRow) => Promis
   signIn: async ({ mailer, secret }, { target, payload }) =>
     mailer.send({ ...JSON.parse(await unseal(secret, payload)), to: target, isSignIn: true }),
   mail: ({ mailer }, { target, payload }) => mailer.send({ ...JSON.parse(payload), to: target }),
-  async push({ pusher, database }, { target, payload }) {
+  async push({ pusher, database }, { userId, target, payload }) {
+    // The phone may have signed out, or passed to another account, while this waited.
+    const [holder] = await pushTokenHolder(database.read, { token: target });
+    if (holder?.userId !== userId) return;
     const outcome = await pusher.send({ ...JSON.parse(payload), token: target });
     if (outcome === "dead") await database.write((db) => forgetPushToken(db, target));
     return outcome;

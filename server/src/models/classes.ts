@@ -47,3 +47,12 @@ export async function classIdOfRecord(db: Db, table: ClassRecordTable, id: strin
     .executeTakeFirst();
   return row?.classId;
 }
+
+export async function countRecords(db: Db, table: ClassRecordTable, classId: string) {
+  const { count } = await db
+    .selectFrom(table as "memberships")
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .where("classId", "=", classId)
+    .executeTakeFirstOrThrow();
+  return count;
+}

@@ -1,5 +1,6 @@
 import type { Insertable } from "kysely";
-import type { Db } from "./database/database";
+import type { PushPlatform } from "../adapters/push/pusher";
+import { lock, type Db } from "./database/database";
 import { prepared } from "./database/prepared";
 import type { Tables } from "./tables";
 
@@ -19,3 +20,18 @@ export const forgetPushToken = (db: Db, token: string) =>
     .set({ pushToken: null, pushPlatform: null })
     .where("pushToken", "=", token)
     .execute();
+
+/** Takes the token from whichever session had it, as a phone shows one account's notices. */
+export async function givePushToken(db: Db, id: string, token: string, platform: PushPlatform) {
+  await lock(db, `push token ${token}`);
+  await forgetPushToken(db, token);
+  await db
+    .updateTable("sessions")
+    .set({ pushToken: token, pushPlatform: platform })
+    .where("id", "=", id)
+    .execute();
+}
+
+export const pushTokenHolder = prepared((db, { token }: { token: string }) =>
+  db.selectFrom("sessions").select("userId").where("pushToken", "=", token),
+);

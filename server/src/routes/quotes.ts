@@ -1,3 +1,15 @@
-import type { Feature } from "./route";
+import * as api from "@yearbook/common/endpoints/quotes";
+import * as quotes from "../controllers/quotes";
+import { route, type Feature } from "./route";
 
-export const quotesFeature: Feature = { routes: [] };
+const liking = { record: "quotes", lock: "shared" } as const;
+
+export const quotesFeature: Feature = {
+  routes: [
+    route(api.listQuotes, quotes.listQuotes),
+    route(api.createQuote, quotes.createQuote),
+    route(api.deleteQuote, quotes.deleteQuote, { record: "quotes" }),
+    route(api.likeQuote, quotes.setQuoteLike(true), liking),
+    route(api.unlikeQuote, quotes.setQuoteLike(false), liking),
+  ],
+};

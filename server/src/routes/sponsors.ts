@@ -1,3 +1,12 @@
-import type { Feature } from "./route";
+import * as api from "@yearbook/common/endpoints/sponsors";
+import * as sponsors from "../controllers/sponsors";
+import { route, type Feature } from "./route";
 
-export const sponsorsFeature: Feature = { routes: [] };
+export const sponsorsFeature: Feature = {
+  routes: [
+    route(api.listSponsors, sponsors.listSponsors),
+    route(api.createSponsor, sponsors.createSponsor),
+    route(api.updateSponsor, sponsors.updateSponsor, { record: "sponsors" }),
+    route(api.deleteSponsor, sponsors.deleteSponsor, { record: "sponsors" }),
+  ],
+};

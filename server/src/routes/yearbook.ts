@@ -1,3 +1,7 @@
-import type { Feature } from "./route";
+import * as api from "@yearbook/common/endpoints/yearbook";
+import { getYearbookProgress } from "../controllers/yearbook";
+import { route, type Feature } from "./route";
 
-export const yearbookFeature: Feature = { routes: [] };
+export const yearbookFeature: Feature = {
+  routes: [route(api.getYearbookProgress, getYearbookProgress)],
+};

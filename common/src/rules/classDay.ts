@@ -1,0 +1,18 @@
+import { MINUTE } from "./timeZones";
+import { wallClockAt } from "./wallClock";
+
+export function onSameDay(one: string, other: string, timeZone: string): boolean {
+  const [a, b] = [wallClockAt(one, timeZone), wallClockAt(other, timeZone)];
+  return a.day === b.day && a.month === b.month && a.year === b.year;
+}
+
+// Every zone's offset is a multiple of this.
+const STEP = 15 * MINUTE;
+
+/** Searches rather than adds a day, because some zones skip or repeat midnight itself. */
+export function nextDayStart(now: string, timeZone: string): string {
+  for (let time = Math.ceil(Date.parse(now) / STEP) * STEP; ; time += STEP) {
+    const instant = new Date(time).toISOString();
+    if (!onSameDay(now, instant, timeZone)) return instant;
+  }
+}

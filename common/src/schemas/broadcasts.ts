@@ -1,0 +1,40 @@
+import { z } from "zod";
+import { BROADCAST_LIMITS } from "../limits/broadcasts";
+import { instantSchema, line, paragraphs } from "./basics";
+
+export const broadcastInputSchema = z.object({
+  subject: line(BROADCAST_LIMITS.subjectLength),
+  body: paragraphs(BROADCAST_LIMITS.bodyLength),
+});
+
+export const broadcastSchema = z.object({
+  id: z.string(),
+  classId: z.string(),
+  senderId: z.string().nullable(),
+  senderName: z.string().nullable(),
+  subject: z.string(),
+  body: z.string(),
+  sentAt: instantSchema,
+  recipients: z.int(),
+});
+export type Broadcast = z.infer<typeof broadcastSchema>;
+
+export const broadcastReachSchema = z.object({
+  recipients: z.int(),
+  /** Those of the recipients who get a push as well as the mail. */
+  pushRecipients: z.int(),
+  leftToday: z.int(),
+});
+export type BroadcastReach = z.infer<typeof broadcastReachSchema>;
+
+export const pushPlatformSchema = z.enum(["ios", "android"]);
+
+export const pushTokenSchema = z.object({
+  token: z
+    .string()
+    .trim()
+    .max(BROADCAST_LIMITS.pushTokenLength)
+    .regex(/^[\w:-]+$/, "must be a device token from APNs or FCM"),
+  /** May be left out where the token's form tells it. */
+  platform: pushPlatformSchema.optional(),
+});

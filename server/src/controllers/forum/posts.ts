@@ -1,0 +1,73 @@
+import type * as api from "@yearbook/common/endpoints/forum";
+import { postSchema, type Post } from "@yearbook/common/schemas/forum";
+import { newId } from "../../adapters/secrets";
+import { reviseAnswer } from "../../models/answers";
+import { nameLookup } from "../../models/members";
+import { insertPost, postById, postPage, savePost, type PostRow } from "../../models/posts";
+import { markThreadActive, threadById } from "../../models/threads";
+import {
+  found,
+  requireAuthor,
+  requireAuthorOrOrganiser,
+  type Controller,
+  type MemberContext,
+} from "../call";
+
+async function postPresenter({ db, classId }: MemberContext) {
+  const nameOf = await nameLookup(db, classId);
+  return (row: PostRow): Post => ({
+    ...row,
+    authorName: nameOf(row.authorId),
+    deleted: row.deleted === 1,
+  });
+}
+
+export async function addPost(context: MemberContext, threadId: string, body: string) {
+  const { db, classId, userId: authorId, now: createdAt } = context;
+  const post: PostRow = {
+    id: newId(),
+    classId,
+    threadId,
+    authorId,
+    body,
+    createdAt,
+    editedAt: null,
+    deleted: 0,
+  };
+  await insertPost(db, post);
+  await markThreadActive(db, post);
+  return post;
+}
+
+async function revise(context: MemberContext, post: PostRow, change: Partial<PostRow>) {
+  const revised = { ...post, ...change };
+  await savePost(context.db, revised);
+  const shown = postSchema.parse((await postPresenter(context))(revised));
+  await reviseAnswer(context.db, post.authorId, shown);
+  return shown;
+}
+
+export const listPosts: Controller<typeof api.listPosts> = async (call) => {
+  const { items, next } = await postPage(call.db, call.params.id, call.query.before);
+  return { items: items.map(await postPresenter(call)), next };
+};
+
+export const createPost: Controller<typeof api.createPost> = async (call) => {
+  const thread = found(await threadById(call.db, call.params.id));
+  return (await postPresenter(call))(await addPost(call, thread.id, call.body.body));
+};
+
+export const updatePost: Controller<typeof api.updatePost> = async (call) => {
+  const stored = await postById(call.db, call.params.id);
+  const post = found(stored?.deleted ? null : stored);
+  requireAuthor(call, post.authorId);
+  const { body } = call.body;
+  return revise(call, post, body === post.body ? {} : { body, editedAt: call.now });
+};
+
+export const deletePost: Controller<typeof api.deletePost> = async (call) => {
+  const post = found(await postById(call.db, call.params.id));
+  if (post.deleted) return;
+  requireAuthorOrOrganiser(call, post.authorId);
+  await revise(call, post, { body: "", authorId: null, editedAt: null, deleted: 1 });
+};

@@ -1,0 +1,46 @@
+import type * as api from "@yearbook/common/endpoints/forum";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { threadSchema } from "@yearbook/common/schemas/forum";
+import { newId } from "../../adapters/secrets";
+import { deleteAnswersHolding, reviseAnswer } from "../../models/answers";
+import { nameLookup } from "../../models/members";
+import { postersIn } from "../../models/posts";
+import { deleteThreadRow, insertThread, threadById, threadPage } from "../../models/threads";
+import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
+import { addPost } from "./posts";
+
+async function shownThread({ db, classId }: MemberContext, id: string) {
+  const thread = found(await threadById(db, id));
+  return { ...thread, authorName: (await nameLookup(db, classId))(thread.authorId) };
+}
+
+export const listThreads: Controller<typeof api.listThreads> = async ({ db, classId, query }) => {
+  const { items, next } = await threadPage(db, classId, query.before);
+  const nameOf = await nameLookup(db, classId);
+  return { items: items.map((row) => ({ ...row, authorName: nameOf(row.authorId) })), next };
+};
+
+export const getThread: Controller<typeof api.getThread> = (call) =>
+  shownThread(call, call.params.id);
+
+export const createThread: Controller<typeof api.createThread> = async (call) => {
+  const { db, classId, userId: authorId, now } = call;
+  const { title, body } = call.body;
+  const id = newId();
+  const times = { createdAt: now, activeAt: now };
+  await insertThread(db, { id, classId, authorId, title, activityId: id, ...times });
+  if (body) await addPost(call, id, body);
+  return shownThread(call, id);
+};
+
+export const deleteThread: Controller<typeof api.deleteThread> = async (call) => {
+  const { db, classId, userId, role, params } = call;
+  const thread = await shownThread(call, params.id);
+  requireAuthorOrOrganiser(call, thread.authorId);
+  if (role !== "organiser" && (await postersIn(db, thread.id)).some((id) => id !== userId)) {
+    throw new Refusal("thread_has_replies");
+  }
+  await deleteThreadRow(db, thread.id);
+  await deleteAnswersHolding(db, classId, `"threadId":"${thread.id}"`);
+  await reviseAnswer(db, thread.authorId, threadSchema.parse({ ...thread, title: "" }));
+};

@@ -1,0 +1,39 @@
+import { FORUM_LIMITS } from "@yearbook/common/limits/forum";
+import type { Db } from "./database/database";
+import { asPage } from "./database/paging";
+import type { Tables } from "./tables";
+
+export type PostRow = Tables["posts"];
+
+export const postById = (db: Db, id: string) =>
+  db.selectFrom("posts").selectAll().where("id", "=", id).executeTakeFirst();
+
+export async function postPage(db: Db, threadId: string, before?: string) {
+  const { postsPerPage } = FORUM_LIMITS;
+  const rows = await db
+    .selectFrom("posts")
+    .selectAll()
+    .where("threadId", "=", threadId)
+    .$if(before !== undefined, (query) => query.where("id", "<", before ?? ""))
+    .orderBy("id", "desc")
+    .limit(postsPerPage + 1)
+    .execute();
+  return asPage(rows, postsPerPage, (row) => row.id);
+}
+
+/** Who has a post in the thread that is not deleted. Null stands for deleted accounts. */
+export async function postersIn(db: Db, threadId: string) {
+  const rows = await db
+    .selectFrom("posts")
+    .select("authorId")
+    .distinct()
+    .where("threadId", "=", threadId)
+    .where("deleted", "=", 0)
+    .execute();
+  return rows.map(({ authorId }) => authorId);
+}
+
+export const insertPost = (db: Db, row: PostRow) => db.insertInto("posts").values(row).execute();
+
+export const savePost = (db: Db, { id, authorId, body, editedAt, deleted }: PostRow) =>
+  db.updateTable("posts").set({ authorId, body, editedAt, deleted }).where("id", "=", id).execute();

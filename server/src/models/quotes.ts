@@ -1,0 +1,22 @@
+import type { Quote } from "@yearbook/common/schemas/quotes";
+import type { Db } from "./database/database";
+import { likesOn } from "./likes";
+import type { Tables } from "./tables";
+
+export const quoteLikes = likesOn("quoteLikes", "quotes");
+
+/** In no order. `liked` is about the reader, and false without one. */
+export async function quotesOf(db: Db, classId: string, readerId = ""): Promise<Quote[]> {
+  const rows = await db.selectFrom("quotes").selectAll().where("classId", "=", classId).execute();
+  const likesOf = await quoteLikes.lookup(db, { classId, userId: readerId });
+  return rows.map((row) => Object.assign(row, likesOf(row.id)));
+}
+
+export const quoteById = (db: Db, id: string) =>
+  db.selectFrom("quotes").selectAll().where("id", "=", id).executeTakeFirst();
+
+export const insertQuote = (db: Db, row: Tables["quotes"]) =>
+  db.insertInto("quotes").values(row).execute();
+
+export const deleteQuoteRow = (db: Db, id: string) =>
+  db.deleteFrom("quotes").where("id", "=", id).execute();
