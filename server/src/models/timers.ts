@@ -34,3 +34,37 @@ export const dueTimers = (db: Db, now: string, limit: number) =>
     .orderBy("dueAt")
     .limit(limit)
     .execute();
+
+/**
+ * As `setTimer`, but leaves alone a timer that is due at `notBefore` or later. A burst of calls
+ * then writes once, and does not queue for the timer's row on PostgreSQL.
+ */
+export const postponeTimer = prepared(
+  (db, { classId, kind, subjectId, dueAt, notBefore }: Timer & { notBefore: string }) =>
+    db
+      .insertInto("timers")
+      .columns(["classId", "kind", "subjectId", "dueAt"])
+      .expression(
+        db
+          .selectNoFrom(({ val }) => [
+            val(classId).as("classId"),
+            val(kind).as("kind"),
+            val(subjectId).as("subjectId"),
+            val(dueAt).as("dueAt"),
+          ])
+          .where(({ not, exists }) =>
+            not(
+              exists(
+                db
+                  .selectFrom("timers")
+                  .select("dueAt")
+                  .where((row) => row.and({ classId, kind, subjectId }))
+                  .where("dueAt", ">=", notBefore),
+              ),
+            ),
+          ),
+      )
+      .onConflict((conflict) =>
+        conflict.columns(["classId", "kind", "subjectId"]).doUpdateSet({ dueAt }),
+      ),
+);

@@ -1,3 +1,48 @@
-import type { Feature } from "./route";
+import * as api from "@yearbook/common/endpoints/clothing";
+import * as orderApi from "@yearbook/common/endpoints/orders";
+import * as availability from "../controllers/clothing/availability";
+import { CONFIRMATION_TIMER, sendConfirmation } from "../controllers/clothing/confirmation";
+import { cancelOpenOrders, eraseOrders } from "../controllers/clothing/departures";
+import * as items from "../controllers/clothing/items";
+import * as orders from "../controllers/clothing/orders";
+import * as roster from "../controllers/clothing/roster";
+import * as round from "../controllers/clothing/round";
+import { orderTotals } from "../controllers/clothing/totals";
+import { route, type Feature } from "./route";
 
-export const clothingFeature: Feature = { routes: [] };
+const ITEM = { record: "clothingItems" } as const;
+const ORDER = { record: "orders", lock: "shared" } as const;
+
+export const clothingFeature: Feature = {
+  routes: [
+    route(api.listItems, items.listItems),
+    route(api.createItem, items.createItem),
+    route(api.updateItem, items.updateItem, ITEM),
+    route(api.deleteItem, items.deleteItem, ITEM),
+    route(api.reorderItems, items.reorderItems),
+    route(api.setAvailability, availability.setAvailability, ITEM),
+    route(api.moveOrders, availability.moveOrders, ITEM),
+    route(api.getRound, round.getRound),
+    route(api.setDeadline, round.setDeadline),
+    route(api.closeRound, round.closeRound),
+    route(api.reopenRound, round.reopenRound),
+    route(api.listRoundChanges, round.listRoundChanges),
+    route(orderApi.listOrders, orders.listOrders),
+    route(orderApi.placeOrder, orders.placeOrder, { lock: "shared" }),
+    route(orderApi.updateOrder, orders.updateOrder, ORDER),
+    route(orderApi.cancelOrder, orders.cancelOrder, ORDER),
+    route(orderApi.orderTotals, orderTotals),
+    route(orderApi.getAnswer, roster.getAnswer),
+    route(orderApi.updateAnswer, roster.updateAnswer),
+    route(orderApi.getRoster, roster.getRoster),
+    route(orderApi.sendReminder, roster.sendReminder),
+  ],
+  onMemberRemoved: cancelOpenOrders,
+  onAccountDeleted: eraseOrders,
+  timers: {
+    [CONFIRMATION_TIMER]: sendConfirmation,
+    [round.CLOSING_TIMER]: round.tellOfClosing,
+    [round.REMINDER_TIMER]: async (context, { classId }) =>
+      void (await roster.remindUnanswered(context, classId)),
+  },
+};

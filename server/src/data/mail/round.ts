@@ -1,0 +1,67 @@
+import { formatInstant } from "@yearbook/common/rules/timeZones";
+import type { RoundChange } from "@yearbook/common/schemas/clothing";
+import type { Wordings } from "./frame";
+
+export interface Deadline {
+  deadline: string;
+  timeZone: string;
+}
+
+export const spellDeadline = ({ deadline, timeZone }: Deadline) => ({
+  en: formatInstant(deadline, timeZone, "en"),
+  de: formatInstant(deadline, timeZone, "de"),
+});
+
+const SUBJECTS = {
+  opened: { en: "Clothing orders are open", de: "Die Bestellung der Kleidung läuft" },
+  extended: { en: "The order deadline was extended", de: "Die Bestellfrist wurde verlängert" },
+  shortened: { en: "Ordering closes earlier", de: "Die Bestellung endet früher" },
+  reopened: { en: "Ordering has reopened", de: "Die Bestellung ist wieder geöffnet" },
+};
+
+export function deadlineMail(kind: Exclude<RoundChange["kind"], "closed">, at: Deadline): Wordings {
+  const until = spellDeadline(at);
+  return {
+    en: { subject: SUBJECTS[kind].en, body: `You can order, change or cancel until ${until.en}.` },
+    de: {
+      subject: SUBJECTS[kind].de,
+      body: `Du kannst bis ${until.de} bestellen, ändern oder stornieren.`,
+    },
+  };
+}
+
+export const closedEarlyMail: Wordings = {
+  en: {
+    subject: "Ordering has closed",
+    body: "Your organisers have closed ordering. Orders can no longer be changed.",
+  },
+  de: {
+    subject: "Die Bestellung ist geschlossen",
+    body: "Dein Orga-Team hat die Bestellung geschlossen. Bestellungen lassen sich nicht mehr ändern.",
+  },
+};
+
+export const closedMail = (pieces: number, unanswered: number): Wordings => ({
+  en: {
+    subject: "Ordering has closed: the printer's list is ready",
+    body: `Pieces ordered: ${pieces}\nStudents without an answer: ${unanswered}\n\nYou can now export the list for the printer.`,
+  },
+  de: {
+    subject: "Die Bestellung ist geschlossen: Die Liste für die Druckerei ist bereit",
+    body: `Bestellte Teile: ${pieces}\nPersonen ohne Antwort: ${unanswered}\n\nDu kannst die Liste für die Druckerei jetzt exportieren.`,
+  },
+});
+
+export function reminderMail(at: Deadline): Wordings {
+  const until = spellDeadline(at);
+  return {
+    en: {
+      subject: "Reminder: order your class clothing",
+      body: `Ordering closes on ${until.en}. Please order, or tap “I'm not ordering” so that your organisers know.`,
+    },
+    de: {
+      subject: "Erinnerung: Bestell deine Jahrgangskleidung",
+      body: `Die Bestellung endet am ${until.de}. Bitte bestell oder tippe auf „Ich bestelle nichts“, damit dein Orga-Team Bescheid weiß.`,
+    },
+  };
+}
