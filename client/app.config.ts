@@ -1,0 +1,56 @@
+import type { ExpoConfig } from "expo/config";
+import { version } from "../package.json";
+import palette from "./src/theme/palette.json";
+
+const { APP_ID = "org.example.yearbookplanner", APP_SCHEME = "yearbookplanner" } = process.env;
+
+/** Invitations and mailed links open in the app only when the server is reached over HTTPS. */
+const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = serverUrl?.startsWith("https:") ? [new URL(serverUrl).hostname] : [];
+
+const config: ExpoConfig = {
+  name: "Yearbook Planner",
+  slug: "yearbook-planner",
+  version,
+  scheme: APP_SCHEME,
+  userInterfaceStyle: "automatic",
+  backgroundColor: palette.light.background,
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    // Expo's template and libraries declare these; the system's pickers need none of them.
+    blockedPermissions: [
+      "CAMERA",
+      "RECORD_AUDIO",
+      "SYSTEM_ALERT_WINDOW",
+      "READ_EXTERNAL_STORAGE",
+      "WRITE_EXTERNAL_STORAGE",
+    ].map((name) => `android.permission.${name}`),
+    intentFilters: linkHosts.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: ["/join/", "/app/"].map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
+    })),
+  },
+  web: { bundler: "metro", output: "single" },
+  plugins: [
+    ["expo-localization", { supportedLocales: ["en", "de"] }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: "Choose photos for your profile and your class's albums.",
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+  ],
+};
+
+export default config;

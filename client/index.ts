@@ -1,0 +1,6 @@
+import "./src/services/setUp";
+import "./global.css";
+import { registerRootComponent } from "expo";
+import { App } from "./src/App";
+
+registerRootComponent(App);

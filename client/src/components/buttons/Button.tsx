@@ -1,0 +1,52 @@
+import { ActivityIndicator } from "react-native";
+import { useColours } from "../../theme/theme";
+import { Icon } from "../icons/Icon";
+import { Label } from "../text/Typography";
+import { Touchable } from "./Touchable";
+
+const VARIANTS = {
+  filled: { box: "border-fill bg-fill", tone: "on-fill" },
+  outlined: { box: "border-line", tone: "ink" },
+  destructive: { box: "border-accent", tone: "accent" },
+  text: { box: "border-transparent", tone: "accent" },
+} as const;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => unknown;
+  variant?: keyof typeof VARIANTS;
+  icon?: string;
+  /** Shows a spinner and ignores taps. */
+  busy?: boolean;
+  disabled?: boolean;
+  compact?: boolean;
+  /** Where the label alone does not say what the button acts on. */
+  "aria-label"?: string;
+  className?: string;
+}
+
+/** Unlike Paper's button it wraps a long label, which German and large text need. */
+export function Button(props: ButtonProps) {
+  const { label, onPress, variant = "filled", icon, busy, disabled, compact, className } = props;
+  const { box, tone } = VARIANTS[variant];
+  const colours = useColours();
+  const size = compact ? "min-h-11 px-3 py-1" : "min-h-12 px-4 py-2";
+  return (
+    <Touchable
+      aria-label={props["aria-label"] ?? label}
+      aria-busy={busy}
+      disabled={disabled}
+      onPress={busy ? undefined : onPress}
+      className={`flex-row items-center justify-center gap-2 rounded-xl border-2 ${size} ${box} ${disabled ? "opacity-40" : "opacity-100"} ${className ?? ""}`}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colours[tone]} />
+      ) : (
+        icon && <Icon path={icon} size={20} tone={tone} />
+      )}
+      <Label tone={tone} className="shrink text-center">
+        {label}
+      </Label>
+    </Touchable>
+  );
+}

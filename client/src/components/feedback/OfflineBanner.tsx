@@ -1,0 +1,20 @@
+import { mdiCloudOffOutline } from "@mdi/js";
+import { View } from "react-native";
+import { useIsOnline } from "../../hooks/useIsOnline";
+import { useKitText } from "../../translations/kit";
+import { Icon } from "../icons/Icon";
+import { Caption } from "../text/Typography";
+
+export function OfflineBanner() {
+  const t = useKitText();
+  if (useIsOnline()) return null;
+  return (
+    <View
+      role="status"
+      className="flex-row items-center justify-center gap-2 bg-raised px-4 py-1.5"
+    >
+      <Icon path={mdiCloudOffOutline} size={16} tone="muted" />
+      <Caption className="shrink">{t("errors.offlineBanner")}</Caption>
+    </View>
+  );
+}

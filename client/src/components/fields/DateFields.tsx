@@ -1,0 +1,24 @@
+import type { FieldValues } from "react-hook-form";
+import type { LabelProps } from "../inputs/Labelled";
+import { DatePicker, DateTimePicker } from "../pickers/DatePickers";
+import { useField, type FieldProps } from "./useField";
+
+type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> & LabelProps;
+
+export function DateField<Values extends FieldValues, Output>({
+  form,
+  name,
+  ...picker
+}: Props<Values, Output>) {
+  const { value, onChange, error } = useField<string | null, Values, Output>({ form, name });
+  return <DatePicker {...{ value, onChange, error }} {...picker} />;
+}
+
+export function DateTimeField<Values extends FieldValues, Output>({
+  form,
+  name,
+  ...picker
+}: Props<Values, Output> & { timeZone: string }) {
+  const { value, onChange, error } = useField<string | null, Values, Output>({ form, name });
+  return <DateTimePicker {...{ value, onChange, error }} {...picker} />;
+}

@@ -1,0 +1,22 @@
+import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+
+export interface FieldProps<Values extends FieldValues, Output> {
+  /** What `useForm` returned. */
+  form: { control: Control<Values, unknown, Output> };
+  name: FieldPath<Values>;
+}
+
+/** Binds any control to a form: its value, a setter and its translated error. */
+export function useField<Value, Values extends FieldValues, Output>({
+  form,
+  name,
+}: FieldProps<Values, Output>) {
+  const { field, fieldState } = useController({ control: form.control, name });
+  return {
+    value: field.value as Value,
+    onChange: field.onChange as (value: Value) => void,
+    error: fieldState.error?.message,
+    onBlur: field.onBlur,
+    ref: field.ref,
+  };
+}

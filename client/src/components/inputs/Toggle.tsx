@@ -1,0 +1,57 @@
+import {
+  mdiCheckboxBlankOutline,
+  mdiCheckboxMarked,
+  mdiRadioboxBlank,
+  mdiRadioboxMarked,
+  mdiToggleSwitch,
+  mdiToggleSwitchOffOutline,
+} from "@mdi/js";
+import { View } from "react-native";
+import { Touchable } from "../buttons/Touchable";
+import { Icon } from "../icons/Icon";
+import { Caption, Label } from "../text/Typography";
+
+const MARKS = {
+  checkbox: { on: mdiCheckboxMarked, off: mdiCheckboxBlankOutline, size: 28 },
+  radio: { on: mdiRadioboxMarked, off: mdiRadioboxBlank, size: 28 },
+  switch: { on: mdiToggleSwitch, off: mdiToggleSwitchOffOutline, size: 48 },
+};
+
+export interface ToggleProps {
+  label: string;
+  detail?: string;
+  value: boolean;
+  onChange: (value: boolean) => unknown;
+  kind?: keyof typeof MARKS;
+  /** Padded like a `Row`, for use in a `RowGroup` or a flush `Card`. */
+  inset?: boolean;
+  disabled?: boolean;
+}
+
+/** A whole line that switches, ticks or picks. */
+export function Toggle({
+  label,
+  detail,
+  value,
+  onChange,
+  kind = "switch",
+  inset,
+  disabled,
+}: ToggleProps) {
+  const { on, off, size } = MARKS[kind];
+  return (
+    <Touchable
+      role={kind}
+      aria-checked={value}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      className={`flex-row items-center gap-3 rounded-2xl ${inset ? "min-h-14 px-4 py-1" : "min-h-11"} ${disabled ? "opacity-40" : "opacity-100"}`}
+    >
+      <View className="flex-1">
+        <Label>{label}</Label>
+        {!!detail && <Caption>{detail}</Caption>}
+      </View>
+      <Icon path={value ? on : off} size={size} tone={value ? "accent" : "muted"} />
+    </Touchable>
+  );
+}

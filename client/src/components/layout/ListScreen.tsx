@@ -1,0 +1,78 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactNode, Ref } from "react";
+import { Platform, View } from "react-native";
+import { QueryView, isShowable, type Loadable } from "../feedback/QueryView";
+import { Spinner } from "../feedback/Spinner";
+import { ScreenFrame, usePullToRefresh, type FrameProps } from "./ScreenFrame";
+
+interface Paging {
+  hasNextPage?: boolean;
+  isFetching?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+interface Props<Item> extends FrameProps {
+  /** Gives loading, failure and pull to refresh; one from `useApiPages` also gives paging. */
+  query: Loadable & Paging;
+  items: readonly Item[] | undefined;
+  keyOf: (item: Item) => string;
+  /** Rows are recycled: keep no state in them that belongs to one item. */
+  renderItem: (item: Item, index: number) => ReactNode;
+  /** Stays above the list, as a search field should. */
+  pinned?: ReactNode;
+  /** Scrolls with the list. */
+  header?: ReactNode;
+  empty: ReactNode;
+  columns?: number;
+  listRef?: Ref<FlashListRef<Item>>;
+  listProps?: Partial<FlashListProps<Item>>;
+}
+
+// Each cell has half a gap around it, which keeps columns equal.
+const CONTENT = { paddingHorizontal: 10, paddingTop: 2, paddingBottom: 18 };
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+export function ListScreen<Item>(props: Props<Item>) {
+  const {
+    query,
+    items,
+    keyOf,
+    renderItem,
+    pinned,
+    header,
+    empty,
+    columns,
+    listRef,
+    listProps,
+    ...frame
+  } = props;
+  const pull = usePullToRefresh(() => query.refetch());
+  return (
+    <ScreenFrame {...frame}>
+      <View className="w-full max-w-2xl flex-1 self-center">
+        {!!pinned && <View className="gap-3 px-4 pb-2 pt-1">{pinned}</View>}
+        <FlashList
+          ref={listRef}
+          data={isShowable(query) ? items : []}
+          keyExtractor={keyOf}
+          numColumns={columns}
+          renderItem={({ item, index }) => (
+            <View className="grow p-1.5">{renderItem(item, index)}</View>
+          )}
+          ListHeaderComponent={header ? <View className="gap-4 p-1.5">{header}</View> : null}
+          ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+          ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+          onEndReachedThreshold={1}
+          // FlashList would follow a row that moves, and hide a new first row above the fold.
+          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={CONTENT}
+          {...(Platform.OS !== "web" && pull)}
+          {...listProps}
+        />
+      </View>
+    </ScreenFrame>
+  );
+}

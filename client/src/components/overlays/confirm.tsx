@@ -1,0 +1,58 @@
+import { useEffect, useState } from "react";
+import { useKitText } from "../../translations/kit";
+import { Button } from "../buttons/Button";
+import { Body } from "../text/Typography";
+import { Sheet } from "./Sheet";
+
+interface Question {
+  title: string;
+  /** Names what will be lost. */
+  message: string;
+  /** A specific verb, never "OK". */
+  action: string;
+  cancel?: string;
+  destructive?: boolean;
+}
+
+type OpenQuestion = Question & { resolve: (isConfirmed: boolean) => void };
+
+let show: ((question: OpenQuestion) => void) | undefined;
+
+export const confirm = (question: Question) =>
+  new Promise<boolean>((resolve) => show?.({ ...question, resolve }));
+
+export function ConfirmHost() {
+  const t = useKitText();
+  const [question, setQuestion] = useState<OpenQuestion>();
+  useEffect(() => {
+    show = setQuestion;
+  }, []);
+  if (!question) return null;
+
+  const answer = (isConfirmed: boolean) => () => {
+    setQuestion(undefined);
+    question.resolve(isConfirmed);
+  };
+  return (
+    <Sheet
+      title={question.title}
+      onClose={answer(false)}
+      footer={
+        <>
+          <Button
+            label={question.action}
+            variant={question.destructive ? "destructive" : "filled"}
+            onPress={answer(true)}
+          />
+          <Button
+            label={question.cancel ?? t("cancel")}
+            variant="outlined"
+            onPress={answer(false)}
+          />
+        </>
+      }
+    >
+      <Body>{question.message}</Body>
+    </Sheet>
+  );
+}

@@ -1,0 +1,4 @@
+import { connectionStore } from "../services/connection";
+import { useStore } from "./useStore";
+
+export const useIsOnline = () => useStore(connectionStore) === "online";

@@ -1,0 +1,24 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { PropsWithChildren } from "react";
+import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
+import { ToastHost } from "../components/feedback/toast";
+import { ConfirmHost } from "../components/overlays/confirm";
+import { queryClient } from "../services/queryClient";
+import { DeviceFrame } from "./DeviceFrame";
+import { ThemeProvider } from "./ThemeProvider";
+
+export function AppProviders({ children }: PropsWithChildren) {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <QueryClientProvider client={queryClient}>
+        <DeviceFrame>
+          <ThemeProvider>
+            {children}
+            <ConfirmHost />
+            <ToastHost />
+          </ThemeProvider>
+        </DeviceFrame>
+      </QueryClientProvider>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,95 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
+import { useMemo, useState } from "react";
+import { Header } from "../components/layout/Header";
+import { ReachableWhenFocused } from "../components/layout/ReachableWhenFocused";
+import { useFreshUser } from "../hooks/useFreshUser";
+import { useSession } from "../hooks/useSession";
+import { useAppTheme } from "../theme/theme";
+import { useLanguage } from "../translations/i18n";
+import { useKitText } from "../translations/kit";
+import { guardedScreen } from "./guardedScreen";
+import { linkingFrom, navigationRef, useWantedPath } from "./linking";
+import type { StackScreen } from "./stackScreen";
+import { STACK_SCREENS } from "./stackScreens";
+import { TabNavigator } from "./TabNavigator";
+import type { RootParams } from "./types";
+
+const Stack = createStackNavigator<RootParams>();
+
+const HOMES = {
+  SignIn: guardedScreen({
+    access: "public",
+    load: () => import("../screens/account/SignInScreen"),
+  }),
+  GiveName: guardedScreen({
+    access: "user",
+    load: () => import("../screens/account/GiveNameScreen"),
+  }),
+  Tabs: TabNavigator,
+};
+
+const SCREENS = Object.entries<StackScreen>(STACK_SCREENS).map(([name, screen]) => ({
+  ...screen,
+  name: name as keyof RootParams,
+  component: guardedScreen(screen),
+}));
+
+const STACK_OPTIONS: StackNavigationOptions = {
+  headerMode: "screen",
+  // Without it a browser gives lists no height, and they render every row.
+  cardStyle: { flex: 1 },
+  header: ({ options, navigation, back }) => (
+    <Header
+      title={options.title}
+      onBack={back && navigation.goBack}
+      action={options.headerRight?.({})}
+    />
+  ),
+};
+
+export function RootNavigator() {
+  const t = useKitText();
+  const language = useLanguage();
+  const theme = useAppTheme();
+  const { user } = useSession();
+  const home = !user ? "SignIn" : user.firstName ? "Tabs" : "GiveName";
+  const linking = useMemo(() => linkingFrom(home), [home]);
+  const [isReady, setReady] = useState(false);
+  useFreshUser();
+  useWantedPath(isReady && home === "Tabs");
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme.navigation}
+      linking={linking}
+      onReady={() => setReady(true)}
+      documentTitle={{
+        formatter: (options) => [options?.title, t("appName")].filter(Boolean).join(" · "),
+      }}
+    >
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        screenLayout={({ children }) => <ReachableWhenFocused>{children}</ReachableWhenFocused>}
+      >
+        <Stack.Screen
+          name={home}
+          component={HOMES[home]}
+          options={{ headerShown: home !== "Tabs" }}
+        />
+        {SCREENS.filter(({ access }) => home === "Tabs" || access === "public").map(
+          ({ name, component, title }) => (
+            <Stack.Screen
+              key={name}
+              name={name}
+              navigationKey={home}
+              component={component}
+              options={{ title: title[language] }}
+            />
+          ),
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

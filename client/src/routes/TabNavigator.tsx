@@ -1,0 +1,101 @@
+import {
+  mdiBookOpenPageVariant,
+  mdiBookOpenPageVariantOutline,
+  mdiDotsHorizontalCircle,
+  mdiDotsHorizontalCircleOutline,
+  mdiForum,
+  mdiForumOutline,
+  mdiSchool,
+  mdiSchoolOutline,
+  mdiTshirtCrew,
+  mdiTshirtCrewOutline,
+} from "@mdi/js";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon } from "../components/icons/Icon";
+import { Header } from "../components/layout/Header";
+import { ReachableWhenFocused } from "../components/layout/ReachableWhenFocused";
+import { useSession } from "../hooks/useSession";
+import { useColours } from "../theme/theme";
+import { useKitText } from "../translations/kit";
+import { guardedScreen } from "./guardedScreen";
+import type { TabParams } from "./types";
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TABS = {
+  Start: {
+    icons: [mdiSchool, mdiSchoolOutline],
+    component: guardedScreen({
+      access: "user",
+      load: () => import("../screens/account/StartScreen"),
+    }),
+  },
+  Yearbook: {
+    icons: [mdiBookOpenPageVariant, mdiBookOpenPageVariantOutline],
+    component: guardedScreen({
+      access: "member",
+      load: () => import("../screens/yearbook/YearbookScreen"),
+    }),
+  },
+  Clothing: {
+    icons: [mdiTshirtCrew, mdiTshirtCrewOutline],
+    component: guardedScreen({
+      access: "member",
+      load: () => import("../screens/clothing/ClothingScreen"),
+    }),
+  },
+  Forum: {
+    icons: [mdiForum, mdiForumOutline],
+    component: guardedScreen({
+      access: "member",
+      load: () => import("../screens/forum/ForumScreen"),
+    }),
+  },
+  More: {
+    icons: [mdiDotsHorizontalCircle, mdiDotsHorizontalCircleOutline],
+    component: guardedScreen({ access: "user", load: () => import("../screens/more/MoreScreen") }),
+  },
+} as const;
+
+const IN_A_CLASS = ["Yearbook", "Clothing", "Forum", "More"] as const;
+const WITHOUT_A_CLASS = ["Start", "More"] as const;
+
+export function TabNavigator() {
+  const t = useKitText();
+  const colours = useColours();
+  const { bottom } = useSafeAreaInsets();
+  const names = useSession().schoolClass ? IN_A_CLASS : WITHOUT_A_CLASS;
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <ReachableWhenFocused>{children}</ReachableWhenFocused>}
+      backBehavior="history"
+      screenOptions={{
+        header: ({ options }) => (
+          <Header title={options.title} action={options.headerRight?.({ canGoBack: false })} />
+        ),
+        tabBarHideOnKeyboard: true,
+        tabBarLabelPosition: "below-icon",
+        tabBarInactiveTintColor: colours.muted,
+        tabBarStyle: { height: 60 + bottom, paddingTop: 2 },
+        tabBarLabelStyle: { fontFamily: "System", fontSize: 12, lineHeight: 16, fontWeight: "700" },
+      }}
+    >
+      {names.map((name) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={TABS[name].component}
+          options={{
+            title: t(`tabs.${name}`),
+            tabBarLabel: t(`tabs.${name}`),
+            tabBarAccessibilityLabel: t(`tabs.${name}`),
+            tabBarIcon: ({ focused, color }) => (
+              <Icon path={TABS[name].icons[focused ? 0 : 1]} size={26} colour={color} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

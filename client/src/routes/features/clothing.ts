@@ -1,0 +1,5 @@
+import type { StackScreens } from "../stackScreen";
+
+export type ClothingParams = Record<never, never>;
+
+export const clothingScreens: StackScreens<ClothingParams> = {};

@@ -1,0 +1,5 @@
+import type { StackScreens } from "../stackScreen";
+
+export type ExportsParams = Record<never, never>;
+
+export const exportsScreens: StackScreens<ExportsParams> = {};

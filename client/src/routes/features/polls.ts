@@ -1,0 +1,5 @@
+import type { StackScreens } from "../stackScreen";
+
+export type PollsParams = Record<never, never>;
+
+export const pollsScreens: StackScreens<PollsParams> = {};

@@ -1,0 +1,59 @@
+import {
+  createNavigationContainerRef,
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+} from "@react-navigation/native";
+import { APP_PAGES } from "@yearbook/common/rules/links";
+import { useEffect } from "react";
+import { useStore } from "../hooks/useStore";
+import { wantedPathStore } from "../services/incomingLinks";
+import type { StackScreen } from "./stackScreen";
+import { STACK_SCREENS } from "./stackScreens";
+import type { RootParams } from "./types";
+
+export const navigationRef = createNavigationContainerRef<RootParams>();
+
+const stackPaths = Object.entries<StackScreen>(STACK_SCREENS).map(([name, { path }]) => [
+  name,
+  path,
+]);
+
+const screens = {
+  SignIn: APP_PAGES.signIn,
+  GiveName: "/app/welcome",
+  Tabs: {
+    screens: {
+      Start: "/app/start",
+      Yearbook: APP_PAGES.yearbook,
+      Clothing: APP_PAGES.clothing,
+      Forum: "/app/forum",
+      More: "/app/more",
+    },
+  },
+  ...(Object.fromEntries(stackPaths) as object),
+};
+
+/** `home` lies beneath a page that is opened directly, so that there is a way back. */
+export function linkingFrom(home: keyof RootParams): LinkingOptions<RootParams> {
+  return {
+    prefixes: [],
+    config: { initialRouteName: home, screens },
+    // On phones every link comes in through `wantedPathStore`.
+    getInitialURL: () => null,
+    subscribe: () => undefined,
+  };
+}
+
+/** Opens the page that a link asked for, once the person has signed in. */
+export function useWantedPath(canOpen: boolean) {
+  const path = useStore(wantedPathStore);
+  useEffect(() => {
+    if (!path || !canOpen) return;
+    wantedPathStore.set(null);
+    const state = getStateFromPath<RootParams>(path, { screens });
+    const action = state && getActionFromState(state, { screens });
+    const shownPath = navigationRef.getCurrentRoute()?.path;
+    if (action && shownPath?.split("?")[0] !== path.split("?")[0]) navigationRef.dispatch(action);
+  }, [path, canOpen]);
+}

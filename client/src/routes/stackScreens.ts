@@ -1,0 +1,59 @@
+import { aboutScreens, type AboutParams } from "./features/about";
+import { accountScreens, type AccountParams } from "./features/account";
+import { albumsScreens, type AlbumsParams } from "./features/albums";
+import { broadcastsScreens, type BroadcastsParams } from "./features/broadcasts";
+import { clothingScreens, type ClothingParams } from "./features/clothing";
+import { exportsScreens, type ExportsParams } from "./features/exports";
+import { forumScreens, type ForumParams } from "./features/forum";
+import { ideasScreens, type IdeasParams } from "./features/ideas";
+import { mottosScreens, type MottosParams } from "./features/mottos";
+import { operatorScreens, type OperatorParams } from "./features/operator";
+import { pollsScreens, type PollsParams } from "./features/polls";
+import { printerScreens, type PrinterParams } from "./features/printer";
+import { profilesScreens, type ProfilesParams } from "./features/profiles";
+import { quotesScreens, type QuotesParams } from "./features/quotes";
+import { samplesScreens, type SamplesParams } from "./features/samples";
+import { sponsorsScreens, type SponsorsParams } from "./features/sponsors";
+import { textsScreens, type TextsParams } from "./features/texts";
+import { yearbookScreens, type YearbookParams } from "./features/yearbook";
+import type { StackScreens } from "./stackScreen";
+
+export type FeatureParams = AboutParams &
+  AccountParams &
+  AlbumsParams &
+  BroadcastsParams &
+  ClothingParams &
+  ExportsParams &
+  ForumParams &
+  IdeasParams &
+  MottosParams &
+  OperatorParams &
+  PollsParams &
+  PrinterParams &
+  ProfilesParams &
+  QuotesParams &
+  SamplesParams &
+  SponsorsParams &
+  TextsParams &
+  YearbookParams;
+
+export const STACK_SCREENS: StackScreens<FeatureParams> = {
+  ...aboutScreens,
+  ...accountScreens,
+  ...albumsScreens,
+  ...broadcastsScreens,
+  ...clothingScreens,
+  ...exportsScreens,
+  ...forumScreens,
+  ...ideasScreens,
+  ...mottosScreens,
+  ...operatorScreens,
+  ...pollsScreens,
+  ...printerScreens,
+  ...profilesScreens,
+  ...quotesScreens,
+  ...samplesScreens,
+  ...sponsorsScreens,
+  ...textsScreens,
+  ...yearbookScreens,
+};

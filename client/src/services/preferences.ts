@@ -1,0 +1,15 @@
+import { LANGUAGES, type Language } from "@yearbook/common/schemas/basics";
+import { getLocales } from "expo-localization";
+import { createSavedStore } from "./store";
+
+export type AppearanceChoice = "system" | "light" | "dark";
+export type LanguageChoice = "system" | Language;
+
+export const appearanceStore = createSavedStore<AppearanceChoice>("appearance", "system");
+export const languageStore = createSavedStore<LanguageChoice>("language", "system");
+
+export function resolveLanguage(choice: LanguageChoice): Language {
+  if (choice !== "system") return choice;
+  const spoken = getLocales().map(({ languageCode }) => LANGUAGES.find((l) => l === languageCode));
+  return spoken.find(Boolean) ?? "en";
+}

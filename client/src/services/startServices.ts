@@ -1,0 +1,61 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { getHealth } from "@yearbook/common/endpoints/service";
+import { AppState, Platform } from "react-native";
+import { i18n } from "../translations/i18n";
+import { cacheIndexStore } from "./cacheStorage";
+import { connectionStore } from "./connection";
+import { wipeDataOfLostAccess } from "./deviceData";
+import { watchDeviceNetwork } from "./deviceNetwork";
+import { call } from "./http";
+import { arrivalStore, watchIncomingLinks } from "./incomingLinks";
+import { appearanceStore, languageStore, resolveLanguage } from "./preferences";
+import { clockOffsetStore } from "./serverClock";
+import { chosenClassStore, tokenStore, userStore } from "./session";
+import { sendQueuedWrites, writeQueueStore } from "./writeQueue";
+
+const RETRY_EVERY_MS = 5000;
+
+const SAVED_STORES = [
+  tokenStore,
+  userStore,
+  chosenClassStore,
+  appearanceStore,
+  languageStore,
+  clockOffsetStore,
+  cacheIndexStore,
+  writeQueueStore,
+  arrivalStore,
+];
+
+function applyLanguage() {
+  const language = resolveLanguage(languageStore.get());
+  void i18n.changeLanguage(language);
+  if (Platform.OS === "web") document.documentElement.lang = language;
+}
+
+function followConnection() {
+  // React Query would listen to the browser alone, which knows nothing of our server.
+  onlineManager.setEventListener((setOnline) =>
+    connectionStore.subscribe(() => setOnline(connectionStore.get() === "online")),
+  );
+  onlineManager.subscribe((isOnline) => isOnline && void sendQueuedWrites());
+  watchDeviceNetwork((isConnected) => connectionStore.set(isConnected ? "online" : "disconnected"));
+  setInterval(() => {
+    // The probe's outcome reaches the connection store by itself.
+    if (connectionStore.get() === "unreachable") call(getHealth, {}).catch(() => undefined);
+    else void sendQueuedWrites();
+  }, RETRY_EVERY_MS);
+}
+
+/** Reads what the device has saved, then starts what runs beside the screens. */
+export async function startServices() {
+  // A store that cannot be read keeps its first value, and the app still starts.
+  await Promise.allSettled(SAVED_STORES.map((store) => store.load()));
+  applyLanguage();
+  languageStore.subscribe(applyLanguage);
+  wipeDataOfLostAccess();
+  followConnection();
+  AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+  await watchIncomingLinks();
+  void sendQueuedWrites();
+}

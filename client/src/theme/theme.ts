@@ -1,0 +1,38 @@
+import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
+import { MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
+import colourClasses from "./colourClasses.json";
+import palette from "./palette.json";
+
+export type Scheme = "light" | "dark";
+
+/** The names that work as `bg-…`, `text-…` and `border-…` classes, and in `useColours()`. */
+export type ColourName = keyof typeof colourClasses;
+
+type Role = Exclude<keyof typeof palette.light, "elevation">;
+
+function buildTheme(scheme: Scheme) {
+  const roles = palette[scheme];
+  const paper = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
+  const colours = Object.fromEntries(
+    Object.entries(colourClasses).map(([name, role]) => [name, roles[role as Role]]),
+  ) as Record<ColourName, string>;
+  const navigation: Theme = {
+    ...(scheme === "dark" ? DarkTheme : DefaultTheme),
+    colors: {
+      primary: roles.primary,
+      background: roles.background,
+      card: roles.background,
+      text: roles.onBackground,
+      border: roles.outlineVariant,
+      notification: roles.buttonFill,
+    },
+  };
+  return { ...paper, colors: { ...paper.colors, ...roles }, colours, navigation };
+}
+
+export const THEMES = { light: buildTheme("light"), dark: buildTheme("dark") };
+
+export const useAppTheme = () => useTheme<typeof THEMES.light>();
+
+/** For what takes a colour as a value: drawings, charts and Paper's props. */
+export const useColours = () => useAppTheme().colours;

@@ -1,0 +1,22 @@
+import type { Language } from "@yearbook/common/schemas/basics";
+import type { FlatNamespace, TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+import { i18n } from "./i18n";
+
+/** The keys of the English texts, no more and no fewer, with any wording. */
+export type Translated<Texts> = {
+  [Key in keyof Texts]: Texts[Key] extends string ? string : Translated<Texts[Key]>;
+};
+
+/** Registers a feature's texts when its chunk loads, and gives the hook that reads them. */
+export function defineTexts<Name extends FlatNamespace>(
+  name: Name,
+  texts: Record<Language, object>,
+): () => TFunction<Name> {
+  for (const [language, bundle] of Object.entries(texts)) {
+    i18n.addResourceBundle(language, name, bundle);
+  }
+  return function useTexts() {
+    return useTranslation<FlatNamespace>(name).t as unknown as TFunction<Name>;
+  };
+}

@@ -1,0 +1,28 @@
+import "i18next";
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    defaultNS: "kit";
+    resources: {
+      about: typeof import("./about/en").en;
+      account: typeof import("./account/en").en;
+      albums: typeof import("./albums/en").en;
+      broadcasts: typeof import("./broadcasts/en").en;
+      clothing: typeof import("./clothing/en").en;
+      exports: typeof import("./exports/en").en;
+      forum: typeof import("./forum/en").en;
+      ideas: typeof import("./ideas/en").en;
+      kit: typeof import("./kit/en").en;
+      mottos: typeof import("./mottos/en").en;
+      operator: typeof import("./operator/en").en;
+      polls: typeof import("./polls/en").en;
+      printer: typeof import("./printer/en").en;
+      profiles: typeof import("./profiles/en").en;
+      quotes: typeof import("./quotes/en").en;
+      samples: typeof import("./samples/en").en;
+      sponsors: typeof import("./sponsors/en").en;
+      texts: typeof import("./texts/en").en;
+      yearbook: typeof import("./yearbook/en").en;
+    };
+  }
+}
