@@ -1,11 +1,11 @@
+import { IDEA_LIMITS } from "../limits/ideas";
 import type { MottoState, Words } from "../schemas/ideas";
-
-/** Equal for texts that differ only in case or spacing. Going through upper case equates ß and ss. */
-export const wordsKey = (text: string): string =>
-  text.normalize("NFKC").toLowerCase().toUpperCase().replace(/\s/g, "");
+import { splitDescription } from "./mottos/description";
+import { sameTextKey } from "./mottos/fold";
+import { cleanLine } from "./text";
 
 export const sameWords = (a: Words, b: Words): boolean =>
-  wordsKey(a.text) === wordsKey(b.text) && wordsKey(a.subline) === wordsKey(b.subline);
+  sameTextKey(a.text) === sameTextKey(b.text) && sameTextKey(a.subline) === sameTextKey(b.subline);
 
 /**
  * The listed idea that these words repeat. One pun with two second lines is two ideas, but the pun
@@ -14,6 +14,14 @@ export const sameWords = (a: Words, b: Words): boolean =>
 export const repeatedIdea = <Idea extends Words>(ideas: readonly Idea[], words: Words) =>
   ideas.find((idea) => sameWords(idea, words)) ??
   ideas.find((idea) => sameWords({ ...idea, subline: "" }, words));
+
+/** What saving keeps of an archive entry. Its second line is cut to what the form would accept. */
+export const mottoWords = (motto: { title: string; description: string }): Words => ({
+  text: motto.title,
+  subline: cleanLine(
+    splitDescription(motto.description).tagline.slice(0, IDEA_LIMITS.sublineLength),
+  ),
+});
 
 export const inOneLine = ({ text, subline }: Words): string =>
   subline ? `${text} – ${subline}` : text;

@@ -56,12 +56,14 @@ export async function nameLookup(db: Db, classId: string) {
   return (userId: string | null): string | null => (userId ? (names.get(userId) ?? null) : null);
 }
 
-export async function countMembers(db: Db, classId: string): Promise<number> {
+/** The active members; with `among`, only those of these people. */
+export async function countMembers(db: Db, classId: string, among?: string[]): Promise<number> {
   const { count } = await db
     .selectFrom("memberships")
     .select(({ fn }) => fn.countAll<number>().as("count"))
     .where("classId", "=", classId)
     .where("removed", "=", 0)
+    .$if(among !== undefined, (query) => query.where("userId", "in", among ?? []))
     .executeTakeFirstOrThrow();
   return count;
 }

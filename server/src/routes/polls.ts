@@ -1,3 +1,21 @@
-import type { Feature } from "./route";
+import * as api from "@yearbook/common/endpoints/polls";
+import { CLOSING_TIMER, closeOnTime, requireSameSecret } from "../controllers/polls/lifeCycle";
+import * as rankings from "../controllers/polls/rankings";
+import { route, slowRoute, type Feature } from "./route";
 
-export const pollsFeature: Feature = { routes: [] };
+const poll = { record: "polls" } as const;
+
+export const pollsFeature: Feature = {
+  routes: [
+    route(api.listPolls, rankings.listPolls),
+    route(api.createPoll, rankings.createPoll),
+    route(api.getPoll, rankings.getPoll, poll),
+    route(api.updatePoll, rankings.updatePoll, poll),
+    route(api.deletePoll, rankings.deletePoll, poll),
+    route(api.getBallot, rankings.getBallot, poll),
+    slowRoute(api.castBallot, rankings.castBallot, { ...poll, lock: "shared" }),
+    route(api.getPollResults, rankings.getPollResults, poll),
+  ],
+  onStart: requireSameSecret,
+  timers: { [CLOSING_TIMER]: closeOnTime },
+};

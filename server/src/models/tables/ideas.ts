@@ -8,7 +8,7 @@ export interface IdeasTables {
     text: string;
     /** The second line; empty if there is none. */
     subline: string;
-    /** `wordsKey` of the text. */
+    /** `sameTextKey` of the text. */
     textKey: string;
     /** The archive entry that it was saved from. No foreign key: the idea outlives the entry. */
     mottoId: string | null;

@@ -1,0 +1,105 @@
+import type * as api from "@yearbook/common/endpoints/classMotto";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { inOneLine } from "@yearbook/common/rules/ideas";
+import { compareText } from "@yearbook/common/rules/names";
+import { leaders, ranked, statusAt } from "@yearbook/common/rules/polls";
+import type { MottoOption, MottoVote } from "@yearbook/common/schemas/ideas";
+import { voteOpened } from "../../data/mail/motto";
+import { classById } from "../../models/classes";
+import { ideasWithIds } from "../../models/ideas";
+import {
+  insertMottoVote,
+  latestMottoVote,
+  mottoVoteById,
+  type MottoVoteRow,
+} from "../../models/mottoVotes";
+import { voteCounts } from "../../models/votes";
+import { found, type Controller, type MemberContext, type SlowController } from "../call";
+import { ballotStates, cast, ownChoices, requireOpen } from "../polls/ballot";
+import { discardPoll, draftPoll, steerPoll } from "../polls/lifeCycle";
+import { announce } from "./announce";
+import { isListed } from "./listing";
+
+/** To the ballot, a motto vote is a poll with this one question. */
+const QUESTION = "motto";
+
+const alphabetically = (a: MottoOption, b: MottoOption) => compareText(inOneLine(a), inOneLine(b));
+
+const voteMeant = async ({ db, params }: MemberContext & { params: { id: string } }) =>
+  found(await mottoVoteById(db, params.id));
+
+export async function runningVote({ db, classId, now }: MemberContext) {
+  const vote = await latestMottoVote(db, classId);
+  return vote && statusAt(vote.poll, now) === "open" ? vote : undefined;
+}
+
+async function resultOf({ db, now }: MemberContext, { poll, options }: MottoVoteRow) {
+  if (statusAt(poll, now) !== "closed") return null;
+  const counts = new Map((await voteCounts(db, [poll.id])).map((row) => [row.choiceId, row.count]));
+  const counted = options.map((option) => ({ ...option, count: counts.get(option.id) ?? 0 }));
+  return ranked(counted, alphabetically);
+}
+
+export async function presentVote(call: MemberContext, vote: MottoVoteRow): Promise<MottoVote> {
+  const { poll, options, isRunOff } = vote;
+  const stateOf = await ballotStates(call, [poll]);
+  return { ...stateOf(poll), options, isRunOff, result: await resultOf(call, vote) };
+}
+
+async function open(
+  call: MemberContext,
+  ideas: readonly MottoOption[],
+  { closesAt, isRunOff }: { closesAt?: string | null; isRunOff: boolean },
+) {
+  const { db, classId } = call;
+  if (await runningVote(call)) throw new Refusal("motto_vote_open");
+  const draft = draftPoll(call, { kind: "motto", title: "", questions: "[]" });
+  const poll = await steerPoll(call, draft, { status: "open", closesAt });
+  const options = ideas
+    .map(({ id, text, subline }) => ({ id, text, subline }))
+    .sort(alphabetically);
+  const vote = { poll, options, isRunOff };
+  await insertMottoVote(db, vote);
+  const { timeZone } = await classById(db, classId);
+  const wordings = voteOpened({ options, isRunOff, closesAt: poll.closesAt }, timeZone);
+  await announce(call, { page: "mottoVote", wordings });
+  return presentVote(call, vote);
+}
+
+export const openMottoVote: Controller<typeof api.openMottoVote> = async (call) => {
+  const { ideaIds, closesAt } = call.body;
+  const ideas = (await ideasWithIds(call.db, call.classId, ideaIds)).filter(isListed);
+  if (ideas.length < ideaIds.length) throw new Refusal("unknown_idea");
+  return open(call, ideas, { closesAt, isRunOff: false });
+};
+
+export const openRunOff: Controller<typeof api.openRunOff> = async (call) => {
+  const result = await resultOf(call, await voteMeant(call));
+  if (!result) throw new Refusal("poll_not_closed");
+  const tied = leaders(result);
+  if (tied.length < 2) throw new Refusal("no_tie");
+  return open(call, tied, { closesAt: call.body?.closesAt, isRunOff: true });
+};
+
+export const updateMottoVote: Controller<typeof api.updateMottoVote> = async (call) => {
+  const vote = await voteMeant(call);
+  return presentVote(call, { ...vote, poll: await steerPoll(call, vote.poll, call.body) });
+};
+
+export const deleteMottoVote: Controller<typeof api.deleteMottoVote> = async (call) =>
+  discardPoll(call, (await voteMeant(call)).poll);
+
+export const getMottoChoice: Controller<typeof api.getMottoChoice> = async (call) => {
+  const [choice] = await ownChoices(call, (await voteMeant(call)).poll);
+  return { optionId: choice?.choiceId ?? null };
+};
+
+export const chooseMotto: SlowController<typeof api.chooseMotto> = ({ write }) =>
+  write(async (call) => {
+    const vote = await voteMeant(call);
+    const choiceId = call.body.optionId;
+    requireOpen(call, vote.poll);
+    if (!vote.options.some(({ id }) => id === choiceId)) throw new Refusal("unknown_motto_option");
+    await cast(call, vote.poll, [{ questionId: QUESTION, choiceId }]);
+    return presentVote(call, vote);
+  });

@@ -1,0 +1,89 @@
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { statusAt } from "@yearbook/common/rules/polls";
+import { keyedDigest, newId } from "../../adapters/secrets";
+import { StartError } from "../../config/startError";
+import { deletePollRow, pollById, savePoll, unsealedPolls, type PollRow } from "../../models/polls";
+import { clearTimer, setTimer, type Timer } from "../../models/timers";
+import { hasVotes, scramble } from "../../models/votes";
+import type { Context, MemberContext } from "../call";
+
+export const CLOSING_TIMER = "pollCloses";
+
+const timerOf = ({ classId, id }: PollRow) => ({ classId, kind: CLOSING_TIMER, subjectId: id });
+
+export const fingerprint = ({ services }: Context) => keyedDigest(services.secret, "fingerprint");
+
+export const draftPoll = (
+  { classId, now }: MemberContext,
+  content: Pick<PollRow, "kind" | "title" | "questions">,
+): PollRow => ({
+  id: newId(),
+  classId,
+  ...content,
+  status: "draft",
+  closesAt: null,
+  secretFingerprint: null,
+  createdAt: now,
+});
+
+async function seal({ db, now }: Context, poll: PollRow): Promise<PollRow> {
+  const closesAt = poll.closesAt !== null && poll.closesAt < now ? poll.closesAt : now;
+  const closed = { ...poll, status: "closed" as const, closesAt, secretFingerprint: null };
+  await savePoll(db, closed);
+  await scramble(db, poll.id);
+  await clearTimer(db, timerOf(poll));
+  return closed;
+}
+
+/** Saves the poll with a new status or closing time. Closing is final. */
+export async function steerPoll(
+  context: Context,
+  poll: PollRow,
+  change: Partial<Pick<PollRow, "status" | "closesAt">>,
+): Promise<PollRow> {
+  const { db, now } = context;
+  const current = statusAt(poll, now);
+  const { status = current, closesAt = poll.closesAt } = change;
+  if (current === "closed" && (status !== "closed" || closesAt !== poll.closesAt)) {
+    throw new Refusal("poll_closed");
+  }
+  if (status === "closed") {
+    if (poll.status === "draft") throw new Refusal("poll_not_open");
+    if (poll.status === "open") return seal(context, poll);
+    await savePoll(db, poll);
+    return poll;
+  }
+  const timeMatters = status === "open" || closesAt !== poll.closesAt;
+  if (timeMatters && closesAt !== null && closesAt <= now) throw new Refusal("closing_time_passed");
+  if (status === "draft" && (await hasVotes(db, poll.id))) throw new Refusal("poll_has_votes");
+
+  const isOpen = status === "open";
+  const secretFingerprint = isOpen ? (poll.secretFingerprint ?? fingerprint(context)) : null;
+  const changed = { ...poll, status, closesAt, secretFingerprint };
+  await savePoll(db, changed);
+  if (isOpen && closesAt) await setTimer(db, { ...timerOf(poll), dueAt: closesAt });
+  else await clearTimer(db, timerOf(poll));
+  return changed;
+}
+
+export async function discardPoll({ db }: Context, poll: PollRow): Promise<void> {
+  await clearTimer(db, timerOf(poll));
+  await deletePollRow(db, poll.id);
+}
+
+export async function closeOnTime(context: Context, { subjectId }: Timer): Promise<void> {
+  const poll = await pollById(context.db, subjectId);
+  if (poll?.status === "open") await seal(context, poll);
+}
+
+export async function requireSameSecret(context: Context): Promise<void> {
+  const own = fingerprint(context);
+  const foreign = (poll: PollRow) =>
+    statusAt(poll, context.now) === "open" && poll.secretFingerprint !== own;
+  if ((await unsealedPolls(context.db)).some(foreign)) {
+    throw new StartError(
+      "A vote is open that began under another secret, so a changed vote would count twice: " +
+        "start with the earlier SERVER_SECRET or DATA_DIR/secret, or see docs/secret-votes.md if it is lost.",
+    );
+  }
+}

@@ -1,0 +1,64 @@
+import type { Db } from "./database/database";
+import { prepared } from "./database/prepared";
+import { likesOn } from "./likes";
+import type { MemberKey } from "./members";
+import type { Tables } from "./tables";
+
+export type IdeaRow = Tables["ideas"];
+
+export const ideaLikes = likesOn("ideaLikes", "ideas");
+
+const ideaRows = prepared((db, { id }: { id: string }) =>
+  db.selectFrom("ideas").selectAll().where("id", "=", id),
+);
+
+export const ideaById = async (db: Db, id: string): Promise<IdeaRow | undefined> =>
+  (await ideaRows(db, { id }))[0];
+
+const inClass = (db: Db, classId: string) =>
+  db.selectFrom("ideas").selectAll().where("classId", "=", classId);
+
+/** Hidden and merged ones included, here and below. */
+export const ideasOf = prepared((db, { classId }: { classId: string }) => inClass(db, classId));
+
+export const ideasWithIds = (db: Db, classId: string, ids: readonly string[]) =>
+  inClass(db, classId).where("id", "in", ids).execute();
+
+export const ideasWithTextKey = (db: Db, classId: string, textKey: string) =>
+  inClass(db, classId).where("textKey", "=", textKey).orderBy("id").execute();
+
+export const ideaSavedFrom = (db: Db, classId: string, mottoId: string) =>
+  inClass(db, classId).where("mottoId", "=", mottoId).executeTakeFirst();
+
+export const ideasMergedInto = (db: Db, id: string) =>
+  db.selectFrom("ideas").selectAll().where("mergedIntoId", "=", id).execute();
+
+export const ideaCounts = (db: Db, { classId, userId }: MemberKey) =>
+  db
+    .selectFrom("ideas")
+    .select(({ fn }) => [
+      fn.countAll<number>().as("all"),
+      fn.countAll<number>().filterWhere("authorId", "=", userId).as("own"),
+      fn.countAll<number>().filterWhere("shortlisted", "=", 1).as("shortlisted"),
+    ])
+    .where("classId", "=", classId)
+    .executeTakeFirstOrThrow();
+
+export const insertIdea = (db: Db, row: IdeaRow) => db.insertInto("ideas").values(row).execute();
+
+export const saveIdea = (db: Db, row: IdeaRow) =>
+  db.updateTable("ideas").set(row).where("id", "=", row.id).execute();
+
+export const deleteIdeaRow = (db: Db, id: string) =>
+  db.deleteFrom("ideas").where("id", "=", id).execute();
+
+export const forgetMergedInto = (db: Db, id: string) =>
+  db.deleteFrom("ideas").where("mergedIntoId", "=", id).execute();
+
+/** Takes along what was merged into it before, so that no chain forms. */
+export const markMerged = (db: Db, id: string, mergedIntoId: string) =>
+  db
+    .updateTable("ideas")
+    .set({ mergedIntoId, shortlisted: 0 })
+    .where((row) => row.or({ id, mergedIntoId: id }))
+    .execute();

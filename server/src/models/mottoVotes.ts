@@ -1,0 +1,40 @@
+import type { MottoOption } from "@yearbook/common/schemas/ideas";
+import type { Db } from "./database/database";
+import type { PollRow } from "./polls";
+
+export interface MottoVoteRow {
+  poll: PollRow;
+  options: MottoOption[];
+  isRunOff: boolean;
+}
+
+async function newestWhere(db: Db, column: "id" | "classId", value: string) {
+  const row = await db
+    .selectFrom("mottoVotes")
+    .innerJoin("polls", "polls.id", "mottoVotes.id")
+    .selectAll("polls")
+    .select(["options", "isRunOff"])
+    .where(`mottoVotes.${column}`, "=", value)
+    .orderBy("mottoVotes.id", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  if (!row) return undefined;
+  const { options, isRunOff, ...poll } = row;
+  return { poll, options: JSON.parse(options) as MottoOption[], isRunOff: isRunOff === 1 };
+}
+
+export const mottoVoteById = (db: Db, id: string) => newestWhere(db, "id", id);
+
+/** Only this one can be open. */
+export const latestMottoVote = (db: Db, classId: string) => newestWhere(db, "classId", classId);
+
+export const insertMottoVote = (db: Db, { poll, options, isRunOff }: MottoVoteRow) =>
+  db
+    .insertInto("mottoVotes")
+    .values({
+      id: poll.id,
+      classId: poll.classId,
+      options: JSON.stringify(options),
+      isRunOff: isRunOff ? 1 : 0,
+    })
+    .execute();

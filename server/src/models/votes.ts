@@ -1,0 +1,109 @@
+import { sql } from "kysely";
+import { randomToken } from "../adapters/secrets";
+import { inSlices, lock, type Db } from "./database/database";
+import { prepared } from "./database/prepared";
+import type { Tables } from "./tables";
+
+type VoteRow = Tables["votes"];
+type Voter = Pick<VoteRow, "pollId" | "voterHash">;
+type Receipt = Tables["voterReceipts"];
+export type Choice = Pick<VoteRow, "questionId" | "choiceId">;
+
+export const choicesOf = prepared((db, { pollId, voterHash }: Voter) =>
+  db
+    .selectFrom("votes")
+    .select(["questionId", "choiceId"])
+    .where("pollId", "=", pollId)
+    .where("voterHash", "=", voterHash),
+);
+
+const deleteChoices = prepared((db, { pollId, voterHash }: Voter) =>
+  db.deleteFrom("votes").where("pollId", "=", pollId).where("voterHash", "=", voterHash),
+);
+
+const insertVotes = (db: Db, rows: readonly VoteRow[]) =>
+  inSlices(rows, (slice) => db.insertInto("votes").values(slice).execute());
+
+const addReceipt = prepared((db, { pollId, userId }: Receipt) =>
+  db
+    .insertInto("voterReceipts")
+    .values({ pollId, userId })
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+const deleteReceipt = prepared((db, { pollId, userId }: Receipt) =>
+  db.deleteFrom("voterReceipts").where("pollId", "=", pollId).where("userId", "=", userId),
+);
+
+export async function replaceBallot(db: Db, voter: Voter & Receipt, choices: readonly Choice[]) {
+  const { pollId, voterHash } = voter;
+  // Ballots share the class's lock, and one person may vote from two devices at once.
+  await lock(db, `ballot ${pollId} ${voter.userId}`);
+  await deleteChoices(db, voter);
+  await insertVotes(
+    db,
+    choices.map((choice) => ({ pollId, voterHash, ...choice })),
+  );
+  await (choices.length ? addReceipt : deleteReceipt)(db, voter);
+}
+
+export async function hasVotes(db: Db, pollId: string): Promise<boolean> {
+  const query = db.selectFrom("votes").select("pollId").where("pollId", "=", pollId).limit(1);
+  return (await query.executeTakeFirst()) !== undefined;
+}
+
+const HASH_BYTES = 32;
+
+/** Sorting by a fresh random key is a fair shuffle. */
+const shuffled = <Row>(rows: readonly Row[]) =>
+  rows
+    .map((row) => ({ row, key: randomToken(HASH_BYTES) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1));
+
+/**
+ * Writes a poll's votes and receipts anew, so that neither row order nor transaction ids pair them.
+ * Each vote gets its own random hash: a whole ballot could give its voter away.
+ */
+export async function scramble(db: Db, pollId: string): Promise<void> {
+  const votes = await db.deleteFrom("votes").where("pollId", "=", pollId).returningAll().execute();
+  const receipts = await db
+    .deleteFrom("voterReceipts")
+    .where("pollId", "=", pollId)
+    .returningAll()
+    .execute();
+  await insertVotes(
+    db,
+    shuffled(votes).map(({ row, key }) => ({ ...row, voterHash: key })),
+  );
+  await inSlices(shuffled(receipts), (slice) =>
+    db
+      .insertInto("voterReceipts")
+      .values(slice.map(({ row }) => row))
+      .execute(),
+  );
+}
+
+export const voteCounts = async (db: Db, pollIds: readonly string[]) =>
+  pollIds.length === 0
+    ? []
+    : db
+        .selectFrom("votes")
+        .select(({ fn }) => ["questionId", "choiceId", fn.countAll<number>().as("count")])
+        .where("pollId", "in", pollIds)
+        .groupBy(["questionId", "choiceId"])
+        .execute();
+
+/** For each poll that has receipts: how many, and whether one of them is this person's. */
+export const turnouts = async (db: Db, pollIds: readonly string[], userId: string) =>
+  pollIds.length === 0
+    ? []
+    : db
+        .selectFrom("voterReceipts")
+        .select(({ fn }) => [
+          "pollId",
+          fn.countAll<number>().as("voterCount"),
+          sql<number>`max(case when "userId" = ${userId} then 1 else 0 end)`.as("mine"),
+        ])
+        .where("pollId", "in", pollIds)
+        .groupBy("pollId")
+        .execute();
