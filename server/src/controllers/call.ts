@@ -48,6 +48,10 @@ export interface Upload {
   name: string;
   /** Refuses a file past the endpoint's limit. */
   read(): Promise<Buffer>;
+  /** Like `read`, but only a few uploads at a time are in memory and being worked on. */
+  use<Result>(work: (bytes: Buffer) => Promise<Result>): Promise<Result>;
+  /** The hash of the request's Idempotency-Key, for the controller to recognise a repeat by. */
+  key?: string;
 }
 
 export interface Download {

@@ -47,3 +47,12 @@ export const deleteEntry = (db: Db, id: string) =>
 
 export const deleteEntriesFor = (db: Db, target: string) =>
   db.deleteFrom("outbox").where("target", "=", target).execute();
+
+/** Takes back those of the entries that nobody has begun to deliver. */
+export const withdrawEntries = (db: Db, ids: string[]) =>
+  db
+    .deleteFrom("outbox")
+    .where("id", "in", ids)
+    .where("attempts", "=", 0)
+    .returning("id")
+    .execute();

@@ -1,3 +1,31 @@
-import type { Feature } from "./route";
+import * as api from "@yearbook/common/endpoints/media";
+import * as albums from "../controllers/media/albums";
+import * as documents from "../controllers/media/documents";
+import * as photos from "../controllers/media/photos";
+import { eraseUploads } from "../controllers/media/storage";
+import * as texts from "../controllers/media/texts";
+import { route, slowRoute, type Feature } from "./route";
 
-export const mediaFeature: Feature = { routes: [] };
+export const mediaFeature: Feature = {
+  routes: [
+    route(api.listAlbums, albums.listAlbums),
+    route(api.createAlbum, albums.createAlbum),
+    route(api.getAlbum, albums.getAlbum, { record: "albums" }),
+    route(api.renameAlbum, albums.renameAlbum, { record: "albums" }),
+    route(api.deleteAlbum, albums.deleteAlbum, { record: "albums" }),
+    slowRoute(api.uploadPhoto, albums.uploadPhoto, { record: "albums", recordField: "albumId" }),
+    slowRoute(api.getPhotoFile, photos.getPhotoFile, { record: "photos" }),
+    route(api.deletePhoto, photos.deletePhoto, { record: "photos" }),
+    slowRoute(api.uploadDocument, documents.uploadDocument),
+    slowRoute(api.getDocumentFile, documents.getDocumentFile, { record: "files" }),
+    route(api.listTexts, texts.listTexts),
+    route(api.createText, texts.createText),
+    route(api.getText, texts.getText, { record: "texts" }),
+    route(api.updateText, texts.updateText, { record: "texts" }),
+    route(api.deleteText, texts.deleteText, { record: "texts" }),
+  ],
+  onAccountDeleted: (context, { classId, userId }) =>
+    eraseUploads(context, { classId, uploaderId: userId }),
+  onClassDeleted: (context, classId) => eraseUploads(context, { classId }),
+  onCleanUp: documents.eraseUnusedDocuments,
+};

@@ -1,3 +1,23 @@
-import type { Feature } from "./route";
+import * as api from "@yearbook/common/endpoints/profiles";
+import * as comments from "../controllers/profiles/comments";
+import * as gallery from "../controllers/profiles/gallery";
+import * as myProfile from "../controllers/profiles/myProfile";
+import * as template from "../controllers/profiles/template";
+import { route, slowRoute, type Feature } from "./route";
 
-export const profilesFeature: Feature = { routes: [] };
+export const profilesFeature: Feature = {
+  routes: [
+    route(api.getTemplate, template.getTemplate),
+    route(api.setTemplate, template.setTemplate),
+    route(api.getMyProfile, myProfile.getMyProfile),
+    route(api.saveMyProfile, myProfile.saveMyProfile),
+    slowRoute(api.uploadProfilePhoto, myProfile.uploadProfilePhoto),
+    route(api.listProfiles, gallery.listProfiles),
+    route(api.getProfile, gallery.getProfile, { record: "profiles" }),
+    route(api.deleteProfile, gallery.deleteProfile, { record: "profiles" }),
+    route(api.listComments, comments.listComments, { record: "profiles" }),
+    route(api.createComment, comments.createComment, { record: "profiles" }),
+    route(api.updateComment, comments.updateComment, { record: "comments" }),
+    route(api.deleteComment, comments.deleteComment, { record: "comments" }),
+  ],
+};

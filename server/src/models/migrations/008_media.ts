@@ -6,7 +6,6 @@ const uploadTable = (db: Db, name: string) =>
     .addColumn("uploaderId", "text", ownedBy("users"))
     .addColumn("storageKey", "text", required)
     .addColumn("byteSize", "integer", required)
-    .addColumn("crc32", "integer", required)
     .addColumn("format", "text", required);
 
 export async function createMedia(db: Db): Promise<void> {

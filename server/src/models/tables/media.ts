@@ -4,8 +4,6 @@ import type { DocumentFormat, PhotoFormat, TextKind } from "@yearbook/common/sch
 export interface StoredFile {
   storageKey: string;
   byteSize: number;
-  /** Signed, as both databases' integers are. */
-  crc32: number;
 }
 
 export interface MediaTables {
@@ -17,7 +15,7 @@ export interface MediaTables {
     albumId: string | null;
     profileId: string | null;
     uploaderId: string;
-    /** The upload's Idempotency-Key. */
+    /** The hash of the upload's Idempotency-Key. */
     uploadKey: string | null;
     format: PhotoFormat;
     width: number;

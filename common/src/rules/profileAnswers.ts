@@ -1,0 +1,45 @@
+import { PROFILE_LIMITS } from "../limits/profiles";
+import { Refusal } from "../refusals/refusal";
+import type { Language } from "../schemas/basics";
+import type { Answers, ProfileField } from "../schemas/profiles";
+import { cleanLine } from "./text";
+import { readingsOfDate } from "./typedDates";
+
+export const answerLimit = ({ type }: ProfileField): number =>
+  type === "long" ? PROFILE_LIMITS.longAnswerLength : PROFILE_LIMITS.shortAnswerLength;
+
+/** Why this answer cannot be submitted, if it cannot. A draft may hold anything. */
+export function answerProblem(field: ProfileField, typed = ""): Refusal | undefined {
+  const { label, type } = field;
+  const answer = cleanLine(typed);
+  if (!answer) return field.required ? new Refusal("answer_missing", { label }) : undefined;
+  const limit = answerLimit(field);
+  if (typed.trim().length > limit) return new Refusal("answer_too_long", { label, limit });
+  if (type === "choice" && !field.options?.includes(answer)) {
+    return new Refusal("answer_not_an_option", { label });
+  }
+  const readings = type === "date" ? readingsOfDate(answer).length : 1;
+  if (readings === 1) return undefined;
+  return new Refusal(readings ? "answer_ambiguous_date" : "answer_not_a_date", { label });
+}
+
+/** An answer as classmates and the export show it: every date in one spelling. */
+export function answerInWords(field: ProfileField, answer: string, language: Language): string {
+  const [day, other] = field.type === "date" ? readingsOfDate(answer) : [];
+  return day && !other ? DATE_FORMATS[language]().format(new Date(day)) : answer;
+}
+
+function dateFormat(locale: string) {
+  let format: Intl.DateTimeFormat | undefined;
+  return () => (format ??= new Intl.DateTimeFormat(locale, { dateStyle: "long", timeZone: "UTC" }));
+}
+
+const DATE_FORMATS = { en: dateFormat("en-GB"), de: dateFormat("de") };
+
+/** Leaves out the answers to fields that are no longer asked. */
+export const answersTo = (fields: readonly ProfileField[], answers: Answers): Answers =>
+  Object.fromEntries(fields.flatMap(({ key }) => (answers[key] ? [[key, answers[key]]] : [])));
+
+/** The answers in `next` that differ from those in `known`. */
+export const changedAnswers = (known: Answers, next: Answers): Answers =>
+  Object.fromEntries(Object.entries(next).filter(([key, text]) => text !== (known[key] ?? "")));

@@ -1,0 +1,70 @@
+import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import type { PhotoFormat, PhotoSize } from "@yearbook/common/schemas/media";
+import type { Sharp } from "sharp";
+
+const PREVIEW_PIXELS = 1600;
+const THUMBNAIL_PIXELS = 360;
+
+export interface PreparedPhoto {
+  format: PhotoFormat;
+  width: number;
+  height: number;
+  sizes: Record<PhotoSize, Buffer>;
+}
+
+async function loadSharp() {
+  const { default: sharp } = await import("sharp");
+  sharp.cache(false);
+  sharp.concurrency(1);
+  return sharp;
+}
+
+async function formatOf(bytes: Buffer): Promise<PhotoFormat> {
+  if (bytes.length === 0) throw new Refusal("empty_file");
+  const { fileTypeFromBuffer } = await import("file-type");
+  const extension = (await fileTypeFromBuffer(bytes))?.ext;
+  if (extension === "jpg") return "jpeg";
+  if (extension === "png" || extension === "apng") return "png";
+  throw new Refusal(extension === "heic" ? "photo_is_heic" : "not_a_photo");
+}
+
+function requireSaneSize(
+  format: PhotoFormat,
+  { width, height }: Record<"width" | "height", number>,
+) {
+  const megapixels = MEDIA_LIMITS.megapixels[format];
+  const side = MEDIA_LIMITS.photoSidePixels;
+  if (width * height > megapixels * 1e6 || Math.max(width, height) > side) {
+    throw new Refusal("too_many_pixels", { width, height, megapixels, side });
+  }
+}
+
+const forPrint = (image: Sharp, format: PhotoFormat) =>
+  format === "png"
+    ? image.png({ adaptiveFiltering: true })
+    : // Optimised coding would hold the whole picture in memory to save a few per cent.
+      image.jpeg({ quality: 92, chromaSubsampling: "4:4:4", optimiseCoding: false });
+
+const forScreen = (image: Sharp, width: number, fit: "inside" | "cover") =>
+  image
+    .resize({ width, height: width, fit, withoutEnlargement: true })
+    .flatten({ background: "white" })
+    .jpeg({ quality: 80 })
+    .toBuffer();
+
+const damaged = () => Promise.reject(new Refusal("photo_damaged"));
+
+/** Upright and in sRGB, with none of the original's metadata: sharp copies none unless asked. */
+export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
+  const format = await formatOf(bytes);
+  const sharp = await loadSharp();
+  // Many phones write JPEGs with harmless warnings. The pixel limit is ours, to name the cause.
+  const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
+  const { autoOrient: upright } = await image.metadata().catch(damaged);
+  requireSaneSize(format, upright);
+  const full = await forPrint(image, format).toBuffer().catch(damaged);
+  const preview = await forScreen(sharp(full), PREVIEW_PIXELS, "inside");
+  const thumbnail = await forScreen(sharp(preview), THUMBNAIL_PIXELS, "cover");
+  return { format, ...upright, sizes: { full, preview, thumbnail } };
+}

@@ -1,0 +1,75 @@
+import type * as api from "@yearbook/common/endpoints/media";
+import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { cleanLine } from "@yearbook/common/rules/text";
+import { HOUR, later } from "@yearbook/common/rules/timeZones";
+import { DOCUMENT_FORMATS, type DocumentFormat } from "@yearbook/common/schemas/media";
+import { documentFormatOf } from "../../adapters/documents";
+import { newId } from "../../adapters/secrets";
+import { lockClass } from "../../models/classes";
+import {
+  classesWithUnusedDocuments,
+  deleteUnusedDocuments,
+  documentById,
+  insertDocument,
+  unusedDocumentsOf,
+} from "../../models/documents";
+import { found } from "../call";
+import type { Context, Controller, SlowController, UserContext } from "../call";
+import { removeFiles, storeProvisionally } from "./storage";
+
+/** The name as it was sent, ending in the extension of what the file really is. */
+function documentName(sent: string, format: DocumentFormat): string {
+  const stem = cleanLine(sent).replace(/\.(docx|pdf|txt)$/i, "");
+  const short = [...stem].slice(0, MEDIA_LIMITS.documentNameLength).join("");
+  return `${short || "document"}.${format}`;
+}
+
+async function requireRoom({ db, userId }: UserContext): Promise<void> {
+  const limit = MEDIA_LIMITS.unusedDocumentsPerPerson;
+  if ((await unusedDocumentsOf(db, userId)).length >= limit) {
+    throw new Refusal("too_many_unused_documents", { limit });
+  }
+}
+
+export const uploadDocument: SlowController<typeof api.uploadDocument> = async (call) => {
+  const { classId, userId, file } = call;
+  await requireRoom(call);
+  const id = newId();
+  const storageKey = `${classId}/${id}`;
+  const { keep, ...facts } = await file.use(async (bytes) => ({
+    format: await documentFormatOf(bytes),
+    byteSize: bytes.length,
+    keep: await storeProvisionally(call.services, [[storageKey, bytes]]),
+  }));
+  const name = documentName(file.name, facts.format);
+  const document = { id, classId, uploaderId: userId, storageKey, name, ...facts };
+  await call.write(async (context) => {
+    await requireRoom(context);
+    await insertDocument(context.db, { ...document, createdAt: context.now });
+    await keep(context);
+  });
+  return document;
+};
+
+export const getDocumentFile: Controller<typeof api.getDocumentFile> = async (call) => {
+  const document = found(await documentById(call.db, call.params.id));
+  if (!document.textId && document.uploaderId !== call.userId) throw new Refusal("not_found");
+  return {
+    fileName: document.name,
+    body: await call.services.files.open(document.storageKey),
+    size: document.byteSize,
+    contentType: DOCUMENT_FORMATS[document.format],
+  };
+};
+
+export async function eraseUnusedDocuments(context: Context): Promise<void> {
+  const { db, now } = context;
+  const before = later(now, -MEDIA_LIMITS.unusedDocumentHours * HOUR);
+  for (const { classId } of await classesWithUnusedDocuments(db, before)) {
+    // A text may be taking one of them up at this moment.
+    await lockClass(db, classId);
+    const unused = await deleteUnusedDocuments(db, classId, before);
+    await removeFiles(context, unused);
+  }
+}

@@ -1,0 +1,32 @@
+import type * as api from "@yearbook/common/endpoints/media";
+import { PHOTO_FORMATS } from "@yearbook/common/schemas/media";
+import { photoById } from "../../models/photos";
+import { found, requireAuthorOrOrganiser } from "../call";
+import type { Controller, MemberContext } from "../call";
+import { visibleProfile } from "../profiles/visibility";
+import { erasePhotos, keyOfSize } from "./storage";
+
+async function visiblePhoto(context: MemberContext, id: string) {
+  const photo = found((await photoById(context.db, { id }))[0]);
+  if (photo.profileId) await visibleProfile(context, photo.profileId);
+  return photo;
+}
+
+export const getPhotoFile: Controller<typeof api.getPhotoFile> = async (call) => {
+  const { size } = call.query;
+  const photo = await visiblePhoto(call, call.params.id);
+  const { mediaType, extension } = PHOTO_FORMATS[size === "full" ? photo.format : "jpeg"];
+  return {
+    fileName: `${photo.id}.${extension}`,
+    body: await call.services.files.open(keyOfSize(photo.storageKey, size)),
+    size: size === "full" ? photo.byteSize : undefined,
+    contentType: mediaType,
+    inline: true,
+  };
+};
+
+export const deletePhoto: Controller<typeof api.deletePhoto> = async (call) => {
+  const { id, uploaderId } = await visiblePhoto(call, call.params.id);
+  requireAuthorOrOrganiser(call, uploaderId);
+  await erasePhotos(call, { id });
+};

@@ -1,0 +1,55 @@
+import { HOUR, later } from "@yearbook/common/rules/timeZones";
+import { photoSizeSchema, type PhotoSize } from "@yearbook/common/schemas/media";
+import { deleteDocuments, type DocumentScope } from "../../models/documents";
+import { enqueue, withdrawEntries } from "../../models/outbox";
+import { deletePhotos, type PhotoScope } from "../../models/photos";
+import { newId } from "../../adapters/secrets";
+import type { Context, Services } from "../call";
+
+export const keyOfSize = (storageKey: string, size: PhotoSize) =>
+  size === "full" ? storageKey : `${storageKey}.${size}`;
+
+export const removeFiles = ({ db, now }: Context, files: readonly { storageKey: string }[]) =>
+  enqueue(
+    db,
+    now,
+    files.map(({ storageKey }) => ({ kind: "removeFile", target: storageKey })),
+  );
+
+export async function erasePhotos(context: Context, scope: PhotoScope): Promise<void> {
+  const files = (await deletePhotos(context.db, scope)).flatMap(({ storageKey }) =>
+    photoSizeSchema.options.map((size) => ({ storageKey: keyOfSize(storageKey, size) })),
+  );
+  await removeFiles(context, files);
+}
+
+export const eraseDocuments = async (context: Context, scope: DocumentScope) =>
+  removeFiles(context, await deleteDocuments(context.db, scope));
+
+export async function eraseUploads(context: Context, scope: PhotoScope & DocumentScope) {
+  await erasePhotos(context, scope);
+  await eraseDocuments(context, scope);
+}
+
+/**
+ * Stores files that delete themselves in an hour, so that a refusal or a crash leaves none behind.
+ * The function returned keeps them: call it in the transaction that saves their row.
+ */
+export async function storeProvisionally(
+  { database, files, clock }: Services,
+  contents: readonly (readonly [key: string, bytes: Buffer])[],
+) {
+  const now = clock();
+  const dueAt = later(now, HOUR);
+  const removals = contents.map(
+    ([target]) => ({ id: newId(), kind: "removeFile", target, dueAt }) as const,
+  );
+  await database.write((db) => enqueue(db, now, removals));
+  for (const [key, bytes] of contents) await files.put(key, bytes);
+
+  return async function keep({ db }: Context): Promise<void> {
+    const ids = removals.map(({ id }) => id);
+    const withdrawn = await withdrawEntries(db, ids);
+    if (withdrawn.length < ids.length) throw new Error("An upload expired before it was saved");
+  };
+}

@@ -1,0 +1,57 @@
+import type * as api from "@yearbook/common/endpoints/profiles";
+import { PROFILE_LIMITS } from "@yearbook/common/limits/profiles";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { newId } from "../../adapters/secrets";
+import {
+  changeComment,
+  commentsWhere,
+  deleteCommentRow,
+  insertComment,
+  type CommentRow,
+} from "../../models/comments";
+import { nameLookup } from "../../models/members";
+import { found, requireAuthor, requireAuthorOrOrganiser } from "../call";
+import type { Controller, MemberContext } from "../call";
+import { visibleProfile } from "./visibility";
+
+async function authorNamer({ db, classId }: MemberContext) {
+  const nameOf = await nameLookup(db, classId);
+  return (comment: CommentRow) => ({ ...comment, authorName: nameOf(comment.authorId) });
+}
+
+const commentById = async ({ db }: MemberContext, id: string) =>
+  found((await commentsWhere(db, { id }))[0]);
+
+export const listComments: Controller<typeof api.listComments> = async (call) => {
+  const profile = await visibleProfile(call, call.params.id);
+  const comments = await commentsWhere(call.db, { profileId: profile.id });
+  return { items: comments.map(await authorNamer(call)) };
+};
+
+export const createComment: Controller<typeof api.createComment> = async (call) => {
+  const { db, classId, userId, now } = call;
+  const profile = await visibleProfile(call, call.params.id);
+  if (profile.userId === userId) throw new Refusal("own_profile");
+  const place = { profileId: profile.id, authorId: userId };
+  const limit = PROFILE_LIMITS.commentsPerProfile;
+  if ((await commentsWhere(db, place)).length >= limit) {
+    throw new Refusal("too_many_comments", { limit });
+  }
+  const comment = { id: newId(), classId, ...place, ...call.body, createdAt: now, updatedAt: now };
+  await insertComment(db, comment);
+  return (await authorNamer(call))(comment);
+};
+
+export const updateComment: Controller<typeof api.updateComment> = async (call) => {
+  const comment = await commentById(call, call.params.id);
+  requireAuthor(call, comment.authorId);
+  const change = { text: call.body.text, updatedAt: call.now };
+  await changeComment(call.db, comment.id, change);
+  return (await authorNamer(call))({ ...comment, ...change });
+};
+
+export const deleteComment: Controller<typeof api.deleteComment> = async (call) => {
+  const { id, authorId } = await commentById(call, call.params.id);
+  requireAuthorOrOrganiser(call, authorId);
+  await deleteCommentRow(call.db, id);
+};

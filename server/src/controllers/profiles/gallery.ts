@@ -1,0 +1,42 @@
+import type * as api from "@yearbook/common/endpoints/profiles";
+import { answersTo } from "@yearbook/common/rules/profileAnswers";
+import { activeMembersOf, nameLookup } from "../../models/members";
+import { photosIn } from "../../models/photos";
+import {
+  deleteProfileRow,
+  profileCardsOf,
+  withOwners,
+  type ProfileRow,
+} from "../../models/profiles";
+import { templateOf } from "../../models/profileTemplates";
+import { requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
+import { erasePhotos } from "../media/storage";
+import { visibleProfile } from "./visibility";
+
+export async function shownProfile({ db, classId }: MemberContext, profile: ProfileRow) {
+  const { fields } = await templateOf(db, classId);
+  const photoIds = (await photosIn(db, { profileId: profile.id })).map(({ id }) => id);
+  return { ...profile, answers: answersTo(fields, profile.answers), photoIds };
+}
+
+export const listProfiles: Controller<typeof api.listProfiles> = async ({ db, classId }) => {
+  const members = await activeMembersOf(db, classId);
+  const cards = withOwners(await profileCardsOf(db, classId), members);
+  return {
+    items: cards.map((card) => ({ ...card, name: card.owner.distinctName })),
+    memberCount: members.length,
+  };
+};
+
+export const getProfile: Controller<typeof api.getProfile> = async (call) => {
+  const profile = await visibleProfile(call, call.params.id);
+  const nameOf = await nameLookup(call.db, call.classId);
+  return { ...(await shownProfile(call, profile)), name: nameOf(profile.userId) ?? "" };
+};
+
+export const deleteProfile: Controller<typeof api.deleteProfile> = async (call) => {
+  const { id, userId } = await visibleProfile(call, call.params.id);
+  requireAuthorOrOrganiser(call, userId);
+  await erasePhotos(call, { profileId: id });
+  await deleteProfileRow(call.db, id);
+};

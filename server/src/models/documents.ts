@@ -1,0 +1,54 @@
+import type { ExpressionBuilder } from "kysely";
+import type { Db } from "./database/database";
+import type { Tables } from "./tables";
+
+export type DocumentScope = Partial<Record<"id" | "classId" | "uploaderId", string>>;
+
+const isUsed = ({ exists, selectFrom }: ExpressionBuilder<Tables, "files">) =>
+  exists(selectFrom("texts").select("texts.id").whereRef("texts.fileId", "=", "files.id"));
+
+export const documentById = (db: Db, id: string) =>
+  db
+    .selectFrom("files")
+    .leftJoin("texts", "texts.fileId", "files.id")
+    .selectAll("files")
+    .select("texts.id as textId")
+    .where("files.id", "=", id)
+    .executeTakeFirst();
+
+export const unusedDocumentsOf = (db: Db, uploaderId: string) =>
+  db
+    .selectFrom("files")
+    .select("id")
+    .where("uploaderId", "=", uploaderId)
+    .where((file) => file.not(isUsed(file)))
+    .execute();
+
+export const classesWithUnusedDocuments = (db: Db, before: string) =>
+  db
+    .selectFrom("files")
+    .select("classId")
+    .distinct()
+    .where("createdAt", "<", before)
+    .where((file) => file.not(isUsed(file)))
+    .orderBy("classId")
+    .execute();
+
+export const insertDocument = (db: Db, row: Tables["files"]) =>
+  db.insertInto("files").values(row).execute();
+
+export const deleteDocuments = (db: Db, scope: DocumentScope) =>
+  db
+    .deleteFrom("files")
+    .where((file) => file.and(scope))
+    .returning("storageKey")
+    .execute();
+
+export const deleteUnusedDocuments = (db: Db, classId: string, before: string) =>
+  db
+    .deleteFrom("files")
+    .where("classId", "=", classId)
+    .where("createdAt", "<", before)
+    .where((file) => file.not(isUsed(file)))
+    .returning("storageKey")
+    .execute();

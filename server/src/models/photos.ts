@@ -1,0 +1,50 @@
+import type { Db } from "./database/database";
+import { prepared } from "./database/prepared";
+import type { Tables } from "./tables";
+
+export type PhotoRow = Tables["photos"];
+
+/** Picks photos by what they belong to. */
+export type PhotoScope = Partial<
+  Record<"id" | "classId" | "albumId" | "profileId" | "uploaderId", string>
+>;
+
+export const photoById = prepared((db, { id }: { id: string }) =>
+  db.selectFrom("photos").selectAll().where("id", "=", id),
+);
+
+export const photoByUploadKey = (db: Db, uploaderId: string, uploadKey: string) =>
+  db
+    .selectFrom("photos")
+    .selectAll()
+    .where("uploaderId", "=", uploaderId)
+    .where("uploadKey", "=", uploadKey)
+    .executeTakeFirst();
+
+/** In the order of uploading. */
+export const photosIn = (db: Db, scope: PhotoScope) =>
+  db
+    .selectFrom("photos")
+    .select(["id", "uploaderId", "width", "height"])
+    .where((row) => row.and(scope))
+    .orderBy("id")
+    .execute();
+
+/** All of a class's album photos or profile photos, in the order of uploading. */
+export const photosOfClass = (db: Db, classId: string, owner: "albumId" | "profileId") =>
+  db
+    .selectFrom("photos")
+    .selectAll()
+    .where("classId", "=", classId)
+    .where(owner, "is not", null)
+    .orderBy("id")
+    .execute();
+
+export const insertPhoto = (db: Db, row: PhotoRow) => db.insertInto("photos").values(row).execute();
+
+export const deletePhotos = (db: Db, scope: PhotoScope) =>
+  db
+    .deleteFrom("photos")
+    .where((row) => row.and(scope))
+    .returning("storageKey")
+    .execute();

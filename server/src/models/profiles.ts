@@ -1,0 +1,71 @@
+import { compareNames } from "@yearbook/common/rules/names";
+import type { Answers } from "@yearbook/common/schemas/profiles";
+import type { Db } from "./database/database";
+import type { MemberKey, MemberRow } from "./members";
+import type { Tables } from "./tables";
+
+export type ProfileRow = Omit<Tables["profiles"], "answers"> & { answers: Answers };
+
+const decode = (row: Tables["profiles"]): ProfileRow => ({
+  ...row,
+  answers: JSON.parse(row.answers),
+});
+
+export async function profileWhere(db: Db, scope: { id: string } | MemberKey) {
+  const row = await db
+    .selectFrom("profiles")
+    .selectAll()
+    .where((profile) => profile.and(scope))
+    .executeTakeFirst();
+  return row && decode(row);
+}
+
+const submitted = (db: Db, classId: string) =>
+  db.selectFrom("profiles").where("classId", "=", classId).where("status", "=", "submitted");
+
+export const submittedProfilesOf = async (db: Db, classId: string) =>
+  (await submitted(db, classId).selectAll().execute()).map(decode);
+
+export const profileCardsOf = (db: Db, classId: string) =>
+  submitted(db, classId)
+    .select(({ selectFrom }) => [
+      "id",
+      "userId",
+      selectFrom("photos")
+        .select(({ fn }) => fn.min("photos.id").as("id"))
+        .whereRef("photos.profileId", "=", "profiles.id")
+        .as("photoId"),
+      selectFrom("comments")
+        .select(({ fn }) => fn.countAll<number>().as("count"))
+        .whereRef("comments.profileId", "=", "profiles.id")
+        .$asScalar()
+        .as("commentCount"),
+    ])
+    .execute();
+
+/** Pairs profiles with their owners, by surname. Those of removed members drop out. */
+export function withOwners<Profile extends { userId: string }>(
+  profiles: readonly Profile[],
+  members: readonly MemberRow[],
+) {
+  const byOwner = new Map(profiles.map((profile) => [profile.userId, profile]));
+  return members
+    .flatMap((owner) => {
+      const profile = !owner.removed && byOwner.get(owner.userId);
+      return profile ? [{ ...profile, owner }] : [];
+    })
+    .sort((a, b) => compareNames(a.owner, b.owner));
+}
+
+export function saveProfile(db: Db, profile: ProfileRow) {
+  const row = { ...profile, answers: JSON.stringify(profile.answers) };
+  const { answers, status, updatedAt } = row;
+  return db
+    .insertInto("profiles")
+    .values(row)
+    .onConflict((conflict) => conflict.column("id").doUpdateSet({ answers, status, updatedAt }))
+    .execute();
+}
+
+export const deleteProfileRow = (db: Db, id: string) =>
+  db.deleteFrom("profiles").where("id", "=", id).execute();
