@@ -1,3 +1,14 @@
 import type { RefusalCatalogue } from "./definition";
 
-export const exportsRefusals = {} satisfies RefusalCatalogue;
+export const exportsRefusals = {
+  export_before_deadline: {
+    status: 409,
+    en: "Orders can only be exported after the deadline, once ordering has closed.",
+    de: "Bestellungen lassen sich erst nach der Frist exportieren, wenn die Bestellung geschlossen ist.",
+  },
+  download_link_spent: {
+    status: 404,
+    en: "This download link was already used or has expired. Please start the export again.",
+    de: "Dieser Download-Link wurde schon benutzt oder ist abgelaufen. Bitte starte den Export neu.",
+  },
+} satisfies RefusalCatalogue;

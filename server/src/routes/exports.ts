@@ -1,3 +1,22 @@
-import type { Feature } from "./route";
+import * as api from "@yearbook/common/endpoints/exports";
+import * as printerApi from "@yearbook/common/endpoints/printer";
+import { createExport } from "../controllers/exports/bundle";
+import * as handOuts from "../controllers/exports/handOuts";
+import * as links from "../controllers/exports/links";
+import * as printer from "../controllers/exports/printer";
+import { route, slowRoute, type Feature } from "./route";
 
-export const exportsFeature: Feature = { routes: [] };
+export const exportsFeature: Feature = {
+  routes: [
+    slowRoute(api.createExport, createExport),
+    slowRoute(api.createExportLink, links.createExportLink),
+    slowRoute(api.followDownloadLink, links.followDownloadLink),
+    route(printerApi.getOverview, printer.getOverview),
+    route(printerApi.updatePrinterDetails, printer.updatePrinterDetails),
+    slowRoute(printerApi.createPrinterSheet, printer.createPrinterSheet),
+    route(printerApi.listHandOuts, handOuts.listHandOuts),
+    route(printerApi.tickHandOuts, handOuts.tickHandOuts),
+  ],
+  onAccountDeleted: printer.forgetContact,
+  onCleanUp: links.forgetExpiredLinks,
+};

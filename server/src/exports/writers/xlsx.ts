@@ -6,8 +6,8 @@ export const XLSX_TYPE = "application/vnd.openxmlformats-officedocument.spreadsh
 
 export interface SheetRow {
   cells: readonly Cell[];
-  /** A title or note may run on into the empty cells beside it. */
-  look?: "title" | "note" | "header" | "total";
+  /** A title or note may run on into the cells beside it. A grid's header stands over numbers. */
+  look?: "title" | "note" | "header" | "gridHeader" | "total";
 }
 
 export interface Sheet {
@@ -16,10 +16,17 @@ export interface Sheet {
   rows: readonly SheetRow[];
 }
 
+const HEADER = {
+  fontWeight: "bold",
+  backgroundColor: "#E4E7F0",
+  bottomBorderStyle: "thin",
+} as const;
+
 const LOOKS = {
   title: { fontWeight: "bold", fontSize: 14 },
   note: { textColor: "#555555" },
-  header: { fontWeight: "bold", backgroundColor: "#E4E7F0", bottomBorderStyle: "thin" },
+  header: HEADER,
+  gridHeader: HEADER,
   total: { fontWeight: "bold", topBorderStyle: "thin" },
 } satisfies Record<string, CellObject>;
 
@@ -37,7 +44,9 @@ function typed(cell: Cell, language: Language): CellObject {
   if (typeof cell === "object") {
     return { type: Number, value: cell.cents / 100, format: EURO_FORMATS[language] };
   }
-  const value = typeof cell === "boolean" ? flagWord(cell, language) : cell;
+  const text = typeof cell === "boolean" ? flagWord(cell, language) : cell;
+  // A workbook reads "_x0041_" as the letter A.
+  const value = text.replace(/_(?=x[\da-f]{4}_)/gi, "_x005F_");
   // The text format keeps "3/4" and "=1+1" as typed even after someone edits the cell.
   return { type: String, value, format: "@" };
 }
@@ -61,7 +70,11 @@ export async function writeXlsx(sheets: readonly Sheet[], language: Language): P
     columns: columnWidths(rows),
     stickyRowsCount: rows[0]?.look === "header" ? 1 : 0,
     data: rows.map(({ cells, look }) =>
-      cells.map((cell) => ({ ...typed(cell, language), ...(look && LOOKS[look]) })),
+      cells.map((cell, column) => ({
+        ...typed(cell, language),
+        ...(look && LOOKS[look]),
+        ...(look === "gridHeader" && column > 0 && { align: "right" as const }),
+      })),
     ),
   }));
   return writeXlsxFile(laidOut, { fontFamily: "Calibri", fontSize: 11 }).toBuffer();

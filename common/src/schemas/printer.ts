@@ -1,0 +1,100 @@
+import { z } from "zod";
+import { EXPORT_LIMITS as LIMITS } from "../limits/exports";
+import { idSchema, instantSchema, paragraphs } from "./basics";
+import { itemSchema, optionSchema } from "./clothing";
+
+/** One item's pieces by colour and size. */
+export const gridSchema = itemSchema
+  .pick({
+    name: true,
+    garment: true,
+    priceCents: true,
+    articleNumber: true,
+    printNote: true,
+    minimum: true,
+  })
+  .extend({
+    itemId: z.string(),
+    sizes: z.array(optionSchema),
+    /** One for each colour that was ordered, with a quantity for each size. */
+    rows: z.array(z.object({ colour: optionSchema, quantities: z.array(z.int()), total: z.int() })),
+    sizeTotals: z.array(z.int()),
+    pieces: z.int(),
+    valueCents: z.int(),
+    /** Pieces that are lacking to the minimum. */
+    shortfall: z.int(),
+    /** Pieces in a size or colour that the printer cannot supply. */
+    unavailablePieces: z.int(),
+  });
+export type Grid = z.infer<typeof gridSchema>;
+
+export const listChangesSchema = z.object({
+  quantities: z.array(
+    z.object({ item: z.string(), size: z.string(), colour: z.string(), difference: z.int() }),
+  ),
+  /** Items, sizes and colours that kept their orders under a new name. */
+  renamed: z.array(z.object({ from: z.string(), to: z.string() })),
+});
+export type ListChanges = z.infer<typeof listChangesSchema>;
+
+export const printerListSchema = z.object({
+  number: z.int(),
+  createdAt: instantSchema,
+  pieces: z.int(),
+  /** Against the list before it. Null for the first. */
+  changes: listChangesSchema.nullable(),
+});
+export type PrinterList = z.infer<typeof printerListSchema>;
+
+export const printerDetailsSchema = z.object({
+  contact: paragraphs(LIMITS.contactLength, 0),
+  deliveryDate: z.iso.date().nullable(),
+  note: paragraphs(LIMITS.printerNoteLength, 0),
+});
+export type PrinterDetails = z.infer<typeof printerDetailsSchema>;
+
+export const overviewSchema = z.object({
+  grids: z.array(gridSchema),
+  pieces: z.int(),
+  valueCents: z.int(),
+  people: z.int(),
+  backPrintNames: z.int(),
+  details: printerDetailsSchema,
+  /** Newest first. */
+  lists: z.array(printerListSchema.extend({ outdated: z.boolean() })),
+  /** Null unless the newest list is outdated. */
+  changesSinceLastList: listChangesSchema.nullable(),
+});
+export type Overview = z.infer<typeof overviewSchema>;
+
+export const handOutSchema = z.object({
+  /** The user's id, or the guest's. */
+  id: z.string(),
+  kind: z.enum(["member", "removed", "guest"]),
+  firstName: z.string(),
+  surname: z.string(),
+  namesakeNumber: z.int(),
+  sumCents: z.int(),
+  orders: z.array(
+    z.object({
+      id: z.string(),
+      version: z.int(),
+      item: z.string(),
+      size: z.string(),
+      colour: z.string(),
+      quantity: z.int(),
+      handedOut: z.boolean(),
+    }),
+  ),
+});
+export type HandOut = z.infer<typeof handOutSchema>;
+
+export const ticksSchema = z.object({
+  /** A tick holds for the version that was seen: an order changed later is to hand out again. */
+  orders: z
+    .array(z.object({ id: idSchema, version: z.int32().min(1) }))
+    .min(1)
+    .max(LIMITS.ticksAtOnce),
+  handedOut: z.boolean(),
+});
+export type Ticks = z.infer<typeof ticksSchema>;

@@ -1,0 +1,60 @@
+import { fillPath } from "@yearbook/common/endpoints/endpoint";
+import * as api from "@yearbook/common/endpoints/exports";
+import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { sumOf } from "@yearbook/common/rules/printer/grids";
+import { later } from "@yearbook/common/rules/timeZones";
+import { digest, randomToken } from "../../adapters/secrets";
+import { lockClass } from "../../models/classes";
+import * as links from "../../models/exports/downloadLinks";
+import { membershipOf } from "../../models/members";
+import { sessionById } from "../../models/sessions";
+import type { Context, SlowController } from "../call";
+import { gatherBundle, gatherContent, streamBundle } from "./bundle";
+import { requireClosed } from "./lists";
+
+/** Refuses whatever the download would, because a browser shows no reason for a failed one. */
+export const createExportLink: SlowController<typeof api.createExportLink> = async (call) => {
+  const { classId, sessionId, language } = call;
+  const kinds = [...new Set(call.body.kinds)];
+  if (kinds.includes("orders")) await requireClosed(call);
+  const { uploads, fileName } = await gatherContent(call, kinds);
+  const secret = randomToken(32);
+  await call.write(({ db, now }) => {
+    const expiresAt = later(now, EXPORT_LIMITS.linkSeconds * 1000);
+    const link = { id: digest(secret), classId, sessionId, kinds, language, expiresAt };
+    return links.insertDownloadLink(db, link);
+  });
+  return {
+    path: fillPath(api.followDownloadLink.path, { secret }),
+    fileName,
+    approximateBytes: sumOf(uploads, ({ content }) =>
+      Buffer.isBuffer(content) ? content.length : content.bytes,
+    ),
+  };
+};
+
+export const followDownloadLink: SlowController<typeof api.followDownloadLink> = async (call) => {
+  const { services } = call;
+  const id = digest(call.params.secret);
+  // Anyone may call this, so a wrong link must not cost a transaction.
+  const exists = await links.downloadLinkExists(call.db, id);
+  const link = exists && (await call.write(({ db }) => links.takeDownloadLink(db, id)));
+  if (!link || link.expiresAt <= call.now) throw new Refusal("download_link_spent");
+
+  const { classId, language } = link;
+  const bundle = await call.write(async ({ db }) => {
+    await lockClass(db, classId);
+    const [session] = await sessionById(db, { id: link.sessionId });
+    if (!session) throw new Refusal("not_signed_in");
+    const [membership] = await membershipOf(db, { classId, userId: session.userId });
+    if (!membership || membership.removed) throw new Refusal("not_a_member");
+    if (membership.role !== "organiser") throw new Refusal("organisers_only");
+    return gatherBundle({ services, db, now: services.clock(), classId, language }, link.kinds);
+  });
+  return streamBundle(services, bundle);
+};
+
+export async function forgetExpiredLinks({ db, now }: Context): Promise<void> {
+  await links.deleteExpiredLinks(db, now);
+}

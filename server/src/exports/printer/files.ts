@@ -1,0 +1,24 @@
+import type { Folder } from "../folder";
+import { writeCsv } from "../writers/csv";
+import { writeHandOutList } from "./handOutList";
+import type { PrintJob } from "./job";
+import { orderTable } from "./orderTable";
+import { writePrinterSheet } from "./printerSheet";
+import { WORDS } from "./words";
+import { writeWorkbook } from "./workbook";
+
+const BYTE_ORDER_MARK = "\ufeff";
+
+/** Nothing but the names, one a line, ready to paste into a layout. */
+const writeBackPrintNames = ({ backPrints }: PrintJob) =>
+  Buffer.from(BYTE_ORDER_MARK + backPrints.map(({ name }) => `${name}\r\n`).join(""));
+
+export async function addPrinterFiles(root: Folder, job: PrintJob): Promise<void> {
+  const { files } = WORDS[job.language];
+  const orders = orderTable(job);
+  root.addFile("orders.csv", writeCsv(orders, job.language));
+  root.addFile(files.workbook, await writeWorkbook(job, orders));
+  root.addFile(files.sheet, await writePrinterSheet(job));
+  root.addFile(files.handOut, await writeHandOutList(job));
+  root.addFile(files.backPrint, writeBackPrintNames(job));
+}

@@ -1,0 +1,44 @@
+import type { Grid } from "@yearbook/common/schemas/printer";
+import type { Table } from "../table";
+import { tableSheet, writeXlsx, type SheetRow } from "../writers/xlsx";
+import { itemFacts, itemWarnings, starred } from "./itemNotes";
+import { classTitle, orderedGrids, type PrintJob } from "./job";
+import { WORDS, type Words } from "./words";
+
+const GAP: SheetRow = { cells: [] };
+const note = (text: string): SheetRow => ({ cells: [text], look: "note" });
+
+const gridRows = (grid: Grid, words: Words): SheetRow[] => [
+  GAP,
+  { cells: [grid.name], look: "title" },
+  ...[...itemFacts(grid, words), ...itemWarnings(grid, words)].map(note),
+  { cells: [words.colour, ...grid.sizes.map(starred), words.total], look: "gridHeader" },
+  ...grid.rows.map(({ colour, quantities, total }) => ({
+    cells: [starred(colour), ...quantities, total],
+  })),
+  { cells: [words.total, ...grid.sizeTotals, grid.pieces], look: "total" },
+  { cells: [words.value, { cents: grid.valueCents }] },
+];
+
+export function writeWorkbook(job: PrintJob, orders: Table): Promise<Buffer> {
+  const words = WORDS[job.language];
+  const totals: SheetRow[] = [
+    { cells: [`${words.printOrder} · ${words.list(job.list.number)}`], look: "title" },
+    note(`${job.schoolClass.school} · ${classTitle(job.schoolClass)}`),
+    { cells: [words.quantity, job.pieces] },
+    { cells: [words.value, { cents: job.valueCents }] },
+    ...orderedGrids(job).flatMap((grid) => gridRows(grid, words)),
+  ];
+  const backPrints: Table = {
+    columns: [words.printedName, words.surname, words.firstName],
+    rows: job.backPrints.map(({ name, surname, firstName }) => [name, surname, firstName]),
+  };
+  return writeXlsx(
+    [
+      { name: words.totals, rows: totals },
+      tableSheet(words.orders, orders),
+      tableSheet(words.backPrint, backPrints),
+    ],
+    job.language,
+  );
+}
