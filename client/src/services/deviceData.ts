@@ -1,11 +1,13 @@
 import { removeCached } from "./cacheStorage";
 import { queryClient } from "./queryClient";
+import { forgetSavedFiles } from "./saveFile";
 import { userStore } from "./session";
 import { discardWrites } from "./writeQueue";
 
 function forgetReplies(ownerId: string) {
   queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(ownerId) });
   void removeCached((key) => key.includes(ownerId));
+  forgetSavedFiles();
 }
 
 /**

@@ -6,11 +6,13 @@ import { ApiError, isRefusal, type RefusalReply } from "./apiError";
 import { withClass, type AnyArgs, type CallArgs } from "./callArgs";
 import { connectionStore, noteReachability } from "./connection";
 import { refreshPaths } from "./queryClient";
+import { receivedFile, refusalBody, type ReceivedFile } from "./receivedFile";
 import { noteServerTime } from "./serverClock";
 import { SERVER_URL } from "./serverUrl";
 import { currentClass, endSession, tokenStore } from "./session";
 
 const TIMEOUT_MS = 15_000;
+const FILE_TIMEOUT_MS = 10 * 60_000;
 
 export const http = axios.create({ baseURL: SERVER_URL, validateStatus: null });
 
@@ -49,7 +51,7 @@ function errorFromFailure(failure: unknown): unknown {
 export async function send(
   { method, path }: Pick<Endpoint, "method" | "path">,
   { params, query, body }: AnyArgs,
-  { idempotencyKey, signal, timeoutMs = TIMEOUT_MS }: CallOptions = {},
+  { idempotencyKey, signal, timeoutMs = TIMEOUT_MS, asFile }: CallOptions & { asFile?: true } = {},
 ): Promise<unknown> {
   failIfDisconnected();
   const token = tokenStore.get();
@@ -61,6 +63,7 @@ export async function send(
       data: body,
       signal,
       timeout: timeoutMs,
+      responseType: asFile && "arraybuffer",
       transitional: { clarifyTimeoutError: true },
       headers: {
         ...requestHeaders(),
@@ -71,8 +74,9 @@ export async function send(
     });
     const serverTime: unknown = reply.headers["server-time"];
     if (typeof serverTime === "string") noteServerTime(serverTime);
-    if (reply.status >= 400) throw errorFromReply(reply.status, reply.data);
+    if (reply.status >= 400) throw errorFromReply(reply.status, refusalBody(reply));
     noteReachability(true);
+    if (asFile) return receivedFile(reply);
     return reply.status === 204 ? undefined : reply.data;
   } catch (failure) {
     const error = errorFromFailure(failure);
@@ -89,4 +93,11 @@ export async function send(
 export function call<E extends Endpoint>(endpoint: E, args: CallArgs<E> & CallOptions) {
   const filled = withClass(endpoint, args as AnyArgs, currentClass()?.id);
   return send(endpoint, filled, args) as Promise<OutputOf<E>>;
+}
+
+/** `call` for an endpoint that answers with a file. */
+export function callForFile<E extends Endpoint>(endpoint: E, args: CallArgs<E>) {
+  const filled = withClass(endpoint, args as AnyArgs, currentClass()?.id);
+  const options = { asFile: true, timeoutMs: FILE_TIMEOUT_MS } as const;
+  return send(endpoint, filled, options) as Promise<ReceivedFile>;
 }
