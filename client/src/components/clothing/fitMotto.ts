@@ -1,0 +1,43 @@
+import type { PrintArea } from "./garmentShapes";
+
+const MAX_LINES = 6;
+const MAX_FONT_SIZE = 16;
+export const LINE_HEIGHT = 1.15;
+
+/** In ems of a heavy sans-serif, erring on the wide side: SVG text cannot be measured beforehand. */
+function widthOf(text: string): number {
+  let width = 0;
+  for (const letter of text) {
+    if (/[ .,:;!'’iIjlft]/.test(letter)) width += 0.38;
+    else if (/[mwMW]|[^\0-\u052f\u2010-\u201f]/u.test(letter)) width += 1.05;
+    else width += /\p{Lu}/u.test(letter) ? 0.76 : 0.66;
+  }
+  return width;
+}
+
+function wrap(words: string[], maxWidth: number): string[] {
+  const lines: string[] = [];
+  for (const word of words) {
+    const joined = `${lines.at(-1)} ${word}`;
+    if (lines.length > 0 && widthOf(joined) <= maxWidth) lines[lines.length - 1] = joined;
+    else lines.push(word);
+  }
+  return lines;
+}
+
+/** Breaks a motto into the lines that let it be printed largest. */
+export function fitMotto(motto: string, { width, height }: PrintArea) {
+  const words = motto.split(/\s+/).filter(Boolean);
+  const fullWidth = widthOf(words.join(" "));
+  let best = { lines: [] as string[], fontSize: 0 };
+  for (let parts = 1; parts <= MAX_LINES; parts += 0.5) {
+    const lines = wrap(words, fullWidth / parts);
+    const fontSize = Math.min(
+      MAX_FONT_SIZE,
+      width / Math.max(1, ...lines.map(widthOf)),
+      height / (lines.length * LINE_HEIGHT),
+    );
+    if (fontSize > best.fontSize) best = { lines, fontSize };
+  }
+  return best;
+}
