@@ -1,3 +1,4 @@
+import { mdiFolderZipOutline, mdiTableLarge } from "@mdi/js";
 import type { FeatureParams } from "../../routes/stackScreens";
 
 /** A row takes its label, and who sees it, from the screen's route. */
@@ -10,7 +11,10 @@ const motto: MoreLink[] = [];
 
 const schoolClass: MoreLink[] = [];
 
-const organising: MoreLink[] = [];
+const organising: MoreLink[] = [
+  { screen: "OrderOverview", icon: mdiTableLarge },
+  { screen: "ExportCentre", icon: mdiFolderZipOutline },
+];
 
 const operating: MoreLink[] = [];
 

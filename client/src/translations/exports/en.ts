@@ -1,1 +1,31 @@
-export const en = {} as const;
+export const en = {
+  intro: "Everything you choose comes in one ZIP file, with a spreadsheet for each part.",
+  choose: "What to export",
+  all: "Select all",
+  none: "Select none",
+  kinds: {
+    profiles: "Profiles",
+    comments: "Comments",
+    rankings: "Rankings",
+    quotes: "Quotes",
+    texts: "Texts",
+    albums: "Albums",
+    sponsors: "Sponsors",
+    orders: "Orders",
+  },
+  holds: {
+    profiles: "Submitted ones, with a photo folder per student",
+    comments: "With whose profile it is and who wrote them",
+    rankings: "The results of closed polls",
+    quotes: "With who said them, and their likes",
+    texts: "Course reports, own pages and their documents",
+    albums: "All photos at full size",
+    sponsors: "With amounts, ad sizes and copies",
+    orders: "All files for the clothing printer",
+  },
+  export: "Export",
+  preparing: "Preparing the export",
+  progress: "{{done}} of about {{total}} MB",
+  brokeOff: "The download broke off. Check your connection and free storage, then try again.",
+  started: "The download has started. Your browser shows its progress.",
+} as const;

@@ -1,0 +1,49 @@
+import { mdiAlert } from "@mdi/js";
+import { formatEuros } from "@yearbook/common/rules/money";
+import type { Grid } from "@yearbook/common/schemas/printer";
+import { memo } from "react";
+import { View } from "react-native";
+import { useLanguage } from "../../translations/i18n";
+import { usePrinterText } from "../../translations/printer";
+import { Card } from "../cards/Card";
+import { GarmentDrawing } from "../clothing/GarmentDrawing";
+import { Badge } from "../feedback/Badge";
+import { Caption, Title } from "../text/Typography";
+import { QuantityGrid } from "./QuantityGrid";
+
+export const GridCard = memo(function GridCard({ grid }: { grid: Grid }) {
+  const t = usePrinterText();
+  const language = useLanguage();
+  const { minimum, shortfall, unavailablePieces } = grid;
+  const [favourite] = [...grid.rows].sort((a, b) => b.total - a.total);
+  const price = t("overview.each", { price: formatEuros(grid.priceCents, language) });
+  const warnings = [
+    minimum && shortfall > 0 && t("overview.belowMinimum", { count: shortfall, minimum }),
+    unavailablePieces > 0 && t("unavailable.title", { count: unavailablePieces }),
+  ];
+  return (
+    <Card flush className="gap-2 p-3">
+      <View className="flex-row items-center gap-2">
+        <GarmentDrawing garment={grid.garment} swatch={favourite?.colour.swatch} size={48} />
+        <View className="flex-1">
+          <Title role="heading" aria-level={2}>
+            {grid.name}
+          </Title>
+          <Caption>{[price, grid.articleNumber].filter(Boolean).join(" · ")}</Caption>
+        </View>
+        <View className="items-end pr-1">
+          <Title aria-label={t("pieces", { count: grid.pieces })}>{grid.pieces}</Title>
+          <Caption>{formatEuros(grid.valueCents, language)}</Caption>
+        </View>
+      </View>
+      {warnings.map(
+        (text) => !!text && <Badge key={text} mood="warn" icon={mdiAlert} label={text} />,
+      )}
+      {grid.pieces > 0 ? (
+        <QuantityGrid grid={grid} />
+      ) : (
+        <Caption className="px-1">{t("overview.noOrders")}</Caption>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,57 @@
+import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
+import { printerDetailsSchema, type PrinterDetails } from "@yearbook/common/schemas/printer";
+import { QueryView } from "../../components/feedback/QueryView";
+import { DateField } from "../../components/fields/DateFields";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { TextField } from "../../components/fields/TextField";
+import { Screen } from "../../components/layout/Screen";
+import { Body } from "../../components/text/Typography";
+import { useForm } from "../../hooks/useForm";
+import { useOverview, useSavePrinterDetails } from "../../hooks/usePrinter";
+import type { ScreenProps } from "../../routes/types";
+import { useKitText } from "../../translations/kit";
+import { usePrinterText } from "../../translations/printer";
+
+function DetailsForm({ details, onSaved }: { details: PrinterDetails; onSaved: () => void }) {
+  const t = usePrinterText();
+  const kit = useKitText();
+  const saveDetails = useSavePrinterDetails();
+  const form = useForm(printerDetailsSchema, details);
+  const save = form.submit(async (body) => {
+    await saveDetails.mutateAsync({ body });
+    onSaved();
+  });
+  return (
+    <Screen footer={<SubmitButton form={form} label={kit("save")} onPress={save} />}>
+      <Body tone="muted">{t("details.intro")}</Body>
+      <TextField
+        form={form}
+        name="contact"
+        label={t("details.contact")}
+        hint={t("details.contactHint")}
+        multiline
+        lines={3}
+        limit={EXPORT_LIMITS.contactLength}
+      />
+      <DateField form={form} name="deliveryDate" label={t("details.deliveryDate")} optional />
+      <TextField
+        form={form}
+        name="note"
+        label={t("details.note")}
+        hint={t("details.noteHint")}
+        optional
+        multiline
+        lines={3}
+        limit={EXPORT_LIMITS.printerNoteLength}
+      />
+    </Screen>
+  );
+}
+
+export default function PrinterDetailsScreen({ navigation }: ScreenProps<"PrinterDetails">) {
+  return (
+    <QueryView query={useOverview()}>
+      {({ details }) => <DetailsForm details={details} onSaved={navigation.goBack} />}
+    </QueryView>
+  );
+}
