@@ -3,7 +3,6 @@ import { foldText, sameTextKey } from "./fold";
 /** From this likeness on, a person would ask "isn't that the same one?". */
 export const LOOK_ALIKE = 0.7;
 
-// Nearly every German motto contains "abi", so a few shared letters mean nothing.
 const SHORTEST_TELLING_PART = 6;
 
 interface Shape {
@@ -13,9 +12,10 @@ interface Shape {
 
 function shapeOf(text: string): Shape {
   const letters = foldText(text) || sameTextKey(text);
-  const padded = ` ${letters} `;
+  // Nearly every German motto contains "abi", so it counts as one letter.
+  const padded = ` ${letters.replaceAll("abi", "*")} `;
   const pairs = new Set<string>();
-  for (let at = 0; at <= letters.length; at++) pairs.add(padded.slice(at, at + 2));
+  for (let at = 0; at < padded.length - 1; at++) pairs.add(padded.slice(at, at + 2));
   return { letters, pairs };
 }
 

@@ -32,9 +32,10 @@ const EXACT_SCORE = { title: 100, tags: 55, description: 40 };
 const TYPO_SCORE = { title: 20, tags: 15, description: 5 };
 const WORD_START_BONUS = 12;
 const WORD_END_BONUS = 6;
+const PHRASE_BONUS = 12;
 const WHOLE_TITLE_BONUS = 80;
-const SHORTEST_WITH_TYPO = { title: 4, tags: 5, description: 5 };
-/** Beside exact matches, a misspelt one must be this much of a title, or it is only noise. */
+const SHORTEST_WITH_TYPO = 5;
+/** A misspelt match that is short, or has exact ones beside it, must be this much of its text. */
 const TELLING_SHARE = 0.75;
 const MOST_TERMS = 12;
 
@@ -70,10 +71,11 @@ function matchTerm(entries: readonly Entry[], term: string, titleTyposOnly = fal
   const hasExact = matches.size > 0;
   const find = typoFinder(term);
   for (const name of hasExact || titleTyposOnly ? (["title"] as const) : FIELDS) {
-    if (term.length < SHORTEST_WITH_TYPO[name] + (hasExact ? 1 : 0)) continue;
+    if (term.length < SHORTEST_WITH_TYPO - (hasExact ? 0 : 1)) break;
     for (const entry of entries) {
       const field = entry[name];
-      if (hasExact && term.length + 1 < field.letters.length * TELLING_SHARE) continue;
+      const isMostOfIt = term.length + 1 >= field.letters.length * TELLING_SHARE;
+      if (!isMostOfIt && (hasExact || term.length < SHORTEST_WITH_TYPO)) continue;
       const span = find(field.letters, (each) => name === "title" || isReadable(field, each));
       if (span && !matches.has(entry)) {
         matches.set(entry, matchAt(entry, name, span, TYPO_SCORE[name]));
@@ -104,7 +106,10 @@ function matchQuery(entries: readonly Entry[], words: string[]): Matches {
   // As one term, the query finds a phrase, and forgives a typo in a word too short to have one.
   matchTerm(entries, words.join(""), true).forEach((phrase, entry) => {
     const apart = matches.get(entry);
-    if (apart) phrase.score = Math.max(apart.score, phrase.score) + WORD_START_BONUS;
+    if (apart) {
+      phrase.score = Math.max(apart.score, phrase.score) + PHRASE_BONUS;
+      phrase.found.push(...apart.found);
+    }
     matches.set(entry, phrase);
   });
   return matches;
