@@ -42,7 +42,7 @@ test.each([
   ["dialekt", ["Pens Down"]],
   ["звонок", ["Выпуск 404"]],
   ["%", ["Pens Down"]],
-  ["sport", []],
+  ["isport", []],
   ["405", []],
   ["vegas stille", []],
   [".*", []],
