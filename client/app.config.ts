@@ -1,5 +1,6 @@
 import type { ExpoConfig } from "expo/config";
 import { version } from "../package.json";
+import logo from "./src/components/icons/logo.json";
 import palette from "./src/theme/palette.json";
 
 const { APP_ID = "org.example.yearbookplanner", APP_SCHEME = "yearbookplanner" } = process.env;
@@ -13,6 +14,7 @@ const config: ExpoConfig = {
   slug: "yearbook-planner",
   version,
   scheme: APP_SCHEME,
+  icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   backgroundColor: palette.light.background,
   ios: {
@@ -22,6 +24,11 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: "./assets/adaptiveIcon.png",
+      monochromeImage: "./assets/adaptiveIcon.png",
+      backgroundColor: logo.ground,
+    },
     allowBackup: false,
     // Expo's template and libraries declare these; the system's pickers need none of them.
     blockedPermissions: [
@@ -38,8 +45,17 @@ const config: ExpoConfig = {
       data: ["/join/", "/app/"].map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
     })),
   },
-  web: { bundler: "metro", output: "single" },
+  web: { bundler: "metro", output: "single", favicon: "./assets/roundedIcon.png" },
   plugins: [
+    [
+      "expo-splash-screen",
+      {
+        image: "./assets/roundedIcon.png",
+        imageWidth: 120,
+        backgroundColor: palette.light.background,
+        dark: { backgroundColor: palette.dark.background },
+      },
+    ],
     ["expo-localization", { supportedLocales: ["en", "de"] }],
     ["expo-secure-store", { faceIDPermission: false }],
     [

@@ -1,5 +1,5 @@
 const UNCOMPILED =
-  "react-native|@react-native|expo|@expo|@react-navigation|nativewind|@shopify|standard-navigation";
+  "react-native|@react-native|expo|@expo|@react-navigation|nativewind|@shopify|standard-navigation|color";
 
 const project = (platform) => ({
   displayName: platform,

@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { ErrorBoundary } from "./components/feedback/ErrorBoundary";
 import { AppProviders } from "./provider/AppProviders";
 import { RootNavigator } from "./routes/RootNavigator";
 import { startServices } from "./services/startServices";
@@ -12,7 +13,9 @@ export function App() {
   return (
     isStarted && (
       <AppProviders>
-        <RootNavigator />
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
       </AppProviders>
     )
   );

@@ -21,6 +21,7 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key: string) => void secrets.delete(key),
   };
 });
+jest.mock("expo-screen-orientation", () => ({ OrientationLock: {}, lockAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomBytes }));
 
 // FlashList draws rows only once it knows its size, and Jest lays nothing out.

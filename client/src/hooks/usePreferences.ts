@@ -1,8 +1,19 @@
-import { appearanceStore, languageStore } from "../services/preferences";
+import type { Language } from "@yearbook/common/schemas/basics";
+import {
+  appearanceStore,
+  languageStore,
+  resolveLanguage,
+  type LanguageChoice,
+} from "../services/preferences";
 import { useStore } from "./useStore";
 
 export const useAppearance = () => useStore(appearanceStore);
 export const chooseAppearance = appearanceStore.save;
 
 export const useLanguageChoice = () => useStore(languageStore);
-export const chooseLanguage = languageStore.save;
+
+/** Resolves to the language that the choice means on this device. */
+export async function chooseLanguage(choice: LanguageChoice): Promise<Language> {
+  await languageStore.save(choice);
+  return resolveLanguage(choice);
+}

@@ -9,7 +9,7 @@ import { useAppTheme } from "../theme/theme";
 import { useLanguage } from "../translations/i18n";
 import { useKitText } from "../translations/kit";
 import { guardedScreen } from "./guardedScreen";
-import { linkingFrom, navigationRef, useWantedPath } from "./linking";
+import { linkingFrom, navigationRef, useIncomingLinks } from "./linking";
 import type { StackScreen } from "./stackScreen";
 import { STACK_SCREENS } from "./stackScreens";
 import { TabNavigator } from "./TabNavigator";
@@ -57,7 +57,7 @@ export function RootNavigator() {
   const linking = useMemo(() => linkingFrom(home), [home]);
   const [isReady, setReady] = useState(false);
   useFreshUser();
-  useWantedPath(isReady && home === "Tabs");
+  useIncomingLinks(isReady && home === "Tabs");
 
   return (
     <NavigationContainer

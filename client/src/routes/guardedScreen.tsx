@@ -2,6 +2,7 @@ import { mdiLockOutline } from "@mdi/js";
 import { refusalText } from "@yearbook/common/refusals/refusal";
 import type { ComponentType } from "react";
 import { EmptyState } from "../components/feedback/EmptyState";
+import { ErrorBoundary } from "../components/feedback/ErrorBoundary";
 import { lazyComponent } from "../components/layout/lazyComponent";
 import { useSession } from "../hooks/useSession";
 import { useLanguage } from "../translations/i18n";
@@ -25,8 +26,13 @@ export function guardedScreen({ access, load }: Pick<StackScreen, "access" | "lo
     const t = useKitText();
     const language = useLanguage();
     const { allowed, schoolClass } = useSession();
-    if (allowed[access])
-      return <Content key={isOfClass ? schoolClass?.id : undefined} {...props} />;
+    if (allowed[access]) {
+      return (
+        <ErrorBoundary key={isOfClass ? schoolClass?.id : undefined}>
+          <Content {...props} />
+        </ErrorBoundary>
+      );
+    }
     const reason = refusalText(REASONS[access], language);
     return <EmptyState icon={mdiLockOutline} title={t("errors.notAllowed")} text={reason} />;
   };

@@ -7,7 +7,8 @@ import {
 import { APP_PAGES } from "@yearbook/common/rules/links";
 import { useEffect } from "react";
 import { useStore } from "../hooks/useStore";
-import { wantedPathStore } from "../services/incomingLinks";
+import { changeArrival, openedInvitationStore, wantedPathStore } from "../services/incomingLinks";
+import { chosenClassStore, userStore } from "../services/session";
 import type { StackScreen } from "./stackScreen";
 import { STACK_SCREENS } from "./stackScreens";
 import type { RootParams } from "./types";
@@ -45,15 +46,34 @@ export function linkingFrom(home: keyof RootParams): LinkingOptions<RootParams> 
   };
 }
 
-/** Opens the page that a link asked for, once the person has signed in. */
-export function useWantedPath(canOpen: boolean) {
+function showPath(path: string) {
+  const isShown = navigationRef.getCurrentRoute()?.path?.split("?")[0] === path.split("?")[0];
+  const state = getStateFromPath<RootParams>(path, { screens });
+  const action = state && getActionFromState(state, { screens });
+  if (action && !isShown && path !== screens.GiveName) navigationRef.dispatch(action);
+}
+
+function showInvitation(code: string) {
+  const ownClass = userStore.get()?.classes.find(({ inviteCode }) => inviteCode === code);
+  if (ownClass) void chosenClassStore.save(ownClass.id);
+  else navigationRef.navigate("JoinClass", { code });
+}
+
+/** Opens the page or invitation that a link asked for, once the person has signed in. */
+export function useIncomingLinks(canOpen: boolean) {
   const path = useStore(wantedPathStore);
+  const openedCode = useStore(openedInvitationStore);
+
   useEffect(() => {
     if (!path || !canOpen) return;
     wantedPathStore.set(null);
-    const state = getStateFromPath<RootParams>(path, { screens });
-    const action = state && getActionFromState(state, { screens });
-    const shownPath = navigationRef.getCurrentRoute()?.path;
-    if (action && shownPath?.split("?")[0] !== path.split("?")[0]) navigationRef.dispatch(action);
+    showPath(path);
   }, [path, canOpen]);
+
+  useEffect(() => {
+    if (!openedCode || !canOpen) return;
+    openedInvitationStore.set(null);
+    void changeArrival({ inviteCode: undefined });
+    showInvitation(openedCode);
+  }, [openedCode, canOpen]);
 }

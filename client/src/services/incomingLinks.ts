@@ -21,6 +21,9 @@ export const mailedCodeStore = createStore<{ email: string; code: string } | nul
 /** The page that a link asked for. The navigator opens it as soon as the person may see it. */
 export const wantedPathStore = createStore<string | null>(null);
 
+/** The invitation that this tab is still to follow. The saved one would open in all of them. */
+export const openedInvitationStore = createStore<string | null>(null);
+
 export const inviteCodeIn = (link: string) => /\/join\/([\w-]+)/.exec(link)?.[1];
 
 /** Follows a path of the app, from a link or a tapped notification. */
@@ -34,8 +37,10 @@ export function openPath(link: string) {
 
   if (classId) void chosenClassStore.save(classId);
   if (email && code) mailedCodeStore.set({ email, code });
-  if (inviteCode) void changeArrival({ inviteCode });
-  else if (pathname.startsWith("/app/") && pathname !== APP_PAGES.signIn) {
+  if (inviteCode) {
+    void changeArrival({ inviteCode });
+    openedInvitationStore.set(inviteCode);
+  } else if (pathname.startsWith("/app/") && pathname !== APP_PAGES.signIn) {
     const query = searchParams.toString();
     wantedPathStore.set(query ? `${pathname}?${query}` : pathname);
   }

@@ -1,12 +1,4 @@
-/** "Müller", "Mueller" and "muller" fold to the same letters. */
-const fold = (text: string) =>
-  text
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .replace(/ß/g, "ss")
-    .replace(/ı/g, "i")
-    .replace(/([aou])e/g, "$1");
+import { foldWords } from "@yearbook/common/rules/mottos/fold";
 
 /** Those whose name holds every typed word, in any order. */
 export function searchPeople<Person>(
@@ -14,9 +6,9 @@ export function searchPeople<Person>(
   typed: string,
   nameOf: (person: Person) => string,
 ): Person[] {
-  const words = fold(typed).split(/\s+/);
+  const words = foldWords(typed).split(" ");
   return people.filter((person) => {
-    const name = fold(nameOf(person));
+    const name = foldWords(nameOf(person));
     return words.every((word) => name.includes(word));
   });
 }

@@ -1,12 +1,26 @@
+import { Button } from "../../components/buttons/Button";
 import { Screen } from "../../components/layout/Screen";
-import { Display } from "../../components/text/Typography";
-import { useKitText } from "../../translations/kit";
+import { useSignOut, useUpdateMe } from "../../hooks/useAccount";
+import { useMe } from "../../hooks/useSession";
+import { useAccountText } from "../../translations/account";
+import { Greeting } from "./Greeting";
+import { NameForm } from "./NameForm";
 
 export default function GiveNameScreen() {
-  const t = useKitText();
+  const t = useAccountText();
+  const me = useMe();
+  const updateMe = useUpdateMe();
+  const signOut = useSignOut();
   return (
     <Screen centred>
-      <Display>{t("appName")}</Display>
+      <Greeting title={t("name.title")} text={t("name.why")} />
+      <NameForm
+        isOwn
+        name={me}
+        action={t("name.next")}
+        onSave={(body) => updateMe.mutateAsync({ body })}
+      />
+      <Button variant="text" label={t("settings.signOut")} onPress={signOut} />
     </Screen>
   );
 }

@@ -1,12 +1,23 @@
 import { Screen } from "../../components/layout/Screen";
-import { Display } from "../../components/text/Typography";
-import { useKitText } from "../../translations/kit";
+import { usePendingSignIn } from "../../hooks/useSignIn";
+import { CodeStep } from "./CodeStep";
+import { EmailStep } from "./EmailStep";
 
 export default function SignInScreen() {
-  const t = useKitText();
+  const { inviteCode, sentTo, mailed } = usePendingSignIn();
+  const email = mailed?.email ?? sentTo;
   return (
     <Screen centred>
-      <Display>{t("appName")}</Display>
+      {email ? (
+        <CodeStep
+          key={mailed?.code}
+          email={email}
+          mailedCode={mailed?.code}
+          wasAskedForHere={email === sentTo}
+        />
+      ) : (
+        <EmailStep inviteCode={inviteCode} />
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,16 @@
 import { Screen } from "../../components/layout/Screen";
-import { Display } from "../../components/text/Typography";
-import { useKitText } from "../../translations/kit";
+import { useMe } from "../../hooks/useSession";
+import { useAccountText } from "../../translations/account";
+import { Greeting } from "./Greeting";
+import { NewClassRows } from "./NewClassRows";
 
 export default function StartScreen() {
-  const t = useKitText();
+  const t = useAccountText();
+  const me = useMe();
   return (
     <Screen centred>
-      <Display>{t("appName")}</Display>
+      <Greeting title={t("start.title", { name: me.firstName })} text={t("start.text")} />
+      <NewClassRows />
     </Screen>
   );
 }

@@ -34,6 +34,8 @@ export const de: Translated<typeof en> = {
     offlineBanner: "Offline – du siehst den letzten Stand",
     timeout: "Der Server braucht zu lange. Bitte versuche es noch einmal.",
     unexpected: "Etwas ist schiefgegangen. Bitte versuche es noch einmal.",
+    crashed: "Diese Seite ist abgestürzt",
+    crashedHint: "Alles Gespeicherte ist sicher. Versuche es erneut oder geh zurück.",
     notLoaded: "Das konnte nicht geladen werden",
     notAllowed: "Diese Seite ist nicht für dich",
   },

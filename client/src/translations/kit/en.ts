@@ -31,6 +31,8 @@ export const en = {
     offlineBanner: "Offline – showing what was last loaded",
     timeout: "The server is taking too long to answer. Please try again.",
     unexpected: "Something went wrong. Please try again.",
+    crashed: "This page stopped working",
+    crashedHint: "Everything that you saved is safe. Try again, or go back.",
     notLoaded: "This could not be loaded",
     notAllowed: "This page is not for you",
   },

@@ -1,0 +1,91 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { instantInputSchema, line } from "@yearbook/common/schemas/basics";
+import { TimePickerModal } from "react-native-paper-dates";
+import { z } from "zod";
+import { TIMEOUT, navigationRef, renderScreen, serve } from "../../../test/render";
+import { useApiMutation } from "../../hooks/useApiMutation";
+import { useForm } from "../../hooks/useForm";
+import { DateTimeField } from "./DateFields";
+import { EuroField } from "./NumberFields";
+import { SubmitButton } from "./SubmitButton";
+import { TextField } from "./TextField";
+
+const schema = z.object({ name: line(10), priceCents: z.int(), deadline: instantInputSchema });
+const ADD = {
+  method: "POST",
+  path: "/things",
+  summary: "",
+  access: "member",
+  body: schema,
+} as const;
+
+function Form() {
+  const add = useApiMutation(ADD);
+  const form = useForm(schema, { name: "", deadline: "2027-03-28T10:00:00.000Z" });
+  return (
+    <>
+      <TextField form={form} name="name" label="Name" />
+      <EuroField form={form} name="priceCents" label="Price" />
+      <DateTimeField form={form} name="deadline" label="Deadline" timeZone="Europe/Berlin" />
+      <SubmitButton
+        form={form}
+        label="Save"
+        onPress={form.submit((body) => add.mutateAsync({ body }))}
+      />
+    </>
+  );
+}
+
+const type = (label: string, text: string) =>
+  fireEvent.changeText(screen.getByLabelText(label), text);
+const press = (name: string | RegExp) => fireEvent.press(screen.getByRole("button", { name }));
+
+async function pickTime(hours: number, minutes: number) {
+  press(/Deadline: time/);
+  const picker = await waitFor(() => screen.UNSAFE_getByType((TimePickerModal as any).type));
+  act(() => picker.props.onConfirm({ hours, minutes }));
+}
+
+test("errors are sentences in the person's language", async () => {
+  await renderScreen(Form, { language: "de" });
+  type("Name", "Far too long a name");
+  type("Price", "cheap");
+  press("Save");
+  expect(await screen.findByText("Verwende höchstens 10 Zeichen.")).toBeOnTheScreen();
+  expect(screen.getByText("Gib einen Betrag wie 29,90 ein.")).toBeOnTheScreen();
+});
+
+test("a skipped hour is refused, and a retry after a timeout repeats the same request", async () => {
+  const timedOut = serve(ADD, TIMEOUT);
+  await renderScreen(Form);
+  type("Name", "Hoodie");
+  type("Price", "29,9 €");
+  await pickTime(2, 30);
+  await screen.findByText(/02:30 does not exist on that day/);
+  await act(async () => press("Save"));
+  expect(timedOut).toEqual([]);
+
+  await pickTime(23, 59);
+  press("Save");
+  await screen.findByText(/taking too long/);
+  const sent = serve(ADD, {});
+  press("Save");
+  press("Save");
+  await waitFor(() => expect(sent).toHaveLength(1));
+  expect(sent[0].body).toEqual({
+    name: "Hoodie",
+    priceCents: 2990,
+    deadline: "2027-03-28T21:59:00.000Z",
+  });
+  expect(sent[0].headers["Idempotency-Key"]).toBe(timedOut[0].headers["Idempotency-Key"]);
+});
+
+test("leaving a changed form asks first", async () => {
+  await renderScreen(Form);
+  type("Name", "Hoodie");
+  await act(async () => navigationRef.goBack());
+  await screen.findByText("Discard your changes?");
+  expect(navigationRef.getCurrentRoute()?.name).toBe("Tested");
+  await act(async () => press("Discard"));
+  expect(navigationRef.getCurrentRoute()?.name).toBe("Tabs");
+});

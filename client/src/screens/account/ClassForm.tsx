@@ -1,0 +1,59 @@
+import { newClassSchema } from "@yearbook/common/schemas/accounts";
+import type { z } from "zod";
+import { ChoiceField } from "../../components/fields/ChoiceFields";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { TextField } from "../../components/fields/TextField";
+import { Screen } from "../../components/layout/Screen";
+import { useForm } from "../../hooks/useForm";
+import { serverNow } from "../../hooks/useServerNow";
+import { useAccountText } from "../../translations/account";
+
+type ClassDetails = z.infer<typeof newClassSchema>;
+
+interface Props {
+  details?: ClassDetails;
+  action: string;
+  onSave: (details: ClassDetails) => Promise<unknown>;
+}
+
+const AUGUST = 7;
+
+/** From August on, the next class to graduate is next year's. */
+function nextGraduation() {
+  const today = new Date(serverNow());
+  return today.getFullYear() + (today.getMonth() >= AUGUST ? 1 : 0);
+}
+
+export function ClassForm({ details, action, onSave }: Props) {
+  const t = useAccountText();
+  const next = nextGraduation();
+  const { school = "", label = "", year = next } = details ?? {};
+  const years = [...new Set([year, next, next + 1, next + 2, next + 3])].sort();
+  const form = useForm(newClassSchema, { school, year, label });
+  const save = form.submit(onSave);
+  return (
+    <Screen footer={<SubmitButton form={form} label={action} onPress={save} />}>
+      <TextField
+        form={form}
+        name="school"
+        label={t("schoolClass.school")}
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("label")}
+      />
+      <ChoiceField
+        form={form}
+        name="year"
+        label={t("schoolClass.year")}
+        choices={years.map((value) => ({ value, label: String(value) }))}
+      />
+      <TextField
+        form={form}
+        name="label"
+        label={t("schoolClass.label")}
+        hint={t("schoolClass.labelHint")}
+        onSubmitEditing={save}
+      />
+    </Screen>
+  );
+}

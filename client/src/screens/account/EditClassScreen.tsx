@@ -1,0 +1,21 @@
+import { useUpdateClass } from "../../hooks/useClasses";
+import { useCurrentClass } from "../../hooks/useSession";
+import type { ScreenProps } from "../../routes/types";
+import { useKitText } from "../../translations/kit";
+import { ClassForm } from "./ClassForm";
+
+export default function EditClassScreen({ navigation }: ScreenProps<"EditClass">) {
+  const kit = useKitText();
+  const schoolClass = useCurrentClass();
+  const updateClass = useUpdateClass();
+  return (
+    <ClassForm
+      details={schoolClass}
+      action={kit("save")}
+      onSave={async (body) => {
+        await updateClass.mutateAsync({ body });
+        navigation.goBack();
+      }}
+    />
+  );
+}

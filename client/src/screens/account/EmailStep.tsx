@@ -1,0 +1,89 @@
+import { signInRequestSchema } from "@yearbook/common/schemas/accounts";
+import { View } from "react-native";
+import { Button } from "../../components/buttons/Button";
+import { showToast } from "../../components/feedback/toast";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { TextField } from "../../components/fields/TextField";
+import { Caption } from "../../components/text/Typography";
+import { isRefusal, useErrorText } from "../../hooks/useErrorText";
+import { useForm } from "../../hooks/useForm";
+import {
+  forgetInvitation,
+  sendCode,
+  signInToDemo,
+  useDemoAccounts,
+  useInvitation,
+} from "../../hooks/useSignIn";
+import { useSlowCall } from "../../hooks/useSlowCall";
+import { useAccountText } from "../../translations/account";
+import { useKitText } from "../../translations/kit";
+import { useMoreLinks } from "../more/useMoreLinks";
+import { Greeting } from "./Greeting";
+import { InvitedClass } from "./InvitedClass";
+import { SlowNotice } from "./SlowNotice";
+
+export function EmailStep({ inviteCode }: { inviteCode?: string }) {
+  const t = useAccountText();
+  const kit = useKitText();
+  const slowCall = useSlowCall();
+  const invitation = useInvitation(inviteCode);
+  const publicLinks = useMoreLinks("about");
+  const form = useForm(signInRequestSchema, { email: "" }, { guard: false });
+  const send = form.submit(async ({ email }) => {
+    if (isRefusal(invitation.error)) await forgetInvitation();
+    await slowCall.watch(() => sendCode(email));
+  });
+
+  return (
+    <>
+      <Greeting title={kit("appName")} text={t("signIn.tagline")} />
+      {!!inviteCode && <InvitedClass inviteCode={inviteCode} />}
+      <TextField
+        form={form}
+        name="email"
+        label={t("signIn.email")}
+        hint={t("signIn.emailHint")}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={send}
+      />
+      <SubmitButton form={form} label={t("signIn.send")} onPress={send} />
+      <SlowNotice retry={slowCall.retry} />
+      <DemoAccounts />
+      <View className="flex-row flex-wrap justify-center">
+        {publicLinks.map(({ screen, label, open }) => (
+          <Button key={screen} compact variant="text" label={label} onPress={open} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+function DemoAccounts() {
+  const t = useAccountText();
+  const errorText = useErrorText();
+  const accounts = useDemoAccounts();
+  if (accounts.length === 0) return null;
+  return (
+    <View className="gap-2 pt-2">
+      <Caption className="text-center">{t("signIn.demo")}</Caption>
+      <View className="flex-row flex-wrap gap-2">
+        {accounts.map(({ email, role }) => (
+          <Button
+            key={email}
+            compact
+            variant="outlined"
+            className="grow"
+            label={t(`signIn.${role}`)}
+            onPress={() =>
+              signInToDemo(email).catch((error) => showToast(errorText(error), "warn"))
+            }
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,88 @@
+import { mdiContentCopy, mdiShareVariant } from "@mdi/js";
+import { setStringAsync } from "expo-clipboard";
+import { Platform, Share, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import { Button } from "../../components/buttons/Button";
+import { Badge } from "../../components/feedback/Badge";
+import { showToast } from "../../components/feedback/toast";
+import { Screen } from "../../components/layout/Screen";
+import { confirm } from "../../components/overlays/confirm";
+import { Body, Caption } from "../../components/text/Typography";
+import { useRenewInvitation } from "../../hooks/useClasses";
+import { useCurrentClass } from "../../hooks/useSession";
+import type { ScreenProps } from "../../routes/types";
+import { useAccountText } from "../../translations/account";
+import { ClassCard } from "./ClassCard";
+
+const CAN_SHARE = Platform.OS !== "web" || "share" in navigator;
+
+export default function InvitationScreen({ navigation }: ScreenProps<"Invitation">) {
+  const t = useAccountText();
+  const schoolClass = useCurrentClass();
+  const { school, label, inviteUrl: url, isOrganiser } = schoolClass;
+  const renewal = useRenewInvitation();
+
+  async function copy() {
+    if (await setStringAsync(url)) showToast(t("invitation.copied"));
+    else showToast(t("invitation.notCopied"), "warn");
+  }
+
+  // A browser rejects when its share sheet is closed without a choice.
+  const share = () =>
+    Share.share({ message: t("invitation.message", { school, label, url }) }).catch(
+      (error: Error) => (error.name === "AbortError" ? undefined : copy()),
+    );
+
+  async function renew() {
+    const isConfirmed = await confirm({
+      title: t("invitation.renewTitle"),
+      message: t("invitation.renewText"),
+      action: t("invitation.renew"),
+      destructive: true,
+    });
+    if (isConfirmed && (await renewal.run({}))) showToast(t("invitation.renewed"));
+  }
+
+  const toClass = () => navigation.popTo("Tabs", { screen: "Yearbook" });
+
+  return (
+    <Screen
+      footer={<Button variant="outlined" label={t("invitation.toClass")} onPress={toClass} />}
+    >
+      <ClassCard schoolClass={schoolClass}>
+        {isOrganiser && <Badge mood="success" label={t("invitation.organiser")} />}
+        <View
+          accessible
+          role="img"
+          aria-label={t("invitation.qr")}
+          className="my-2 self-center rounded-2xl bg-white p-5"
+        >
+          <QRCode value={url} size={180} />
+        </View>
+        <Caption selectable tone="ink" className="text-center">
+          {url}
+        </Caption>
+      </ClassCard>
+      <Body tone="muted">{t("invitation.text")}</Body>
+      <View className="gap-2">
+        {CAN_SHARE && (
+          <Button icon={mdiShareVariant} label={t("invitation.share")} onPress={share} />
+        )}
+        <Button
+          variant={CAN_SHARE ? "outlined" : "filled"}
+          icon={mdiContentCopy}
+          label={t("invitation.copy")}
+          onPress={copy}
+        />
+        {isOrganiser && (
+          <Button
+            variant="text"
+            label={t("invitation.renew")}
+            busy={renewal.isPending}
+            onPress={renew}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}

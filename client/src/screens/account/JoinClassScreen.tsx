@@ -1,0 +1,48 @@
+import { z } from "zod";
+import { showToast } from "../../components/feedback/toast";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { TextField } from "../../components/fields/TextField";
+import { Screen } from "../../components/layout/Screen";
+import { useJoinClass } from "../../hooks/useClasses";
+import { useForm } from "../../hooks/useForm";
+import { inviteCodeIn } from "../../hooks/useSignIn";
+import type { ScreenProps } from "../../routes/types";
+import { useAccountText } from "../../translations/account";
+import { InvitedClass } from "./InvitedClass";
+
+const linkSchema = z.object({ link: z.string() });
+
+export default function JoinClassScreen({ navigation, route }: ScreenProps<"JoinClass">) {
+  const t = useAccountText();
+  const joinClass = useJoinClass();
+  const openedCode = route.params?.code;
+  const schema = linkSchema
+    .transform(({ link }) => ({ code: openedCode ?? inviteCodeIn(link) ?? "" }))
+    .refine(({ code }) => code !== "", { path: ["link"], params: { text: t("join.notALink") } });
+  const form = useForm(schema, { link: "" }, { guard: false });
+  const inviteCode = openedCode ?? inviteCodeIn(form.watch("link"));
+
+  const join = form.submit(async (params) => {
+    const { label } = await joinClass.mutateAsync({ params });
+    showToast(t("join.joined", { label }));
+    navigation.reset({ routes: [{ name: "Tabs" }] });
+  });
+
+  return (
+    <Screen footer={<SubmitButton form={form} label={t("join.submit")} onPress={join} />}>
+      {!openedCode && (
+        <TextField
+          form={form}
+          name="link"
+          label={t("join.link")}
+          hint={t("join.hint")}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={join}
+        />
+      )}
+      {!!inviteCode && <InvitedClass inviteCode={inviteCode} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { mdiDeleteOutline, mdiLogout } from "@mdi/js";
+import { useState } from "react";
+import { Card } from "../../components/cards/Card";
+import { Row } from "../../components/cards/Row";
+import { RowGroup } from "../../components/cards/RowGroup";
+import { Section } from "../../components/cards/Section";
+import { showToast } from "../../components/feedback/toast";
+import { Avatar } from "../../components/icons/Avatar";
+import { ChoiceChips } from "../../components/inputs/ChoiceChips";
+import { Screen } from "../../components/layout/Screen";
+import { Sheet } from "../../components/overlays/Sheet";
+import { useSignOut, useUpdateMe } from "../../hooks/useAccount";
+import {
+  chooseAppearance,
+  chooseLanguage,
+  useAppearance,
+  useLanguageChoice,
+} from "../../hooks/usePreferences";
+import { useMe } from "../../hooks/useSession";
+import type { ScreenProps } from "../../routes/types";
+import { useAccountText } from "../../translations/account";
+import { useKitText } from "../../translations/kit";
+import { NameForm } from "./NameForm";
+
+const APPEARANCES = ["system", "light", "dark"] as const;
+
+export default function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
+  const t = useAccountText();
+  const kit = useKitText();
+  const me = useMe();
+  const appearance = useAppearance();
+  const languageChoice = useLanguageChoice();
+  const updateMe = useUpdateMe();
+  const signOut = useSignOut();
+  const [isRenaming, setRenaming] = useState(false);
+
+  async function changeLanguage(choice: typeof languageChoice) {
+    const language = await chooseLanguage(choice);
+    if (language === me.language) return;
+    await updateMe
+      .mutateAsync({ body: { language } })
+      .catch(() => showToast(t("settings.mailLanguage", { lng: language }), "warn"));
+  }
+
+  return (
+    <Screen>
+      <RowGroup title={t("settings.you")}>
+        <Row
+          leading={<Avatar name={me.displayName} />}
+          label={me.displayName}
+          detail={me.email}
+          onPress={() => setRenaming(true)}
+        />
+      </RowGroup>
+      <Section title={t("settings.app")}>
+        <Card>
+          <ChoiceChips
+            label={t("settings.language")}
+            value={languageChoice}
+            onChange={changeLanguage}
+            choices={[
+              { value: "system", label: t("settings.system") },
+              { value: "en", label: "English" },
+              { value: "de", label: "Deutsch" },
+            ]}
+          />
+          <ChoiceChips
+            label={t("settings.appearance")}
+            value={appearance}
+            onChange={chooseAppearance}
+            choices={APPEARANCES.map((value) => ({ value, label: t(`settings.${value}`) }))}
+          />
+        </Card>
+      </Section>
+      <RowGroup title={t("more.account")}>
+        <Row icon={mdiLogout} label={t("settings.signOut")} trailing={null} onPress={signOut} />
+        <Row
+          icon={mdiDeleteOutline}
+          label={t("deletion.action")}
+          onPress={() => navigation.navigate("DeleteAccount")}
+        />
+      </RowGroup>
+      {isRenaming && (
+        <Sheet title={t("settings.changeName")} onClose={() => setRenaming(false)}>
+          <NameForm
+            isOwn
+            name={me}
+            action={kit("save")}
+            onSave={(body) => updateMe.mutateAsync({ body }).then(() => setRenaming(false))}
+          />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}
