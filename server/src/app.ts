@@ -41,7 +41,7 @@ export async function buildApp(dependencies: Dependencies, webRoot?: string) {
   acceptJson(app);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, new Refusal("not_found")));
-  await addHeaders(app, services);
+  addHeaders(app, services);
   await app.register(multipart);
   for (const route of ROUTES) serveRoute(app, services, route);
   serveAppLinks(app, settings);

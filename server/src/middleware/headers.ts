@@ -1,9 +1,9 @@
-import helmet from "@fastify/helmet";
 import type { FastifyInstance } from "fastify";
+import helmet from "helmet";
 import type { Services } from "../controllers/call";
 
-export async function addHeaders(app: FastifyInstance, { settings, clock }: Services) {
-  await app.register(helmet, {
+export function addHeaders(app: FastifyInstance, { settings, clock }: Services) {
+  const secure = helmet({
     strictTransportSecurity: settings.publicUrl.startsWith("https:"),
     contentSecurityPolicy: {
       useDefaults: false,
@@ -20,9 +20,9 @@ export async function addHeaders(app: FastifyInstance, { settings, clock }: Serv
       },
     },
   });
-  app.addHook("onRequest", (_request, reply, done) => {
+  app.addHook("onRequest", (request, reply, done) => {
     // The app's countdown follows this, not the phone's clock.
     reply.header("server-time", clock()).header("cache-control", "no-store");
-    done();
+    secure(request.raw, reply.raw, () => done());
   });
 }

@@ -1,20 +1,12 @@
-import contentDisposition from "content-disposition";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import type { Download, Services, UserContext } from "../controllers/call";
 import type { Db } from "../models/database/database";
 import type { Route } from "../routes/route";
 import { assertGuarded, authenticate, authorise, type Claim } from "./access";
 import { answerOnce } from "./idempotency";
+import { sendDownload, sendJson } from "./replies";
 import { openUpload } from "./upload";
 import { preferredLanguage, validate } from "./validation";
-
-function sendDownload(reply: FastifyReply, download: Download, mediaType: string) {
-  const type = download.inline ? "inline" : "attachment";
-  reply.header("content-disposition", contentDisposition(download.fileName, { type }));
-  if (download.size !== undefined) reply.header("content-length", download.size);
-  if (download.cacheControl) reply.header("cache-control", download.cacheControl);
-  return reply.type(download.contentType ?? mediaType).send(download.body);
-}
 
 /** Wires one route: access, then validation, then its controller, then the reply's schema. */
 export function serveRoute(app: FastifyInstance, services: Services, route: Route): void {
@@ -79,10 +71,7 @@ export function serveRoute(app: FastifyInstance, services: Services, route: Rout
       json = await runWrite(request, claim);
     }
     if (!json) return reply.code(204).send();
-    return reply
-      .code(endpoint.creates ? 201 : 200)
-      .type("application/json; charset=utf-8")
-      .send(json);
+    return sendJson(reply.code(endpoint.creates ? 201 : 200), json);
   }
 
   // HEAD would run a download's controller, and so use up a single-use link.

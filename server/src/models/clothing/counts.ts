@@ -31,10 +31,12 @@ export async function addToCounts(db: Db, changes: Count[]): Promise<void> {
   for (const change of inOrder) await addToStripe(db, { ...change, stripe });
 }
 
+const itemIdsOf = (db: Db, classId: string) =>
+  db.selectFrom("clothingItems").select("id").where("classId", "=", classId);
+
 /** After changing many orders at once. Needs the class's exclusive lock. */
 export async function recount(db: Db, classId: string): Promise<void> {
-  const itemIds = db.selectFrom("clothingItems").select("id").where("classId", "=", classId);
-  await db.deleteFrom("orderCounts").where("itemId", "in", itemIds).execute();
+  await db.deleteFrom("orderCounts").where("itemId", "in", itemIdsOf(db, classId)).execute();
   const sums = db
     .selectFrom("orders")
     .select(({ fn, lit }) => [
@@ -58,9 +60,9 @@ export async function recount(db: Db, classId: string): Promise<void> {
 export const countsOf = prepared((db, { classId }: { classId: string }) =>
   db
     .selectFrom("orderCounts")
-    .innerJoin("clothingItems", "clothingItems.id", "orderCounts.itemId")
     .select(({ fn }) => ["itemId", "sizeId", "colourId", fn.sum<number>("quantity").as("quantity")])
-    .where("classId", "=", classId)
+    // Unlike a join, this reads the rows in key order, so SQLite groups them without sorting.
+    .where("itemId", "in", itemIdsOf(db, classId))
     .groupBy(["itemId", "sizeId", "colourId"])
     .having(sql`sum(quantity)`, ">", 0),
 );

@@ -1,4 +1,4 @@
-import { PostgresAdapter, sql, type Kysely } from "kysely";
+import { CompiledQuery, PostgresAdapter, type Kysely } from "kysely";
 import type { Tables } from "../tables";
 
 export type Db = Kysely<Tables>;
@@ -21,8 +21,8 @@ export type LockMode = "exclusive" | "shared";
 /** Holds `key` until the transaction ends. SQLite runs one write at a time and needs no lock. */
 export async function lock(db: Db, key: string, mode: LockMode = "exclusive"): Promise<void> {
   if (!isPostgres(db)) return;
-  const take = mode === "shared" ? sql`pg_advisory_xact_lock_shared` : sql`pg_advisory_xact_lock`;
-  await sql`select ${take}(hashtextextended(${key}, 0))`.execute(db);
+  const take = mode === "shared" ? "pg_advisory_xact_lock_shared" : "pg_advisory_xact_lock";
+  await db.executeQuery(CompiledQuery.raw(`select ${take}(hashtextextended($1, 0))`, [key]));
 }
 
 // Both databases cap the parameters of one statement.

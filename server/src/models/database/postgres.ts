@@ -2,6 +2,7 @@ import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Logger } from "../../adapters/log";
 import type { Database, Db } from "./database";
+import { statementNames } from "./prepared";
 
 const DEADLOCK = "40P01";
 const DEADLOCK_RETRIES = 3;
@@ -10,8 +11,21 @@ const DEADLOCK_RETRIES = 3;
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
+/** Kysely passes only text and values, so the name of a hot statement is added here. */
+class NamingClient extends pg.Client {
+  override query = ((text: string, values?: unknown[]) => {
+    const name = statementNames.get(text);
+    return super.query(name ? { name, text } : text, values);
+  }) as pg.Client["query"];
+}
+
 export function openPostgres(connectionString: string, log: Logger): Database {
-  const pool = new pg.Pool({ connectionString, max: 10, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    Client: NamingClient,
+    connectionString,
+    max: 10,
+    connectionTimeoutMillis: 10_000,
+  });
   // Unheard, a lost connection would end the process. The pool replaces it on next use.
   const onLost = (err: Error) => log.warn({ err }, "lost a database connection");
   pool.on("error", onLost).on("connect", (client) => client.on("error", onLost));

@@ -1,5 +1,5 @@
 import Sqlite from "better-sqlite3";
-import { Kysely, SqliteDialect } from "kysely";
+import { Kysely, SqliteDialect, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
 import type { Database, Db } from "./database";
 import { groupCommit } from "./groupCommit";
@@ -17,12 +17,37 @@ function connect(file: string): Sqlite.Database {
   return connection;
 }
 
+/** better-sqlite3 builds row objects in C++ at several times the cost of building them here. */
+function withQuickRows(statement: Sqlite.Statement<unknown[]>): SqliteStatement {
+  if (!statement.reader) return statement;
+  statement.raw();
+  const names = statement.columns().map(({ name }) => name);
+  function toRow(cells: unknown) {
+    const row: Record<string, unknown> = {};
+    names.forEach((name, index) => (row[name] = (cells as unknown[])[index]));
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    run: (parameters) => statement.run(parameters),
+    *iterate(parameters) {
+      for (const cells of statement.iterate(parameters)) yield toRow(cells);
+    },
+  };
+}
+
 function withStatementCache(connection: Sqlite.Database) {
-  const statements = new LRUCache<string, Sqlite.Statement>({
+  const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => connection.prepare(text),
+    memoMethod: (text) => withQuickRows(connection.prepare(text)),
   });
-  return { prepare: (text: string) => statements.memo(text), close: () => connection.close() };
+  function prepare(text: string) {
+    // A migration changes what `select *` names.
+    if (/^(alter|drop) /i.test(text)) statements.clear();
+    return statements.memo(text);
+  }
+  return { prepare, close: () => connection.close() };
 }
 
 const queriesOn = (connection: Sqlite.Database): Db =>
