@@ -36,7 +36,8 @@ http.defaults.adapter = async (config) => {
       endpoint.method === method?.toUpperCase() &&
       new RegExp(`^${endpoint.path.replace(PATH_PARAM, "[^/]+")}$`).test(url),
   );
-  const request = { url, query: params, body: data && JSON.parse(data), headers };
+  const body = typeof data === "string" ? JSON.parse(data) : data;
+  const request = { url, query: params, body, headers };
   route?.seen.push(request);
   const { reply } = route ?? { reply: new Refusal("not_found") };
   const result = await (typeof reply === "function" ? reply(request) : reply);

@@ -20,6 +20,8 @@ export interface CallOptions {
   idempotencyKey?: string;
   signal?: AbortSignal;
   timeoutMs?: number;
+  /** The share of the request that has been sent, from 0 to 1. */
+  onProgress?: (share: number) => void;
 }
 
 /** Also for uploads, downloads and images, which do not go through `call`. */
@@ -51,10 +53,12 @@ function errorFromFailure(failure: unknown): unknown {
 export async function send(
   { method, path }: Pick<Endpoint, "method" | "path">,
   { params, query, body }: AnyArgs,
-  { idempotencyKey, signal, timeoutMs = TIMEOUT_MS, asFile }: CallOptions & { asFile?: true } = {},
+  options: CallOptions & { asFile?: true } = {},
 ): Promise<unknown> {
+  const { idempotencyKey, signal, timeoutMs = TIMEOUT_MS, asFile, onProgress } = options;
   failIfDisconnected();
   const token = tokenStore.get();
+  const contentType = body instanceof FormData ? "multipart/form-data" : "application/json";
   try {
     const reply = await http.request<unknown>({
       method,
@@ -64,12 +68,13 @@ export async function send(
       signal,
       timeout: timeoutMs,
       responseType: asFile && "arraybuffer",
+      onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
       transitional: { clarifyTimeoutError: true },
       headers: {
         ...requestHeaders(),
         "Idempotency-Key": idempotencyKey,
         // Without a body axios would still name a form as the content type.
-        "Content-Type": body ? "application/json" : false,
+        "Content-Type": body ? contentType : false,
       },
     });
     const serverTime: unknown = reply.headers["server-time"];

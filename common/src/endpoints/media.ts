@@ -88,7 +88,11 @@ export const uploadDocument = endpoint({
   path: "/files",
   summary: "Upload one .docx, .pdf or .txt, for a text to name as its fileId",
   access: "member",
-  body: z.object(classChoice),
+  body: z.object({
+    ...classChoice,
+    /** Replaces the file part's name, which React Native can send only percent-encoded. */
+    name: z.string().optional(),
+  }),
   upload: { maxBytes: MEDIA_LIMITS.documentBytes },
   output: documentSchema,
   creates: true,

@@ -1,8 +1,8 @@
 import { GENERAL_LIMITS } from "@yearbook/common/limits/general";
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import { sizeInWords } from "@yearbook/common/rules/fileSizes";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import { StoreError } from "../adapters/files/fileStore";
-import { sizeInWords } from "./upload";
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
 const DATABASE_AWAY = /^(ECONNREFUSED|ECONNRESET|EPIPE|SQLITE_(BUSY|IOERR).*|57P0.|08...|53300)$/;

@@ -3,6 +3,7 @@ import { availableParallelism, tmpdir } from "node:os";
 import { join } from "node:path";
 import type { Multipart, MultipartFile } from "@fastify/multipart";
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import { sizeInWords } from "@yearbook/common/rules/fileSizes";
 import type { FastifyRequest } from "fastify";
 import pLimit from "p-limit";
 import { digest, randomToken } from "../adapters/secrets";
@@ -12,9 +13,6 @@ const SILENCE_MS = 60_000;
 
 // Leaves a core, and half of Node's four worker threads, to every other request.
 const inTurn = pLimit(availableParallelism() > 2 ? 2 : 1);
-
-export const sizeInWords = (bytes: number): string =>
-  bytes >= 2 ** 20 ? `${bytes / 2 ** 20} MB` : `${bytes / 2 ** 10} kB`;
 
 const unreadable = (cause: string) => new Refusal("invalid_input", { cause });
 

@@ -42,7 +42,7 @@ export const uploadDocument: SlowController<typeof api.uploadDocument> = async (
     byteSize: bytes.length,
     keep: await storeProvisionally(call.services, [[storageKey, bytes]]),
   }));
-  const name = documentName(file.name, facts.format);
+  const name = documentName(call.body.name ?? file.name, facts.format);
   const document = { id, classId, uploaderId: userId, storageKey, name, ...facts };
   await call.write(async (context) => {
     await requireRoom(context);
