@@ -7,6 +7,7 @@ const HELP = `Usage: yearbook-planner [COMMAND]
   serve          Serve the API and the web app (the default)
   backup FILE    Copy the database and the uploads into FILE, also while serving
   restore FILE   Bring a backup back into a DATA_DIR that holds no data
+  close-votes    If the secret is lost: end the votes that were opened under it
   help           Show this text
   version        Show the version
 
@@ -29,6 +30,7 @@ const COMMANDS = new Map<string, Command>([
     "restore",
     { takesFile: true, run: async (file) => (await import("./commands/restore")).restore(file) },
   ],
+  ["close-votes", { run: async () => (await import("./commands/closeVotes")).closeVotes() }],
   ["help", { run: () => console.log(HELP) }],
   ["version", { run: () => console.log(version) }],
 ]);

@@ -2,6 +2,7 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { statusAt } from "@yearbook/common/rules/polls";
 import { keyedDigest, newId } from "../../adapters/secrets";
 import { StartError } from "../../config/startError";
+import { lockClass } from "../../models/classes";
 import { deletePollRow, pollById, savePoll, unsealedPolls, type PollRow } from "../../models/polls";
 import { clearTimer, setTimer, type Timer } from "../../models/timers";
 import { hasVotes, scramble } from "../../models/votes";
@@ -76,14 +77,28 @@ export async function closeOnTime(context: Context, { subjectId }: Timer): Promi
   if (poll?.status === "open") await seal(context, poll);
 }
 
-export async function requireSameSecret(context: Context): Promise<void> {
+async function openUnderOtherSecret(context: Context): Promise<PollRow[]> {
   const own = fingerprint(context);
-  const foreign = (poll: PollRow) =>
-    statusAt(poll, context.now) === "open" && poll.secretFingerprint !== own;
-  if ((await unsealedPolls(context.db)).some(foreign)) {
-    throw new StartError(
-      "A vote is open that began under another secret, so a changed vote would count twice: " +
-        "start with the earlier SERVER_SECRET or DATA_DIR/secret, or see docs/secret-votes.md if it is lost.",
-    );
+  return (await unsealedPolls(context.db)).filter(
+    (poll) => statusAt(poll, context.now) === "open" && poll.secretFingerprint !== own,
+  );
+}
+
+export async function requireSameSecret(context: Context): Promise<void> {
+  if ((await openUnderOtherSecret(context)).length === 0) return;
+  throw new StartError(
+    "A vote is open that began under another secret, so a changed vote would count twice: " +
+      "start with the earlier SERVER_SECRET or DATA_DIR/secret, or, if it is lost, " +
+      "end such votes with the ballots cast so far by running `yearbook-planner close-votes`.",
+  );
+}
+
+/** The way out when the secret is lost. Returns how many it closed. */
+export async function closeUnderOtherSecret(context: Context): Promise<number> {
+  const polls = await openUnderOtherSecret(context);
+  for (const poll of polls) {
+    await lockClass(context.db, poll.classId);
+    await seal(context, poll);
   }
+  return polls.length;
 }
