@@ -5,6 +5,7 @@ import { Readable, type Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { constants, createGunzip, createGzip } from "node:zlib";
 import { extract, pack } from "tar-stream";
+import { errorCode } from "../config/startError";
 import { unlessGone } from "./workFolder";
 
 export interface Source {
@@ -42,6 +43,11 @@ export async function writeArchive(file: string, sources: Source[]): Promise<num
   return count;
 }
 
+/** When saving fails it closes the archive, and its own error is the one to report. */
+function unlessStoppedBySaving(error: unknown): void {
+  if (errorCode(error) !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+}
+
 /** Unpacks into `folder`. Rejects on damage, and on any entry that `allowed` does not match. */
 export async function readArchive(file: string, folder: string, allowed: RegExp): Promise<number> {
   const archive = extract();
@@ -59,10 +65,8 @@ export async function readArchive(file: string, folder: string, allowed: RegExp)
   }
   const source = createReadStream(file, { highWaterMark: CHUNK_BYTES });
   const gunzip = createGunzip({ chunkSize: CHUNK_BYTES });
-  const [saving, reading] = await Promise.allSettled([
-    saveAll(),
-    pipeline(source, gunzip, asWritable(archive)),
-  ]);
-  for (const step of [saving, reading]) if (step.status === "rejected") throw step.reason;
+  const reading = pipeline(source, gunzip, asWritable(archive));
+  // An entry that is cut off never ends, so a failed read must not wait for the saving.
+  await Promise.all([saveAll(), reading.catch(unlessStoppedBySaving)]);
   return count;
 }
