@@ -2,13 +2,26 @@ import { defineConfig } from "vitest/config";
 
 const shared = { setupFiles: ["common/test/seed.ts"], testTimeout: 120_000, hookTimeout: 120_000 };
 const API_TESTS = "server/test/api/**/*.test.ts";
+const ON_EACH_DATABASE = [API_TESTS, "server/test/generated/*.test.ts"];
 
 export default defineConfig({
   test: {
     projects: [
-      { test: { ...shared, name: "unit", include: ["{common,server}/src/**/*.test.ts"] } },
-      { test: { ...shared, name: "sqlite", include: [API_TESTS] } },
-      { test: { ...shared, name: "postgres", include: [API_TESTS], env: { ON_POSTGRES: "1" } } },
+      {
+        test: {
+          ...shared,
+          name: "unit",
+          include: [
+            "{common,server}/src/**/*.test.ts",
+            "scripts/*.test.ts",
+            "server/test/releases/*.test.ts",
+          ],
+        },
+      },
+      { test: { ...shared, name: "sqlite", include: ON_EACH_DATABASE } },
+      {
+        test: { ...shared, name: "postgres", include: ON_EACH_DATABASE, env: { ON_POSTGRES: "1" } },
+      },
       { test: { ...shared, name: "process", include: ["server/test/process/**/*.test.ts"] } },
       {
         test: {

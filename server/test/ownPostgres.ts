@@ -25,14 +25,14 @@ export async function startOwnPostgres() {
   const options = `-p ${port} -k ${folder} -c listen_addresses=127.0.0.1`;
   const control = (...args: string[]) => run("pg_ctl", ["-D", "data", "-w", ...args], folder);
   const start = () => control("-l", "log", "-o", options, "start");
-  const stop = () => control("-m", "immediate", "stop");
+  const stop = (mode: "fast" | "immediate" = "immediate") => control("-m", mode, "stop");
   await run("initdb", ["-A", "trust", "-U", "postgres", "-E", "UTF8", "-D", "data"], folder);
   await start();
   const server = ["-h", "127.0.0.1", "-p", String(port), "-U", "postgres"];
 
   return {
     start,
-    /** As if it had crashed. */
+    /** By default, as if it had crashed. */
     stop,
     async newDatabase(name: string): Promise<string> {
       await run("createdb", [...server, name], folder);

@@ -24,3 +24,6 @@ export async function scratchProcess(...args: Parameters<typeof spawnServer>) {
   onTestFinished(async () => void (await server.stop("SIGKILL")));
   return server;
 }
+
+/** For `expect.poll`: long enough for a retry or a lease on a busy machine. */
+export const PATIENT = { timeout: 60_000, interval: 100 };

@@ -15,12 +15,14 @@ export async function startSmtpSink(port = 0) {
   const arrivals = new EventEmitter().setMaxListeners(0);
   /** Recipients whom the server tells to try later. */
   const putOff = new Set<string>();
+  let stalling = false;
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ["STARTTLS"],
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo({ address }, _session, done) {
+      if (stalling) return;
       const full = Object.assign(new Error(`${address} has a full mailbox`), { responseCode: 452 });
       done(putOff.has(address) ? full : undefined);
     },
@@ -52,6 +54,8 @@ export async function startSmtpSink(port = 0) {
     url: `smtp://127.0.0.1:${bound}`,
     inbox,
     putOff,
+    /** While on, a sender gets no answer to its recipient. */
+    stall: (on: boolean) => void (stalling = on),
     take,
     codeFor: async (to: string) => (await take(to, /^\d{6} /)).subject.slice(0, 6),
     close: () => new Promise<void>((resolve) => server.close(resolve)),

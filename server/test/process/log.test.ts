@@ -6,9 +6,7 @@ import { getServiceInfo } from "@yearbook/common/endpoints/service";
 import { expect, test } from "vitest";
 import { Caller } from "../../src/standIn/caller";
 import { People } from "../../src/standIn/people";
-import { scratchFolder, scratchProcess, scratchServer } from "../scratch";
-
-const PATIENT = { timeout: 30_000 };
+import { PATIENT, scratchFolder, scratchProcess, scratchServer } from "../scratch";
 
 test("no token, code or address reaches the log, even at its most talkative", async () => {
   const server = await scratchServer({ LOG_LEVEL: "debug" });

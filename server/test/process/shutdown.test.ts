@@ -3,7 +3,7 @@ import { Agent, request } from "node:http";
 import { json } from "node:stream/consumers";
 import { getMe } from "@yearbook/common/endpoints/accounts";
 import { expect, test } from "vitest";
-import { scratchProcess, scratchServer } from "../scratch";
+import { PATIENT, scratchProcess, scratchServer } from "../scratch";
 
 test.each(["SIGTERM", "SIGINT"] as const)("%s lets a request in hand finish", async (signal) => {
   const server = await scratchServer();
@@ -25,7 +25,7 @@ test.each(["SIGTERM", "SIGINT"] as const)("%s lets a request in hand finish", as
       ({ status }) => status,
       () => "closed",
     );
-  await expect.poll(reply, { timeout: 20_000 }).toBe("closed");
+  await expect.poll(reply, PATIENT).toBe("closed");
   process.kill(server.pid, signal);
   slow.end(JSON.stringify({ firstName: "Last", surname: "Minute" }));
   const [response] = await once(slow, "response");

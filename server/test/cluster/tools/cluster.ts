@@ -32,11 +32,13 @@ async function startWorker({ services }: StandIn, place: object) {
 }
 
 function relay(url: string, { raw, method, headers }: FastifyRequest, reply: FastifyReply) {
+  let answered = false;
   const onward = forward(url, { path: raw.url, method, headers }, (response) => {
+    answered = true;
     void reply.code(response.statusCode!).headers(response.headers).send(response);
   });
   // A worker may refuse a request and hang up before all of it was sent.
-  onward.on("error", () => onward.res ?? raw.destroy());
+  onward.on("error", () => answered || raw.destroy());
   raw.on("error", () => onward.destroy()).pipe(onward);
 }
 
