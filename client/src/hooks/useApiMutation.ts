@@ -18,6 +18,8 @@ interface Options<E extends Endpoint> {
   /** Shows the change before the server has answered. It is taken back on failure. */
   optimistic?: (cache: ReplyCache, args: CallArgs<E>) => void;
   onSuccess?: (reply: OutputOf<E>, cache: ReplyCache, args: CallArgs<E>) => unknown;
+  /** Sends one call to this path at a time, so that the last of several quick taps wins. */
+  inOrder?: boolean;
 }
 
 /**
@@ -48,6 +50,7 @@ export function useApiMutation<E extends Endpoint>(endpoint: E, options: Options
   const { mutateAsync, isPending, error, variables, data, reset } = useMutation({
     mutationKey,
     mutationFn,
+    scope: options.inOrder ? { id: endpoint.path } : undefined,
     onMutate(args) {
       const cache = new ReplyCache();
       options.optimistic?.(cache, args);

@@ -1,0 +1,20 @@
+import { Screen } from "../../components/layout/Screen";
+import { Body, Display } from "../../components/text/Typography";
+import type { ScreenProps } from "../../routes/types";
+import { HoodiePreview } from "./HoodiePreview";
+
+export default function HoodiePreviewScreen({ route }: ScreenProps<"HoodiePreview">) {
+  // A bare address has no parameters.
+  const { text = "", subline = "" } = route.params ?? {};
+  return (
+    <Screen>
+      <HoodiePreview words={{ text }} maxSize={420} />
+      <Display className="text-center">{text}</Display>
+      {!!subline && (
+        <Body tone="muted" className="text-center">
+          {subline}
+        </Body>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import { useNavigation } from "@react-navigation/native";
+import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
+import { repeatedIdea, sameWords } from "@yearbook/common/rules/ideas";
+import { lookAlikeFinder } from "@yearbook/common/rules/mottos/likeness";
+import { typedWordsSchema, type Idea, type Words } from "@yearbook/common/schemas/ideas";
+import { useDeferredValue, useMemo } from "react";
+import { Section } from "../../components/cards/Section";
+import { Notice } from "../../components/feedback/Notice";
+import { showToast } from "../../components/feedback/toast";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { TextField } from "../../components/fields/TextField";
+import { IdeaCard } from "../../components/ideas/IdeaCard";
+import { Screen } from "../../components/layout/Screen";
+import { confirm } from "../../components/overlays/confirm";
+import { useAddIdea, useIdeas, useLikeIdea, useRewordIdea } from "../../hooks/ideas";
+import { useForm } from "../../hooks/useForm";
+import type { ScreenProps } from "../../routes/types";
+import { useIdeasText } from "../../translations/ideas";
+import { useKitText } from "../../translations/kit";
+import { HoodiePreview } from "./HoodiePreview";
+import { IdeaLoader } from "./IdeaLoader";
+
+function useLookAlikes(words: Words, exceptId?: string) {
+  const ideas = useIdeas().data?.items;
+  const find = useMemo(() => {
+    const others = ideas?.filter(({ id, hidden }) => id !== exceptId && !hidden) ?? [];
+    return lookAlikeFinder(others, (idea) => idea.text);
+  }, [ideas, exceptId]);
+  const text = useDeferredValue(words.text);
+  const lookAlikes = useMemo(() => find(text), [find, text]);
+  return { lookAlikes, repeated: repeatedIdea(lookAlikes, words) };
+}
+
+function IdeaForm({ start, edited }: { start: Words; edited?: Idea }) {
+  const t = useIdeasText();
+  const kit = useKitText();
+  const navigation = useNavigation();
+  const add = useAddIdea();
+  const reword = useRewordIdea();
+  const like = useLikeIdea();
+  const form = useForm(typedWordsSchema, { text: start.text, subline: start.subline });
+  const [text, subline = ""] = form.watch(["text", "subline"]);
+  const words = { text, subline };
+  const { lookAlikes, repeated } = useLookAlikes(words, edited?.id);
+  const isRepeat = !edited && repeated !== undefined && !form.isSubmitting;
+  const count = edited && text.trim() && !sameWords(edited, words) ? edited.likeCount : 0;
+
+  const save = form.submit(async (body) => {
+    if (edited) {
+      await reword.mutateAsync({ params: { id: edited.id }, body });
+    } else {
+      const { isNew } = await add.mutateAsync({ body });
+      showToast(t(isNew ? "save.added" : "save.liked"), "idea");
+    }
+    navigation.goBack();
+  });
+  const mayClearLikes = () =>
+    confirm({
+      title: t("form.clearsTitle"),
+      message: t("form.clears", { count }),
+      action: t("form.clearsAction"),
+      destructive: true,
+    });
+  const submit = async () => (count === 0 || (await mayClearLikes())) && save();
+  const label = edited ? kit("save") : t(isRepeat ? "form.likeInstead" : "list.add");
+
+  return (
+    <Screen
+      title={edited && t("form.editTitle")}
+      footer={<SubmitButton form={form} label={label} onPress={submit} />}
+    >
+      <TextField
+        form={form}
+        name="text"
+        label={t("form.text")}
+        hint={t("form.named")}
+        limit={IDEA_LIMITS.textLength}
+        autoFocus={!start.text}
+        autoCorrect={false}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus("subline")}
+      />
+      <TextField
+        optional
+        form={form}
+        name="subline"
+        label={t("form.subline")}
+        limit={IDEA_LIMITS.sublineLength}
+      />
+      {count > 0 && <Notice mood="warn" text={t("form.clears", { count })} />}
+      {isRepeat && <Notice mood="idea" text={t("form.repeated")} />}
+      {lookAlikes.length > 0 && (
+        <Section title={t("form.lookAlikes")}>
+          {lookAlikes.map((idea) => (
+            <IdeaCard
+              key={idea.id}
+              idea={idea}
+              onLike={like}
+              onOpen={() => navigation.navigate("Idea", { id: idea.id })}
+            />
+          ))}
+        </Section>
+      )}
+      <HoodiePreview words={words} />
+    </Screen>
+  );
+}
+
+export default function IdeaFormScreen({ route }: ScreenProps<"IdeaForm">) {
+  const { id, text = "", subline = "" } = route.params ?? {};
+  if (!id) return <IdeaForm start={{ text, subline }} />;
+  return <IdeaLoader id={id}>{(idea) => <IdeaForm start={idea} edited={idea} />}</IdeaLoader>;
+}

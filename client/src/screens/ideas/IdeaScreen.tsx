@@ -1,0 +1,149 @@
+import {
+  mdiBookOpenPageVariantOutline,
+  mdiCallMerge,
+  mdiCrownOutline,
+  mdiPencilOutline,
+  mdiShuffleVariant,
+} from "@mdi/js";
+import { useNavigation } from "@react-navigation/native";
+import { sameWords } from "@yearbook/common/rules/ideas";
+import { formatInstant } from "@yearbook/common/rules/timeZones";
+import type { Idea } from "@yearbook/common/schemas/ideas";
+import { View } from "react-native";
+import { Button } from "../../components/buttons/Button";
+import { Row } from "../../components/cards/Row";
+import { RowGroup } from "../../components/cards/RowGroup";
+import { Notice } from "../../components/feedback/Notice";
+import { showToast } from "../../components/feedback/toast";
+import { IdeaBadge, IdeaLike } from "../../components/ideas/IdeaCard";
+import { Toggle } from "../../components/inputs/Toggle";
+import { Screen } from "../../components/layout/Screen";
+import { confirm } from "../../components/overlays/confirm";
+import { Body, Caption, Display } from "../../components/text/Typography";
+import { useMottoState } from "../../hooks/classMotto";
+import { useDeleteIdea, useLikeIdea, useMarkIdea } from "../../hooks/ideas";
+import { useCurrentClass, useMe } from "../../hooks/useSession";
+import type { ScreenProps } from "../../routes/types";
+import { useLanguage } from "../../translations/i18n";
+import { useIdeasText } from "../../translations/ideas";
+import { HoodiePreview } from "./HoodiePreview";
+import { IdeaLoader } from "./IdeaLoader";
+import { useMottoDecision } from "./useMottoDecision";
+
+function OrganiserActions({ idea, canDecide }: { idea: Idea; canDecide: boolean }) {
+  const t = useIdeasText();
+  const navigation = useNavigation();
+  const mark = useMarkIdea();
+  const { decide } = useMottoDecision();
+  const params = { id: idea.id };
+  return (
+    <RowGroup title={t("idea.organisers")}>
+      {!idea.hidden && (
+        <Toggle
+          inset
+          label={t("idea.shortlist")}
+          value={idea.shortlisted}
+          onChange={(shortlisted) => mark.run({ params, body: { shortlisted } })}
+        />
+      )}
+      <Toggle
+        inset
+        label={t("idea.hide")}
+        value={idea.hidden}
+        onChange={(hidden) => mark.run({ params, body: { hidden } })}
+      />
+      {!idea.hidden && (
+        <Row
+          icon={mdiCallMerge}
+          label={t("idea.merge")}
+          onPress={() => navigation.navigate("MergeIdea", params)}
+        />
+      )}
+      {!idea.hidden && canDecide && (
+        <Row icon={mdiCrownOutline} label={t("decide.action")} onPress={() => decide(idea)} />
+      )}
+    </RowGroup>
+  );
+}
+
+function IdeaDetails({ idea }: { idea: Idea }) {
+  const { id, text, subline } = idea;
+  const t = useIdeasText();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const { isOrganiser, timeZone } = useCurrentClass();
+  const isMine = useMe().id === idea.authorId;
+  const { motto, vote } = useMottoState().data ?? {};
+  const like = useLikeIdea();
+  const deleting = useDeleteIdea();
+  const isMotto = !!motto && sameWords(motto, idea);
+  const isVoting = vote?.status === "open";
+  const isOnBallot = isVoting && vote.options.some((option) => option.id === id);
+  const mottoId = idea.mottoId ?? idea.mergedMottoIds[0];
+  const name = idea.authorName ?? t("formerMember");
+
+  async function remove() {
+    const question = { title: t("idea.deleteTitle"), message: t("idea.deleteText", { text }) };
+    if (!(await confirm({ ...question, action: t("idea.delete"), destructive: true }))) return;
+    if (!(await deleting.run({ params: { id } }))) return;
+    showToast(t("idea.deleted"));
+    navigation.goBack();
+  }
+
+  return (
+    <Screen>
+      <View className="gap-1 px-1">
+        <IdeaBadge idea={idea} isMotto={isMotto} />
+        <Display>{text}</Display>
+        {!!subline && <Body>{subline}</Body>}
+        <View className="flex-row items-center gap-2">
+          <Caption className="flex-1">
+            {t("idea.by", {
+              name,
+              date: formatInstant(idea.createdAt, timeZone, language, "date"),
+            })}
+          </Caption>
+          <IdeaLike idea={idea} onLike={like} />
+        </View>
+      </View>
+      <HoodiePreview words={idea} />
+      {isOnBallot && (isMine || isOrganiser) && <Notice text={t("idea.inVote")} />}
+      <RowGroup>
+        {isMine && !isOnBallot && (
+          <Row
+            icon={mdiPencilOutline}
+            label={t("idea.edit")}
+            onPress={() => navigation.navigate("IdeaForm", { id })}
+          />
+        )}
+        <Row
+          icon={mdiShuffleVariant}
+          label={t("idea.adapt")}
+          onPress={() => navigation.navigate("IdeaForm", { text, subline })}
+        />
+        {mottoId !== undefined && (
+          <Row
+            icon={mdiBookOpenPageVariantOutline}
+            label={t("idea.inArchive")}
+            onPress={() => navigation.navigate({ name: "Motto", params: { id: mottoId } } as never)}
+          />
+        )}
+      </RowGroup>
+      {isOrganiser && !isOnBallot && (
+        <OrganiserActions idea={idea} canDecide={!isVoting && !isMotto} />
+      )}
+      {(isMine || isOrganiser) && !isOnBallot && (
+        <Button
+          variant="destructive"
+          label={t("idea.delete")}
+          busy={deleting.isPending}
+          onPress={remove}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function IdeaScreen({ route }: ScreenProps<"Idea">) {
+  return <IdeaLoader id={route.params.id}>{(idea) => <IdeaDetails idea={idea} />}</IdeaLoader>;
+}

@@ -1,0 +1,52 @@
+import { closingTimeSchema } from "@yearbook/common/schemas/polls";
+import { z } from "zod";
+import { DateTimeField } from "../../components/fields/DateFields";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { Sheet } from "../../components/overlays/Sheet";
+import { Body } from "../../components/text/Typography";
+import { useForm } from "../../hooks/useForm";
+import { useCurrentClass } from "../../hooks/useSession";
+import { usePollsText } from "../../translations/polls";
+
+const schema = z.object({ closesAt: closingTimeSchema });
+
+interface Props {
+  title: string;
+  text: string;
+  action: string;
+  closesAt?: string | null;
+  /** Its failure shows in the sheet. */
+  onSubmit: (body: z.output<typeof schema>) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks for a vote's optional closing time, when opening it or later. */
+export function ClosingTimeSheet({
+  title,
+  text,
+  action,
+  closesAt = null,
+  onSubmit,
+  onClose,
+}: Props) {
+  const t = usePollsText();
+  const { timeZone } = useCurrentClass();
+  const form = useForm(schema, { closesAt }, { guard: false });
+  const submit = form.submit((body) => onSubmit(body).then(onClose));
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={action} onPress={submit} />}
+    >
+      <Body>{text}</Body>
+      <DateTimeField
+        optional
+        form={form}
+        name="closesAt"
+        label={t("ballot.closingTime")}
+        timeZone={timeZone}
+      />
+    </Sheet>
+  );
+}
