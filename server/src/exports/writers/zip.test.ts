@@ -1,0 +1,28 @@
+import { once } from "node:events";
+import { Readable } from "node:stream";
+import { buffer } from "node:stream/consumers";
+import { expect, test, vi } from "vitest";
+import { writeZip } from "./zip";
+
+const ENTRIES = ["a", "b", "c"].map((path) => ({ path, content: { storageKey: path, bytes: 0 } }));
+const zipOf = (open) => writeZip(ENTRIES, { files: { open }, date: new Date() } as any);
+
+test("a reader who leaves closes the open file, and no further one is opened", async () => {
+  const endless = new Readable({ read: () => endless.push(Buffer.alloc(65_536)) });
+  const open = vi.fn(async () => endless);
+  const zip = await zipOf(open);
+  await once(zip, "readable");
+  zip.destroy();
+  await vi.waitFor(() => expect(endless.destroyed).toBe(true));
+  expect(open).toHaveBeenCalledTimes(1);
+});
+
+test("a file that fails halfway breaks the download off, so that it never looks complete", async () => {
+  async function* failing() {
+    yield Buffer.from("half");
+    throw new Error("disk fault");
+  }
+  await expect(buffer(await zipOf(async () => Readable.from(failing())))).rejects.toThrow(
+    "disk fault",
+  );
+});
