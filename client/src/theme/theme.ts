@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
-import { MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
+// Paper's Babel plugin does not know its MD3 themes: importing one would bundle all of Paper.
+import { DefaultTheme as paper, useTheme } from "react-native-paper";
 import colourClasses from "./colourClasses.json";
 import palette from "./palette.json";
 
@@ -12,12 +13,12 @@ type Role = Exclude<keyof typeof palette.light, "elevation">;
 
 function buildTheme(scheme: Scheme) {
   const roles = palette[scheme];
-  const paper = scheme === "dark" ? MD3DarkTheme : MD3LightTheme;
+  const dark = scheme === "dark";
   const colours = Object.fromEntries(
     Object.entries(colourClasses).map(([name, role]) => [name, roles[role as Role]]),
   ) as Record<ColourName, string>;
   const navigation: Theme = {
-    ...(scheme === "dark" ? DarkTheme : DefaultTheme),
+    ...(dark ? DarkTheme : DefaultTheme),
     colors: {
       primary: roles.primary,
       background: roles.background,
@@ -27,7 +28,7 @@ function buildTheme(scheme: Scheme) {
       notification: roles.buttonFill,
     },
   };
-  return { ...paper, colors: { ...paper.colors, ...roles }, colours, navigation };
+  return { ...paper, dark, colors: { ...paper.colors, ...roles }, colours, navigation };
 }
 
 export const THEMES = { light: buildTheme("light"), dark: buildTheme("dark") };
