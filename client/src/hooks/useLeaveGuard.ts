@@ -4,6 +4,15 @@ import { Platform } from "react-native";
 import { confirm } from "../components/overlays/confirm";
 import { useKitText } from "../translations/kit";
 
+export const confirmDiscard = (t: ReturnType<typeof useKitText>) =>
+  confirm({
+    title: t("leave.title"),
+    message: t("leave.message"),
+    action: t("leave.discard"),
+    cancel: t("leave.stay"),
+    destructive: true,
+  });
+
 /** Asks before the screen is left, or the page closed, while something is unsaved. */
 export function useLeaveGuard(hasUnsaved: () => boolean) {
   const t = useKitText();
@@ -15,14 +24,7 @@ export function useLeaveGuard(hasUnsaved: () => boolean) {
       navigation?.addListener("beforeRemove", async (event) => {
         if (!mustAsk()) return;
         event.preventDefault();
-        const discards = await confirm({
-          title: t("leave.title"),
-          message: t("leave.message"),
-          action: t("leave.discard"),
-          cancel: t("leave.stay"),
-          destructive: true,
-        });
-        if (discards) navigation.dispatch(event.data.action);
+        if (await confirmDiscard(t)) navigation.dispatch(event.data.action);
       }),
     [navigation, t],
   );

@@ -1,4 +1,5 @@
 import { removeCached } from "./cacheStorage";
+import { forgetCachedPhotos } from "./photoCache";
 import { queryClient } from "./queryClient";
 import { forgetSavedFiles } from "./saveFile";
 import { userStore } from "./session";
@@ -8,6 +9,7 @@ function forgetReplies(ownerId: string) {
   queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(ownerId) });
   void removeCached((key) => key.includes(ownerId));
   forgetSavedFiles();
+  void forgetCachedPhotos();
 }
 
 /**

@@ -39,7 +39,3 @@ const DATE_FORMATS = { en: dateFormat("en-GB"), de: dateFormat("de") };
 /** Leaves out the answers to fields that are no longer asked. */
 export const answersTo = (fields: readonly ProfileField[], answers: Answers): Answers =>
   Object.fromEntries(fields.flatMap(({ key }) => (answers[key] ? [[key, answers[key]]] : [])));
-
-/** The answers in `next` that differ from those in `known`. */
-export const changedAnswers = (known: Answers, next: Answers): Answers =>
-  Object.fromEntries(Object.entries(next).filter(([key, text]) => text !== (known[key] ?? "")));

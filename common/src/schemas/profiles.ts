@@ -20,7 +20,7 @@ export type ProfileTemplate = z.infer<typeof templateSchema>;
 // Answers are an object by key, where a name such as "constructor" would seem to be answered.
 const keySchema = idSchema.refine((key) => !(key in {}), "is a reserved word");
 
-const fieldInputSchema = z.object({
+export const fieldInputSchema = z.object({
   /** Left out for a new field. */
   key: keySchema.optional(),
   label: line(PROFILE_LIMITS.labelLength),

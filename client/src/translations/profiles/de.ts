@@ -1,4 +1,86 @@
 import type { Translated } from "../defineTexts";
 import type { en } from "./en";
 
-export const de: Translated<typeof en> = {};
+export const de: Translated<typeof en> = {
+  mine: "Mein Steckbrief",
+  editMine: "Meinen Steckbrief bearbeiten",
+  fillIn: "Steckbrief ausfüllen",
+  empty: "Noch keine Steckbriefe – gib den ersten ab",
+  done: "{{done}} von {{total}} abgegeben",
+  draft: "Entwurf",
+  submitted: "Abgegeben",
+  submit: "Abgeben",
+  saveChanges: "Änderungen speichern",
+  check: "Bitte prüfe „{{label}}“.",
+  notSent: "Deine Änderungen wurden nicht gespeichert",
+  discardUnsent: "Diese Änderungen verwerfen",
+  dateExample: "Zum Beispiel 14.3.2009 oder 14. März 2009",
+  photos_one: "Dein Foto",
+  photos_other: "Deine Fotos",
+  photoHint: "JPEG oder PNG, bis {{size}}",
+  photo: "Foto {{number}}",
+  addPhoto: "Foto {{number}} hinzufügen",
+  deletePhoto: "Foto {{number}} löschen",
+  saving: {
+    untouched: "Bis zur Abgabe siehst nur du ihn.",
+    saving: "Wird gespeichert …",
+    saved: "Gespeichert. Nur du siehst ihn.",
+    waiting: "Bleibt auf diesem Gerät, bis du online bist.",
+    unsaved: "Deine Änderungen sind noch nicht gespeichert.",
+    visible: "Dein Jahrgang kann ihn sehen.",
+  },
+  delete: {
+    title: "Diesen Steckbrief löschen?",
+    message: "Die Antworten, die Fotos und alle Kommentare dazu werden endgültig gelöscht.",
+    action: "Steckbrief löschen",
+  },
+  noTemplate: {
+    title: "Noch keine Steckbrief-Fragen",
+    member:
+      "Du kannst deinen Steckbrief ausfüllen, sobald dein Orga-Team die Fragen festgelegt hat.",
+    organiser: "Leg fest, was alle für ihre Seite im Jahrbuch beantworten.",
+    action: "Vorlage anlegen",
+  },
+  types: { short: "Kurzer Text", long: "Langer Text", choice: "Auswahl", date: "Datum" },
+  template: {
+    title: "Steckbrief-Vorlage",
+    questions_one: "{{count}} Frage",
+    questions_other: "{{count}} Fragen",
+    intro:
+      "Füge die Fragen hinzu, die alle beantworten, etwa Spitzname, Geburtstag oder Zukunftspläne.",
+    keepsAnswers:
+      "Tippe auf eine Frage, um sie zu ändern. Antworten bleiben erhalten: Fügst du eine entfernte Frage wieder hinzu, sind sie wieder da.",
+    addQuestion: "Frage hinzufügen",
+    editQuestion: "Frage bearbeiten",
+    removeQuestion: "Frage entfernen",
+    question: "Frage",
+    example: "Da bin ich in zehn Jahren",
+    answerType: "Antwort",
+    options: "Antwortmöglichkeiten",
+    optionsHint: "Eine pro Zeile",
+    optionLimits:
+      "Möglich sind höchstens {{options}} Antworten mit je bis zu {{optionLength}} Zeichen.",
+    required: "Pflichtfeld",
+    up: "„{{label}}“ nach oben",
+    down: "„{{label}}“ nach unten",
+    full: "In eine Vorlage passen höchstens {{fields}} Fragen.",
+    photoSlots: "Fotos pro Steckbrief",
+    save: "Vorlage speichern",
+  },
+  comments: {
+    title: "Kommentare",
+    count_one: "{{count}} Kommentar",
+    count_other: "{{count}} Kommentare",
+    none: "Noch keine Kommentare – schreib den ersten.",
+    noneOnOwn: "Hier steht bald, was die anderen über dich schreiben.",
+    write: "Dein Kommentar für {{name}}",
+    post: "Kommentar senden",
+    edit: "Kommentar bearbeiten",
+    deleteBy: "Kommentar von {{name}} löschen",
+    delete: {
+      title: "Diesen Kommentar löschen?",
+      message: "Er kommt dann nicht ins Jahrbuch.",
+      action: "Kommentar löschen",
+    },
+  },
+};

@@ -1,1 +1,24 @@
-export const en = {} as const;
+export const en = {
+  add: "Add text",
+  edit: "Edit text",
+  empty: "No texts yet – write the first",
+  emptyHint: "Course reports and pages of your own design are collected here for the yearbook.",
+  title: "Title",
+  kind: "Type",
+  kinds: { courseReport: "Course report", ownPage: "Own page" },
+  body: "Text",
+  bodyHint: "Type it here, or pick a document below.",
+  document: "Document",
+  documentHint: ".docx, .pdf or .txt, up to {{size}}",
+  pickDocument: "Pick a document",
+  removeDocument: "Remove document",
+  uploading: "Uploading the document",
+  download: "Download {{name}}",
+  documentGone: "Its document was deleted with its author's account.",
+  formerMember: "Former member",
+  delete: {
+    title: "Delete this text?",
+    message: "It is deleted for everyone, together with its document.",
+    action: "Delete text",
+  },
+} as const;

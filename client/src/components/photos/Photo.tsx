@@ -1,0 +1,30 @@
+import { mdiImageOutline } from "@mdi/js";
+import type { PhotoSize } from "@yearbook/common/schemas/media";
+import type { PropsWithChildren } from "react";
+import { View } from "react-native";
+import { usePhotoSource } from "../../hooks/usePhotoSource";
+import { Icon } from "../icons/Icon";
+import { Picture, type PictureProps } from "./Picture";
+
+/** A square for a picture. Its icon shows until one covers it. */
+export function PhotoFrame({
+  className = "rounded-xl",
+  children,
+}: PropsWithChildren<{ className?: string }>) {
+  return (
+    <View
+      className={`aspect-square items-center justify-center overflow-hidden bg-raised ${className}`}
+    >
+      <Icon path={mdiImageOutline} size={32} tone="line" />
+      {children}
+    </View>
+  );
+}
+
+type Props = Omit<PictureProps, "source"> & { id: string; size?: PhotoSize };
+
+/** A stored photo that fills its parent. */
+export function Photo({ id, size = "thumbnail", ...picture }: Props) {
+  const source = usePhotoSource(id, size);
+  return source && <Picture source={source} {...picture} />;
+}

@@ -1,0 +1,40 @@
+import { albumInputSchema } from "@yearbook/common/schemas/media";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { TextField } from "../../components/fields/TextField";
+import { Sheet } from "../../components/overlays/Sheet";
+import { useForm } from "../../hooks/useForm";
+import { useAlbumsText } from "../../translations/albums";
+import { useKitText } from "../../translations/kit";
+
+interface Props {
+  title: string;
+  name?: string;
+  onSave: (body: { name: string }) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function AlbumNameSheet({ title, name = "", onSave, onClose }: Props) {
+  const t = useAlbumsText();
+  const kit = useKitText();
+  const form = useForm(albumInputSchema, { name }, { guard: false });
+  const save = form.submit(async (body) => {
+    await onSave(body);
+    onClose();
+  });
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={kit("save")} onPress={save} />}
+    >
+      <TextField
+        form={form}
+        name="name"
+        label={t("name")}
+        placeholder={t("nameExample")}
+        autoFocus
+        onSubmitEditing={save}
+      />
+    </Sheet>
+  );
+}

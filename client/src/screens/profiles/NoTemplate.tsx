@@ -1,0 +1,24 @@
+import { mdiCardAccountDetailsOutline } from "@mdi/js";
+import { useNavigation } from "@react-navigation/native";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { useCurrentClass } from "../../hooks/useSession";
+import { useProfilesText } from "../../translations/profiles";
+
+export function NoTemplate() {
+  const t = useProfilesText();
+  const navigation = useNavigation();
+  const { isOrganiser } = useCurrentClass();
+  return (
+    <EmptyState
+      icon={mdiCardAccountDetailsOutline}
+      title={t("noTemplate.title")}
+      text={t(isOrganiser ? "noTemplate.organiser" : "noTemplate.member")}
+      action={
+        isOrganiser && {
+          label: t("noTemplate.action"),
+          onPress: () => navigation.navigate("ProfileTemplate"),
+        }
+      }
+    />
+  );
+}

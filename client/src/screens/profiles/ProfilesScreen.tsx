@@ -1,0 +1,85 @@
+import { mdiAccountEditOutline, mdiAccountGroupOutline, mdiFormatListChecks } from "@mdi/js";
+import { View } from "react-native";
+import { Row } from "../../components/cards/Row";
+import { RowGroup } from "../../components/cards/RowGroup";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { Avatar } from "../../components/icons/Avatar";
+import { ListScreen } from "../../components/layout/ListScreen";
+import { Photo } from "../../components/photos/Photo";
+import { PhotoCard } from "../../components/photos/PhotoCard";
+import { Heading } from "../../components/text/Typography";
+import { useMyProfile } from "../../hooks/useMyProfile";
+import { useProfiles, useTemplate } from "../../hooks/useProfiles";
+import { useCurrentClass } from "../../hooks/useSession";
+import type { ScreenProps } from "../../routes/types";
+import { useProfilesText } from "../../translations/profiles";
+import { NoTemplate } from "./NoTemplate";
+import { StatusBadge } from "./StatusBadge";
+
+export default function ProfilesScreen({ navigation }: ScreenProps<"Profiles">) {
+  const t = useProfilesText();
+  const profiles = useProfiles();
+  const fields = useTemplate().data?.fields;
+  const own = useMyProfile().query.data;
+  const { isOrganiser } = useCurrentClass();
+  const { items = [], memberCount = 0 } = profiles.data ?? {};
+  const openOwn = () => navigation.navigate("MyProfile");
+  const lacksTemplate = fields?.length === 0 && items.length === 0;
+
+  const header = fields && !lacksTemplate && (
+    <>
+      <RowGroup>
+        <Row
+          icon={mdiAccountEditOutline}
+          label={t("mine")}
+          trailing={own && <StatusBadge status={own.status} />}
+          onPress={openOwn}
+        />
+        {isOrganiser && (
+          <Row
+            icon={mdiFormatListChecks}
+            label={t("template.title")}
+            detail={t("template.questions", { count: fields.length })}
+            onPress={() => navigation.navigate("ProfileTemplate")}
+          />
+        )}
+      </RowGroup>
+      {items.length > 0 && (
+        <Heading className="pl-1">{t("done", { done: items.length, total: memberCount })}</Heading>
+      )}
+    </>
+  );
+
+  return (
+    <ListScreen
+      query={profiles}
+      items={items}
+      keyOf={({ id }) => id}
+      columns={2}
+      header={header}
+      renderItem={({ id, name, photoId, commentCount }) => (
+        <PhotoCard
+          title={name}
+          detail={t("comments.count", { count: commentCount })}
+          onPress={() => navigation.navigate("Profile", { id })}
+        >
+          <View className="absolute inset-0 items-center justify-center">
+            <Avatar name={name} size={72} />
+          </View>
+          {photoId && <Photo id={photoId} />}
+        </PhotoCard>
+      )}
+      empty={
+        lacksTemplate ? (
+          <NoTemplate />
+        ) : (
+          <EmptyState
+            icon={mdiAccountGroupOutline}
+            title={t("empty")}
+            action={{ label: t("fillIn"), onPress: openOwn }}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { useCreateText } from "../../hooks/useTexts";
+import type { ScreenProps } from "../../routes/types";
+import { TextForm } from "./TextForm";
+
+export default function NewTextScreen({ navigation }: ScreenProps<"NewText">) {
+  const createText = useCreateText();
+  return (
+    <TextForm
+      onSave={async (body) => {
+        await createText.mutateAsync({ body });
+        navigation.popTo("Texts");
+      }}
+    />
+  );
+}

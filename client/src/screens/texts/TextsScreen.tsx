@@ -1,0 +1,36 @@
+import { mdiFileDocumentOutline, mdiPlus, mdiTextLong } from "@mdi/js";
+import { Button } from "../../components/buttons/Button";
+import { Card } from "../../components/cards/Card";
+import { Row } from "../../components/cards/Row";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { ListScreen } from "../../components/layout/ListScreen";
+import { useTexts } from "../../hooks/useTexts";
+import type { ScreenProps } from "../../routes/types";
+import { useTextsText } from "../../translations/texts";
+
+export default function TextsScreen({ navigation }: ScreenProps<"Texts">) {
+  const t = useTextsText();
+  const texts = useTexts();
+  const add = { label: t("add"), icon: mdiPlus, onPress: () => navigation.navigate("NewText") };
+  return (
+    <ListScreen
+      query={texts}
+      items={texts.data?.items}
+      keyOf={({ id }) => id}
+      renderItem={({ id, title, kind, authorName, fileId }) => (
+        <Card flush className="py-1">
+          <Row
+            icon={fileId ? mdiFileDocumentOutline : mdiTextLong}
+            label={title}
+            detail={`${t(`kinds.${kind}`)} · ${authorName ?? t("formerMember")}`}
+            onPress={() => navigation.navigate("Text", { id })}
+          />
+        </Card>
+      )}
+      empty={
+        <EmptyState icon={mdiTextLong} title={t("empty")} text={t("emptyHint")} action={add} />
+      }
+      footer={!!texts.data?.items.length && <Button {...add} />}
+    />
+  );
+}
