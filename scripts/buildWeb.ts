@@ -8,7 +8,7 @@ import { brotliCompress, gzip } from "node:zlib";
 const TARGET = "dist/web";
 // Expo exports only into its own project. A running server keeps the old build until the swap.
 const STAGING = "client/dist/web";
-const COMPRESSIBLE = /\.(js|css|html|json|svg|webmanifest)$/;
+const COMPRESSIBLE = /\.(js|css|html|json|ico|svg|webmanifest)$/;
 const ENCODERS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
 async function precompress(file: string) {
