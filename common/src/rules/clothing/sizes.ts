@@ -27,6 +27,4 @@ export function sortSizes<Size extends { name: string }>(sizes: readonly Size[])
 export const SIZE_PRESETS = {
   adults: ["XS", "S", "M", "L", "XL", "XXL", "3XL", "4XL", "5XL"],
   children: ["104", "116", "128", "140", "152", "164"],
-  oneSize: ["One size"],
 };
-export type SizePreset = keyof typeof SIZE_PRESETS;

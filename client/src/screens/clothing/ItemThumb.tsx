@@ -1,0 +1,21 @@
+import type { ClothingItem } from "@yearbook/common/schemas/clothing";
+import { View } from "react-native";
+import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
+
+/** The colour that stands for an item: the one asked for, or else the first that can be had. */
+export const colourToShow = ({ colourOptions }: ClothingItem, colourId?: string | null) =>
+  colourOptions.find(({ id }) => id === colourId) ??
+  colourOptions.find(({ unavailable }) => !unavailable) ??
+  colourOptions[0];
+
+export function ItemThumb({ item, colourId }: { item: ClothingItem; colourId?: string }) {
+  return (
+    <View className="rounded-xl bg-raised p-1">
+      <GarmentDrawing
+        garment={item.garment}
+        swatch={colourToShow(item, colourId)?.swatch}
+        size={48}
+      />
+    </View>
+  );
+}

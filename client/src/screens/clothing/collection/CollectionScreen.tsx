@@ -1,0 +1,88 @@
+import { mdiArrowDown, mdiArrowUp, mdiPlus, mdiTshirtCrewOutline } from "@mdi/js";
+import type { ClothingItem } from "@yearbook/common/schemas/clothing";
+import { useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../../components/buttons/Button";
+import { IconButton } from "../../../components/buttons/IconButton";
+import { Card } from "../../../components/cards/Card";
+import { Row } from "../../../components/cards/Row";
+import { EmptyState } from "../../../components/feedback/EmptyState";
+import { ListScreen } from "../../../components/layout/ListScreen";
+import { useCollection, useReorderItems } from "../../../hooks/collection";
+import type { ScreenProps } from "../../../routes/types";
+import { useClothingText } from "../../../translations/clothing";
+import { ItemThumb } from "../ItemThumb";
+import { useFormats } from "../useFormats";
+import { ItemActions } from "./ItemActions";
+
+export default function CollectionScreen({ navigation }: ScreenProps<"Collection">) {
+  const t = useClothingText();
+  const { euros } = useFormats();
+  const collection = useCollection();
+  const reorder = useReorderItems();
+  const [openItem, setOpenItem] = useState<ClothingItem>();
+  const items = collection.data ?? [];
+
+  function move(from: number, to: number) {
+    const itemIds = items.map(({ id }) => id);
+    itemIds.splice(to, 0, ...itemIds.splice(from, 1));
+    return reorder.run({ body: { itemIds } });
+  }
+
+  function renderItem(item: ClothingItem, index: number) {
+    const { name, priceCents, orderedQuantity: pieces, withdrawn } = item;
+    const facts = [withdrawn && t("withdrawn"), euros(priceCents), t("pieces", { pieces })];
+    return (
+      <Card flush className="flex-row items-center pr-1">
+        <View className="flex-1">
+          <Row
+            leading={<ItemThumb item={item} />}
+            label={name}
+            detail={facts.filter(Boolean).join(" · ")}
+            onPress={() => setOpenItem(item)}
+          />
+        </View>
+        <View>
+          <IconButton
+            icon={mdiArrowUp}
+            label={t("collection.up", { name })}
+            disabled={index === 0}
+            onPress={() => move(index, index - 1)}
+          />
+          <IconButton
+            icon={mdiArrowDown}
+            label={t("collection.down", { name })}
+            disabled={index === items.length - 1}
+            onPress={() => move(index, index + 1)}
+          />
+        </View>
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <ListScreen
+        query={collection}
+        items={items}
+        keyOf={({ id }) => id}
+        renderItem={renderItem}
+        empty={
+          <EmptyState
+            icon={mdiTshirtCrewOutline}
+            title={t("tab.empty")}
+            text={t("tab.emptyOrganiser")}
+          />
+        }
+        footer={
+          <Button
+            icon={mdiPlus}
+            label={t("collection.add")}
+            onPress={() => navigation.navigate("NewItem")}
+          />
+        }
+      />
+      {openItem && <ItemActions item={openItem} onClose={() => setOpenItem(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { mdiDelete, mdiEye, mdiEyeOff, mdiPackageVariantRemove, mdiPencil } from "@mdi/js";
+import { useNavigation } from "@react-navigation/native";
+import type { ClothingItem } from "@yearbook/common/schemas/clothing";
+import { Row } from "../../../components/cards/Row";
+import { RowGroup } from "../../../components/cards/RowGroup";
+import { Sheet } from "../../../components/overlays/Sheet";
+import { confirm } from "../../../components/overlays/confirm";
+import { useDeleteItem, useUpdateItem } from "../../../hooks/collection";
+import { useClothingText } from "../../../translations/clothing";
+import { useKitText } from "../../../translations/kit";
+
+export function ItemActions({ item, onClose }: { item: ClothingItem; onClose: () => void }) {
+  const t = useClothingText();
+  const kit = useKitText();
+  const navigation = useNavigation();
+  const updateItem = useUpdateItem();
+  const deleteItem = useDeleteItem();
+  const { id, name, withdrawn } = item;
+
+  const closeAnd = (action: () => unknown) => () => {
+    onClose();
+    return action();
+  };
+
+  async function remove() {
+    const isSure = await confirm({
+      title: t("collection.deleteTitle", { name }),
+      message: t("collection.deleteMessage"),
+      action: t("collection.delete"),
+      destructive: true,
+    });
+    if (isSure) await deleteItem.run({ params: { id } });
+  }
+
+  return (
+    <Sheet title={name} onClose={onClose}>
+      <RowGroup>
+        <Row
+          icon={mdiPencil}
+          label={kit("edit")}
+          onPress={closeAnd(() => navigation.navigate("EditItem", { itemId: id }))}
+        />
+        <Row
+          icon={mdiPackageVariantRemove}
+          label={t("collection.availability")}
+          onPress={closeAnd(() => navigation.navigate("Availability", { itemId: id }))}
+        />
+        <Row
+          icon={withdrawn ? mdiEye : mdiEyeOff}
+          label={t(withdrawn ? "collection.offerAgain" : "collection.withdraw")}
+          detail={withdrawn ? undefined : t("collection.withdrawDetail")}
+          trailing={null}
+          onPress={closeAnd(() =>
+            updateItem.run({ params: { id }, body: { withdrawn: !withdrawn } }),
+          )}
+        />
+        {item.orderedQuantity === 0 && (
+          <Row
+            icon={mdiDelete}
+            tone="accent"
+            label={t("collection.delete")}
+            trailing={null}
+            onPress={closeAnd(remove)}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}

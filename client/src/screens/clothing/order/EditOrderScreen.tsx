@@ -1,0 +1,104 @@
+import { mdiCancel } from "@mdi/js";
+import { useNavigation } from "@react-navigation/native";
+import type { ClothingItem } from "@yearbook/common/schemas/clothing";
+import type { NamedOrder } from "@yearbook/common/schemas/orders";
+import { useState } from "react";
+import { Button } from "../../../components/buttons/Button";
+import { Notice } from "../../../components/feedback/Notice";
+import { showToast } from "../../../components/feedback/toast";
+import { Screen } from "../../../components/layout/Screen";
+import { confirm } from "../../../components/overlays/confirm";
+import { Heading } from "../../../components/text/Typography";
+import { useAllOrders, useCancelOrder, useMyOrders, useUpdateOrder } from "../../../hooks/orders";
+import { useOrdering } from "../../../hooks/round";
+import { useCurrentClass, useMe } from "../../../hooks/useSession";
+import { useSureWrite } from "../../../hooks/useSureWrite";
+import type { ScreenProps } from "../../../routes/types";
+import { useClothingText } from "../../../translations/clothing";
+import { Missing } from "../Missing";
+import { WithItem } from "../WithItem";
+import { describeOrder, useFormats } from "../useFormats";
+import { OrderFields } from "./OrderFields";
+import { OrderFooter } from "./OrderFooter";
+import { useOwnerName } from "./OrderLine";
+import { useOrderForm } from "./useOrderForm";
+
+function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
+  const t = useClothingText();
+  const navigation = useNavigation();
+  const { euros } = useFormats();
+  const ownerName = useOwnerName();
+  const isMine = useMe().id === order.userId;
+  const isOpen = useOrdering().phase === "open";
+  const form = useOrderForm(item, order);
+  const [knownVersion, setKnownVersion] = useState(order.version);
+  const updateOrder = useUpdateOrder();
+  const cancelOrder = useCancelOrder();
+  const write = useSureWrite();
+  const line = describeOrder(order, item.name);
+  const params = { id: order.id };
+  const { version } = order;
+
+  function finish(message: string) {
+    showToast(message);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const save = form.submit((choice) =>
+    write.start(async (idempotencyKey) => {
+      const body = { ...choice, itemId: item.id, version, seenPriceCents: item.priceCents };
+      setKnownVersion((await updateOrder.mutateAsync({ params, body, idempotencyKey })).version);
+      finish(t("order.saved"));
+    }),
+  );
+
+  async function cancel() {
+    const isSure = await confirm({
+      title: t("order.cancelTitle"),
+      message: t("order.cancelMessage", { line }),
+      action: t("order.cancel"),
+      cancel: t("order.keep"),
+      destructive: true,
+    });
+    if (!isSure) return;
+    await write.start(async (idempotencyKey) => {
+      await cancelOrder.mutateAsync({ params, query: { version }, idempotencyKey });
+      finish(t("order.cancelled"));
+    });
+  }
+
+  // The version that is sent is always one that the person has been shown.
+  const warning = version > knownVersion && (
+    <Notice mood="warn" title={t("order.changedElsewhere")} text={t("order.changedTo", { line })} />
+  );
+  const label = t("order.save", { sum: euros(form.sumCents) });
+  return (
+    <Screen
+      title={item.name}
+      footer={<OrderFooter {...{ write, label, warning }} onPress={save} />}
+    >
+      {!isMine && <Heading>{ownerName(order)}</Heading>}
+      <OrderFields item={item} form={form} isFrozen={write.isUncertain} />
+      {isOpen && !write.isUncertain && (
+        <Button variant="destructive" label={t("order.cancel")} onPress={cancel} />
+      )}
+    </Screen>
+  );
+}
+
+export default function EditOrderScreen({ route }: ScreenProps<"EditOrder">) {
+  const t = useClothingText();
+  const { isOrganiser } = useCurrentClass();
+  const isIt = ({ id }: NamedOrder) => id === route.params.orderId;
+  const mine = useMyOrders();
+  const all = useAllOrders(isOrganiser && !mine.data?.some(isIt));
+  const listed = mine.data?.find(isIt) ?? all.data?.find(isIt);
+
+  // A cancelled order leaves the list while this screen may still be waiting to hear so.
+  const [order, setOrder] = useState(listed);
+  if (listed && listed !== order) setOrder(listed);
+
+  if (!order)
+    return <Missing query={isOrganiser ? all : mine} icon={mdiCancel} title={t("order.gone")} />;
+  return <WithItem itemId={order.itemId}>{(item) => <EditOrder {...{ item, order }} />}</WithItem>;
+}

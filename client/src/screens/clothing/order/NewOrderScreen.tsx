@@ -1,0 +1,64 @@
+import type { ClothingItem } from "@yearbook/common/schemas/clothing";
+import { Notice } from "../../../components/feedback/Notice";
+import { showToast } from "../../../components/feedback/toast";
+import { Screen } from "../../../components/layout/Screen";
+import { useMyOrders, usePlaceOrder } from "../../../hooks/orders";
+import { useCurrentClass } from "../../../hooks/useSession";
+import { useSureWrite } from "../../../hooks/useSureWrite";
+import type { ScreenProps } from "../../../routes/types";
+import { useClothingText } from "../../../translations/clothing";
+import { WithItem } from "../WithItem";
+import { describeOrder, useFormats } from "../useFormats";
+import { OrderFields } from "./OrderFields";
+import { OrderFooter } from "./OrderFooter";
+import { RecipientFields, useRecipientForm } from "./RecipientFields";
+import { useOrderForm } from "./useOrderForm";
+
+type Props = ScreenProps<"NewOrder">;
+
+function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
+  const t = useClothingText();
+  const { euros } = useFormats();
+  const { isOrganiser } = useCurrentClass();
+  const form = useOrderForm(item);
+  const recipientForm = useRecipientForm((isOrganiser && route.params.whom) || "me");
+  const placeOrder = usePlaceOrder();
+  const write = useSureWrite();
+  const earlier = useMyOrders().data?.filter(({ itemId }) => itemId === item.id) ?? [];
+  const isFrozen = write.isUncertain;
+
+  const submit = recipientForm.submit(({ whom: _whom, ...recipient }) =>
+    form.submit((choice) =>
+      write.start(async (idempotencyKey) => {
+        const body = { ...choice, ...recipient, itemId: item.id, seenPriceCents: item.priceCents };
+        const order = await placeOrder.mutateAsync({ body, idempotencyKey });
+        showToast(t("order.placed", { line: describeOrder(order, item.name) }));
+        if (navigation.isFocused()) navigation.goBack();
+      }),
+    )(),
+  );
+
+  const label = t("order.place", { sum: euros(form.sumCents) });
+  return (
+    <Screen title={item.name} footer={<OrderFooter write={write} label={label} onPress={submit} />}>
+      {isOrganiser && <RecipientFields form={recipientForm} isFrozen={isFrozen} />}
+      <OrderFields {...{ item, form, isFrozen }} />
+      {earlier.length > 0 && recipientForm.watch("whom") === "me" && (
+        <Notice
+          mood="success"
+          text={t("order.already", {
+            lines: earlier.map((order) => describeOrder(order)).join("; "),
+          })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export default function NewOrderScreen(props: Props) {
+  return (
+    <WithItem itemId={props.route.params.itemId}>
+      {(item) => <NewOrder item={item} {...props} />}
+    </WithItem>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
+import { View, useWindowDimensions } from "react-native";
+import { Card } from "../../../components/cards/Card";
+import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
+import { Swatch } from "../../../components/clothing/Swatch";
+import { ChoiceField, StepperField } from "../../../components/fields/ChoiceFields";
+import { Title } from "../../../components/text/Typography";
+import { useClothingText } from "../../../translations/clothing";
+import { colourToShow } from "../ItemThumb";
+import { MinimumProgress } from "../MinimumProgress";
+import { useFormats } from "../useFormats";
+import type { OrderForm } from "./useOrderForm";
+
+interface Props {
+  item: ClothingItem;
+  form: OrderForm;
+  /** While an order is unconfirmed, its choices must stay what was sent. */
+  isFrozen: boolean;
+}
+
+/** Leaves room for the colours and sizes below the drawing without scrolling. */
+const DRAWING_SHARE = 0.26;
+
+export function OrderFields({ item, form, isFrozen }: Props) {
+  const t = useClothingText();
+  const { euros } = useFormats();
+  const { height } = useWindowDimensions();
+  const values = form.watch();
+  const colour = colourToShow(item, values.colour);
+
+  const choiceOf = ({ id, name, unavailable }: ItemOption) => ({
+    value: id,
+    label: name,
+    disabled: unavailable || (isFrozen && id !== values.size && id !== values.colour),
+  });
+  function unavailableIn(options: ItemOption[]) {
+    const names = options.flatMap(({ name, unavailable }) => (unavailable ? name : [])).join(", ");
+    return names && t("order.unavailable", { names });
+  }
+
+  return (
+    <>
+      <Card surface="raised" flush className="items-center py-2">
+        <GarmentDrawing
+          garment={item.garment}
+          swatch={colour?.swatch}
+          size={Math.min(280, Math.round(height * DRAWING_SHARE))}
+          label={t("order.drawing", { item: item.name, colour: colour?.name ?? "" })}
+        />
+        <Title className="absolute right-4 top-3">{euros(item.priceCents)}</Title>
+      </Card>
+      <ChoiceField
+        form={form}
+        name="colour"
+        label={t("colour")}
+        hint={unavailableIn(item.colourOptions)}
+        choices={item.colourOptions.map((option) => ({
+          ...choiceOf(option),
+          leading: <Swatch swatch={option.swatch} />,
+        }))}
+      />
+      <ChoiceField
+        form={form}
+        name="size"
+        label={t("size")}
+        hint={[item.fitNote, unavailableIn(item.sizeOptions)].filter(Boolean).join("\n")}
+        choices={item.sizeOptions.map(choiceOf)}
+      />
+      <View className="flex-row items-end gap-6">
+        <StepperField
+          form={form}
+          name="quantity"
+          label={t("quantity")}
+          min={isFrozen ? values.quantity : 1}
+          max={isFrozen ? values.quantity : form.maxQuantity}
+        />
+        <View className="flex-1 pb-1">
+          <MinimumProgress item={item} track="card" />
+        </View>
+      </View>
+    </>
+  );
+}

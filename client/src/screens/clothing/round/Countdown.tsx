@@ -1,0 +1,81 @@
+import { mdiAlarm, mdiClockOutline } from "@mdi/js";
+import { differenceInSeconds } from "date-fns/differenceInSeconds";
+import { secondsToHours } from "date-fns/secondsToHours";
+import { secondsToMinutes } from "date-fns/secondsToMinutes";
+import { Text, View } from "react-native";
+import { Card } from "../../../components/cards/Card";
+import { Icon } from "../../../components/icons/Icon";
+import { Caption, Label } from "../../../components/text/Typography";
+import { useServerNow } from "../../../hooks/useServerNow";
+import { useClothingText } from "../../../translations/clothing";
+import { useFormats } from "../useFormats";
+
+const CALM = {
+  surface: "card",
+  tone: "ink",
+  box: "bg-raised",
+  figure: "text-ink",
+  unit: "muted",
+} as const;
+const URGENCY = {
+  closesIn: CALM,
+  lastDay: { ...CALM, surface: "accent", tone: "accent", figure: "text-accent" },
+  lastHour: {
+    surface: "accent",
+    tone: "accent",
+    box: "bg-fill",
+    figure: "text-on-fill",
+    unit: "on-fill",
+  },
+} as const;
+
+// Figures of equal width keep the seconds from jittering.
+const TABULAR = { fontVariant: ["tabular-nums" as const] };
+
+/** Follows the server's clock. On the last day it turns red and counts seconds. */
+export function Countdown({ deadline, onPress }: { deadline: string; onPress?: () => void }) {
+  const t = useClothingText();
+  const { when } = useFormats();
+  const now = useServerNow();
+  const seconds = Math.max(0, differenceInSeconds(deadline, now, { roundingMethod: "ceil" }));
+  const hours = secondsToHours(seconds);
+  const days = Math.floor(hours / 24);
+  const parts = [
+    { value: days, unit: t("round.days", { count: days }) },
+    { value: hours % 24, unit: t("round.hours", { count: hours % 24 }) },
+    { value: secondsToMinutes(seconds) % 60, unit: t("round.minutes") },
+    { value: seconds % 60, unit: t("round.seconds") },
+  ];
+  const shown = days > 0 ? parts.slice(0, -1) : parts.slice(1);
+  const urgency = days > 0 ? "closesIn" : hours > 0 ? "lastDay" : "lastHour";
+  const look = URGENCY[urgency];
+
+  return (
+    <Card surface={look.surface} onPress={onPress}>
+      <View className="flex-row items-center gap-2">
+        <Icon path={days > 0 ? mdiClockOutline : mdiAlarm} size={20} tone={look.tone} />
+        <Label tone={look.tone} className="flex-1">
+          {t(`round.${urgency}`)}
+        </Label>
+      </View>
+      <View
+        role="timer"
+        aria-label={shown.map(({ value, unit }) => `${value} ${unit}`).join(", ")}
+        className="flex-row gap-2"
+      >
+        {shown.map(({ value, unit }, index) => (
+          <View
+            key={index}
+            className={`flex-1 flex-row flex-wrap items-baseline justify-center gap-x-1 rounded-xl px-1 py-2 ${look.box}`}
+          >
+            <Text className={`text-2xl font-extrabold ${look.figure}`} style={TABULAR}>
+              {value}
+            </Text>
+            <Caption tone={look.unit}>{unit}</Caption>
+          </View>
+        ))}
+      </View>
+      <Caption>{when(deadline)}</Caption>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { instantAt, wallClockAt } from "@yearbook/common/rules/wallClock";
+import { deadlineSchema } from "@yearbook/common/schemas/clothing";
+import { View } from "react-native";
+import { showToast } from "../../../components/feedback/toast";
+import { DateTimeField } from "../../../components/fields/DateFields";
+import { SubmitButton } from "../../../components/fields/SubmitButton";
+import { Chip } from "../../../components/inputs/Chip";
+import { Caption } from "../../../components/text/Typography";
+import { useSetDeadline, type Ordering } from "../../../hooks/round";
+import { useForm } from "../../../hooks/useForm";
+import { serverNow } from "../../../hooks/useServerNow";
+import { useCurrentClass } from "../../../hooks/useSession";
+import { useClothingText } from "../../../translations/clothing";
+import { useFormats } from "../useFormats";
+
+const EVENING = { hours: 20, minutes: 0 };
+
+export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Ordering }) {
+  const t = useClothingText();
+  const { when } = useFormats();
+  const { timeZone } = useCurrentClass();
+  const setDeadline = useSetDeadline();
+  const form = useForm(deadlineSchema, { deadline: undefined });
+  const isOpen = phase === "open";
+
+  // Whole days on the wall clock, so that 20:00 stays 20:00 when the clocks change.
+  function pickDaysAhead(days: number) {
+    const start = isOpen
+      ? wallClockAt(deadline, timeZone)
+      : { ...wallClockAt(new Date(serverNow()).toISOString(), timeZone), ...EVENING };
+    const later = { ...start, day: start.day + days };
+    const instant = instantAt(later, timeZone) ?? instantAt({ ...later, ...EVENING }, timeZone);
+    form.setValue("deadline", instant ?? "", { shouldDirty: true, shouldValidate: true });
+  }
+  const shortcuts = isOpen
+    ? [
+        { days: 1, label: t("round.plusDay") },
+        { days: 7, label: t("round.plusWeek") },
+      ]
+    : [3, 7, 14].map((days) => ({ days, label: t("round.inDays", { count: days }) }));
+
+  const save = form.submit(async (body) => {
+    await setDeadline.mutateAsync({ body });
+    showToast(t("round.saved", { when: when(body.deadline, "short") }));
+  });
+  const verb = isOpen ? "move" : phase === "closed" ? "reopen" : "open";
+
+  return (
+    <View className="gap-3">
+      <DateTimeField
+        form={form}
+        name="deadline"
+        label={t(deadline === null ? "round.deadline" : "round.newDeadline")}
+        timeZone={timeZone}
+      />
+      <View className="flex-row flex-wrap gap-2">
+        {shortcuts.map(({ days, label }) => (
+          <Chip key={days} role="button" label={label} onPress={() => pickDaysAhead(days)} />
+        ))}
+      </View>
+      <SubmitButton form={form} label={t(`round.${verb}`)} onPress={save} />
+      <Caption className="text-center">{t("round.told")}</Caption>
+    </View>
+  );
+}

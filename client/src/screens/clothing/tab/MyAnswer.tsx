@@ -1,0 +1,33 @@
+import { useNavigation } from "@react-navigation/native";
+import type { Answer } from "@yearbook/common/schemas/orders";
+import { Row } from "../../../components/cards/Row";
+import { RowGroup } from "../../../components/cards/RowGroup";
+import { Toggle } from "../../../components/inputs/Toggle";
+import { useUpdateAnswer } from "../../../hooks/orders";
+import { useClothingText } from "../../../translations/clothing";
+
+export function MyAnswer({ answer, canChange }: { answer: Answer; canChange: boolean }) {
+  const t = useClothingText();
+  const navigation = useNavigation();
+  const update = useUpdateAnswer();
+  return (
+    <RowGroup>
+      <Row
+        label={t("tab.backPrint")}
+        detail={answer.backPrintName ?? t("tab.notPrinted")}
+        onPress={canChange ? () => navigation.navigate("BackPrint") : undefined}
+      />
+      {canChange && answer.state !== "ordered" && (
+        <Toggle
+          inset
+          kind="checkbox"
+          label={t("tab.notOrdering")}
+          detail={t("tab.notOrderingDetail")}
+          value={answer.state === "notOrdering"}
+          disabled={update.isPending}
+          onChange={(notOrdering) => update.run({ body: { notOrdering } })}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ClothingItem } from "@yearbook/common/schemas/clothing";
+import type { NamedOrder } from "@yearbook/common/schemas/orders";
+import { Button } from "../../../components/buttons/Button";
+import { Row } from "../../../components/cards/Row";
+import { RowGroup } from "../../../components/cards/RowGroup";
+import { Notice } from "../../../components/feedback/Notice";
+import type { Loadable } from "../../../components/feedback/QueryView";
+import { Title } from "../../../components/text/Typography";
+import { useErrorText } from "../../../hooks/useErrorText";
+import { useClothingText } from "../../../translations/clothing";
+import { useKitText } from "../../../translations/kit";
+import { OrderLine, withItems } from "../order/OrderLine";
+import { useFormats } from "../useFormats";
+
+interface Props {
+  query: Loadable<NamedOrder[]>;
+  items: ClothingItem[];
+  canChange: boolean;
+}
+
+export function MyOrders({ query, items, canChange }: Props) {
+  const t = useClothingText();
+  const kit = useKitText();
+  const errorText = useErrorText();
+  const { euros } = useFormats();
+  // Showing nothing would read as "you have not ordered".
+  if (!query.data && query.error) {
+    return (
+      <Notice mood="warn" title={t("tab.myOrders")} text={errorText(query.error)}>
+        <Button compact variant="outlined" label={kit("retry")} onPress={() => query.refetch()} />
+      </Notice>
+    );
+  }
+  const lines = withItems(query.data ?? [], items);
+  if (lines.length === 0) return null;
+
+  const sum = lines.reduce((cents, { order, item }) => cents + order.quantity * item.priceCents, 0);
+  return (
+    <RowGroup title={t("tab.myOrders")}>
+      {lines.map((line) => (
+        <OrderLine key={line.order.id} {...line} canChange={canChange} />
+      ))}
+      <Row
+        label={t("tab.total")}
+        detail={t("tab.noPayment")}
+        trailing={<Title>{euros(sum)}</Title>}
+      />
+    </RowGroup>
+  );
+}
