@@ -32,7 +32,7 @@ export function usePlaceOrder() {
     if (order.userId !== me.id) return;
     const named = { ...order, ownerName: me.displayName, enteredByName: null };
     changeOrders(cache, (orders) => [...without(order.id, orders), named], MINE);
-    cache.update(api.getAnswer, (answer) => ({ ...answer, state: "ordered" }));
+    cache.update(api.getAnswer, (answer) => ({ ...answer, state: "ordered" as const }));
   }
   return useApiMutation(api.placeOrder, { invalidates, onSuccess: showAtOnce });
 }

@@ -11,7 +11,7 @@ import { WithItem } from "../WithItem";
 import { describeOrder, useFormats } from "../useFormats";
 import { OrderFields } from "./OrderFields";
 import { OrderFooter } from "./OrderFooter";
-import { RecipientFields, useRecipientForm } from "./RecipientFields";
+import { RecipientFields, ownerOf, useRecipientForm } from "./RecipientFields";
 import { useOrderForm } from "./useOrderForm";
 
 type Props = ScreenProps<"NewOrder">;
@@ -27,10 +27,15 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
   const earlier = useMyOrders().data?.filter(({ itemId }) => itemId === item.id) ?? [];
   const isFrozen = write.isUncertain;
 
-  const submit = recipientForm.submit(({ whom: _whom, ...recipient }) =>
+  const submit = recipientForm.submit((recipient) =>
     form.submit((choice) =>
       write.start(async (idempotencyKey) => {
-        const body = { ...choice, ...recipient, itemId: item.id, seenPriceCents: item.priceCents };
+        const body = {
+          ...choice,
+          ...ownerOf(recipient),
+          itemId: item.id,
+          seenPriceCents: item.priceCents,
+        };
         const order = await placeOrder.mutateAsync({ body, idempotencyKey });
         showToast(t("order.placed", { line: describeOrder(order, item.name) }));
         if (navigation.isFocused()) navigation.goBack();

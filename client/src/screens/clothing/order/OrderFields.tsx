@@ -5,6 +5,7 @@ import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { ChoiceField, StepperField } from "../../../components/fields/ChoiceFields";
 import { Title } from "../../../components/text/Typography";
+import { useClassMotto } from "../../../hooks/classMotto";
 import { useClothingText } from "../../../translations/clothing";
 import { colourToShow } from "../ItemThumb";
 import { MinimumProgress } from "../MinimumProgress";
@@ -25,6 +26,7 @@ export function OrderFields({ item, form, isFrozen }: Props) {
   const t = useClothingText();
   const { euros } = useFormats();
   const { height } = useWindowDimensions();
+  const motto = useClassMotto();
   const values = form.watch();
   const colour = colourToShow(item, values.colour);
 
@@ -44,6 +46,7 @@ export function OrderFields({ item, form, isFrozen }: Props) {
         <GarmentDrawing
           garment={item.garment}
           swatch={colour?.swatch}
+          motto={motto?.text}
           size={Math.min(280, Math.round(height * DRAWING_SHARE))}
           label={t("order.drawing", { item: item.name, colour: colour?.name ?? "" })}
         />

@@ -1,5 +1,5 @@
 import { mdiCalendarClock, mdiLock, mdiRefresh } from "@mdi/js";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { Button } from "../../../components/buttons/Button";
 import { Notice } from "../../../components/feedback/Notice";
 import { useOrdering } from "../../../hooks/round";
@@ -21,6 +21,9 @@ export function OrderFooter({ write, label, onPress, warning }: Props) {
   const errorText = useErrorText();
   const { phase } = useOrdering();
   const { isBusy, isUncertain, error } = write;
+  // A refusal from before a reopening no longer applies.
+  const [outdatedError, setOutdatedError] = useState<unknown>();
+  if (phase === "closed" && error !== outdatedError) setOutdatedError(error);
 
   // The first attempt may have beaten the deadline, so this outlasts the closing.
   if (isUncertain) {
@@ -38,10 +41,11 @@ export function OrderFooter({ write, label, onPress, warning }: Props) {
   if (phase === "notOpened") return <Notice icon={mdiCalendarClock} title={t("round.notOpened")} />;
 
   const isExplained = !!warning && isRefusal(error, "order_changed");
+  const showsError = !!error && error !== outdatedError && !isExplained;
   return (
     <>
       {!isBusy && warning}
-      {!!error && !isExplained && <Notice mood="warn" text={errorText(error)} />}
+      {showsError && <Notice mood="warn" text={errorText(error)} />}
       <Button label={label} busy={isBusy} onPress={onPress} />
     </>
   );

@@ -20,17 +20,24 @@ const WHOM = ["me", "member", "guest"] as const;
 export const useRecipientForm = (whom: (typeof WHOM)[number]) =>
   useForm(recipientSchema, { whom }, { guard: false });
 
+type Recipient = z.output<typeof recipientSchema>;
+
+/** The fields of a new order that name its owner. */
+export function ownerOf(recipient: Recipient) {
+  if (recipient.whom === "member") return { userId: recipient.userId };
+  return recipient.whom === "guest" ? { guest: recipient.guest } : {};
+}
+
 type Props = { form: ReturnType<typeof useRecipientForm>; isFrozen: boolean };
 
 function MemberField({ form, isFrozen }: Props) {
   const t = useClothingText();
   const me = useMe();
   const people = useMembers().data?.items.filter(({ userId }) => userId !== me.id) ?? [];
-  const { value, onChange, error } = useField<
-    string,
-    z.input<typeof recipientSchema>,
-    z.output<typeof recipientSchema>
-  >({ form, name: "userId" });
+  const { value, onChange, error } = useField<string, z.input<typeof recipientSchema>, Recipient>({
+    form,
+    name: "userId",
+  });
   return (
     <PersonPicker
       label={t("order.member")}

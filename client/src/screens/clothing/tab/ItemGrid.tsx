@@ -6,6 +6,7 @@ import { Section } from "../../../components/cards/Section";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { Body, Caption, Title } from "../../../components/text/Typography";
+import { useClassMotto } from "../../../hooks/classMotto";
 import { useClothingText } from "../../../translations/clothing";
 import { colourToShow } from "../ItemThumb";
 import { MinimumProgress } from "../MinimumProgress";
@@ -13,7 +14,7 @@ import { useFormats } from "../useFormats";
 
 const SWATCHES_SHOWN = 5;
 
-function ItemCard({ item }: { item: ClothingItem }) {
+function ItemCard({ item, motto }: { item: ClothingItem; motto?: string }) {
   const navigation = useNavigation();
   const price = useFormats().euros(item.priceCents);
   const colours = item.colourOptions.filter(({ unavailable }) => !unavailable);
@@ -25,7 +26,12 @@ function ItemCard({ item }: { item: ClothingItem }) {
       onPress={() => navigation.navigate("NewOrder", { itemId: item.id })}
     >
       <View className="items-center rounded-xl bg-raised py-2">
-        <GarmentDrawing garment={item.garment} swatch={colourToShow(item)?.swatch} size={122} />
+        <GarmentDrawing
+          garment={item.garment}
+          swatch={colourToShow(item)?.swatch}
+          size={122}
+          motto={motto}
+        />
       </View>
       <View className="gap-1.5 px-1.5">
         <View>
@@ -46,13 +52,14 @@ function ItemCard({ item }: { item: ClothingItem }) {
 
 export function ItemGrid({ items }: { items: ClothingItem[] }) {
   const t = useClothingText();
+  const motto = useClassMotto();
   if (items.length === 0) return null;
   return (
     <Section title={t("tab.collection")}>
       <View className="-m-1.5 flex-row flex-wrap">
         {items.map((item) => (
           <View key={item.id} className="w-1/2 p-1.5 sm:w-1/3">
-            <ItemCard item={item} />
+            <ItemCard item={item} motto={motto?.text} />
           </View>
         ))}
       </View>

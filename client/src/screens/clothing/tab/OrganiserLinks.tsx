@@ -1,4 +1,11 @@
-import { mdiAccountCheck, mdiCalendarClock, mdiFormatListBulleted, mdiHanger } from "@mdi/js";
+import {
+  mdiAccountCheck,
+  mdiCalendarClock,
+  mdiFormatListBulleted,
+  mdiHanger,
+  mdiPackageVariant,
+  mdiTable,
+} from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
@@ -11,6 +18,8 @@ const LINKS = [
   { screen: "Deadline", icon: mdiCalendarClock },
   { screen: "Roster", icon: mdiAccountCheck },
   { screen: "AllOrders", icon: mdiFormatListBulleted },
+  { screen: "OrderOverview", icon: mdiTable },
+  { screen: "HandOut", icon: mdiPackageVariant },
 ] as const;
 
 export function OrganiserLinks({ hasItems }: { hasItems: boolean }) {
