@@ -1,3 +1,4 @@
+import { forgetArchive } from "./archiveStorage";
 import { removeCached } from "./cacheStorage";
 import { forgetCachedPhotos } from "./photoCache";
 import { queryClient } from "./queryClient";
@@ -21,7 +22,10 @@ export function wipeDataOfLostAccess() {
   return userStore.subscribe(() => {
     const user = userStore.get();
     const classIds = new Set(user?.classes.map(({ id }) => id));
-    if (before && before.id !== user?.id) forgetReplies(before.id);
+    if (before && before.id !== user?.id) {
+      forgetReplies(before.id);
+      void forgetArchive();
+    }
     for (const { id } of before?.classes ?? []) if (!classIds.has(id)) forgetReplies(id);
     if (user)
       void discardWrites((write) => write.userId !== user.id || !classIds.has(write.classId));

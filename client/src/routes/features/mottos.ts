@@ -1,5 +1,28 @@
+import type { ComponentType } from "react";
+import type * as chunk from "../../screens/mottos/archiveScreens";
 import type { StackScreens } from "../stackScreen";
 
-export type MottosParams = Record<never, never>;
+export type MottosParams = {
+  MottoArchive: { tag?: string } | undefined;
+  Motto: { id: string };
+};
 
-export const mottosScreens: StackScreens<MottosParams> = {};
+export const archiveScreen =
+  (name: keyof typeof chunk) => async (): Promise<{ default: ComponentType<never> }> => ({
+    default: (await import("../../screens/mottos/archiveScreens"))[name],
+  });
+
+export const mottosScreens: StackScreens<MottosParams> = {
+  MottoArchive: {
+    path: "/app/mottos",
+    title: { en: "Motto archive", de: "Motto-Archiv" },
+    access: "member",
+    load: archiveScreen("MottoArchiveScreen"),
+  },
+  Motto: {
+    path: "/app/mottos/:id",
+    title: { en: "Motto", de: "Motto" },
+    access: "member",
+    load: archiveScreen("MottoScreen"),
+  },
+};

@@ -1,1 +1,35 @@
-export const en = {} as const;
+export const en = {
+  search: "Search mottos",
+  themes: "Themes",
+  language: "Language",
+  languages: { de: "German", en: "English" },
+  count_one: "{{count}} motto",
+  count_other: "{{count}} mottos",
+  today: "Motto of the day",
+  surprise: "Surprise me",
+  ourIdeas: "Our ideas",
+  empty: {
+    title: "Nothing like that yet",
+    text: "No motto in the archive matches “{{query}}”. Sounds like an original.",
+    add: "Add as your own idea",
+    filteredTitle: "Nothing with these filters",
+    unfilter_one: "Show {{count}} motto without filters",
+    unfilter_other: "Show {{count}} mottos without filters",
+    archiveTitle: "The archive is empty",
+    archiveText: "Your class can still collect ideas of its own.",
+  },
+  designIdea: "Design idea",
+  onHoodie: "On your hoodie",
+  adapt: "Adapt it",
+  similar: "Similar mottos",
+  gone: {
+    title: "This motto has left the archive",
+    text: "If your class saved it, it is still among your ideas.",
+    action: "Browse the archive",
+  },
+  trademark: {
+    short: "Trademark",
+    title: "Plays on a trademark",
+    text: "Draw your own design instead of copying the logo or characters, and ask your printer before you order.",
+  },
+} as const;

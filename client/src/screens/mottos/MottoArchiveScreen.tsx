@@ -1,0 +1,117 @@
+import { mdiDiceMultiple, mdiLightbulbGroup } from "@mdi/js";
+import type { FlashListRef } from "@shopify/flash-list";
+import { filterHits } from "@yearbook/common/rules/mottos/filter";
+import { mottoOfTheDay, surprise } from "@yearbook/common/rules/mottos/order";
+import type { Hit } from "@yearbook/common/rules/mottos/search";
+import type { Language } from "@yearbook/common/schemas/basics";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/buttons/Button";
+import { IconButton } from "../../components/buttons/IconButton";
+import { Touchable } from "../../components/buttons/Touchable";
+import { ListScreen } from "../../components/layout/ListScreen";
+import { LanguageChips, TagChips } from "../../components/mottos/FilterChips";
+import { MottoPoster } from "../../components/mottos/MottoPoster";
+import { QueryBox } from "../../components/mottos/QueryBox";
+import { Label } from "../../components/text/Typography";
+import { useClassArchive } from "../../hooks/useMottos";
+import { serverNow } from "../../hooks/useServerNow";
+import type { ScreenProps } from "../../routes/types";
+import { useLanguage } from "../../translations/i18n";
+import { useMottosText } from "../../translations/mottos";
+import { NoMottos } from "./NoMottos";
+import { SaveableMotto } from "./SaveableMotto";
+
+export function MottoArchiveScreen({ navigation, route }: ScreenProps<"MottoArchive">) {
+  const t = useMottosText();
+  const ownLanguage = useLanguage();
+  const archive = useClassArchive();
+  const { data } = archive;
+  const [query, setQuery] = useState("");
+  const [language, setLanguage] = useState<Language>();
+  const tag = route.params?.tag;
+  const setTag = useCallback((tag?: string) => navigation.setParams({ tag }), [navigation]);
+
+  const matches = useMemo(() => data?.search(query) ?? [], [data, query]);
+  const { hits, tagCounts, languageCounts } = useMemo(
+    () => filterHits(matches, { tag, language }),
+    [matches, tag, language],
+  );
+  const list = useRef<FlashListRef<Hit>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, tag, language]);
+
+  const isBrowsing = !query.trim();
+  const featured =
+    isBrowsing && !tag && !language && data && mottoOfTheDay(data.mottos, serverNow());
+  const open = (id?: string) => id && navigation.navigate("Motto", { id });
+  const surpriseMe = () =>
+    open(
+      surprise(
+        hits.map(({ motto }) => motto),
+        { language: ownLanguage },
+        Math.random(),
+      )?.id,
+    );
+  const ideasButton = useMemo(
+    () => (
+      <IconButton
+        icon={mdiLightbulbGroup}
+        tone="idea"
+        label={t("ourIdeas")}
+        onPress={() => navigation.navigate("Ideas")}
+      />
+    ),
+    [navigation, t],
+  );
+
+  return (
+    <ListScreen
+      query={archive}
+      items={hits}
+      listRef={list}
+      keyOf={({ motto }) => motto.id}
+      action={ideasButton}
+      pinned={
+        <>
+          <QueryBox onQuery={setQuery} />
+          {data && (
+            <TagChips mottos={data.mottos} counts={tagCounts} value={tag} onChange={setTag} />
+          )}
+        </>
+      }
+      header={
+        matches.length > 0 && (
+          <>
+            {featured && (
+              <Touchable onPress={() => open(featured.id)}>
+                <MottoPoster motto={featured} kicker={t("today")} />
+              </Touchable>
+            )}
+            {isBrowsing && hits.length > 0 && (
+              <Button icon={mdiDiceMultiple} label={t("surprise")} onPress={surpriseMe} />
+            )}
+            <View className="flex-row flex-wrap items-center justify-between gap-2">
+              <Label aria-live="polite" className="pl-1">
+                {t("count", { count: hits.length })}
+              </Label>
+              <LanguageChips counts={languageCounts} value={language} onChange={setLanguage} />
+            </View>
+          </>
+        )
+      }
+      renderItem={({ motto, found }) => <SaveableMotto motto={motto} found={found} />}
+      empty={
+        <NoMottos
+          query={query.trim()}
+          unfiltered={matches.length}
+          onUnfilter={() => {
+            setTag(undefined);
+            setLanguage(undefined);
+          }}
+        />
+      }
+    />
+  );
+}

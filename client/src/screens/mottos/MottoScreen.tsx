@@ -1,0 +1,130 @@
+import { mdiArchiveRemoveOutline, mdiDiceMultiple, mdiPencilOutline, mdiTrademark } from "@mdi/js";
+import { splitDescription } from "@yearbook/common/rules/mottos/description";
+import { surprise } from "@yearbook/common/rules/mottos/order";
+import { similarMottos } from "@yearbook/common/rules/mottos/similar";
+import { tagKey, tagLabel } from "@yearbook/common/rules/mottos/themes";
+import type { Motto } from "@yearbook/common/schemas/mottos";
+import { useMemo } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/buttons/Button";
+import { IconButton } from "../../components/buttons/IconButton";
+import { Card } from "../../components/cards/Card";
+import { Section } from "../../components/cards/Section";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { Notice } from "../../components/feedback/Notice";
+import { QueryView } from "../../components/feedback/QueryView";
+import { Chip } from "../../components/inputs/Chip";
+import { Screen } from "../../components/layout/Screen";
+import { MottoPoster } from "../../components/mottos/MottoPoster";
+import { ThemeTile } from "../../components/mottos/ThemeTile";
+import { Body } from "../../components/text/Typography";
+import { useClassArchive } from "../../hooks/useMottos";
+import type { ScreenProps } from "../../routes/types";
+import { useLanguage } from "../../translations/i18n";
+import { useMottosText } from "../../translations/mottos";
+import { HoodiePreview } from "../ideas/HoodiePreview";
+import { SaveIdeaButton } from "../ideas/SaveIdeaButton";
+import { SaveableMotto } from "./SaveableMotto";
+
+const SIMILAR_SHOWN = 4;
+
+interface PageProps extends Pick<ScreenProps<"Motto">, "navigation"> {
+  motto: Motto;
+  mottos: readonly Motto[];
+}
+
+function MottoPage({ motto, mottos, navigation }: PageProps) {
+  const t = useMottosText();
+  const language = useLanguage();
+  const { tagline, designIdea } = splitDescription(motto.description);
+  const words = { text: motto.title, subline: tagline };
+  const similar = useMemo(() => similarMottos(motto, mottos, SIMILAR_SHOWN), [motto, mottos]);
+  const showAnother = () =>
+    navigation.setParams({ id: (surprise(mottos, motto, Math.random()) ?? motto).id });
+
+  return (
+    <Screen
+      action={<IconButton icon={mdiDiceMultiple} label={t("surprise")} onPress={showAnother} />}
+      footer={
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            variant="outlined"
+            icon={mdiPencilOutline}
+            label={t("adapt")}
+            className="grow"
+            onPress={() => navigation.navigate("IdeaForm", words)}
+          />
+          <View className="grow">
+            <SaveIdeaButton mottoId={motto.id} title={motto.title} />
+          </View>
+        </View>
+      }
+    >
+      <MottoPoster motto={motto} />
+      <View className="flex-row flex-wrap gap-2">
+        {motto.tags.map((tag) => (
+          <Chip
+            key={tag}
+            role="button"
+            label={tagLabel(tag, language)}
+            leading={<ThemeTile tags={[tag]} size={24} />}
+            onPress={() => navigation.push("MottoArchive", { tag: tagKey(tag) })}
+          />
+        ))}
+      </View>
+      {!!designIdea && (
+        <Section title={t("designIdea")}>
+          <Card>
+            <Body>{designIdea}</Body>
+          </Card>
+        </Section>
+      )}
+      {motto.trademark && (
+        <Notice icon={mdiTrademark} title={t("trademark.title")} text={t("trademark.text")} />
+      )}
+      <Section title={t("onHoodie")}>
+        <HoodiePreview words={words} />
+      </Section>
+      {similar.length > 0 && (
+        <Section title={t("similar")}>
+          <View className="gap-3">
+            {similar.map((other) => (
+              <SaveableMotto key={other.id} motto={other} />
+            ))}
+          </View>
+        </Section>
+      )}
+    </Screen>
+  );
+}
+
+export function MottoScreen({ navigation, route }: ScreenProps<"Motto">) {
+  const t = useMottosText();
+  const archive = useClassArchive();
+  const motto = archive.data?.mottos.find(({ id }) => id === route.params.id);
+  if (archive.data && motto) {
+    return (
+      <MottoPage
+        key={motto.id}
+        motto={motto}
+        mottos={archive.data.mottos}
+        navigation={navigation}
+      />
+    );
+  }
+  const action = { label: t("gone.action"), onPress: () => navigation.popTo("MottoArchive") };
+  return (
+    <Screen>
+      <QueryView query={archive}>
+        {() => (
+          <EmptyState
+            icon={mdiArchiveRemoveOutline}
+            title={t("gone.title")}
+            text={t("gone.text")}
+            action={action}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

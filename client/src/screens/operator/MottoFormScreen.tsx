@@ -1,0 +1,119 @@
+import { MOTTO_LIMITS } from "@yearbook/common/limits/mottos";
+import { lookAlikeFinder } from "@yearbook/common/rules/mottos/likeness";
+import { THEMES, THEME_KEYS } from "@yearbook/common/rules/mottos/themes";
+import { LANGUAGES } from "@yearbook/common/schemas/basics";
+import type { Motto } from "@yearbook/common/schemas/mottos";
+import { useMemo, useState } from "react";
+import { Button } from "../../components/buttons/Button";
+import { Notice } from "../../components/feedback/Notice";
+import { QueryView } from "../../components/feedback/QueryView";
+import { showToast } from "../../components/feedback/toast";
+import { ChoiceField, MultiChoiceField, ToggleField } from "../../components/fields/ChoiceFields";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { TextField } from "../../components/fields/TextField";
+import { Screen } from "../../components/layout/Screen";
+import { confirm } from "../../components/overlays/confirm";
+import { useCreateMotto, useRemoveMotto, useUpdateMotto } from "../../hooks/useCuration";
+import { useForm } from "../../hooks/useForm";
+import { useStoredArchive } from "../../hooks/useMottos";
+import type { ScreenProps } from "../../routes/types";
+import { useLanguage } from "../../translations/i18n";
+import { useKitText } from "../../translations/kit";
+import { useMottosText } from "../../translations/mottos";
+import { useOperatorText } from "../../translations/operator";
+import { mottoFormSchema, mottoFormValues } from "./mottoForm";
+
+const { titleLength, descriptionLength, tagLength, tagsPerMotto } = MOTTO_LIMITS;
+
+interface FormProps {
+  id: string | undefined;
+  mottos: readonly Motto[];
+  onDone: () => void;
+}
+
+function MottoForm({ id, mottos, onDone }: FormProps) {
+  const t = useOperatorText();
+  const kit = useKitText();
+  const mottosText = useMottosText();
+  const language = useLanguage();
+  const [create, update, removal] = [useCreateMotto(), useUpdateMotto(), useRemoveMotto()];
+  // The entry as it was opened, so that the form outlasts its removal from the archive.
+  const [motto] = useState(() => mottos.find((each) => each.id === id));
+  const blank = { title: "", description: "", tags: [], language, trademark: false };
+  const form = useForm(mottoFormSchema, mottoFormValues(motto ?? blank), {
+    explain: ({ path }) =>
+      path[0] === "tags" ? t("form.tooManyTags", { count: tagsPerMotto, length: tagLength }) : undefined,
+  });
+
+  const findLookAlikes = useMemo(
+    () => lookAlikeFinder(mottos.filter((other) => other.id !== id), ({ title }) => title),
+    [mottos, id],
+  );
+  const title = form.watch("title");
+  const lookAlikes = useMemo(() => findLookAlikes(title), [findLookAlikes, title]);
+
+  const save = form.submit(async (body) => {
+    await (motto ? update.mutateAsync({ params: { id: motto.id }, body }) : create.mutateAsync({ body }));
+    showToast(kit("saved"));
+    onDone();
+  });
+
+  async function remove({ id, title }: Motto) {
+    const question = { title: t("form.removeTitle", { title }), message: t("form.removeMessage") };
+    if (!(await confirm({ ...question, action: t("form.remove"), destructive: true }))) return;
+    const unsaved = form.getValues();
+    // Changes to an entry that goes need no question on leaving.
+    form.reset();
+    if (!(await removal.run({ params: { id } }))) return form.reset(unsaved, { keepDefaultValues: true });
+    showToast(t("form.removed"));
+    onDone();
+  }
+
+  return (
+    <Screen title={motto ? undefined : t("add")} footer={<SubmitButton form={form} label={kit("save")} onPress={save} />}>
+      <TextField form={form} name="title" label={t("fields.title")} hint={t("form.titleHint")} limit={titleLength} />
+      {lookAlikes.length > 0 && (
+        <Notice mood="warn" title={t("form.lookAlikes")} text={lookAlikes.map((other) => other.title).join("\n")} />
+      )}
+      <TextField
+        form={form}
+        name="description"
+        label={t("fields.description")}
+        hint={t("form.descriptionHint")}
+        multiline
+        lines={5}
+        limit={descriptionLength}
+      />
+      <MultiChoiceField
+        form={form}
+        name="themes"
+        label={mottosText("themes")}
+        hint={t("form.themesHint")}
+        choices={THEME_KEYS.map((value) => ({ value, label: THEMES[value][language] }))}
+      />
+      <TextField form={form} name="tags" label={t("form.otherTags")} hint={t("form.otherTagsHint")} optional />
+      <ChoiceField
+        form={form}
+        name="language"
+        label={t("fields.language")}
+        choices={LANGUAGES.map((value) => ({ value, label: mottosText(`languages.${value}`) }))}
+      />
+      <ToggleField form={form} name="trademark" label={t("fields.trademark")} />
+      {motto && (
+        <Button variant="destructive" label={t("form.remove")} busy={removal.isPending} onPress={() => remove(motto)} />
+      )}
+    </Screen>
+  );
+}
+
+export function MottoFormScreen({ navigation, route }: ScreenProps<"MottoForm">) {
+  const { data, error, refetch, isFetching } = useStoredArchive();
+  // A save sends every field, so the form must not start from the device's older copy.
+  const [hasSettled, setSettled] = useState(false);
+  if (!hasSettled && data && !isFetching) setSettled(true);
+  return (
+    <QueryView query={{ data: hasSettled ? data : undefined, error, refetch }}>
+      {({ items }) => <MottoForm id={route.params?.id} mottos={items} onDone={() => navigation.popTo("CurateMottos")} />}
+    </QueryView>
+  );
+}

@@ -1,0 +1,49 @@
+import { SAMPLE_LIMITS } from "@yearbook/common/limits/samples";
+import { SAMPLE_STATUSES, sampleAnswerSchema, type SampleRequest } from "@yearbook/common/schemas/samples";
+import { showToast } from "../../components/feedback/toast";
+import { ChoiceField } from "../../components/fields/ChoiceFields";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { TextField } from "../../components/fields/TextField";
+import { Sheet } from "../../components/overlays/Sheet";
+import { useForm } from "../../hooks/useForm";
+import { useAnswerSample } from "../../hooks/useSamples";
+import { useKitText } from "../../translations/kit";
+import { useSamplesText } from "../../translations/samples";
+
+interface Props {
+  request: SampleRequest;
+  onClose: () => void;
+}
+
+export function SampleAnswerSheet({ request: { id, school, status, note }, onClose }: Props) {
+  const t = useSamplesText();
+  const kit = useKitText();
+  const answer = useAnswerSample();
+  const form = useForm(sampleAnswerSchema, { status: status === "requested" ? "shipped" : status, note });
+  const save = form.submit(async (body) => {
+    await answer.mutateAsync({ params: { id }, body });
+    showToast(kit("saved"));
+    onClose();
+  });
+
+  return (
+    <Sheet title={school} onClose={onClose} footer={<SubmitButton form={form} label={t("operator.tell")} onPress={save} />}>
+      <ChoiceField
+        form={form}
+        name="status"
+        label={t("operator.status")}
+        choices={SAMPLE_STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) }))}
+      />
+      <TextField
+        form={form}
+        name="note"
+        label={t("operator.note")}
+        hint={t("operator.noteHint")}
+        optional
+        multiline
+        lines={2}
+        limit={SAMPLE_LIMITS.noteLength}
+      />
+    </Sheet>
+  );
+}
