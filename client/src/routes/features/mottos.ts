@@ -3,7 +3,7 @@ import type * as chunk from "../../screens/mottos/archiveScreens";
 import type { StackScreens } from "../stackScreen";
 
 export type MottosParams = {
-  MottoArchive: { tag?: string } | undefined;
+  Mottos: { tag?: string } | undefined;
   Motto: { id: string };
 };
 
@@ -13,7 +13,7 @@ export const archiveScreen =
   });
 
 export const mottosScreens: StackScreens<MottosParams> = {
-  MottoArchive: {
+  Mottos: {
     path: "/app/mottos",
     title: { en: "Motto archive", de: "Motto-Archiv" },
     access: "member",

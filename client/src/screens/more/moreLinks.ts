@@ -1,11 +1,15 @@
 import {
   mdiAccountGroup,
   mdiAccountPlus,
+  mdiArchiveEdit,
+  mdiBookshelf,
   mdiCog,
   mdiFolderZipOutline,
+  mdiPackageVariant,
   mdiSchool,
   mdiSwapHorizontal,
   mdiTableLarge,
+  mdiTruckDelivery,
 } from "@mdi/js";
 import type { FeatureParams } from "../../routes/stackScreens";
 
@@ -15,7 +19,7 @@ interface MoreLink {
   icon: string;
 }
 
-const motto: MoreLink[] = [];
+const motto: MoreLink[] = [{ screen: "Mottos", icon: mdiBookshelf }];
 
 const schoolClass: MoreLink[] = [
   { screen: "Members", icon: mdiAccountGroup },
@@ -24,11 +28,15 @@ const schoolClass: MoreLink[] = [
 
 const organising: MoreLink[] = [
   { screen: "OrderOverview", icon: mdiTableLarge },
+  { screen: "Samples", icon: mdiPackageVariant },
   { screen: "ExportCentre", icon: mdiFolderZipOutline },
   { screen: "EditClass", icon: mdiSchool },
 ];
 
-const operating: MoreLink[] = [];
+const operating: MoreLink[] = [
+  { screen: "CurateMottos", icon: mdiArchiveEdit },
+  { screen: "SampleRequests", icon: mdiTruckDelivery },
+];
 
 const account: MoreLink[] = [
   { screen: "Classes", icon: mdiSwapHorizontal },

@@ -22,7 +22,7 @@ import { useMottosText } from "../../translations/mottos";
 import { NoMottos } from "./NoMottos";
 import { SaveableMotto } from "./SaveableMotto";
 
-export function MottoArchiveScreen({ navigation, route }: ScreenProps<"MottoArchive">) {
+export function MottoArchiveScreen({ navigation, route }: ScreenProps<"Mottos">) {
   const t = useMottosText();
   const ownLanguage = useLanguage();
   const archive = useClassArchive();

@@ -68,7 +68,7 @@ function MottoPage({ motto, mottos, navigation }: PageProps) {
             role="button"
             label={tagLabel(tag, language)}
             leading={<ThemeTile tags={[tag]} size={24} />}
-            onPress={() => navigation.push("MottoArchive", { tag: tagKey(tag) })}
+            onPress={() => navigation.push("Mottos", { tag: tagKey(tag) })}
           />
         ))}
       </View>
@@ -112,7 +112,7 @@ export function MottoScreen({ navigation, route }: ScreenProps<"Motto">) {
       />
     );
   }
-  const action = { label: t("gone.action"), onPress: () => navigation.popTo("MottoArchive") };
+  const action = { label: t("gone.action"), onPress: () => navigation.popTo("Mottos") };
   return (
     <Screen>
       <QueryView query={archive}>
