@@ -30,9 +30,11 @@ const config: ExpoConfig = {
       backgroundColor: logo.ground,
     },
     allowBackup: false,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Expo's template and libraries declare these; the system's pickers need none of them.
     blockedPermissions: [
       "CAMERA",
+      "RECEIVE_BOOT_COMPLETED",
       "RECORD_AUDIO",
       "SYSTEM_ALERT_WINDOW",
       "READ_EXTERNAL_STORAGE",
@@ -57,6 +59,7 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-localization", { supportedLocales: ["en", "de"] }],
+    ["expo-notifications", { defaultChannel: "notices", color: palette.light.buttonFill }],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-image-picker",

@@ -9,6 +9,7 @@ import { watchDeviceNetwork } from "./deviceNetwork";
 import { call } from "./http";
 import { arrivalStore, watchIncomingLinks } from "./incomingLinks";
 import { appearanceStore, languageStore, resolveLanguage } from "./preferences";
+import { startPush } from "./push";
 import { clockOffsetStore } from "./serverClock";
 import { chosenClassStore, tokenStore, userStore } from "./session";
 import { sendQueuedWrites, writeQueueStore } from "./writeQueue";
@@ -57,5 +58,6 @@ export async function startServices() {
   followConnection();
   AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
   await watchIncomingLinks();
+  void startPush();
   void sendQueuedWrites();
 }

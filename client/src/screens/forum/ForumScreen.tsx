@@ -1,11 +1,60 @@
-import { Screen } from "../../components/layout/Screen";
-import { Heading } from "../../components/text/Typography";
-import { useCurrentClass } from "../../hooks/useSession";
+import { mdiForumOutline, mdiPlus } from "@mdi/js";
+import { useNavigation } from "@react-navigation/native";
+import { IconButton } from "../../components/buttons/IconButton";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { ListScreen } from "../../components/layout/ListScreen";
+import { usePostQueue, useThreadQueue, useThreads } from "../../hooks/useForum";
+import { useMe } from "../../hooks/useSession";
+import { useForumText } from "../../translations/forum";
+import { ThreadCard } from "./ThreadCard";
+import { unlisted } from "./unlisted";
+import { UnsentCard } from "./UnsentCard";
 
 export default function ForumScreen() {
+  const t = useForumText();
+  const navigation = useNavigation();
+  const me = useMe();
+  const query = useThreads();
+  const threadQueue = useThreadQueue();
+  const postQueue = usePostQueue();
+  const threads = query.data?.pages.flatMap((page) => page.items);
+  const start = () => navigation.navigate("NewThread");
+
+  const own = (threads ?? [])
+    .filter(({ authorId }) => authorId === me.id)
+    .map(({ title, createdAt }) => ({ text: title, createdAt }));
+  const unsent = [
+    ...unlisted(threadQueue.pending, ({ args }) => args.body.title, own),
+    // A reply is refused when its thread is gone, so it has no other place to show.
+    ...postQueue.pending.filter(({ status }) => status === "refused"),
+  ];
+
   return (
-    <Screen>
-      <Heading>{useCurrentClass().school}</Heading>
-    </Screen>
+    <ListScreen
+      query={query}
+      items={threads}
+      keyOf={({ id }) => id}
+      action={<IconButton filled icon={mdiPlus} label={t("newThread")} onPress={start} />}
+      header={
+        unsent.length > 0 &&
+        unsent.map((write) => <UnsentCard key={write.id} write={write} queue={threadQueue} />)
+      }
+      renderItem={(thread) => (
+        <ThreadCard
+          thread={thread}
+          onPress={() => navigation.navigate("Thread", { id: thread.id })}
+        />
+      )}
+      empty={
+        unsent.length === 0 && (
+          <EmptyState
+            icon={mdiForumOutline}
+            title={t("empty.title")}
+            text={t("empty.text")}
+            action={{ label: t("empty.action"), onPress: start }}
+          />
+        )
+      }
+    />
   );
 }

@@ -3,6 +3,7 @@ import {
   mdiAccountPlus,
   mdiArchiveEdit,
   mdiBookshelf,
+  mdiBullhorn,
   mdiCog,
   mdiFolderZipOutline,
   mdiPackageVariant,
@@ -22,6 +23,7 @@ interface MoreLink {
 const motto: MoreLink[] = [{ screen: "Mottos", icon: mdiBookshelf }];
 
 const schoolClass: MoreLink[] = [
+  { screen: "Broadcasts", icon: mdiBullhorn },
   { screen: "Members", icon: mdiAccountGroup },
   { screen: "Invitation", icon: mdiAccountPlus },
 ];

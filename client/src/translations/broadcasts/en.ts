@@ -1,1 +1,38 @@
-export const en = {} as const;
+export const en = {
+  write: "Write a broadcast",
+  empty: {
+    title: "No broadcasts yet",
+    member:
+      "Messages from your organisers to the whole class appear here, and reach you by e-mail.",
+    organiser: "Reach the whole class at once, by e-mail and push.",
+    action: "Write the first",
+  },
+  organisers: "Organisers",
+  subject: "Subject",
+  body: "Message",
+  preview: "Preview",
+  leftToday_one: "Your class can send {{count}} more broadcast today.",
+  leftToday_other: "Your class can send {{count}} more broadcasts today.",
+  noneLeft: "Your class has sent all its broadcasts for today. You can send again after midnight.",
+  byMail_one: "{{count}} recipient by e-mail",
+  byMail_other: "{{count}} recipients by e-mail",
+  byPush_one: "{{count}} also gets a push notification.",
+  byPush_other: "{{count}} also get a push notification.",
+  send: "Send now",
+  sent_one: "Sent to {{count}} person",
+  sent_other: "Sent to {{count}} people",
+  deleteThis: "Delete broadcast: {{subject}}",
+  delete: {
+    title: "Delete this broadcast?",
+    message: "It will be gone from this list for everyone. The e-mails cannot be called back.",
+    action: "Delete broadcast",
+  },
+  push: {
+    title: "Never miss a deadline",
+    text: "Get a notification when ordering is about to close or your organisers write.",
+    allow: "Turn on",
+    later: "Not now",
+    settings: "Open settings",
+    denied: "Notifications are off. You still get every message by e-mail.",
+  },
+} as const;

@@ -1,1 +1,29 @@
-export const en = {} as const;
+export const en = {
+  add: "Add sponsor",
+  empty: {
+    title: "No sponsors yet",
+    text: "Keep track of who advertises in your yearbook and who has paid.",
+    action: "Add the first",
+  },
+  raised: "Total raised",
+  paidPart: "{{amount}} paid",
+  count_one: "{{count}} sponsor",
+  count_other: "{{count}} sponsors",
+  copies_one: "{{count}} copy requested",
+  copies_other: "{{count}} copies requested",
+  name: "Name",
+  contact: "Contact person",
+  amount: "Amount",
+  paid: "Paid",
+  unpaid: "Not paid yet",
+  adSize: "Ad size",
+  adSizes: { quarter: "Quarter page", half: "Half page", full: "Full page" },
+  wantsCopy: "Wants a copy",
+  note: "Note",
+  gone: "This sponsor was deleted",
+  delete: {
+    title: "Delete this sponsor?",
+    message: "{{name}} will be gone from the list and the totals, with contact and note.",
+    action: "Delete sponsor",
+  },
+} as const;

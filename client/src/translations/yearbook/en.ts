@@ -1,1 +1,52 @@
-export const en = {} as const;
+export const en = {
+  classOf: "Class of {{year}}",
+  members_one: "{{count}} member",
+  members_other: "{{count}} members",
+  invite: {
+    title: "It’s just you so far",
+    text: "Send your class the invitation link, and fill the yearbook together.",
+    action: "Invite classmates",
+  },
+  rankings: {
+    title: "Rankings",
+    none: "No polls yet",
+    first: "Create the first poll",
+    voted_one: "{{voted}}/{{count}} poll answered",
+    voted_other: "{{voted}}/{{count}} polls answered",
+    results_one: "{{count}} result is in",
+    results_other: "{{count}} results are in",
+    toDo: "Vote now",
+  },
+  profiles: {
+    title: "Profiles",
+    done_one: "{{submitted}}/{{count}} profile done",
+    done_other: "{{submitted}}/{{count}} profiles done",
+    toDo: "Your turn",
+  },
+  quotes: {
+    title: "Quotes",
+    first: "Add the first quote",
+    count_one: "{{count}} quote",
+    count_other: "{{count}} quotes",
+  },
+  texts: {
+    title: "Texts",
+    first: "Write the first text",
+    count_one: "{{count}} text",
+    count_other: "{{count}} texts",
+  },
+  albums: {
+    title: "Albums",
+    first: "Start the first album",
+    count_one: "{{count}} album",
+    count_other: "{{count}} albums",
+    photos_one: "{{count}} photo",
+    photos_other: "{{count}} photos",
+  },
+  sponsors: {
+    title: "Sponsors",
+    first: "Add the first sponsor",
+    count_one: "{{count}} sponsor\n{{amount}} raised",
+    count_other: "{{count}} sponsors\n{{amount}} raised",
+  },
+} as const;

@@ -1,0 +1,67 @@
+import { mdiBullhornOutline, mdiTrashCanOutline } from "@mdi/js";
+import type { Broadcast } from "@yearbook/common/schemas/broadcasts";
+import { Button } from "../../components/buttons/Button";
+import { IconButton } from "../../components/buttons/IconButton";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { ListScreen } from "../../components/layout/ListScreen";
+import { confirm } from "../../components/overlays/confirm";
+import { useBroadcasts, useDeleteBroadcast } from "../../hooks/useBroadcasts";
+import { useClassTime } from "../../hooks/useClassTime";
+import { useCurrentClass } from "../../hooks/useSession";
+import type { ScreenProps } from "../../routes/types";
+import { useBroadcastsText } from "../../translations/broadcasts";
+import { BroadcastCard } from "./BroadcastCard";
+import { PushOffer } from "./PushOffer";
+
+export default function BroadcastsScreen({ navigation }: ScreenProps<"Broadcasts">) {
+  const t = useBroadcastsText();
+  const timeOf = useClassTime();
+  const { isOrganiser } = useCurrentClass();
+  const query = useBroadcasts();
+  const deletion = useDeleteBroadcast();
+  const items = query.data?.pages.flatMap((page) => page.items);
+  const write = () => navigation.navigate("NewBroadcast");
+
+  async function remove({ id }: Broadcast) {
+    const question = t("delete", { returnObjects: true });
+    if (await confirm({ ...question, destructive: true })) await deletion.run({ params: { id } });
+  }
+
+  return (
+    <ListScreen
+      query={query}
+      items={items}
+      keyOf={({ id }) => id}
+      header={<PushOffer />}
+      renderItem={(broadcast) => (
+        <BroadcastCard
+          subject={broadcast.subject}
+          body={broadcast.body}
+          byline={`${broadcast.senderName ?? t("organisers")} · ${timeOf(broadcast.sentAt)}`}
+          action={
+            isOrganiser && (
+              <IconButton
+                icon={mdiTrashCanOutline}
+                tone="muted"
+                label={t("deleteThis", { subject: broadcast.subject })}
+                onPress={() => remove(broadcast)}
+              />
+            )
+          }
+        />
+      )}
+      empty={
+        <EmptyState
+          icon={mdiBullhornOutline}
+          title={t("empty.title")}
+          text={t(isOrganiser ? "empty.organiser" : "empty.member")}
+          action={isOrganiser && { label: t("empty.action"), onPress: write }}
+        />
+      }
+      footer={
+        isOrganiser &&
+        !!items?.length && <Button icon={mdiBullhornOutline} label={t("write")} onPress={write} />
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { FORUM_LIMITS } from "@yearbook/common/limits/forum";
+import { threadInputSchema } from "@yearbook/common/schemas/forum";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { TextField } from "../../components/fields/TextField";
+import { Screen } from "../../components/layout/Screen";
+import { useForm } from "../../hooks/useForm";
+import { useThreadQueue } from "../../hooks/useForum";
+import type { ScreenProps } from "../../routes/types";
+import { useForumText } from "../../translations/forum";
+
+export default function NewThreadScreen({ navigation }: ScreenProps<"NewThread">) {
+  const t = useForumText();
+  const queue = useThreadQueue();
+  const form = useForm(threadInputSchema, { title: "", body: "" });
+  const start = form.submit(async (body) => {
+    await queue.enqueue({ body });
+    navigation.popTo("Tabs", { screen: "Forum" });
+  });
+
+  return (
+    <Screen footer={<SubmitButton form={form} label={t("start")} onPress={start} />}>
+      <TextField form={form} name="title" label={t("title")} limit={FORUM_LIMITS.titleLength} />
+      <TextField
+        form={form}
+        name="body"
+        label={t("firstPost")}
+        optional
+        multiline
+        lines={6}
+        limit={FORUM_LIMITS.postLength}
+      />
+    </Screen>
+  );
+}

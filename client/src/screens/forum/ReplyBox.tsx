@@ -1,0 +1,56 @@
+import { mdiSend } from "@mdi/js";
+import { postInputSchema } from "@yearbook/common/schemas/forum";
+import { useWatch } from "react-hook-form";
+import { View } from "react-native";
+import { IconButton } from "../../components/buttons/IconButton";
+import { TextField } from "../../components/fields/TextField";
+import { useForm } from "../../hooks/useForm";
+import { useForumText } from "../../translations/forum";
+
+const MOST_LINES = 4;
+const LETTERS_PER_LINE = 32;
+
+/** A browser does not grow a text area by itself. */
+const linesFor = (text: string) =>
+  Math.min(
+    MOST_LINES,
+    Math.max(text.split("\n").length, Math.ceil(text.length / LETTERS_PER_LINE)),
+  );
+
+export function ReplyBox({ onSend }: { onSend: (post: { body: string }) => Promise<unknown> }) {
+  const t = useForumText();
+  const form = useForm(postInputSchema, { body: "" });
+  const text = useWatch({ control: form.control, name: "body" });
+  const send = form.submit(async (post) => {
+    await onSend(post);
+    form.reset({ body: "" });
+  });
+  const lines = linesFor(text);
+
+  return (
+    <View className="flex-row items-start gap-2">
+      <View className="flex-1">
+        <TextField
+          form={form}
+          name="body"
+          label={t("reply")}
+          hideLabel
+          placeholder={t("replyHint")}
+          multiline
+          lines={lines}
+          numberOfLines={lines}
+          {...(form.errorText && { error: form.errorText })}
+        />
+      </View>
+      <View className="pt-0.5">
+        <IconButton
+          filled
+          icon={mdiSend}
+          label={t("send")}
+          disabled={!text.trim()}
+          onPress={send}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import { mdiForumOutline } from "@mdi/js";
+import type { Post } from "@yearbook/common/schemas/forum";
+import { useMemo, useState } from "react";
+import { View } from "react-native";
+import { Button } from "../../components/buttons/Button";
+import { EmptyState } from "../../components/feedback/EmptyState";
+import { ListScreen } from "../../components/layout/ListScreen";
+import { confirm } from "../../components/overlays/confirm";
+import { Caption, Heading } from "../../components/text/Typography";
+import { useDeletePost, usePostQueue, usePosts, useThread } from "../../hooks/useForum";
+import { useCurrentClass, useMe } from "../../hooks/useSession";
+import type { ScreenProps } from "../../routes/types";
+import { useForumText } from "../../translations/forum";
+import { DeleteThreadButton } from "./DeleteThreadButton";
+import { EditPostSheet } from "./EditPostSheet";
+import { PostCard } from "./PostCard";
+import { ReplyBox } from "./ReplyBox";
+import { unlisted } from "./unlisted";
+import { UnsentCard } from "./UnsentCard";
+import { useListEnd } from "./useListEnd";
+
+/** A longer title does not fit the header's two lines. */
+const HEADER_LETTERS = 36;
+
+export default function ThreadScreen({ navigation, route }: ScreenProps<"Thread">) {
+  const { id } = route.params;
+  const t = useForumText();
+  const me = useMe();
+  const { isOrganiser } = useCurrentClass();
+  const thread = useThread(id);
+  const query = usePosts(id);
+  const queue = usePostQueue();
+  const deletion = useDeletePost();
+  const [edited, setEdited] = useState<Post>();
+  const pages = query.data?.pages;
+  const posts = useMemo(() => pages?.flatMap((page) => page.items).reverse() ?? [], [pages]);
+
+  const isOwn = ({ authorId }: { authorId: string | null }) => authorId === me.id;
+  const unsent = unlisted(
+    queue.pending.filter(({ args }) => args.params.id === id),
+    ({ args }) => args.body.body,
+    posts.filter(isOwn).map(({ body, createdAt }) => ({ text: body, createdAt })),
+  );
+  const isUnanswered = posts.every((post) => post.deleted || isOwn(post));
+  const mayDelete = thread && (isOrganiser || (isOwn(thread) && isUnanswered));
+  const end = useListEnd<Post>(unsent.at(-1)?.id ?? posts.at(-1)?.id);
+
+  async function reply(body: { body: string }) {
+    end.follow();
+    await queue.enqueue({ params: { id }, body });
+  }
+
+  async function remove(post: Post) {
+    const question = t("deletePost", { returnObjects: true });
+    if (await confirm({ ...question, destructive: true }))
+      await deletion.run({ params: { id: post.id } });
+  }
+
+  return (
+    <>
+      <ListScreen
+        title={thread?.title}
+        action={mayDelete && <DeleteThreadButton thread={thread} onDeleted={navigation.goBack} />}
+        query={query}
+        items={posts}
+        listRef={end.listRef}
+        keyOf={(post) => post.id}
+        header={
+          <View className="gap-2 px-1">
+            {thread && thread.title.length > HEADER_LETTERS && <Heading>{thread.title}</Heading>}
+            {thread && (
+              <Caption>{t("startedBy", { name: thread.authorName ?? t("formerMember") })}</Caption>
+            )}
+            {query.hasNextPage && (
+              <Button
+                variant="outlined"
+                label={t("earlier")}
+                busy={query.isFetchingNextPage}
+                onPress={query.fetchNextPage}
+              />
+            )}
+          </View>
+        }
+        renderItem={(post) => (
+          <PostCard
+            post={post}
+            onEdit={isOwn(post) ? () => setEdited(post) : undefined}
+            onDelete={isOwn(post) || isOrganiser ? () => remove(post) : undefined}
+          />
+        )}
+        empty={
+          unsent.length === 0 && (
+            <EmptyState icon={mdiForumOutline} {...t("noPosts", { returnObjects: true })} />
+          )
+        }
+        listProps={{
+          // Older posts lie above, so the end of the list loads nothing.
+          onEndReached: undefined,
+          ...end.listProps,
+          ListFooterComponent: (
+            <View className="gap-3 p-1.5">
+              {unsent.map((write) => (
+                <UnsentCard key={write.id} write={write} queue={queue} />
+              ))}
+            </View>
+          ),
+        }}
+        footer={<ReplyBox onSend={reply} />}
+      />
+      {edited && <EditPostSheet post={edited} onClose={() => setEdited(undefined)} />}
+    </>
+  );
+}

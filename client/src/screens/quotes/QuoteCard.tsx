@@ -1,0 +1,45 @@
+import { mdiFormatQuoteOpen, mdiTrashCanOutline } from "@mdi/js";
+import type { Quote } from "@yearbook/common/schemas/quotes";
+import { View } from "react-native";
+import { IconButton } from "../../components/buttons/IconButton";
+import { LikeToggle } from "../../components/buttons/LikeToggle";
+import { Card } from "../../components/cards/Card";
+import { Icon } from "../../components/icons/Icon";
+import { Caption, Title } from "../../components/text/Typography";
+import { useQuotesText } from "../../translations/quotes";
+
+interface Props {
+  quote: Quote;
+  onLike: (liked: boolean) => unknown;
+  onDelete?: () => unknown;
+}
+
+export function QuoteCard({ quote, onLike, onDelete }: Props) {
+  const t = useQuotesText();
+  const { text, speaker, subject, liked, likeCount } = quote;
+  return (
+    <Card flush className="flex-row gap-2 pb-1 pl-3 pr-2 pt-4" testID="quote">
+      <Icon path={mdiFormatQuoteOpen} tone="accent" />
+      <View className="flex-1">
+        <Title className="pr-2">{text}</Title>
+        <View className="flex-row items-center">
+          <Caption className="flex-1 py-2">{subject ? `${speaker} · ${subject}` : speaker}</Caption>
+          {onDelete && (
+            <IconButton
+              icon={mdiTrashCanOutline}
+              tone="muted"
+              label={t("deleteThis", { text })}
+              onPress={onDelete}
+            />
+          )}
+          <LikeToggle
+            label={t("like", { text })}
+            liked={liked}
+            count={likeCount}
+            onToggle={onLike}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

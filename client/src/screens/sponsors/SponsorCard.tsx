@@ -1,0 +1,34 @@
+import { mdiBookOutline, mdiCheck, mdiClockOutline } from "@mdi/js";
+import { formatEuros } from "@yearbook/common/rules/money";
+import type { Sponsor } from "@yearbook/common/schemas/sponsors";
+import { View } from "react-native";
+import { Card } from "../../components/cards/Card";
+import { Badge } from "../../components/feedback/Badge";
+import { Caption, Title } from "../../components/text/Typography";
+import { useLanguage } from "../../translations/i18n";
+import { useSponsorsText } from "../../translations/sponsors";
+
+export function SponsorCard({ sponsor, onPress }: { sponsor: Sponsor; onPress: () => unknown }) {
+  const t = useSponsorsText();
+  const language = useLanguage();
+  const details = [t(`adSizes.${sponsor.adSize}`), sponsor.contact].filter(Boolean);
+  return (
+    <Card onPress={onPress}>
+      <View>
+        <View className="flex-row gap-3">
+          <Title className="flex-1">{sponsor.name}</Title>
+          <Title>{formatEuros(sponsor.amountCents, language)}</Title>
+        </View>
+        <Caption>{details.join(" · ")}</Caption>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        {sponsor.paid ? (
+          <Badge mood="success" icon={mdiCheck} label={t("paid")} />
+        ) : (
+          <Badge mood="warn" icon={mdiClockOutline} label={t("unpaid")} />
+        )}
+        {sponsor.wantsCopy && <Badge icon={mdiBookOutline} label={t("wantsCopy")} />}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+import { SPONSOR_LIMITS } from "@yearbook/common/limits/sponsors";
+import {
+  AD_SIZES,
+  SPONSOR_DEFAULTS,
+  sponsorFieldsSchema,
+  type SponsorFields,
+} from "@yearbook/common/schemas/sponsors";
+import type { PropsWithChildren } from "react";
+import { ChoiceField, ToggleField } from "../../components/fields/ChoiceFields";
+import { EuroField } from "../../components/fields/NumberFields";
+import { SubmitButton } from "../../components/fields/SubmitButton";
+import { TextField } from "../../components/fields/TextField";
+import { Screen } from "../../components/layout/Screen";
+import { useForm } from "../../hooks/useForm";
+import { useKitText } from "../../translations/kit";
+import { useSponsorsText } from "../../translations/sponsors";
+
+type Props = PropsWithChildren<{
+  sponsor?: SponsorFields;
+  onSave: (fields: SponsorFields) => Promise<unknown>;
+}>;
+
+export function SponsorForm({ sponsor, onSave, children }: Props) {
+  const t = useSponsorsText();
+  const kit = useKitText();
+  const form = useForm(sponsorFieldsSchema, sponsor ?? { name: "", ...SPONSOR_DEFAULTS });
+  const adSizes = AD_SIZES.map((value) => ({ value, label: t(`adSizes.${value}`) }));
+  return (
+    <Screen footer={<SubmitButton form={form} label={kit("save")} onPress={form.submit(onSave)} />}>
+      <TextField form={form} name="name" label={t("name")} autoCapitalize="words" />
+      <TextField form={form} name="contact" label={t("contact")} optional autoCapitalize="words" />
+      <EuroField form={form} name="amountCents" label={t("amount")} />
+      <ChoiceField form={form} name="adSize" label={t("adSize")} choices={adSizes} />
+      <ToggleField form={form} name="paid" label={t("paid")} />
+      <ToggleField form={form} name="wantsCopy" label={t("wantsCopy")} />
+      <TextField
+        form={form}
+        name="note"
+        label={t("note")}
+        optional
+        multiline
+        lines={3}
+        limit={SPONSOR_LIMITS.noteLength}
+      />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getYearbookProgress } from "@yearbook/common/endpoints/yearbook";
+import { NO_CONNECTION, renderScreen, serve } from "../../../test/render";
+import { pushStateStore } from "../../services/pushState";
+import YearbookScreen from "./YearbookScreen";
+
+jest.mock("expo-notifications", () => ({}));
+
+const progress = {
+  members: 42,
+  rankings: { open: 2, voted: 1, closed: 0 },
+  profiles: { submitted: 18, ownSubmitted: true },
+  quotes: 1,
+  texts: 0,
+  albums: { count: 2, photos: 31 },
+  sponsors: { count: 2, totalCents: 350_00 },
+};
+
+test("an organiser sees six tiles with their counts", async () => {
+  serve(getYearbookProgress, progress);
+  await renderScreen(YearbookScreen, { role: "organiser" });
+  for (const count of [
+    "18/42 profiles done",
+    "1/2 polls answered",
+    "Vote now",
+    "1 quote",
+    "Write the first text",
+    "2 albums 31 photos",
+    "2 sponsors €350.00 raised",
+  ]) {
+    expect(await screen.findByText(count)).toBeTruthy();
+  }
+  expect(screen.queryByText("Your turn")).toBeNull();
+});
+
+test("without counts the tiles still open, and a student has none for sponsors", async () => {
+  serve(getYearbookProgress, NO_CONNECTION);
+  await renderScreen(YearbookScreen);
+  await screen.findByText("You're offline");
+  expect(screen.queryByText("Sponsors")).toBeNull();
+  fireEvent.press(screen.getByText("Quotes"));
+  expect(await screen.findByText("Opened Quotes")).toBeTruthy();
+});
+
+test("the offer of notifications goes away after a no", async () => {
+  serve(getYearbookProgress, progress);
+  await renderScreen(YearbookScreen);
+  act(() => pushStateStore.set("askable"));
+  fireEvent.press(await screen.findByText("Not now"));
+  await waitFor(() => expect(screen.queryByText("Turn on")).toBeNull());
+});
