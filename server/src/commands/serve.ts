@@ -8,16 +8,13 @@ import { localUrl } from "../config/settings";
 import { attempt } from "../config/startError";
 import { startJobs } from "../jobs/runner";
 import { realDependencies } from "./realDependencies";
+import { toldToStop } from "./toldToStop";
 
 function limitWaiting(server: Server): void {
   server.requestTimeout = LIMITS.requestSeconds * 1000;
   server.headersTimeout = LIMITS.headerSeconds * 1000;
   server.setTimeout(LIMITS.silenceSeconds * 1000);
 }
-
-// The handlers stay on: under `npm start`, one Ctrl+C arrives twice.
-const toldToStop = () =>
-  new Promise((resolve) => process.on("SIGINT", resolve).on("SIGTERM", resolve));
 
 export async function serve(programFolder: string): Promise<void> {
   const dependencies = await realDependencies(process.env);

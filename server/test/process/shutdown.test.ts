@@ -1,9 +1,12 @@
 import { once } from "node:events";
+import { writeFileSync } from "node:fs";
 import { Agent, request } from "node:http";
+import { join } from "node:path";
 import { json } from "node:stream/consumers";
 import { getMe } from "@yearbook/common/endpoints/accounts";
 import { expect, test } from "vitest";
-import { PATIENT, scratchProcess, scratchServer } from "../scratch";
+import { BUILT_SERVER } from "../realServer";
+import { PATIENT, scratchFolder, scratchProcess, scratchServer } from "../scratch";
 
 test.each(["SIGTERM", "SIGINT"] as const)("%s lets a request in hand finish", async (signal) => {
   const server = await scratchServer();
@@ -35,4 +38,15 @@ test.each(["SIGTERM", "SIGINT"] as const)("%s lets a request in hand finish", as
 
   person.url = (await scratchProcess(server.settings)).url;
   expect((await person.call(getMe)).displayName).toBe("Last Minute");
+});
+
+test("ending npm start ends the server", async () => {
+  const folder = scratchFolder();
+  const scripts = { start: `node --version && node "${BUILT_SERVER}"` };
+  writeFileSync(join(folder, "package.json"), JSON.stringify({ scripts }));
+  const npm = ["npm", "start", "--prefix", folder, "--no-update-notifier"];
+  const server = await scratchProcess({ DATA_DIR: folder }, npm);
+  // This waits until the server has closed its output too.
+  await server.stop();
+  await expect(fetch(`${server.url}/health`)).rejects.toThrow();
 });
