@@ -25,6 +25,8 @@ export function openPostgres(connectionString: string, log: Logger): Database {
     connectionString,
     max: 10,
     connectionTimeoutMillis: 10_000,
+    // A machine that vanishes closes no connection, and would keep its class's lock for hours.
+    idle_in_transaction_session_timeout: 30_000,
   });
   // Unheard, a lost connection would end the process. The pool replaces it on next use.
   const onLost = (err: Error) => log.warn({ err }, "lost a database connection");
