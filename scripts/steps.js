@@ -44,7 +44,7 @@ function fingerprint(sources) {
 
 // Flags of the npm command that called us, such as `pack --dry-run`, must not reach the ones we call.
 const OUTER_COMMAND =
-  /^npm_(package_|config_(global|location|prefix|dry_run|json|allow_scripts)$)/i;
+  /^npm_(package_|config_(global|install_links|location|prefix|dry_run|json|allow_scripts)$)/i;
 const env = Object.fromEntries(
   Object.entries(process.env).filter(([name]) => !OUTER_COMMAND.test(name)),
 );
