@@ -1,6 +1,9 @@
 // Every operation of /openapi.json gets a request that works, and then its variations.
+import { closeRound } from "@yearbook/common/endpoints/clothing";
+import { createExport } from "@yearbook/common/endpoints/exports";
 import { getOpenApi } from "@yearbook/common/endpoints/service";
 import { DAY } from "@yearbook/common/rules/timeZones";
+import { EXPORT_KINDS } from "@yearbook/common/schemas/exports";
 import { expect, test, vi } from "vitest";
 import { ROUTES } from "../../src/routes";
 import { Caller } from "../../src/standIn/caller";
@@ -20,10 +23,20 @@ spy.mockRestore();
 
 const { paths } = (await demo.student.call(getOpenApi)) as any;
 const rows = await world.dump();
+const sizes = JSON.parse(rows.clothingItems![0].sizeOptions);
 const known: Known = (name) => {
   if (/^(deadline|.*At)$/.test(name)) return world.in(3 * DAY);
   if (/userId$/i.test(name)) return demo.classmates[0]!.userId;
-  const fixed = { classId: demo.classId, email: "new@example.org", timeZone: "Europe/Berlin" };
+  const fixed = {
+    classId: demo.classId,
+    email: "new@example.org",
+    timeZone: "Europe/Berlin",
+    code: rows.classes![0].inviteCode,
+    intoId: rows.ideas!.at(-1).id,
+    optionId: sizes[0].id,
+    toOptionId: sizes[1].id,
+    orderId: rows.orders![0].id,
+  };
   if (name in fixed || !name.endsWith("Id")) return fixed[name];
   return Object.values(rows)
     .flat()
@@ -120,16 +133,28 @@ async function tryAll(operation: Operation) {
 
 const withMethod = (methods: RegExp) =>
   operations.filter(({ endpoint }) => methods.test(endpoint.method));
-const endsSomething = ({ name }: Operation) => /close|DELETE/.test(name);
+const endsSomething = ({ name }: Operation) => /close|reopen|DELETE/.test(name);
 const reads = withMethod(/GET/);
 const writes = withMethod(/POST|PUT|PATCH|DELETE/);
 
+const runAll = (list: Operation[]) => test.each(list)("$name never gives a 500", tryAll);
+
 // Reads come after the writes, so that they meet the odd values that were accepted.
-test.each([
-  ...writes.filter((write) => !endsSomething(write)),
-  ...reads,
-  ...writes.filter(endsSomething).reverse(),
-])("$name never gives a 500", tryAll);
+runAll([...writes.filter((write) => !endsSomething(write)), ...reads]);
+
+test("nor does what is only allowed after the deadlines, the export of it all included", async () => {
+  await world.advance(30 * DAY);
+  await demo.organiser.send(closeRound);
+  await demo.organiser.download(createExport, {
+    body: { classId: demo.classId, kinds: [...EXPORT_KINDS] },
+  });
+  const refused = operations.filter(
+    (operation) => !worked.has(operation.name) && !endsSomething(operation),
+  );
+  for (const operation of refused) await tryAll(operation);
+});
+
+runAll(writes.filter(endsSomething).reverse());
 
 test("the jobs get through what those requests left", async () => {
   const logged = vi.spyOn(world.services.log, "error");
