@@ -9,8 +9,6 @@ import pLimit from "p-limit";
 import { digest, randomToken } from "../adapters/secrets";
 import type { Upload } from "../controllers/call";
 
-const SILENCE_MS = 60_000;
-
 // Leaves a core, and half of Node's four worker threads, to every other request.
 const inTurn = pLimit(availableParallelism() > 2 ? 2 : 1);
 
@@ -51,10 +49,8 @@ export async function openUpload(request: FastifyRequest, maxBytes: number) {
   if (!request.isMultipart()) {
     throw new Refusal("wrong_content_type", { expected: "multipart/form-data" });
   }
-  const { raw } = request;
   // A refused upload is read to its end, or the client would see a reset instead of the reason.
-  const discardRest = () => void raw.unpipe().resume();
-  raw.socket.setTimeout(SILENCE_MS);
+  const discardRest = () => void request.raw.unpipe().resume();
   const parts = request.parts({
     limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 4096 },
   });
@@ -81,7 +77,6 @@ export async function openUpload(request: FastifyRequest, maxBytes: number) {
       await writeFile(spool, chunksOf(part, maxBytes));
       // Reaches the end of the form, or refuses a second file.
       await nextFile(parts);
-      raw.socket.setTimeout(0);
       return await inTurn(async () => {
         const bytes = Buffer.alloc((await spool.stat()).size);
         await spool.read({ buffer: bytes, position: 0 });
