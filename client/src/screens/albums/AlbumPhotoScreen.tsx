@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
-import { Spinner } from "../../components/feedback/Spinner";
+import { Icon } from "../../components/icons/Icon";
 import { ScreenFrame } from "../../components/layout/ScreenFrame";
 import { Photo } from "../../components/photos/Photo";
 import { Caption, Label } from "../../components/text/Typography";
@@ -66,7 +66,11 @@ export default function AlbumPhotoScreen({ route, navigation }: ScreenProps<"Alb
           photo ? (
             <View className="flex-1 items-center justify-center">
               <View aria-hidden>
-                {isOnline ? <Spinner /> : <Caption>{kit("errors.offline")}</Caption>}
+                {isOnline ? (
+                  <Icon path={mdiImageOutline} size={48} tone="line" />
+                ) : (
+                  <Caption>{kit("errors.offline")}</Caption>
+                )}
               </View>
               <Photo
                 id={id}

@@ -22,7 +22,7 @@ export const de: Translated<typeof en> = {
   addPhoto: "Foto {{number}} hinzufügen",
   deletePhoto: "Foto {{number}} löschen",
   saving: {
-    untouched: "Bis zur Abgabe siehst nur du ihn.",
+    untouched: "Bis zur Abgabe nur für dich sichtbar.",
     saving: "Wird gespeichert …",
     saved: "Gespeichert. Nur du siehst ihn.",
     waiting: "Bleibt auf diesem Gerät, bis du online bist.",

@@ -1,0 +1,61 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { getAlbum, uploadPhoto } from "@yearbook/common/endpoints/media";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import * as picker from "expo-image-picker";
+import { Linking, Platform } from "react-native";
+import { renderScreen, serve } from "../../../test/render";
+import AlbumScreen from "./AlbumScreen";
+
+jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
+  launchImageLibraryAsync: jest.fn(),
+  requestMediaLibraryPermissionsAsync: jest.fn(),
+}));
+
+const launch = jest.mocked(picker.launchImageLibraryAsync);
+
+async function addPhotos(count: number, granted: boolean) {
+  const assets = Array.from({ length: count }, (_, index) => ({
+    uri: `file:///cache/${index}.jpg`,
+    fileName: `${index}.jpg`,
+  }));
+  launch.mockReset().mockResolvedValue({ assets } as any);
+  jest.mocked(picker.requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted } as any);
+  serve(getAlbum, { id: "album-1", name: "Trip", createdBy: null, photos: [] });
+  await renderScreen(AlbumScreen, { params: { id: "album-1" } });
+  fireEvent.press(await screen.findByRole("button", { name: "Add photos" }));
+}
+
+test("denied access links to the settings on iOS; Android's picker needs none", async () => {
+  await addPhotos(0, false);
+  if (Platform.OS === "android") return waitFor(() => expect(launch).toHaveBeenCalled());
+  const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
+  fireEvent.press(await screen.findByRole("button", { name: "Open settings" }));
+  expect(openSettings).toHaveBeenCalled();
+  expect(launch).not.toHaveBeenCalled();
+});
+
+test("photos are asked for as JPEG, sent three at a time, and retried alone", async () => {
+  let release = () => {};
+  const held = new Promise<void>((resolve) => (release = resolve));
+  const sent = serve(uploadPhoto, async () => {
+    const number = sent.length;
+    await held;
+    return number === 1 ? new Refusal("storage_full") : { id: `photo-${number}` };
+  });
+  await addPhotos(5, true);
+  await waitFor(() => expect(sent).toHaveLength(3));
+  expect(screen.getAllByRole("progressbar")).toHaveLength(5);
+  expect(launch.mock.calls[0]?.[0]).toMatchObject({
+    selectionLimit: 50,
+    preferredAssetRepresentationMode: "compatible",
+    quality: Platform.OS === "android" ? 0.95 : 1,
+  });
+
+  release();
+  await screen.findByText("4 of 5 uploaded");
+  fireEvent.press(screen.getByRole("button", { name: "Try 0.jpg again" }));
+  await screen.findByText("5 of 5 uploaded");
+  const keys = sent.map(({ headers }) => headers["Idempotency-Key"]);
+  expect([keys.length, new Set(keys).size, keys[5]]).toEqual([6, 5, keys[0]]);
+});
