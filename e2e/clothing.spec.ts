@@ -174,10 +174,11 @@ test("a phone two hours fast follows the server, to the second of closing", asyn
   await tap(page, "Hoodie, €29.90");
   await pick(page, "S");
   await tap(page, /^Order ·/);
-  await expect.poll(saved).toEqual(["Lena Müller: 1 S Navy"]);
+  await expect(shown(page, "My orders")).toBeVisible();
+  expect(await saved()).toEqual(["Lena Müller: 1 S Navy"]);
 
   await organiser.call(api.setDeadline, until(10 * 60_000));
-  await page.goto(TAB);
+  await page.clock.fastForward(20_000);
   await expect(shown(page, "Closing within the hour")).toBeVisible();
   await page.context().setOffline(true);
   await page.clock.fastForward("10:00");
@@ -233,7 +234,8 @@ test("an organiser orders for others, reminds, and swaps a colour", async ({ peo
   await tap(page, "Order for someone");
   await tap(page, "Hoodie");
   await pick(page, "A guest");
-  await fill(page, "Guest's surname", "Dr. Weber");
+  await fill(page, "Guest's first name", "Eva");
+  await fill(page, "Guest's surname", "Weber");
   await pick(page, "M");
   await shot(page, "clothing-guest");
   await tap(page, /^Order ·/);
@@ -246,7 +248,7 @@ test("an organiser orders for others, reminds, and swaps a colour", async ({ peo
   await shot(page, "clothing-actions");
   await tap(page, "Mark sizes or colours unavailable");
   await page.getByRole("switch", { name: /^Navy/ }).click();
-  await expect(shown(page, /Lena Müller, Dr. Weber \(guest\), Ben Zimmer/)).toBeVisible();
+  await expect(shown(page, /Lena Müller, Eva Weber \(guest\), Ben Zimmer/)).toBeVisible();
   await tap(page, "Mark as unavailable");
   await expect(shown(page, "3 orders are still in Navy")).toBeVisible();
   await shot(page, "clothing-availability");
@@ -270,5 +272,5 @@ test("an organiser orders for others, reminds, and swaps a colour", async ({ peo
   await tap(page, "Save");
   await expect
     .poll(saved)
-    .toEqual(["Lena Müller: 1 M Sage", "Dr. Weber: 1 M Jet black", "Ben Zimmer: 1 XL Jet black"]);
+    .toEqual(["Lena Müller: 1 M Sage", "Eva Weber: 1 M Jet black", "Ben Zimmer: 1 XL Jet black"]);
 });

@@ -1,5 +1,6 @@
 import { mdiPlus, mdiTshirtCrewOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
+import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
@@ -9,6 +10,7 @@ import { useAnswer, useMyOrders } from "../../hooks/orders";
 import { useOrdering } from "../../hooks/round";
 import { useCurrentClass } from "../../hooks/useSession";
 import { useClothingText } from "../../translations/clothing";
+import { MottoBanner } from "../ideas/MottoBanner";
 import { RoundCard } from "./round/RoundCard";
 import { ItemGrid } from "./tab/ItemGrid";
 import { MyAnswer } from "./tab/MyAnswer";
@@ -42,6 +44,7 @@ export default function ClothingScreen() {
         isOrganiser && <IconButton icon={mdiPlus} label={t("collection.add")} onPress={addItem} />
       }
     >
+      <MottoBanner />
       <QueryView query={collection}>
         {(items) =>
           items.length === 0 ? (
@@ -49,6 +52,12 @@ export default function ClothingScreen() {
           ) : (
             <>
               <RoundCard ordering={ordering} onPress={() => navigation.navigate("Deadline")} />
+              {isOrganiser && ordering.phase === "closed" && (
+                <Button
+                  label={t("tab.toExport")}
+                  onPress={() => navigation.navigate("OrderOverview")}
+                />
+              )}
               <MyOrders query={orders} items={items} canChange={ordering.phase === "open"} />
               <ItemGrid items={items.filter(({ withdrawn }) => !withdrawn)} />
               {answer.data && ordering.deadline !== null && (

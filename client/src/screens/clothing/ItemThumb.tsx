@@ -1,5 +1,5 @@
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
-import { View } from "react-native";
+import { Backdrop } from "../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
 
 /** The colour that stands for an item: the one asked for, or else the first that can be had. */
@@ -10,12 +10,12 @@ export const colourToShow = ({ colourOptions }: ClothingItem, colourId?: string 
 
 export function ItemThumb({ item, colourId }: { item: ClothingItem; colourId?: string }) {
   return (
-    <View className="rounded-xl bg-raised p-1">
+    <Backdrop className="rounded-xl p-1">
       <GarmentDrawing
         garment={item.garment}
         swatch={colourToShow(item, colourId)?.swatch}
         size={48}
       />
-    </View>
+    </Backdrop>
   );
 }

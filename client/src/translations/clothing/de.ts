@@ -19,7 +19,7 @@ export const de: Translated<typeof en> = {
   withdrawn: "Zurückgezogen",
   itemGone: "Dieser Artikel ist nicht mehr in der Kollektion",
   pieces: "{{pieces}} bestellt",
-  minimum: "{{ordered}} von {{minimum}} nötigen",
+  minimum: "Mindestmenge: {{ordered}} von {{minimum}}",
   minimumReached: "Mindestmenge erreicht",
   nudge: { title: "Bestell bis {{when}}", text: "Such dir deine Jahrgangskleidung aus" },
   tab: {
@@ -36,6 +36,7 @@ export const de: Translated<typeof en> = {
     notOrderingDetail: "Dann erinnert dich niemand.",
     backPrint: "Name auf dem Rücken",
     notPrinted: "Wird nicht gedruckt",
+    toExport: "Zur Liste für die Druckerei",
     organising: "Organisieren",
   },
   line: {

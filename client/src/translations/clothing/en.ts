@@ -16,7 +16,7 @@ export const en = {
   withdrawn: "Withdrawn",
   itemGone: "This item is no longer in the collection",
   pieces: "{{pieces}} ordered",
-  minimum: "{{ordered}} of {{minimum}} needed",
+  minimum: "Minimum: {{ordered}} of {{minimum}}",
   minimumReached: "Minimum reached",
   nudge: { title: "Order by {{when}}", text: "Choose your class clothing" },
   tab: {
@@ -32,6 +32,7 @@ export const en = {
     notOrderingDetail: "Then nobody reminds you.",
     backPrint: "Name on the back",
     notPrinted: "Not printed",
+    toExport: "Get the printer's list",
     organising: "Organising",
   },
   line: {

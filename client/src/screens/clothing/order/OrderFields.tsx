@@ -1,10 +1,10 @@
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
 import { View, useWindowDimensions } from "react-native";
-import { Card } from "../../../components/cards/Card";
+import { Backdrop } from "../../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { ChoiceField, StepperField } from "../../../components/fields/ChoiceFields";
-import { Title } from "../../../components/text/Typography";
+import { Label } from "../../../components/text/Typography";
 import { useClassMotto } from "../../../hooks/classMotto";
 import { useClothingText } from "../../../translations/clothing";
 import { colourToShow } from "../ItemThumb";
@@ -42,7 +42,7 @@ export function OrderFields({ item, form, isFrozen }: Props) {
 
   return (
     <>
-      <Card surface="raised" flush className="items-center py-2">
+      <Backdrop className="rounded-2xl py-2">
         <GarmentDrawing
           garment={item.garment}
           swatch={colour?.swatch}
@@ -50,8 +50,10 @@ export function OrderFields({ item, form, isFrozen }: Props) {
           size={Math.min(280, Math.round(height * DRAWING_SHARE))}
           label={t("order.drawing", { item: item.name, colour: colour?.name ?? "" })}
         />
-        <Title className="absolute right-4 top-3">{euros(item.priceCents)}</Title>
-      </Card>
+        <View className="absolute right-2 top-2 rounded-xl bg-canvas px-2.5 py-1">
+          <Label>{euros(item.priceCents)}</Label>
+        </View>
+      </Backdrop>
       <ChoiceField
         form={form}
         name="colour"

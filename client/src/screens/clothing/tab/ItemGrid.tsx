@@ -1,8 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
-import { View } from "react-native";
+import { View, useWindowDimensions } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Section } from "../../../components/cards/Section";
+import { Backdrop } from "../../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { Body, Caption, Title } from "../../../components/text/Typography";
@@ -14,26 +15,33 @@ import { useFormats } from "../useFormats";
 
 const SWATCHES_SHOWN = 5;
 
-function ItemCard({ item, motto }: { item: ClothingItem; motto?: string }) {
+interface CardProps {
+  item: ClothingItem;
+  motto?: string;
+  isWide: boolean;
+}
+
+function ItemCard({ item, motto, isWide }: CardProps) {
   const navigation = useNavigation();
   const price = useFormats().euros(item.priceCents);
+  const drawingSize = Math.min(200, useWindowDimensions().width / 2 - 44);
   const colours = item.colourOptions.filter(({ unavailable }) => !unavailable);
   return (
     <Card
       flush
-      className="grow gap-2 p-2 pb-3"
+      className={`grow gap-2 p-2 ${isWide ? "flex-row items-center" : "pb-3"}`}
       aria-label={`${item.name}, ${price}`}
       onPress={() => navigation.navigate("NewOrder", { itemId: item.id })}
     >
-      <View className="items-center rounded-xl bg-raised py-2">
+      <Backdrop className={`rounded-xl py-2 ${isWide ? "w-1/2" : ""}`}>
         <GarmentDrawing
           garment={item.garment}
           swatch={colourToShow(item)?.swatch}
-          size={122}
+          size={drawingSize}
           motto={motto}
         />
-      </View>
-      <View className="gap-1.5 px-1.5">
+      </Backdrop>
+      <View className={`gap-1.5 px-1.5 ${isWide ? "flex-1" : ""}`}>
         <View>
           <Title numberOfLines={3}>{item.name}</Title>
           <Body>{price}</Body>
@@ -54,12 +62,14 @@ export function ItemGrid({ items }: { items: ClothingItem[] }) {
   const t = useClothingText();
   const motto = useClassMotto();
   if (items.length === 0) return null;
+  // With an odd number, the first takes a row of its own and no gap is left.
+  const isWide = (index: number) => index === 0 && items.length % 2 === 1;
   return (
     <Section title={t("tab.collection")}>
       <View className="-m-1.5 flex-row flex-wrap">
-        {items.map((item) => (
-          <View key={item.id} className="w-1/2 p-1.5 sm:w-1/3">
-            <ItemCard item={item} motto={motto?.text} />
+        {items.map((item, index) => (
+          <View key={item.id} className={`p-1.5 ${isWide(index) ? "w-full" : "w-1/2"}`}>
+            <ItemCard item={item} motto={motto?.text} isWide={isWide(index)} />
           </View>
         ))}
       </View>

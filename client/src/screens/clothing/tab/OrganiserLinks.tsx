@@ -2,6 +2,7 @@ import {
   mdiAccountCheck,
   mdiCalendarClock,
   mdiFormatListBulleted,
+  mdiGift,
   mdiHanger,
   mdiPackageVariant,
   mdiTable,
@@ -21,15 +22,17 @@ const LINKS = [
   { screen: "OrderOverview", icon: mdiTable },
   { screen: "HandOut", icon: mdiPackageVariant },
 ] as const;
+// Samples help to choose, so they are there before the first item is.
+const SAMPLES = { screen: "Samples", icon: mdiGift } as const;
 
 export function OrganiserLinks({ hasItems }: { hasItems: boolean }) {
   const t = useClothingText();
   const language = useLanguage();
   const navigation = useNavigation();
-  if (!hasItems) return null;
+
   return (
     <RowGroup title={t("tab.organising")}>
-      {LINKS.map(({ screen, icon }) => (
+      {[...(hasItems ? LINKS : []), SAMPLES].map(({ screen, icon }) => (
         <Row
           key={screen}
           icon={icon}
