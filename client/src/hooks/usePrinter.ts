@@ -1,16 +1,23 @@
+import { useIsFocused } from "@react-navigation/native";
 import { getRound } from "@yearbook/common/endpoints/clothing";
 import { createExport } from "@yearbook/common/endpoints/exports";
 import * as api from "@yearbook/common/endpoints/printer";
-import { roundState } from "@yearbook/common/rules/clothing/deadline";
 import { useApiMutation } from "./useApiMutation";
 import { useApiQuery } from "./useApiQuery";
 import { useDownload } from "./useDownload";
-import { useServerNow } from "./useServerNow";
 
 // An export makes a list, and its refusal means that someone has reopened ordering.
 const AFTER_EXPORT = { invalidates: [api.getOverview, getRound] };
 
-export const useOverview = (enabled = true) => useApiQuery(api.getOverview, {}, { enabled });
+const REFRESH_MS = 20_000;
+
+/** Nearly every clothing screen changes it, so it is fetched on each return, however quick. */
+export const useOverview = (enabled = true) =>
+  useApiQuery(
+    api.getOverview,
+    {},
+    { enabled, staleTime: 0, refetchInterval: useIsFocused() && REFRESH_MS },
+  );
 
 export const useSavePrinterDetails = () =>
   useApiMutation(api.updatePrinterDetails, {
@@ -21,11 +28,3 @@ export const useSavePrinterDetails = () =>
 export const useOrderExport = () => useDownload(createExport, AFTER_EXPORT);
 
 export const usePrinterSheet = () => useDownload(api.createPrinterSheet, AFTER_EXPORT);
-
-/** Whether orders can be exported. It turns at the deadline, by the server's clock. */
-export function useExportWindow() {
-  const { data, refetch } = useApiQuery(getRound, {});
-  const now = new Date(useServerNow()).toISOString();
-  const deadline = data?.deadline;
-  return { deadline, isClosed: !!deadline && roundState(deadline, now) === "closed", refetch };
-}

@@ -6,7 +6,7 @@ import { usePrinterText } from "../../translations/printer";
 import { Swatch } from "../clothing/Swatch";
 
 // In points at the usual text size.
-const WIDTH = { label: 88, total: 38, leastCell: 27, letter: 8 };
+const WIDTH = { label: 90, total: 44, leastCell: 27, letter: 8 };
 /** The screen's, the card's and the panel's padding. */
 const MARGINS = 32 + 24 + 12;
 const WIDEST_COLUMN = 672;
@@ -103,7 +103,19 @@ export function QuantityGrid({ grid }: { grid: Grid }) {
   }
 
   return bands.map((band, index) => (
-    <View key={index} className="rounded-xl bg-raised px-1.5">
+    <View key={index} className={`rounded-xl bg-raised ${isBeside ? "px-2.5" : "px-1.5"}`}>
+      {!isBeside && (
+        // Stripes lead the eye from a size down to its numbers, past the colours' names.
+        <View aria-hidden className="absolute inset-x-1.5 inset-y-0 flex-row">
+          {band.map((column, at) => (
+            <View
+              key={column}
+              className={at % 2 ? "bg-canvas" : "bg-transparent"}
+              style={cell(column)}
+            />
+          ))}
+        </View>
+      )}
       <View className="flex-row items-end py-2">
         {isBeside && <View style={labelWidth} />}
         {band.map((column) => (

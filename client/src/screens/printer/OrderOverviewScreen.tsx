@@ -16,7 +16,8 @@ import { Screen } from "../../components/layout/Screen";
 import { GridCard } from "../../components/printer/GridCard";
 import { ListEntry } from "../../components/printer/ListEntry";
 import { Caption } from "../../components/text/Typography";
-import { useExportWindow, useOverview } from "../../hooks/usePrinter";
+import { useOrdering } from "../../hooks/round";
+import { useOverview } from "../../hooks/usePrinter";
 import { useCurrentClass } from "../../hooks/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useLanguage } from "../../translations/i18n";
@@ -29,8 +30,8 @@ export default function OrderOverviewScreen({ navigation }: ScreenProps<"OrderOv
   const language = useLanguage();
   const { timeZone } = useCurrentClass();
   const query = useOverview();
-  const round = useExportWindow();
-  const { deadline, isClosed } = round;
+  const { phase, deadline, query: round } = useOrdering();
+  const isClosed = phase === "closed";
   const actions = usePrinterActions(query.data);
 
   // Orders come in until the last second.
@@ -48,7 +49,7 @@ export default function OrderOverviewScreen({ navigation }: ScreenProps<"OrderOv
         busy={actions.isExporting}
         onPress={actions.exportAll}
       />
-      {!isClosed && deadline !== undefined && (
+      {!isClosed && phase !== "loading" && (
         <Caption className="text-center">
           {deadline
             ? t("export.notBefore", {
@@ -84,7 +85,7 @@ export default function OrderOverviewScreen({ navigation }: ScreenProps<"OrderOv
           ];
           return (
             <>
-              <OverviewSummary overview={overview} deadline={deadline} isClosed={isClosed} />
+              <OverviewSummary overview={overview} phase={phase} />
               {grids.map((grid) => (
                 <GridCard key={grid.itemId} grid={grid} />
               ))}

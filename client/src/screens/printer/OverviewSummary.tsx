@@ -1,40 +1,41 @@
 import { mdiCheck, mdiClockOutline, mdiHistory, mdiLockOutline } from "@mdi/js";
+import { useNavigation } from "@react-navigation/native";
 import { formatEuros } from "@yearbook/common/rules/money";
 import type { Overview } from "@yearbook/common/schemas/printer";
 import { View } from "react-native";
+import { Button } from "../../components/buttons/Button";
 import { Badge } from "../../components/feedback/Badge";
 import { Notice } from "../../components/feedback/Notice";
 import { ChangeLines } from "../../components/printer/ChangeLines";
 import { Body, Caption, Display } from "../../components/text/Typography";
+import type { Ordering } from "../../hooks/round";
 import { useLanguage } from "../../translations/i18n";
 import { usePrinterText } from "../../translations/printer";
 import { unavailablePieces } from "./usePrinterActions";
 
 interface Props {
   overview: Overview;
-  /** Undefined until it is known. */
-  deadline: string | null | undefined;
-  isClosed: boolean;
+  phase: Ordering["phase"];
 }
 
 /** The totals, and whatever an organiser must know before sending anything to the printer. */
-export function OverviewSummary({ overview, deadline, isClosed }: Props) {
+export function OverviewSummary({ overview, phase }: Props) {
   const t = usePrinterText();
   const value = formatEuros(overview.valueCents, useLanguage());
   const [newest] = overview.lists;
   const changes = overview.changesSinceLastList;
   const lacking = unavailablePieces(overview);
-  const state = isClosed ? "closed" : deadline ? "open" : "notOpened";
+  const navigation = useNavigation();
   return (
     <>
       <View className="gap-1 px-1">
         <Display>{t("pieces", { count: overview.pieces })}</Display>
         <Body tone="muted">{`${t("people", { count: overview.people })} · ${value}`}</Body>
         <View className="mt-1 flex-row flex-wrap gap-2">
-          {deadline !== undefined && (
+          {phase !== "loading" && (
             <Badge
-              icon={isClosed ? mdiLockOutline : mdiClockOutline}
-              label={t(`overview.${state}`)}
+              icon={phase === "closed" ? mdiLockOutline : mdiClockOutline}
+              label={t(`overview.${phase}`)}
             />
           )}
           {newest && !changes && (
@@ -51,7 +52,19 @@ export function OverviewSummary({ overview, deadline, isClosed }: Props) {
           mood="warn"
           title={t("unavailable.title", { count: lacking })}
           text={t("unavailable.text")}
-        />
+        >
+          {overview.grids
+            .filter((grid) => grid.unavailablePieces > 0)
+            .map(({ itemId, name }) => (
+              <Button
+                key={itemId}
+                compact
+                variant="outlined"
+                label={t("unavailable.review", { name })}
+                onPress={() => navigation.navigate("Availability", { itemId })}
+              />
+            ))}
+        </Notice>
       )}
       {newest && changes && (
         <Notice icon={mdiHistory} title={t("lists.outdatedTitle", { number: newest.number })}>

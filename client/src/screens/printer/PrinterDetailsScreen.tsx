@@ -17,7 +17,11 @@ function DetailsForm({ details, onSaved }: { details: PrinterDetails; onSaved: (
   const kit = useKitText();
   const saveDetails = useSavePrinterDetails();
   const form = useForm(printerDetailsSchema, details);
-  const save = form.submit(async (body) => {
+  const { dirtyFields } = form.formState;
+  const save = form.submit(async (values) => {
+    // Another organiser may have changed the other fields meanwhile.
+    const changed = Object.entries(values).filter(([name]) => name in dirtyFields);
+    const body = Object.fromEntries(changed);
     await saveDetails.mutateAsync({ body });
     onSaved();
   });

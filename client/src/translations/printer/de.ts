@@ -15,15 +15,16 @@ export const de: Translated<typeof en> = {
     emptyText: "Lege Artikel in der Kollektion an. Sobald bestellt wird, stehen hier die Summen.",
     emptyAction: "Zur Kollektion",
     noOrders: "Noch keine Bestellungen.",
-    total: "Alle",
+    total: "Summe",
     each: "je {{price}}",
-    belowMinimum: "Noch {{count}} bis zur Mindestmenge von {{minimum}}",
+    belowMinimum: "{{count}} unter Mindestmenge {{minimum}}",
     unavailable: "nicht lieferbar",
   },
   unavailable: {
     title_one: "{{count}} Stück ist nicht lieferbar",
     title_other: "{{count}} Stück sind nicht lieferbar",
     text: "Manche Bestellungen haben noch eine Farbe oder Größe, die nicht lieferbar ist. Stelle sie um, während die Bestellung läuft.",
+    review: "{{name}} prüfen",
     anyway: "Trotzdem exportieren",
   },
   export: {

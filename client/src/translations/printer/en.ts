@@ -21,6 +21,7 @@ export const en = {
     title_one: "{{count}} piece cannot be supplied",
     title_other: "{{count}} pieces cannot be supplied",
     text: "Some orders still use a colour or size marked as unavailable. Move them to another one while ordering is open.",
+    review: "Review {{name}}",
     anyway: "Export anyway",
   },
   export: {

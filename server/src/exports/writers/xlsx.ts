@@ -67,6 +67,7 @@ export async function writeXlsx(sheets: readonly Sheet[], language: Language): P
   const { default: writeXlsxFile } = await import("write-excel-file/node");
   const laidOut = sheets.map(({ name, rows }) => ({
     sheet: name,
+    orientation: "landscape" as const,
     columns: columnWidths(rows),
     stickyRowsCount: rows[0]?.look === "header" ? 1 : 0,
     data: rows.map(({ cells, look }) =>

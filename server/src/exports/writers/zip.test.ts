@@ -1,11 +1,19 @@
 import { once } from "node:events";
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
+import { crc32 } from "node:zlib";
 import { expect, test, vi } from "vitest";
 import { writeZip } from "./zip";
 
 const ENTRIES = ["a", "b", "c"].map((path) => ({ path, content: { storageKey: path, bytes: 0 } }));
 const zipOf = (open) => writeZip(ENTRIES, { files: { open }, date: new Date() } as any);
+
+test("a file's checksum covers all of its chunks", async () => {
+  const chunks = ["one", "two", "three"].map((text) => Buffer.from(text));
+  const zip = await buffer(await zipOf(async () => Readable.from(chunks)));
+  const directory = zip.indexOf("PK\x01\x02");
+  expect(zip.readUInt32LE(directory + 16)).toBe(crc32("onetwothree"));
+});
 
 test("a reader who leaves closes the open file, and no further one is opened", async () => {
   const endless = new Readable({ read: () => endless.push(Buffer.alloc(65_536)) });

@@ -1,7 +1,14 @@
 import { once } from "node:events";
 import type { Readable } from "node:stream";
+import { crc32 } from "node:zlib";
+import scriptedChecksum from "crc-32";
 import type { FileStore } from "../../adapters/files/fileStore";
 import type { ZipEntry } from "../folder";
+
+// Archiver spends most of its time in this package's checksum, and has no option for another one.
+Object.assign(scriptedChecksum, {
+  buf: (bytes: Uint8Array, seed?: unknown) => crc32(bytes, typeof seed === "number" ? seed : 0),
+});
 
 export interface ZipOptions {
   files: FileStore;
