@@ -19,6 +19,11 @@ export interface Spreadsheet<Field extends string> {
   rows: SpreadsheetRow<Field>[];
 }
 
+// Far past what any field takes, so such a cell is still refused, without being examined in full.
+const LONGEST_CELL = 10_000;
+const clipped = (cell: GridCell) =>
+  cell instanceof Date ? cell : cell.trim().slice(0, LONGEST_CELL);
+
 const textOf = (cell: GridCell) => cleanLine(String(cell));
 
 function underHeader<Field extends string>(grid: Grid, { index, fields }: Header<Field>) {
@@ -55,7 +60,8 @@ export async function readSpreadsheet<Field extends string>(
     ? await (await import("./xlsxGrids")).xlsxGrids(bytes)
     : [{ name: "", grid: csvGrid(bytes, (firstRows) => findHeader(firstRows)?.known ?? 0) }];
 
-  const headed = sheets.flatMap(({ name, grid }) => {
+  const headed = sheets.flatMap(({ name, grid: whole }) => {
+    const grid = whole.map((cells) => cells.map(clipped));
     const header = findHeader(grid);
     return header ? { name, grid, header } : [];
   });

@@ -2,7 +2,7 @@ import { THEME_KEYS, tagKey, tagLabel, themeOf } from "@yearbook/common/rules/mo
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { Motto } from "@yearbook/common/schemas/mottos";
 import { memo, useMemo } from "react";
-import { ScrollView, View } from "react-native";
+import { Platform, ScrollView, View } from "react-native";
 import { useLanguage } from "../../translations/i18n";
 import { useMottosText } from "../../translations/mottos";
 import { Chip } from "../inputs/Chip";
@@ -49,13 +49,17 @@ export function TagChips({ mottos, counts, value, onChange }: TagProps) {
   const language = useLanguage();
   const tags = useMemo(() => tagsOf(mottos), [mottos]);
   const offered = [...tags.keys()].filter((key) => key !== value && counts.has(key));
-  const keys = [...(value ? [value] : []), ...offered.slice(0, THEME_KEYS.length + MOST_OTHER_TAGS)];
+  const keys = [
+    ...(value ? [value] : []),
+    ...offered.slice(0, THEME_KEYS.length + MOST_OTHER_TAGS),
+  ];
   return (
     <ScrollView
       key={value}
       horizontal
       keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
+      // A mouse needs the bar.
+      showsHorizontalScrollIndicator={Platform.OS === "web"}
       className="-mx-4"
     >
       <View role="group" aria-label={t("themes")} className="flex-row gap-2 px-4">

@@ -45,20 +45,7 @@ function MottoPage({ motto, mottos, navigation }: PageProps) {
   return (
     <Screen
       action={<IconButton icon={mdiDiceMultiple} label={t("surprise")} onPress={showAnother} />}
-      footer={
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            variant="outlined"
-            icon={mdiPencilOutline}
-            label={t("adapt")}
-            className="grow"
-            onPress={() => navigation.navigate("IdeaForm", words)}
-          />
-          <View className="grow">
-            <SaveIdeaButton mottoId={motto.id} title={motto.title} />
-          </View>
-        </View>
-      }
+      footer={<SaveIdeaButton mottoId={motto.id} title={motto.title} />}
     >
       <MottoPoster motto={motto} />
       <View className="flex-row flex-wrap gap-2">
@@ -83,8 +70,14 @@ function MottoPage({ motto, mottos, navigation }: PageProps) {
         <Notice icon={mdiTrademark} title={t("trademark.title")} text={t("trademark.text")} />
       )}
       <Section title={t("onHoodie")}>
-        <HoodiePreview words={words} />
+        <HoodiePreview words={words} maxSize={240} />
       </Section>
+      <Button
+        variant="outlined"
+        icon={mdiPencilOutline}
+        label={t("adapt")}
+        onPress={() => navigation.navigate("IdeaForm", words)}
+      />
       {similar.length > 0 && (
         <Section title={t("similar")}>
           <View className="gap-3">

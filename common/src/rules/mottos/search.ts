@@ -106,10 +106,7 @@ function matchQuery(entries: readonly Entry[], words: string[]): Matches {
   // As one term, the query finds a phrase, and forgives a typo in a word too short to have one.
   matchTerm(entries, words.join(""), true).forEach((phrase, entry) => {
     const apart = matches.get(entry);
-    if (apart) {
-      phrase.score = Math.max(apart.score, phrase.score) + PHRASE_BONUS;
-      phrase.found.push(...apart.found);
-    }
+    if (apart) phrase.score = Math.max(apart.score, phrase.score) + PHRASE_BONUS;
     matches.set(entry, phrase);
   });
   return matches;
