@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { randomToken } from "../adapters/secrets";
-import { inSlices, lock, type Db } from "./database/database";
+import { inSlices, isPostgres, lock, type Db } from "./database/database";
 import { prepared } from "./database/prepared";
 import type { Tables } from "./tables";
 
@@ -28,23 +28,34 @@ const addReceipt = prepared((db, { pollId, userId }: Receipt) =>
   db
     .insertInto("voterReceipts")
     .values({ pollId, userId })
-    .onConflict((conflict) => conflict.doNothing()),
+    .onConflict((conflict) => conflict.doNothing())
+    .returning("userId"),
 );
 
 const deleteReceipt = prepared((db, { pollId, userId }: Receipt) =>
   db.deleteFrom("voterReceipts").where("pollId", "=", pollId).where("userId", "=", userId),
 );
 
+/**
+ * PostgreSQL keeps rows, and dumps them, in the order written, which would pair the nth receipt
+ * with the nth ballot. This puts them in the order of their key, as SQLite has them anyway.
+ */
+const sortReceipts = (db: Db, pollId: string) =>
+  sql`with old as (delete from "voterReceipts" where "pollId" = ${pollId} returning *)
+      insert into "voterReceipts" select * from old order by "userId"`.execute(db);
+
 export async function replaceBallot(db: Db, voter: Voter & Receipt, choices: readonly Choice[]) {
   const { pollId, voterHash } = voter;
-  // Ballots share the class's lock, and one person may vote from two devices at once.
-  await lock(db, `ballot ${pollId} ${voter.userId}`);
+  // Ballots only share the class's lock.
+  await lock(db, `ballots ${pollId}`);
   await deleteChoices(db, voter);
   await insertVotes(
     db,
     choices.map((choice) => ({ pollId, voterHash, ...choice })),
   );
-  await (choices.length ? addReceipt : deleteReceipt)(db, voter);
+  if (choices.length === 0) return void (await deleteReceipt(db, voter));
+  const isFirst = (await addReceipt(db, voter)).length > 0;
+  if (isFirst && isPostgres(db)) await sortReceipts(db, pollId);
 }
 
 export async function hasVotes(db: Db, pollId: string): Promise<boolean> {

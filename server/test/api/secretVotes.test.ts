@@ -87,6 +87,24 @@ test.each(["an organiser", "its timer"])(
   },
 );
 
+test("without the secret, the tables of an open poll pair nothing either", async () => {
+  const poll = await openPoll(organiser);
+  for (let turn = 0; turn < VOTERS; turn++) {
+    const seat = (turn * 5 + 3) % VOTERS;
+    await poll.vote(voters[seat]!, nomineeOf(seat));
+  }
+  const voteOrder = (await rawRows("votes", poll.id)).map(voterBehind);
+  const receipts = await rawRows("voterReceipts", poll.id);
+  expect(
+    agreements(
+      voteOrder,
+      receipts.map(({ userId }) => userId),
+    ),
+  ).toBeLessThan(BY_CHANCE);
+  expect(new Set(receipts.map(({ xmin }) => xmin)).size).toBe(1);
+  await poll.close();
+});
+
 test("a vote writes to no other table, even with an Idempotency-Key", async () => {
   const poll = await openPoll(organiser);
   const ideaIds: string[] = [];
