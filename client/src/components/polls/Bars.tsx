@@ -1,3 +1,4 @@
+import { View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
 import { useColours } from "../../theme/theme";
 
@@ -18,31 +19,34 @@ export default function Bars({ bars, width, height }: BarsProps) {
   const slot = width / bars.length;
   const barWidth = Math.min(WIDEST_BAR, slot * FILLED_SHARE);
   return (
-    <BarChart
-      data={bars.map(({ count, leads }) => ({
-        value: count,
-        frontColor: leads ? colours.idea : colours.line,
-      }))}
-      width={width}
-      height={height}
-      maxValue={Math.max(1, ...bars.map(({ count }) => count)) * HEADROOM}
-      barWidth={barWidth}
-      spacing={slot - barWidth}
-      initialSpacing={(slot - barWidth) / 2}
-      endSpacing={0}
-      barBorderTopLeftRadius={8}
-      barBorderTopRightRadius={8}
-      showValuesAsTopLabel
-      topLabelTextStyle={{ color: colours.ink, fontSize: 16, fontWeight: "800" }}
-      hideRules
-      hideYAxisText
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      yAxisExtraHeight={0}
-      xAxisColor={colours.line}
-      xAxisLabelsHeight={0}
-      disableScroll
-      disablePress
-    />
+    // On the web the library applies its own initial spacing twice.
+    <View style={{ paddingLeft: (slot - barWidth) / 2 }}>
+      <BarChart
+        data={bars.map(({ count, leads }) => ({
+          value: count,
+          frontColor: leads ? colours.idea : colours.line,
+        }))}
+        width={width}
+        height={height}
+        maxValue={Math.max(1, ...bars.map(({ count }) => count)) * HEADROOM}
+        barWidth={barWidth}
+        spacing={slot - barWidth}
+        initialSpacing={0}
+        endSpacing={0}
+        xAxisThickness={0}
+        barBorderTopLeftRadius={8}
+        barBorderTopRightRadius={8}
+        showValuesAsTopLabel
+        topLabelTextStyle={{ color: colours.ink, fontSize: 16, fontWeight: "800" }}
+        hideRules
+        hideYAxisText
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        yAxisExtraHeight={0}
+        xAxisLabelsHeight={0}
+        disableScroll
+        disablePress
+      />
+    </View>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { usePollsText } from "../../translations/polls";
 import { lazyComponent } from "../layout/lazyComponent";
 import { Body, Caption, Label } from "../text/Typography";
@@ -17,7 +17,9 @@ export interface Place {
 const LETTERS = "ABCDEFGH";
 const NARROWEST_NAME = 80;
 const BAR_HEIGHT = 140;
-const CHART_BOX = { height: BAR_HEIGHT + 4 };
+const CHART_BOX = { height: BAR_HEIGHT };
+// The library wraps its bars in a button, which a keyboard would stop at.
+const OUT_OF_REACH = Platform.OS === "web" && { inert: true };
 
 /** A bar chart of the first places, and below it all of them as text. */
 export function ResultChart({ places }: { places: readonly Place[] }) {
@@ -30,10 +32,11 @@ export function ResultChart({ places }: { places: readonly Place[] }) {
     <View className="gap-3">
       <View
         aria-hidden
+        {...OUT_OF_REACH}
         pointerEvents="none"
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        <View className="overflow-hidden" style={CHART_BOX}>
+        <View className="mb-1 overflow-hidden border-b border-line" style={CHART_BOX}>
           {width > 0 && <Bars bars={bars} width={width} height={BAR_HEIGHT} />}
         </View>
         <View className="flex-row">

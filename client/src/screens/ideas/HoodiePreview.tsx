@@ -1,5 +1,5 @@
 import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
-import { useState } from "react";
+import { useDeferredValue, useState } from "react";
 import { View, useWindowDimensions } from "react-native";
 import { Card } from "../../components/cards/Card";
 import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
@@ -23,7 +23,8 @@ export function HoodiePreview({
   words: { text: string };
   maxSize?: number;
 }) {
-  const text = words.text.trim().slice(0, IDEA_LIMITS.textLength);
+  // While someone types, the drawing may lag behind the field.
+  const text = useDeferredValue(words.text.trim().slice(0, IDEA_LIMITS.textLength));
   const t = useIdeasText();
   const { width } = useWindowDimensions();
   const own = useCollectionColours();

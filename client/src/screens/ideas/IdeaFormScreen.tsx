@@ -62,7 +62,7 @@ function IdeaForm({ start, edited }: { start: Words; edited?: Idea }) {
       destructive: true,
     });
   const submit = async () => (count === 0 || (await mayClearLikes())) && save();
-  const label = edited ? kit("save") : t(isRepeat ? "form.likeInstead" : "list.add");
+  const label = edited ? kit("save") : t(isRepeat ? "form.likeInstead" : "form.add");
 
   return (
     <Screen

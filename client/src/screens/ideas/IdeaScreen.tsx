@@ -125,7 +125,7 @@ function IdeaDetails({ idea }: { idea: Idea }) {
           <Row
             icon={mdiBookOpenPageVariantOutline}
             label={t("idea.inArchive")}
-            onPress={() => navigation.navigate({ name: "Motto", params: { id: mottoId } } as never)}
+            onPress={() => navigation.navigate("Motto", { id: mottoId })}
           />
         )}
       </RowGroup>

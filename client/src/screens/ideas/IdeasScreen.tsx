@@ -28,7 +28,7 @@ export default function IdeasScreen({ navigation }: ScreenProps<"Ideas">) {
   const found = useIdeaSearch(ideas, typed);
   const all = query.data?.items ?? [];
   const hasHidden = filter === "hidden" || all.some((idea) => idea.hidden);
-  const toArchive = () => navigation.navigate("Mottos" as never);
+  const toArchive = () => navigation.navigate("Mottos", undefined, { pop: true });
 
   function sortBy(next: LikeOrder) {
     settle();

@@ -53,7 +53,7 @@ export function MottoBanner() {
             tone="idea"
             label={t("banner.noMotto")}
             detail={t("banner.find")}
-            onPress={() => navigation.navigate("Mottos" as never)}
+            onPress={() => navigation.navigate("Mottos")}
           />
         </Card>
       )}

@@ -3,6 +3,7 @@ import {
   mdiAccountPlus,
   mdiArchiveEdit,
   mdiBookshelf,
+  mdiLightbulbOn,
   mdiBullhorn,
   mdiCog,
   mdiFolderZipOutline,
@@ -20,7 +21,10 @@ interface MoreLink {
   icon: string;
 }
 
-const motto: MoreLink[] = [{ screen: "Mottos", icon: mdiBookshelf }];
+const motto: MoreLink[] = [
+  { screen: "Mottos", icon: mdiBookshelf },
+  { screen: "Ideas", icon: mdiLightbulbOn },
+];
 
 const schoolClass: MoreLink[] = [
   { screen: "Broadcasts", icon: mdiBullhorn },

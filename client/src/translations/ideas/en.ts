@@ -48,6 +48,7 @@ export const en = {
     named: "Your class sees your name with it.",
     lookAlikes: "Similar ideas in your class",
     repeated: "Your class has this idea already. Adding it counts as your like.",
+    add: "Add idea",
     likeInstead: "Like this idea",
     clearsTitle: "Clear the likes?",
     clears_one: "Its like was given to the old words, so new words clear it.",

@@ -1,0 +1,90 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { chooseMotto, getMottoChoice, getMottoState } from "@yearbook/common/endpoints/classMotto";
+import { addIdea, likeIdea, listIdeas, updateIdea } from "@yearbook/common/endpoints/ideas";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { ME, renderScreen, serve } from "../../../test/render";
+import IdeaFormScreen from "./IdeaFormScreen";
+import IdeasScreen from "./IdeasScreen";
+import MottoVoteScreen from "./MottoVoteScreen";
+import { SaveIdeaButton } from "./SaveIdeaButton";
+
+const idea = (id: string, text: string, more = {}) => ({
+  id,
+  text,
+  subline: "",
+  authorId: "someone",
+  authorName: "Zoe Zimmer",
+  mottoId: null,
+  mergedMottoIds: [],
+  hidden: false,
+  shortlisted: false,
+  likeCount: 0,
+  liked: false,
+  ...more,
+});
+const options = [idea("a", "Alpha"), idea("b", "Beta")];
+const vote = {
+  id: "v",
+  status: "open",
+  closesAt: null,
+  voterCount: 1,
+  memberCount: 3,
+  options,
+  result: null,
+};
+const press = async (name: string | RegExp, role = "button") =>
+  fireEvent.press(await screen.findByRole(role as any, { name }));
+
+test("a refused like is taken back, with the reason", async () => {
+  serve(listIdeas, { items: [idea("a", "Alpha", { likeCount: 2 })] });
+  let refuse: any;
+  serve(likeIdea, () => new Promise((resolve) => (refuse = resolve)));
+  await renderScreen(IdeasScreen);
+  await press("Like: Alpha, 2 likes", "checkbox");
+  await screen.findByRole("checkbox", { name: "Like: Alpha, 3 likes", checked: true });
+  await waitFor(() => refuse(new Refusal("idea_hidden")));
+  await screen.findByRole("checkbox", { name: "Like: Alpha, 2 likes", checked: false });
+  expect(await screen.findByText(/taken this idea off the list/)).toBeTruthy();
+});
+
+test("typing shows look-alikes, and rewording a liked idea asks first", async () => {
+  const mine = idea("a", "Alpha", { authorId: ME.id, likeCount: 2 });
+  serve(listIdeas, { items: [mine, idea("b", "ABI Vegas")] });
+  const sent = serve(updateIdea, mine);
+  await renderScreen(IdeaFormScreen, { params: { id: "a" } });
+  fireEvent.changeText(await screen.findByLabelText("Motto"), "Abi Vegaz");
+  await screen.findByText("ABI Vegas");
+  await press("Save");
+  await screen.findByText("Clear the likes?");
+  expect(sent).toEqual([]);
+  await press("Change and clear likes");
+  await waitFor(() => expect(sent[0]?.body).toEqual({ text: "Abi Vegaz", subline: "" }));
+});
+
+test("a motto that was merged into another idea still shows as saved", async () => {
+  serve(listIdeas, { items: [idea("a", "Alpha", { mergedMottoIds: ["m"] })] });
+  const sent = serve(addIdea);
+  await renderScreen(() => <SaveIdeaButton mottoId="m" title="ABI Vegas" />);
+  await press(/^Saved: ABI Vegas/);
+  await screen.findByText("Opened Idea");
+  expect(sent).toEqual([]);
+});
+
+test("a vote that comes too late is not shown as cast", async () => {
+  serve(getMottoState, { motto: null, vote });
+  serve(getMottoChoice, { optionId: null });
+  serve(chooseMotto, new Refusal("poll_closed"));
+  await renderScreen(MottoVoteScreen);
+  await press("Beta", "radio");
+  await press("Cast vote");
+  await screen.findByText("Voting has closed.");
+  expect(screen.queryByText("Your vote is in")).toBeNull();
+});
+
+test("a tie reads as text, and offers organisers a run-off", async () => {
+  const result = options.map((option) => ({ ...option, rank: 1, count: 2 }));
+  serve(getMottoState, { motto: null, vote: { ...vote, status: "closed", result } });
+  await renderScreen(MottoVoteScreen, { role: "organiser" });
+  expect(await screen.findByLabelText("Place 1: Beta, 2 votes")).toBeTruthy();
+  expect(screen.getByRole("button", { name: "Start a run-off" })).toBeTruthy();
+});
