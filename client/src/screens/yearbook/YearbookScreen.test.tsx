@@ -4,8 +4,6 @@ import { NO_CONNECTION, renderScreen, serve } from "../../../test/render";
 import { pushStateStore } from "../../services/pushState";
 import YearbookScreen from "./YearbookScreen";
 
-jest.mock("expo-notifications", () => ({}));
-
 const progress = {
   members: 42,
   rankings: { open: 2, voted: 1, closed: 0 },
