@@ -1,5 +1,6 @@
 import { mdiFormatQuoteOpen, mdiTrashCanOutline } from "@mdi/js";
 import type { Quote } from "@yearbook/common/schemas/quotes";
+import { memo } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { LikeToggle } from "../../components/buttons/LikeToggle";
@@ -14,7 +15,7 @@ interface Props {
   onDelete?: () => unknown;
 }
 
-export function QuoteCard({ quote, onLike, onDelete }: Props) {
+function Content({ quote, onLike, onDelete }: Props) {
   const t = useQuotesText();
   const { text, speaker, subject, liked, likeCount } = quote;
   return (
@@ -43,3 +44,9 @@ export function QuoteCard({ quote, onLike, onDelete }: Props) {
     </Card>
   );
 }
+
+/** A like redraws its own card only. The handlers depend on nothing but the quote. */
+export const QuoteCard = memo(
+  Content,
+  (before, after) => before.quote === after.quote && !before.onDelete === !after.onDelete,
+);

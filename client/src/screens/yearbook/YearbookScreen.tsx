@@ -47,11 +47,12 @@ export default function YearbookScreen() {
         </Notice>
       )}
       <TileGrid>
-        {tiles.map(({ screen, icon, title, detail, share, toDo }) => (
+        {tiles.map(({ screen, icon, title, detail, share, toDo }, index) => (
           // The space keeps the line's height while the counts load.
           <Tile
             key={screen}
             icon={icon}
+            wide={index % 2 === 0 && index === tiles.length - 1}
             title={title}
             detail={detail ?? " "}
             onPress={() => navigation.navigate(screen)}

@@ -65,7 +65,10 @@ export function useTiles(progress: YearbookProgress | undefined) {
       }
       case "albums": {
         const counts = [t("albums.count", albums), t("albums.photos", { count: albums.photos })];
-        return { detail: albums.count ? counts.join("\n") : t("albums.first") };
+        // Without the sponsors beside it, this tile is wide enough for one line.
+        return {
+          detail: albums.count ? counts.join(isOrganiser ? "\n" : " · ") : t("albums.first"),
+        };
       }
       case "sponsors": {
         if (!sponsors?.count) return { detail: t("sponsors.first") };
