@@ -23,6 +23,8 @@ jest.mock("expo-secure-store", () => {
 });
 jest.mock("expo-screen-orientation", () => ({ OrientationLock: {}, lockAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomBytes }));
+// Importing it needs native modules that jest-expo lacks on Android.
+jest.mock("expo-notifications", () => ({}));
 
 // FlashList draws rows only once it knows its size, and Jest lays nothing out.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
