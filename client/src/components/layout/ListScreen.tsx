@@ -3,6 +3,7 @@ import type { ReactNode, Ref } from "react";
 import { Platform, View } from "react-native";
 import { QueryView, isShowable, type Loadable } from "../feedback/QueryView";
 import { Spinner } from "../feedback/Spinner";
+import { ListCell } from "./ListCell";
 import { ScreenFrame, usePullToRefresh, type FrameProps } from "./ScreenFrame";
 
 interface Paging {
@@ -56,6 +57,7 @@ export function ListScreen<Item>(props: Props<Item>) {
           ref={listRef}
           data={isShowable(query) ? items : []}
           keyExtractor={keyOf}
+          CellRendererComponent={ListCell}
           numColumns={columns}
           renderItem={({ item, index }) => (
             <View className="grow p-1.5">{renderItem(item, index)}</View>
