@@ -1,4 +1,10 @@
-import { mdiChevronLeft, mdiChevronRight, mdiTrashCanOutline, mdiImageOffOutline } from "@mdi/js";
+import {
+  mdiChevronLeft,
+  mdiChevronRight,
+  mdiTrashCanOutline,
+  mdiImageOffOutline,
+  mdiImageOutline,
+} from "@mdi/js";
 import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
