@@ -16,6 +16,8 @@ jest.mock(
 jest.mock("expo-secure-store", () => {
   const secrets = new Map();
   return {
+    getItem: (key: string) => secrets.get(key) ?? null,
+    setItem: (key: string, value: string) => void secrets.set(key, value),
     getItemAsync: async (key: string) => secrets.get(key) ?? null,
     setItemAsync: async (key: string, value: string) => void secrets.set(key, value),
     deleteItemAsync: async (key: string) => void secrets.delete(key),

@@ -1,5 +1,6 @@
 import { mdiAlertOutline } from "@mdi/js";
 import { Component, type PropsWithChildren } from "react";
+import { reportCrash } from "../../hooks/crashReports";
 import { useKitText } from "../../translations/kit";
 import { EmptyState } from "./EmptyState";
 
@@ -20,6 +21,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasCrashed: bo
   override state = { hasCrashed: false };
 
   static getDerivedStateFromError = () => ({ hasCrashed: true });
+
+  override componentDidCatch(error: Error) {
+    reportCrash(error);
+  }
 
   override render() {
     if (!this.state.hasCrashed) return this.props.children;
