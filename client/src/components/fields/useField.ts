@@ -1,4 +1,5 @@
 import { useController, type Control, type FieldPath, type FieldValues } from "react-hook-form";
+import { useUnsavedInSheet } from "../overlays/unsavedInSheet";
 
 export interface FieldProps<Values extends FieldValues, Output> {
   /** What `useForm` returned. */
@@ -12,6 +13,7 @@ export function useField<Value, Values extends FieldValues, Output>({
   name,
 }: FieldProps<Values, Output>) {
   const { field, fieldState } = useController({ control: form.control, name });
+  useUnsavedInSheet(fieldState.isDirty);
   return {
     value: field.value as Value,
     onChange: field.onChange as (value: Value) => void,

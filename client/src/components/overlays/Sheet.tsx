@@ -1,62 +1,29 @@
-import { mdiClose } from "@mdi/js";
-import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ThemeScope } from "../../theme/ThemeScope";
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, useEffectEvent, useState } from "react";
+import { confirmDiscard } from "../../hooks/useLeaveGuard";
 import { useKitText } from "../../translations/kit";
-import { IconButton } from "../buttons/IconButton";
-import { Heading } from "../text/Typography";
-import { Overlay } from "./Overlay";
-
-type Props = PropsWithChildren<{
-  title: string;
-  onClose: () => void;
-  footer?: ReactNode;
-  /** Takes the full height and does not scroll, for content that is a list of its own. */
-  tall?: boolean;
-}>;
+import { Dialog, type DialogProps } from "./Dialog";
+import { UnsavedInSheet } from "./unsavedInSheet";
 
 /**
- * A dialog: at the bottom of a phone, centred on a wide screen. Render it only while it is open.
- * On phones its content is outside the navigator, so hand it callbacks, not `useNavigation`.
+ * A dialog that asks before it drops what was entered into a form's fields. Render it only while it
+ * is open. On phones its content is outside the navigator, so hand it callbacks, not `useNavigation`.
  */
-export function Sheet({ title, onClose, footer, tall, children }: Props) {
+export function Sheet({ onClose, children, ...props }: DialogProps) {
   const t = useKitText();
-  const insets = useSafeAreaInsets();
+  const [unsaved] = useState(() => new Set<string>());
+  async function close() {
+    if (unsaved.size === 0 || (await confirmDiscard(t))) onClose();
+  }
+
+  // A browser's back button can change the tab beneath an open sheet.
+  const navigation = useContext(NavigationContext);
+  const onBlur = useEffectEvent(close);
+  useEffect(() => navigation?.addListener("blur", () => void onBlur()), [navigation]);
+
   return (
-    <Overlay label={title} onClose={onClose}>
-      <ThemeScope>
-        <View
-          className="flex-1 items-center justify-end sm:justify-center sm:pb-6"
-          style={{ paddingTop: insets.top + 24 }}
-        >
-          <View
-            className="absolute inset-0 bg-black/60"
-            onStartShouldSetResponder={() => true}
-            onResponderRelease={onClose}
-          />
-          <View
-            className={`w-full max-w-lg shrink rounded-t-3xl bg-canvas sm:rounded-3xl ${tall ? "grow" : ""}`}
-            style={{ paddingBottom: insets.bottom }}
-          >
-            <View className="flex-row items-center gap-2 pb-1 pl-5 pr-2 pt-3">
-              <Heading className="flex-1">{title}</Heading>
-              <IconButton icon={mdiClose} label={t("close")} onPress={onClose} />
-            </View>
-            {tall ? (
-              <View className="flex-1 gap-3 px-5 pt-1">{children}</View>
-            ) : (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-4 px-5 pb-5 pt-1"
-              >
-                {children}
-              </ScrollView>
-            )}
-            {footer && <View className="gap-2 px-5 pb-5">{footer}</View>}
-          </View>
-        </View>
-      </ThemeScope>
-    </Overlay>
+    <Dialog {...props} onClose={close}>
+      <UnsavedInSheet value={unsaved}>{children}</UnsavedInSheet>
+    </Dialog>
   );
 }

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { useKitText } from "../../translations/kit";
 import { Button } from "../buttons/Button";
 import { Body } from "../text/Typography";
-import { Sheet } from "./Sheet";
+import { Dialog } from "./Dialog";
 
 interface Question {
   title: string;
@@ -34,7 +34,7 @@ export function ConfirmHost() {
     question.resolve(isConfirmed);
   };
   return (
-    <Sheet
+    <Dialog
       title={question.title}
       onClose={answer(false)}
       footer={
@@ -53,6 +53,6 @@ export function ConfirmHost() {
       }
     >
       <Body>{question.message}</Body>
-    </Sheet>
+    </Dialog>
   );
 }
