@@ -1,5 +1,30 @@
 import type { StackScreens } from "../stackScreen";
 
-export type AboutParams = Record<never, never>;
+export type AboutParams = Record<"Support" | "Privacy" | "Imprint" | "Licences", undefined>;
 
-export const aboutScreens: StackScreens<AboutParams> = {};
+export const aboutScreens: StackScreens<AboutParams> = {
+  Support: {
+    path: "/app/support",
+    title: { en: "Help", de: "Hilfe" },
+    access: "public",
+    load: () => import("../../screens/about/SupportScreen"),
+  },
+  Privacy: {
+    path: "/app/privacy",
+    title: { en: "Privacy", de: "Datenschutz" },
+    access: "public",
+    load: () => import("../../screens/about/PrivacyScreen"),
+  },
+  Imprint: {
+    path: "/app/imprint",
+    title: { en: "Imprint", de: "Impressum" },
+    access: "public",
+    load: () => import("../../screens/about/ImprintScreen"),
+  },
+  Licences: {
+    path: "/app/licences",
+    title: { en: "Licences", de: "Lizenzen" },
+    access: "public",
+    load: () => import("../../screens/about/LicencesScreen"),
+  },
+};

@@ -1,10 +1,9 @@
-import Constants from "expo-constants";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { Screen } from "../../components/layout/Screen";
-import { Caption } from "../../components/text/Typography";
 import { useSession } from "../../hooks/useSession";
 import { useAccountText } from "../../translations/account";
+import { Version } from "../about/Version";
 import { MORE_LINKS } from "./moreLinks";
 import { useMoreLinks, type LinkGroup } from "./useMoreLinks";
 
@@ -28,15 +27,12 @@ function Links({ group }: { group: LinkGroup }) {
 }
 
 export default function MoreScreen() {
-  const t = useAccountText();
   return (
     <Screen>
       {GROUPS.map((group) => (
         <Links key={group} group={group} />
       ))}
-      <Caption className="text-center">
-        {t("more.version", { version: Constants.expoConfig?.version ?? "" })}
-      </Caption>
+      <Version />
     </Screen>
   );
 }

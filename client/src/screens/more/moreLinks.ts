@@ -7,8 +7,12 @@ import {
   mdiBullhorn,
   mdiCog,
   mdiFolderZipOutline,
+  mdiHelpCircle,
+  mdiInformation,
+  mdiLicense,
   mdiPackageVariant,
   mdiSchool,
+  mdiShieldLock,
   mdiSwapHorizontal,
   mdiTableLarge,
   mdiTruckDelivery,
@@ -49,6 +53,11 @@ const account: MoreLink[] = [
   { screen: "Settings", icon: mdiCog },
 ];
 
-const about: MoreLink[] = [];
+const about: MoreLink[] = [
+  { screen: "Support", icon: mdiHelpCircle },
+  { screen: "Privacy", icon: mdiShieldLock },
+  { screen: "Imprint", icon: mdiInformation },
+  { screen: "Licences", icon: mdiLicense },
+];
 
 export const MORE_LINKS = { motto, schoolClass, organising, operating, account, about };

@@ -1,0 +1,22 @@
+import { Row } from "../../components/cards/Row";
+import { RowGroup } from "../../components/cards/RowGroup";
+import { Screen } from "../../components/layout/Screen";
+import { Body } from "../../components/text/Typography";
+import { useAboutText } from "../../translations/about";
+import libraries from "./licences.json";
+import { Version } from "./Version";
+
+export default function LicencesScreen() {
+  const t = useAboutText();
+  return (
+    <Screen>
+      <Body tone="muted">{t("licences")}</Body>
+      <RowGroup>
+        {libraries.map(({ name, licence }) => (
+          <Row key={name} label={name} detail={licence} />
+        ))}
+      </RowGroup>
+      <Version />
+    </Screen>
+  );
+}
