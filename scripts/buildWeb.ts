@@ -4,6 +4,7 @@ import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
+import { deferSharedCode, writeServiceWorker } from "./webRelease";
 
 const TARGET = "dist/web";
 // Expo exports only into its own project. A running server keeps the old build until the swap.
@@ -24,6 +25,8 @@ execSync("npx expo export --platform web --output-dir dist/web", {
   env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
 });
 rmSync(join(STAGING, "metadata.json"), { force: true });
+deferSharedCode(STAGING);
+writeServiceWorker(STAGING);
 
 const files = readdirSync(STAGING, { recursive: true, encoding: "utf8" });
 await Promise.all(

@@ -24,7 +24,13 @@ export const BUILDS = {
   web: {
     label: "Building the web app",
     command: "npx tsx scripts/buildWeb.ts",
-    sources: ["package-lock.json", "scripts/buildWeb.ts", "common/src", "client"],
+    sources: [
+      "package-lock.json",
+      "scripts/buildWeb.ts",
+      "scripts/webRelease.ts",
+      "common/src",
+      "client",
+    ],
     stamp: "dist/web/.built",
   },
 };

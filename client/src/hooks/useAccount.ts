@@ -1,17 +1,16 @@
 import { useQueries } from "@tanstack/react-query";
-import { deleteMe, signOut, updateMe } from "@yearbook/common/endpoints/accounts";
+import { deleteMe, updateMe } from "@yearbook/common/endpoints/accounts";
 import { listMembers } from "@yearbook/common/endpoints/classes";
 import { confirm } from "../components/overlays/confirm";
 import { call } from "../services/http";
 import { queryKeyOf } from "../services/replyCache";
 import { endSession, userStore } from "../services/session";
+import { endRetiredTokens, retireToken } from "../services/signOut";
 import { discardWrites, writeQueueStore } from "../services/writeQueue";
 import { useAccountText } from "../translations/account";
 import { useApiMutation } from "./useApiMutation";
 import { useMe } from "./useSession";
 import { forgetCode } from "./useSignIn";
-
-const SIGN_OUT_TIMEOUT_MS = 3000;
 
 const leaveDevice = () => Promise.all([forgetCode(), discardWrites(() => true), endSession()]);
 
@@ -34,9 +33,9 @@ export function useSignOut() {
       destructive: true,
     };
     if (count > 0 && !(await confirm(question))) return;
-    // The device forgets the token even if the server cannot be told.
-    await Promise.allSettled([call(signOut, { timeoutMs: SIGN_OUT_TIMEOUT_MS })]);
+    await retireToken();
     await leaveDevice();
+    await endRetiredTokens();
   };
 }
 

@@ -5,6 +5,7 @@ import { Header } from "../components/layout/Header";
 import { ReachableWhenFocused } from "../components/layout/ReachableWhenFocused";
 import { useFreshUser } from "../hooks/useFreshUser";
 import { useSession } from "../hooks/useSession";
+import SignInScreen from "../screens/account/SignInScreen";
 import { useAppTheme } from "../theme/theme";
 import { useLanguage } from "../translations/i18n";
 import { useKitText } from "../translations/kit";
@@ -18,10 +19,8 @@ import type { RootParams } from "./types";
 const Stack = createStackNavigator<RootParams>();
 
 const HOMES = {
-  SignIn: guardedScreen({
-    access: "public",
-    load: () => import("../screens/account/SignInScreen"),
-  }),
+  // The one screen in the first load.
+  SignIn: SignInScreen,
   GiveName: guardedScreen({
     access: "user",
     load: () => import("../screens/account/GiveNameScreen"),

@@ -4,11 +4,11 @@ import {
   getStateFromPath,
   type LinkingOptions,
 } from "@react-navigation/native";
-import { APP_PAGES } from "@yearbook/common/rules/links";
 import { useEffect } from "react";
 import { useStore } from "../hooks/useStore";
 import { changeArrival, openedInvitationStore, wantedPathStore } from "../services/incomingLinks";
 import { chosenClassStore, userStore } from "../services/session";
+import { ENTRANCE_PATHS, TAB_PATHS } from "./homePaths";
 import type { StackScreen } from "./stackScreen";
 import { STACK_SCREENS } from "./stackScreens";
 import type { RootParams } from "./types";
@@ -21,17 +21,8 @@ const stackPaths = Object.entries<StackScreen>(STACK_SCREENS).map(([name, { path
 ]);
 
 const screens = {
-  SignIn: APP_PAGES.signIn,
-  GiveName: "/app/welcome",
-  Tabs: {
-    screens: {
-      Start: "/app/start",
-      Yearbook: APP_PAGES.yearbook,
-      Clothing: APP_PAGES.clothing,
-      Forum: "/app/forum",
-      More: "/app/more",
-    },
-  },
+  ...ENTRANCE_PATHS,
+  Tabs: { screens: TAB_PATHS },
   ...(Object.fromEntries(stackPaths) as object),
 };
 

@@ -9,7 +9,7 @@ import { refreshPaths } from "./queryClient";
 import { receivedFile, refusalBody, type ReceivedFile } from "./receivedFile";
 import { noteServerTime } from "./serverClock";
 import { SERVER_URL } from "./serverUrl";
-import { currentClass, endSession, tokenStore } from "./session";
+import { currentClass, endSession, tokenStore, wasSignedOutStore } from "./session";
 
 const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
@@ -88,7 +88,10 @@ export async function send(
     if (error instanceof ApiError && error.kind !== "timeout") {
       noteReachability(error.kind === "refusal");
     }
-    if (isRefusal(error, "not_signed_in") && token === tokenStore.get()) void endSession();
+    if (isRefusal(error, "not_signed_in") && token && token === tokenStore.get()) {
+      wasSignedOutStore.set(true);
+      void endSession();
+    }
     if (isRefusal(error, "not_a_member", "organisers_only")) void refreshPaths([getMe.path]);
     throw error;
   }

@@ -1,6 +1,6 @@
 import type { SchoolClass, User } from "@yearbook/common/schemas/accounts";
 import { secretStorage } from "./secretStorage";
-import { createSavedStore } from "./store";
+import { createSavedStore, createStore } from "./store";
 
 export const tokenStore = createSavedStore<string | null>("token", null, secretStorage);
 
@@ -9,6 +9,9 @@ export const userStore = createSavedStore<User | null>("user", null);
 
 export const chosenClassStore = createSavedStore<string | null>("class", null);
 
+/** The server no longer knew the token, so the sign-in screen owes an explanation. */
+export const wasSignedOutStore = createStore(false);
+
 export function pickClass(user: User | null, chosenId: string | null): SchoolClass | undefined {
   return user?.classes.find(({ id }) => id === chosenId) ?? user?.classes[0];
 }
@@ -16,6 +19,7 @@ export function pickClass(user: User | null, chosenId: string | null): SchoolCla
 export const currentClass = () => pickClass(userStore.get(), chosenClassStore.get());
 
 export async function beginSession(token: string, user: User) {
+  wasSignedOutStore.set(false);
   await Promise.all([tokenStore.save(token), userStore.save(user)]);
 }
 

@@ -8,16 +8,19 @@ import { wipeDataOfLostAccess } from "./deviceData";
 import { watchDeviceNetwork } from "./deviceNetwork";
 import { call } from "./http";
 import { arrivalStore, watchIncomingLinks } from "./incomingLinks";
+import { keepAppOnDevice } from "./offlineApp";
 import { appearanceStore, languageStore, resolveLanguage } from "./preferences";
 import { startPush } from "./push";
 import { clockOffsetStore } from "./serverClock";
 import { chosenClassStore, tokenStore, userStore } from "./session";
+import { endRetiredTokens, retiredTokensStore } from "./signOut";
 import { sendQueuedWrites, writeQueueStore } from "./writeQueue";
 
 const RETRY_EVERY_MS = 5000;
 
 const SAVED_STORES = [
   tokenStore,
+  retiredTokensStore,
   userStore,
   chosenClassStore,
   appearanceStore,
@@ -34,17 +37,23 @@ function applyLanguage() {
   if (Platform.OS === "web") document.documentElement.lang = language;
 }
 
+function sendWhatWaits() {
+  if (connectionStore.get() === "disconnected") return;
+  void endRetiredTokens();
+  void sendQueuedWrites();
+}
+
 function followConnection() {
   // React Query would listen to the browser alone, which knows nothing of our server.
   onlineManager.setEventListener((setOnline) =>
     connectionStore.subscribe(() => setOnline(connectionStore.get() === "online")),
   );
-  onlineManager.subscribe((isOnline) => isOnline && void sendQueuedWrites());
+  onlineManager.subscribe((isOnline) => isOnline && sendWhatWaits());
   watchDeviceNetwork((isConnected) => connectionStore.set(isConnected ? "online" : "disconnected"));
   setInterval(() => {
     // The probe's outcome reaches the connection store by itself.
     if (connectionStore.get() === "unreachable") call(getHealth, {}).catch(() => undefined);
-    else void sendQueuedWrites();
+    else sendWhatWaits();
   }, RETRY_EVERY_MS);
 }
 
@@ -56,8 +65,9 @@ export async function startServices() {
   languageStore.subscribe(applyLanguage);
   wipeDataOfLostAccess();
   followConnection();
+  keepAppOnDevice();
   AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
   await watchIncomingLinks();
   void startPush();
-  void sendQueuedWrites();
+  sendWhatWaits();
 }

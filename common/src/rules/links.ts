@@ -21,3 +21,6 @@ export const signInPath = (email: string, code: string): string =>
 /** `class` makes the app switch to that class, for people who are in several. */
 export const classPagePath = (page: AppPage, classId: string): string =>
   `${APP_PAGES[page]}?class=${classId}`;
+
+/** Whether the server answers this path with the web app's page. */
+export const isWebAppPage = (path: string) => /^\/($|app($|\/)|join\/)/.test(path);

@@ -1,5 +1,5 @@
-import { useEffect, useState, type ComponentType } from "react";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import type { ComponentType } from "react";
+import { useChunk } from "../../hooks/useChunk";
 import { LoadFailure } from "../feedback/QueryView";
 import { Spinner } from "../feedback/Spinner";
 
@@ -10,27 +10,9 @@ import { Spinner } from "../feedback/Spinner";
 export function lazyComponent<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
 ) {
-  let loaded: ComponentType<Props> | undefined;
-
   return function Lazy(props: Props) {
-    const [Loaded, setLoaded] = useState(() => loaded);
-    const [error, setError] = useState<unknown>();
-    const [attempt, setAttempt] = useState(0);
-    const isOnline = useIsOnline();
-
-    useEffect(() => {
-      if (Loaded) return;
-      setError(undefined);
-      load().then((chunk) => {
-        loaded = chunk.default;
-        setLoaded(() => chunk.default);
-      }, setError);
-    }, [Loaded, attempt, isOnline]);
-
-    if (Loaded) return <Loaded {...props} />;
-    if (!error) return <Spinner />;
-    return (
-      <LoadFailure error={error} offline={!isOnline} onRetry={() => setAttempt(attempt + 1)} />
-    );
+    const { chunk, error, isOnline, retry } = useChunk(load);
+    if (chunk) return <chunk.default {...props} />;
+    return error ? <LoadFailure error={error} offline={!isOnline} onRetry={retry} /> : <Spinner />;
   };
 }

@@ -1,6 +1,7 @@
 import { signInRequestSchema } from "@yearbook/common/schemas/accounts";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
+import { Notice } from "../../components/feedback/Notice";
 import { showToast } from "../../components/feedback/toast";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
@@ -13,6 +14,7 @@ import {
   signInToDemo,
   useDemoAccounts,
   useInvitation,
+  useWasSignedOut,
 } from "../../hooks/useSignIn";
 import { useSlowCall } from "../../hooks/useSlowCall";
 import { useAccountText } from "../../translations/account";
@@ -27,6 +29,7 @@ export function EmailStep({ inviteCode }: { inviteCode?: string }) {
   const kit = useKitText();
   const slowCall = useSlowCall();
   const invitation = useInvitation(inviteCode);
+  const wasSignedOut = useWasSignedOut();
   const publicLinks = useMoreLinks("about");
   const form = useForm(signInRequestSchema, { email: "" }, { guard: false });
   const send = form.submit(async ({ email }) => {
@@ -37,6 +40,7 @@ export function EmailStep({ inviteCode }: { inviteCode?: string }) {
   return (
     <>
       <Greeting title={kit("appName")} text={t("signIn.tagline")} />
+      {wasSignedOut && <Notice mood="warn" text={t("signIn.signedOut")} />}
       {!!inviteCode && <InvitedClass inviteCode={inviteCode} />}
       <TextField
         form={form}

@@ -3,6 +3,7 @@ import type { en } from "./en";
 
 export const de: Translated<typeof en> = {
   signIn: {
+    signedOut: "Du wurdest abgemeldet. Bitte melde dich neu an.",
     tagline: "Kleidung, Motto und Jahrbuch: Hier bekommt dein Abschlussjahrgang alles geregelt.",
     invited: "Du bist eingeladen",
     email: "E-Mail-Adresse",

@@ -1,5 +1,6 @@
 export const en = {
   signIn: {
+    signedOut: "You were signed out. Please sign in again.",
     tagline: "Clothing, motto and yearbook: your graduating class gets it all done here.",
     invited: "You're invited to",
     email: "E-mail address",

@@ -1,0 +1,4 @@
+/** A phone has the whole app in one bundle. */
+export const loadChunk = <Chunk>(load: () => Promise<Chunk>) => load();
+
+export function warmUpChunks() {}
