@@ -1,21 +1,33 @@
+import type { Page } from "@playwright/test";
 import { expect, shown, test } from "./support/fixtures";
 
-const BUDGET_BYTES = 500_000;
+const FIRST_VISIT_BYTES = 500_000;
+const REPEAT_VISIT_BYTES = 10_000;
+
+async function transferredUntilUsable(page: Page) {
+  await expect(shown(page, "Gymnasium am Park")).toBeVisible();
+  await expect(page.getByRole("textbox", { name: "E-mail address" })).toBeEditable();
+  await page.waitForLoadState("networkidle");
+  return page.evaluate(() =>
+    performance.getEntries().reduce((sum, entry: any) => sum + (entry.transferSize ?? 0), 0),
+  );
+}
 
 test("an invitation leads to a usable sign-in within the transfer budget", async ({
   open,
   people,
 }) => {
   const { inviteCode } = await people.newClass([]);
-  // A service worker would fetch the other screens in the background.
-  const page = await open(null, `/join/${inviteCode}`, { serviceWorkers: "block" });
-  await expect(shown(page, "Gymnasium am Park")).toBeVisible();
-  await expect(page.getByRole("textbox", { name: "E-mail address" })).toBeEditable();
+  const page = await open(null, `/join/${inviteCode}`, { serviceWorkers: "allow" });
+  const first = await transferredUntilUsable(page);
+  expect(page.context().serviceWorkers()).toEqual([]);
 
-  const transferred = await page.evaluate(() =>
-    performance.getEntries().reduce((sum, entry: any) => sum + (entry.transferSize ?? 0), 0),
+  await page.goto(`/join/${inviteCode}`);
+  const repeat = await transferredUntilUsable(page);
+  console.log(
+    `First visit: ${Math.round(first / 1000)} kB, repeat: ${Math.round(repeat / 1000)} kB`,
   );
-  console.log(`First load: ${Math.round(transferred / 1000)} kB`);
-  expect(transferred).toBeGreaterThan(0);
-  expect(transferred).toBeLessThanOrEqual(BUDGET_BYTES);
+  expect(first).toBeGreaterThan(REPEAT_VISIT_BYTES);
+  expect(first).toBeLessThanOrEqual(FIRST_VISIT_BYTES);
+  expect(repeat).toBeLessThanOrEqual(REPEAT_VISIT_BYTES);
 });

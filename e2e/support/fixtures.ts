@@ -16,7 +16,7 @@ interface Fixtures {
   open: (person: Caller | null, path?: string, options?: BrowserContextOptions) => Promise<Page>;
 }
 
-async function savedSession(person: Caller) {
+export async function savedSession(person: Caller) {
   const saved = { token: person.token, user: await person.call(getMe) };
   const localStorage = Object.entries(saved).map(([name, value]) => ({
     name: `yearbook.${name}`,
@@ -56,7 +56,13 @@ export const test = base.extend<Fixtures, { server: RealServer }>({
       // A person may belong to another server, such as a stand-in that the test has started.
       const baseURL = options.baseURL ?? person?.url ?? server.url;
       const storageState = person ? await savedSession(person) : undefined;
-      const context = await browser.newContext({ baseURL, storageState, ...options });
+      const context = await browser.newContext({
+        baseURL,
+        storageState,
+        // It would fetch the whole app into each context, and get past `page.route`.
+        serviceWorkers: "block",
+        ...options,
+      });
       contexts.push(context);
       watch(context, baseURL, problems);
       const page = await context.newPage();

@@ -1,6 +1,6 @@
 import { PATH_PARAM, type Endpoint } from "@yearbook/common/endpoints/endpoint";
 import { z } from "zod";
-import { version } from "../../../package.json";
+import manifest from "../../../package.json" with { type: "json" };
 
 const BINARY = { type: "string", format: "binary" };
 
@@ -71,7 +71,7 @@ export function describeApi(endpoints: readonly Endpoint[]) {
   const content = { "application/json": { schema: jsonSchema(refusalSchema, "output") } };
   return {
     openapi: "3.1.0",
-    info: { title: "Yearbook Planner", version },
+    info: { title: "Yearbook Planner", version: manifest.version },
     paths,
     components: {
       securitySchemes: { token: { type: "http", scheme: "bearer" } },

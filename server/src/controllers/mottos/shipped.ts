@@ -1,7 +1,7 @@
 import { sameTextKey } from "@yearbook/common/rules/mottos/fold";
 import type { Motto } from "@yearbook/common/schemas/mottos";
-import german from "../../data/mottos/de.json";
-import english from "../../data/mottos/en.json";
+import german from "../../data/mottos/de.json" with { type: "json" };
+import english from "../../data/mottos/en.json" with { type: "json" };
 import { lock, type Db } from "../../models/database/database";
 import { allMottos, markShipped, saveMottos, shippedIds } from "../../models/mottos";
 
