@@ -60,11 +60,6 @@ export function QuantityGrid({ grid }: { grid: Grid }) {
         </Text>
       </View>
     );
-    const sum = (
-      <Text className="text-right text-sm font-extrabold text-ink" style={totalWidth}>
-        {total}
-      </Text>
-    );
     return (
       <View
         key={colour?.id ?? "total"}
@@ -74,9 +69,12 @@ export function QuantityGrid({ grid }: { grid: Grid }) {
         className={`gap-1 py-2 ${colour ? "border-t border-card" : "border-t-2 border-line"}`}
       >
         {!isBeside && (
-          <View className="flex-row justify-between px-1">
+          <View className="flex-row items-center gap-2 px-1">
             {name}
-            {isLastBand && sum}
+            {/* Beside the name, since at the right it would read as the last size's. */}
+            {isLastBand && (
+              <Text className="text-sm text-ink">{t("pieces", { count: total })}</Text>
+            )}
           </View>
         )}
         <View className="flex-row items-center">
@@ -96,7 +94,11 @@ export function QuantityGrid({ grid }: { grid: Grid }) {
               </Text>
             );
           })}
-          {isBeside && sum}
+          {isBeside && (
+            <Text className="text-right text-sm font-extrabold text-ink" style={totalWidth}>
+              {total}
+            </Text>
+          )}
         </View>
       </View>
     );
