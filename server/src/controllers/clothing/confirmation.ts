@@ -1,7 +1,7 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { MINUTE, later } from "@yearbook/common/rules/timeZones";
 import { confirmationMail, type OrderLine } from "../../data/mail/orders";
-import { activeOrdersOf } from "../../models/clothing/activeOrders";
+import { orderedPiecesOf } from "../../models/clothing/activeOrders";
 import { variantKey } from "../../models/clothing/counts";
 import { postponeTimer, type Timer } from "../../models/timers";
 import type { Context, MemberContext } from "../call";
@@ -27,7 +27,7 @@ export async function confirmSoon({ db, classId, now }: MemberContext, ownerId: 
 
 export async function sendConfirmation(context: Context, { classId, subjectId }: Timer) {
   const lines = new Map<string, OrderLine>();
-  for (const order of await activeOrdersOf(context.db, classId, subjectId)) {
+  for (const order of await orderedPiecesOf(context.db, classId, subjectId)) {
     const { item, size, colour } = order;
     const quantity = order.quantity + (lines.get(variantKey(order))?.quantity ?? 0);
     const what = `${item.name}, ${size.name}, ${colour.name}`;

@@ -44,6 +44,20 @@ async function ownersOf(db: Db, classId: string): Promise<Owner[]> {
   return [...members, ...guests];
 }
 
+/** Active orders in the order placed, each with its item, size and colour but without names. */
+export async function orderedPiecesOf(db: Db, classId: string, userId?: string) {
+  const rows = await activeOrderRows(db, classId, userId);
+  if (rows.length === 0) return [];
+  const items = new Map((await itemsOf(db, classId)).map((item) => [item.id, item]));
+  return rows.flatMap((row) => {
+    const item = items.get(row.itemId);
+    const size = item?.sizeOptions.find(({ id }) => id === row.sizeId);
+    const colour = item?.colourOptions.find(({ id }) => id === row.colourId);
+    // Outside a transaction, an order may have gone between the queries.
+    return item && size && colour ? [{ ...row, item, size, colour }] : [];
+  });
+}
+
 /**
  * A class's active orders, or one member's, by surname and then in the order placed. Only inside a
  * transaction that holds the class's lock is this one snapshot.
@@ -53,24 +67,19 @@ export async function activeOrdersOf(
   classId: string,
   userId?: string,
 ): Promise<ActiveOrder[]> {
-  const rows = await activeOrderRows(db, classId, userId);
-  if (rows.length === 0) return [];
-  const items = new Map((await itemsOf(db, classId)).map((item) => [item.id, item]));
+  const orders = await orderedPiecesOf(db, classId, userId);
+  if (orders.length === 0) return [];
   const owners = new Map((await ownersOf(db, classId)).map((owner) => [owner.id, owner]));
 
   const byOwner = new Map<Owner, ActiveOrder[]>();
-  for (const row of rows) {
-    const owner = owners.get(row.userId ?? row.guestId ?? "");
-    const item = items.get(row.itemId);
-    const size = item?.sizeOptions.find(({ id }) => id === row.sizeId);
-    const colour = item?.colourOptions.find(({ id }) => id === row.colourId);
-    // Outside a transaction, an order may have gone between the queries above.
-    if (!owner || !item || !size || !colour) continue;
-    const enteredByName = owners.get(row.enteredBy ?? "")?.distinctName ?? null;
+  for (const order of orders) {
+    const owner = owners.get(order.userId ?? order.guestId ?? "");
+    if (!owner) continue;
+    const enteredByName = owners.get(order.enteredBy ?? "")?.distinctName ?? null;
     if (!byOwner.has(owner)) byOwner.set(owner, []);
-    byOwner.get(owner)?.push({ ...row, owner, enteredByName, item, size, colour });
+    byOwner.get(owner)?.push(Object.assign(order, { owner, enteredByName }));
   }
   return [...byOwner]
     .sort(([a], [b]) => compareNames(a, b) || a.namesakeNumber - b.namesakeNumber)
-    .flatMap(([, orders]) => orders);
+    .flatMap(([, owned]) => owned);
 }
