@@ -4,7 +4,9 @@ import { dirname, join } from "node:path";
 import { Readable, type Writable } from "node:stream";
 import { pipeline } from "node:stream/promises";
 import { constants, createGunzip, createGzip } from "node:zlib";
+import pLimit from "p-limit";
 import { extract, pack } from "tar-stream";
+import { syncFolder } from "../adapters/files/syncFolder";
 import { errorCode } from "../config/startError";
 import { unlessGone } from "./workFolder";
 
@@ -14,6 +16,7 @@ export interface Source {
 }
 
 const CHUNK_BYTES = 1024 * 1024;
+const SYNCS_AT_ONCE = 16;
 const PRIVATE = 0o600;
 
 // tar-stream's streams work in Node's pipelines, but their types do not say so.
@@ -29,7 +32,8 @@ export async function writeArchive(file: string, sources: Source[]): Promise<num
       if (!handle) continue;
       const { size, mtime } = await handle.stat();
       const entry = archive.entry({ name, size, mtime, mode: PRIVATE });
-      await pipeline(handle.createReadStream({ highWaterMark: CHUNK_BYTES }), asWritable(entry));
+      const highWaterMark = Math.min(size + 1, CHUNK_BYTES);
+      await pipeline(handle.createReadStream({ highWaterMark }), asWritable(entry));
       count++;
     }
     archive.finalize();
@@ -48,19 +52,29 @@ function unlessStoppedBySaving(error: unknown): void {
   if (errorCode(error) !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
 }
 
+/** Side by side, so that the disk can serve many with one flush. */
+async function syncAll(files: string[]): Promise<void> {
+  const limit = pLimit(SYNCS_AT_ONCE);
+  await limit.map(files, async (file) => {
+    const handle = await open(file, "r+");
+    await handle.sync().finally(() => handle.close());
+  });
+  await limit.map(new Set(files.map((file) => dirname(file))), syncFolder);
+}
+
 /** Unpacks into `folder`. Rejects on damage, and on any entry that `allowed` does not match. */
 export async function readArchive(file: string, folder: string, allowed: RegExp): Promise<number> {
   const archive = extract();
-  let count = 0;
+  const saved: string[] = [];
   async function saveAll() {
     for await (const entry of archive) {
       const { name, type } = entry.header;
       if (type !== "file" || !allowed.test(name)) throw new Error(`it holds ${name}`);
       const path = join(folder, name);
       await mkdir(dirname(path), { recursive: true });
-      const target = createWriteStream(path, { mode: PRIVATE, flush: true });
+      const target = createWriteStream(path, { mode: PRIVATE });
       await pipeline(entry as AsyncIterable<Buffer>, target);
-      count++;
+      saved.push(path);
     }
   }
   const source = createReadStream(file, { highWaterMark: CHUNK_BYTES });
@@ -68,5 +82,6 @@ export async function readArchive(file: string, folder: string, allowed: RegExp)
   const reading = pipeline(source, gunzip, asWritable(archive));
   // An entry that is cut off never ends, so a failed read must not wait for the saving.
   await Promise.all([saveAll(), reading.catch(unlessStoppedBySaving)]);
-  return count;
+  await syncAll(saved);
+  return saved.length;
 }
