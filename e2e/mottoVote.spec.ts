@@ -26,6 +26,8 @@ const inDialog = (page: Page, name: string) =>
   page.getByRole("dialog").getByRole("button", { name, exact: true }).click();
 
 async function like(page: Page, text: string) {
+  // The form shows hearts too, on its look-alikes.
+  await expect(page.getByRole("textbox", { name: "Motto", exact: true })).toHaveCount(0);
   const saved = page.waitForResponse(/\/like$/);
   await heart(page, text).click();
   await saved;
@@ -154,9 +156,9 @@ test("three students get from the archive to a motto on the hoodie", async ({ pe
 
   await test.step("the motto heads the tabs, and is on the hoodie", async () => {
     await zoe.goto("/app/yearbook");
-    await expect(zoe.getByRole("heading", { name: VEGAS })).toBeVisible();
+    await expect(zoe.getByRole("heading", { name: VEGAS }).last()).toBeVisible();
     await openTab(zoe, "Clothing");
-    await expect(zoe.getByRole("heading", { name: VEGAS })).toBeVisible();
+    await expect(zoe.getByRole("heading", { name: VEGAS }).last()).toBeVisible();
     await expect(zoe.locator("svg text").filter({ visible: true }).first()).toContainText("ABI");
     await shot(zoe, "motto-decided");
   });
