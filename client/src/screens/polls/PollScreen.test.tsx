@@ -30,9 +30,9 @@ test("a changed ballot keeps the earlier picks, except for someone who has left"
   await renderScreen(PollScreen, { params: { id: "p" } });
 
   fireEvent.press(await screen.findByRole("button", { name: "Rich, Choose a person" }));
-  const zoe = await screen.findByRole("button", { name: "Zoe Zimmer" });
+  await screen.findByLabelText("Search by name");
   expect(screen.queryByText(ME.displayName)).toBeNull();
-  fireEvent.press(zoe);
+  fireEvent.press(screen.getAllByText("Zoe Zimmer").at(-1)!);
   fireEvent.press(await screen.findByRole("button", { name: "Send 2 of 3 answers" }));
   await waitFor(() => expect(sent[0]?.body.votes).toEqual([kept, { ...kept, questionId: "Rich" }]));
 });
