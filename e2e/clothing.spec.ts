@@ -42,7 +42,7 @@ test("an organiser builds a collection and opens ordering", async ({ people, ope
   await tap(page, "Add the first item");
   await fill(page, "Price", "29,9 €");
   await tap(page, "Add to collection");
-  await expect(shown(page, "Pick at least one colour.")).toBeVisible();
+  await expect(shown(page, "Pick at least one colour.").last()).toBeVisible();
   await tick(page, "Navy");
   await tap(page, "Own colour");
   await fill(page, "Colour", "Mint");
@@ -59,6 +59,7 @@ test("an organiser builds a collection and opens ordering", async ({ people, ope
   await tap(page, "Add");
   await expect(shown(page, "“2XL” is the same as “XXL”.")).toBeVisible();
   await tap(page, "Close");
+  await tap(page, "Discard");
   await shot(page, "clothing-item-lower");
   await expectAccessible(page);
   await tap(page, "Add to collection");
@@ -148,6 +149,8 @@ test("a student orders in four taps, edits and cancels", async ({ people, open }
 test("the deadline passes while the form is open", async ({ people, open }) => {
   const { organiser, students, saved, form } = await openShop(people);
   const page = await open(students[0], form);
+  await tap(page, /^Order ·/);
+  await expect(shown(page, "Choose a size.").last()).toBeInViewport();
   await pick(page, "M");
   await page.route(ORDERS, async (route) => {
     await organiser.call(api.closeRound);
@@ -227,6 +230,8 @@ test("an organiser orders for others, reminds, and swaps a colour", async ({ peo
   await tap(page, "All orders");
   await tap(page, "Order for someone");
   await tap(page, "Hoodie");
+  await tap(page, /^Order ·/);
+  await expect(shown(page, "Choose whom this is for.")).toBeVisible();
   await tap(page, /^Classmate/);
   await tap(page, /Ben Zimmer/);
   await pick(page, "XL");

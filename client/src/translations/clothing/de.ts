@@ -95,6 +95,7 @@ export const de: Translated<typeof en> = {
     unavailable: "Nicht lieferbar: {{names}}",
     chooseSize: "Wähle eine Größe.",
     chooseColour: "Wähle eine Farbe.",
+    chooseMember: "Wähle, für wen das ist.",
     already: "Schon bestellt: {{lines}}",
     place: "Bestellen · {{sum}}",
     save: "Speichern · {{sum}}",

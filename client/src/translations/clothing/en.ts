@@ -90,6 +90,7 @@ export const en = {
     unavailable: "Unavailable: {{names}}",
     chooseSize: "Choose a size.",
     chooseColour: "Choose a colour.",
+    chooseMember: "Choose whom this is for.",
     already: "Already ordered: {{lines}}",
     place: "Order · {{sum}}",
     save: "Save · {{sum}}",

@@ -15,13 +15,16 @@ export type ItemValues = z.input<typeof itemFormSchema>;
 
 export function useItemForm(start: Partial<ItemValues>) {
   const t = useClothingText();
-  return useForm(itemFormSchema, start, {
+  const form = useForm(itemFormSchema, start, {
     explain({ code, path: [field] }) {
       if (code !== "too_small") return undefined;
       if (field === "sizes") return t("item.needsOne.size");
       return field === "colours" ? t("item.needsOne.colour") : undefined;
     },
   });
+  // Unlike a text box, these two are not scrolled to, so the button repeats their errors.
+  const { colours, sizes } = form.formState.errors;
+  return { ...form, errorText: form.errorText ?? colours?.message ?? sizes?.message };
 }
 
 export type ItemForm = ReturnType<typeof useItemForm>;

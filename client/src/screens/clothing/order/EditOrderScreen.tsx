@@ -75,7 +75,7 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
   return (
     <Screen
       title={item.name}
-      footer={<OrderFooter {...{ write, label, warning }} onPress={save} />}
+      footer={<OrderFooter {...{ write, label, warning }} missing={form.missing} onPress={save} />}
     >
       {!isMine && <Heading>{ownerName(order)}</Heading>}
       <OrderFields item={item} form={form} isFrozen={write.isUncertain} />

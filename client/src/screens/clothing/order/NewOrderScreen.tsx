@@ -43,12 +43,20 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
     )(),
   );
 
+  const missing =
+    form.missing ??
+    (recipientForm.getFieldState("userId", recipientForm.formState).invalid
+      ? t("order.chooseMember")
+      : undefined);
   const label = t("order.place", { sum: euros(form.sumCents) });
   return (
-    <Screen title={item.name} footer={<OrderFooter write={write} label={label} onPress={submit} />}>
+    <Screen
+      title={item.name}
+      footer={<OrderFooter write={write} label={label} missing={missing} onPress={submit} />}
+    >
       {isOrganiser && <RecipientFields form={recipientForm} isFrozen={isFrozen} />}
       <OrderFields {...{ item, form, isFrozen }} />
-      {earlier.length > 0 && recipientForm.watch("whom") === "me" && (
+      {earlier.length > 0 && !isFrozen && recipientForm.watch("whom") === "me" && (
         <Notice
           mood="success"
           text={t("order.already", {

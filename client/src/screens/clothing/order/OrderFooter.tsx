@@ -11,12 +11,14 @@ interface Props {
   write: SureWrite;
   label: string;
   onPress: () => unknown;
+  /** The choice that is still to be made. */
+  missing?: string;
   /** Something to read before pressing the button. */
   warning?: ReactNode;
 }
 
 /** The order's button, or what stands in its way. */
-export function OrderFooter({ write, label, onPress, warning }: Props) {
+export function OrderFooter({ write, label, onPress, missing, warning }: Props) {
   const t = useClothingText();
   const errorText = useErrorText();
   const { phase } = useOrdering();
@@ -45,6 +47,7 @@ export function OrderFooter({ write, label, onPress, warning }: Props) {
   return (
     <>
       {!isBusy && warning}
+      {!!missing && <Notice mood="warn" text={missing} />}
       {showsError && <Notice mood="warn" text={errorText(error)} />}
       <Button label={label} busy={isBusy} onPress={onPress} />
     </>

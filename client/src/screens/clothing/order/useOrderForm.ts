@@ -35,7 +35,10 @@ export function useOrderForm(item: ClothingItem, order?: Order) {
     { guard: false },
   );
   const maxQuantity = item.withdrawn && order ? order.quantity : CLOTHING_LIMITS.piecesPerOrder;
-  return { ...form, maxQuantity, sumCents: form.watch("quantity") * item.priceCents };
+  const { size, colour } = form.formState.errors;
+  // Shown by the button too, as the field may be below the fold.
+  const missing = size?.message ?? colour?.message;
+  return { ...form, maxQuantity, missing, sumCents: form.watch("quantity") * item.priceCents };
 }
 
 export type OrderForm = ReturnType<typeof useOrderForm>;

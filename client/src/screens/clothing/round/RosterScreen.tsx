@@ -1,4 +1,6 @@
 import { mdiAccountGroup, mdiBellRing, mdiCheckAll } from "@mdi/js";
+import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
+import { HOUR } from "@yearbook/common/rules/timeZones";
 import type { AnswerState, Roster } from "@yearbook/common/schemas/orders";
 import { useState } from "react";
 import { Button } from "../../../components/buttons/Button";
@@ -11,20 +13,30 @@ import { ChoiceChips } from "../../../components/inputs/ChoiceChips";
 import { ListScreen } from "../../../components/layout/ListScreen";
 import { Caption } from "../../../components/text/Typography";
 import { useOrdering, useRoster, useSendReminder } from "../../../hooks/round";
+import { serverNow } from "../../../hooks/useServerNow";
 import { useClothingText } from "../../../translations/clothing";
 import { useFormats } from "../useFormats";
 
 const STATES: AnswerState[] = ["noAnswer", "ordered", "notOrdering"];
 
-function RemindButton({ count, nextAt }: { count: number; nextAt: string | null }) {
+interface RemindProps {
+  count: number;
+  deadline: string;
+  nextAt: string | null;
+}
+
+function RemindButton({ count, deadline, nextAt }: RemindProps) {
   const t = useClothingText();
   const { when } = useFormats();
   const remind = useSendReminder();
+  const isAutomaticToCome =
+    Date.parse(deadline) - serverNow() > CLOTHING_LIMITS.reminderLeadHours * HOUR;
+  const note = nextAt
+    ? t("roster.nextReminder", { when: when(nextAt, "short") })
+    : isAutomaticToCome && t("roster.automatic");
   return (
     <>
-      <Caption className="text-center">
-        {nextAt ? t("roster.nextReminder", { when: when(nextAt, "short") }) : t("roster.automatic")}
-      </Caption>
+      {!!note && <Caption className="text-center">{note}</Caption>}
       <Button
         icon={mdiBellRing}
         label={t("roster.remind", { count })}
@@ -52,7 +64,7 @@ function Person({ name, backPrintName }: Roster["items"][number]) {
 export default function RosterScreen() {
   const t = useClothingText();
   const roster = useRoster();
-  const isOpen = useOrdering().phase === "open";
+  const { phase, deadline } = useOrdering();
   const [shown, setShown] = useState<AnswerState>("noAnswer");
   const inState = (state: AnswerState) =>
     roster.data?.items.filter((person) => person.state === state) ?? [];
@@ -87,9 +99,15 @@ export default function RosterScreen() {
         )
       }
       footer={
-        isOpen &&
+        phase === "open" &&
         shown === "noAnswer" &&
-        silent > 0 && <RemindButton count={silent} nextAt={roster.data?.nextReminderAt ?? null} />
+        silent > 0 && (
+          <RemindButton
+            count={silent}
+            deadline={deadline}
+            nextAt={roster.data?.nextReminderAt ?? null}
+          />
+        )
       }
     />
   );
