@@ -1,3 +1,4 @@
+import { decideMotto } from "@yearbook/common/endpoints/classMotto";
 import * as clothing from "@yearbook/common/endpoints/clothing";
 import { createExport } from "@yearbook/common/endpoints/exports";
 import { removeMember } from "@yearbook/common/endpoints/classes";
@@ -140,9 +141,11 @@ describe.skipIf(!hasPdfToText)(`the PDFs ${NEEDS_PDFTOTEXT}`, () => {
     });
     const body = { contact: "orga@example.org", deliveryDate: "2027-04-12", note: "=1+1" };
     await organiser.call(api.updatePrinterDetails, { body });
+    await organiser.call(decideMotto, { body: { text: "ABIkalypse", subline: "We survived" } });
     const text = pdfText(await organiser.download(api.createPrinterSheet));
     for (const fact of [
       ...["Gymnasium am Park", "Q2 2027", "List 1", "orga@example.org", "12 April 2027", "=1+1"],
+      "ABIkalypse – We survived",
       ...["JH001", "Motto on the front", "minimum quantity of 20", "unavailable", "Navy *"],
     ]) {
       expect(text).toContain(fact);
