@@ -8,6 +8,11 @@ test("emoji, joiners and other scripts stay whole", () => {
   expect(cleanParagraphs("a\r\n\r\nb ")).toBe("a\n\nb");
 });
 
+test("what pasting brings along unseen is dropped", () => {
+  expect(cleanLine("\u200e\u2068Mül\u00adler\u2069\u00a0Le\ufeffna")).toBe("Müller Lena");
+  expect(cleanParagraphs("a\u2028b")).toBe("a\nb");
+});
+
 test("cleaned text is well-formed, has no NUL, and is not changed by cleaning again", () => {
   const codeUnit = fc.nat(0xffff).map((code) => String.fromCharCode(code));
   const unit = fc.oneof(codeUnit, fc.constantFrom("\0", "\n", " ", "u", "\u0308", "\ud83d"));

@@ -10,9 +10,22 @@ export const idSchema = z.string().regex(/^[\w-]{1,64}$/, "must be an id");
 /** An instant in a reply: ISO 8601 in UTC. */
 export const instantSchema = z.string().meta({ format: "date-time" });
 
+/** ISO 8601 may leave out the seconds, and write an offset as +0200 or +02. */
+const inFullForm = (instant: string) =>
+  instant
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00")
+    .replace(/(T[\d:.]+[+-]\d\d)(\d\d)?$/, (_, start, minutes = "00") => `${start}:${minutes}`);
+
 /** An instant in a request, with any offset. It is passed on in UTC, as the database stores it. */
-export const instantInputSchema = z.iso
-  .datetime({ offset: true })
+export const instantInputSchema = z
+  .string()
+  .overwrite(inFullForm)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: "must be an ISO instant such as 2027-03-28T23:59:00+02:00",
+    }),
+  )
   .transform((text) => new Date(text).toISOString())
   .refine((utc) => /^\d{4}-/.test(utc), "must lie in the years 0000 to 9999");
 
