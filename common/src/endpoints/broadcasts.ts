@@ -37,6 +37,14 @@ export const getBroadcastReach = endpoint({
   output: broadcastReachSchema,
 });
 
+export const getBroadcast = endpoint({
+  method: "GET",
+  path: "/broadcasts/:id",
+  summary: "A broadcast",
+  access: "member",
+  output: broadcastSchema,
+});
+
 export const deleteBroadcast = endpoint({
   method: "DELETE",
   path: "/broadcasts/:id",

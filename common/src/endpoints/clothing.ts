@@ -29,6 +29,14 @@ export const createItem = endpoint({
   creates: true,
 });
 
+export const getItem = endpoint({
+  method: "GET",
+  path: "/clothing/:id",
+  summary: "An item",
+  access: "member",
+  output: itemSchema,
+});
+
 export const updateItem = endpoint({
   method: "PATCH",
   path: "/clothing/:id",

@@ -55,6 +55,14 @@ export const createPost = endpoint({
   creates: true,
 });
 
+export const getPost = endpoint({
+  method: "GET",
+  path: "/posts/:id",
+  summary: "A post",
+  access: "member",
+  output: postSchema,
+});
+
 export const updatePost = endpoint({
   method: "PATCH",
   path: "/posts/:id",

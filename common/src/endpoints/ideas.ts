@@ -24,6 +24,14 @@ export const addIdea = endpoint({
   creates: true,
 });
 
+export const getIdea = endpoint({
+  method: "GET",
+  path: "/ideas/:id",
+  summary: "An idea",
+  access: "member",
+  output: ideaSchema,
+});
+
 export const updateIdea = endpoint({
   method: "PATCH",
   path: "/ideas/:id",

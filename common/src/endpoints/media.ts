@@ -67,6 +67,14 @@ export const uploadPhoto = endpoint({
   creates: true,
 });
 
+export const getPhoto = endpoint({
+  method: "GET",
+  path: "/photos/:id",
+  summary: "A photo's size and place",
+  access: "member",
+  output: photoSchema,
+});
+
 export const getPhotoFile = endpoint({
   method: "GET",
   path: "/photos/:id/file",

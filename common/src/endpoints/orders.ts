@@ -31,6 +31,14 @@ export const placeOrder = endpoint({
   creates: true,
 });
 
+export const getOrder = endpoint({
+  method: "GET",
+  path: "/orders/:id",
+  summary: "An order, active or cancelled, for its owner or an organiser",
+  access: "member",
+  output: orderSchema,
+});
+
 export const updateOrder = endpoint({
   method: "PATCH",
   path: "/orders/:id",

@@ -99,6 +99,14 @@ export const createComment = endpoint({
   creates: true,
 });
 
+export const getComment = endpoint({
+  method: "GET",
+  path: "/comments/:id",
+  summary: "A comment",
+  access: "member",
+  output: commentSchema,
+});
+
 export const updateComment = endpoint({
   method: "PATCH",
   path: "/comments/:id",

@@ -24,6 +24,14 @@ export const createQuote = endpoint({
   creates: true,
 });
 
+export const getQuote = endpoint({
+  method: "GET",
+  path: "/quotes/:id",
+  summary: "A quote",
+  access: "member",
+  output: quoteSchema,
+});
+
 export const deleteQuote = endpoint({
   method: "DELETE",
   path: "/quotes/:id",

@@ -20,6 +20,14 @@ export const requestSample = endpoint({
   creates: true,
 });
 
+export const getSample = endpoint({
+  method: "GET",
+  path: "/samples/:id",
+  summary: "A sample request",
+  access: "organiser",
+  output: sampleSchema,
+});
+
 export const withdrawSample = endpoint({
   method: "DELETE",
   path: "/samples/:id",

@@ -25,6 +25,14 @@ export const createSponsor = endpoint({
   creates: true,
 });
 
+export const getSponsor = endpoint({
+  method: "GET",
+  path: "/sponsors/:id",
+  summary: "A sponsor",
+  access: "organiser",
+  output: sponsorSchema,
+});
+
 export const updateSponsor = endpoint({
   method: "PATCH",
   path: "/sponsors/:id",

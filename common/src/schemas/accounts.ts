@@ -1,18 +1,19 @@
 import { z } from "zod";
 import { ACCOUNT_LIMITS } from "../limits/accounts";
+import { cleanLine } from "../rules/text";
 import { isTimeZone } from "../rules/timeZones";
 import { idSchema, instantSchema, languageSchema, line } from "./basics";
 
 export const emailSchema = z
   .string()
-  .trim()
+  .overwrite(cleanLine)
   .toLowerCase()
   .max(ACCOUNT_LIMITS.emailLength)
   .check(z.email({ pattern: z.regexes.html5Email }), z.regex(/@.+\./, "must be an e-mail address"));
 
 export const signInRequestSchema = z.object({
   email: emailSchema,
-  inviteCode: z.string().trim().pipe(idSchema).optional(),
+  inviteCode: z.string().overwrite(cleanLine).pipe(idSchema).nullish(),
 });
 
 export const signInCodeSchema = z.object({
@@ -20,7 +21,7 @@ export const signInCodeSchema = z.object({
   code: z
     .string()
     .max(32)
-    .overwrite((code) => code.replace(/[\s-]/g, "")),
+    .overwrite((code) => cleanLine(code).replace(/[\s-]/g, "")),
 });
 
 export const nameSchema = z.object({
@@ -71,6 +72,7 @@ export type User = z.infer<typeof userSchema>;
 
 export const memberSchema = z.object({
   userId: z.string(),
+  classId: z.string(),
   firstName: z.string(),
   surname: z.string(),
   displayName: z.string(),

@@ -29,12 +29,18 @@ export type BroadcastReach = z.infer<typeof broadcastReachSchema>;
 
 export const pushPlatformSchema = z.enum(["ios", "android"]);
 
-export const pushTokenSchema = z.object({
-  token: z
-    .string()
-    .trim()
-    .max(BROADCAST_LIMITS.pushTokenLength)
-    .regex(/^[\w:-]+$/, "must be a device token from APNs or FCM"),
-  /** May be left out where the token's form tells it. */
-  platform: pushPlatformSchema.optional(),
-});
+const deviceTokenSchema = z
+  .string()
+  .trim()
+  .max(BROADCAST_LIMITS.pushTokenLength)
+  .regex(/^[\w:-]+$/, "must be a device token from APNs or FCM");
+
+export const pushTokenSchema = z
+  .object({
+    pushToken: deviceTokenSchema.optional(),
+    /** Another name for `pushToken`, as the phones' own libraries call it. */
+    token: deviceTokenSchema.optional(),
+    /** Judged by the token's form if left out. */
+    platform: pushPlatformSchema.optional(),
+  })
+  .refine(({ pushToken, token }) => pushToken ?? token, "must give pushToken");

@@ -21,6 +21,7 @@ export type PhotoSize = z.infer<typeof photoSizeSchema>;
 
 export const photoSchema = z.object({
   id: z.string(),
+  classId: z.string(),
   albumId: z.string().nullable(),
   profileId: z.string().nullable(),
   uploaderId: z.string(),

@@ -14,7 +14,11 @@ export const fieldSchema = z.object({
 });
 export type ProfileField = z.infer<typeof fieldSchema>;
 
-export const templateSchema = z.object({ fields: z.array(fieldSchema), photoSlots: z.int() });
+export const templateSchema = z.object({
+  classId: z.string(),
+  fields: z.array(fieldSchema),
+  photoSlots: z.int(),
+});
 export type ProfileTemplate = z.infer<typeof templateSchema>;
 
 // Answers are an object by key, where a name such as "constructor" would seem to be answered.
@@ -58,10 +62,10 @@ export const profileSchema = z.object({
 });
 export type Profile = z.infer<typeof profileSchema>;
 
-/** Before its first save, one's own profile is an empty draft with no id. */
+/** Before its first save, one's own profile is an empty draft with no id and no time. */
 export const myProfileSchema = profileSchema
-  .pick({ answers: true, photoIds: true, status: true })
-  .extend({ id: z.string().nullable() });
+  .omit({ name: true })
+  .extend({ id: z.string().nullable(), updatedAt: instantSchema.nullable() });
 export type MyProfile = z.infer<typeof myProfileSchema>;
 
 export const profileCardSchema = z.object({

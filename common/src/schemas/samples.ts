@@ -14,7 +14,7 @@ export const newSampleSchema = z.object({
 });
 
 export const sampleAnswerSchema = z.object({
-  status: z.enum(SAMPLE_STATUSES),
+  status: z.enum(SAMPLE_STATUSES).optional(),
   /** For the requester: a tracking number, or the reason for a rejection. */
   note: paragraphs(SAMPLE_LIMITS.noteLength, 0).optional(),
 });

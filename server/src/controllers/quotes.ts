@@ -14,6 +14,11 @@ export const listQuotes: Controller<typeof api.listQuotes> = async (call) => ({
   items: sortLiked(await quotesOf(call.db, call.classId, call.userId), call.query.sort),
 });
 
+export const getQuote: Controller<typeof api.getQuote> = async ({ db, params, userId }) => ({
+  ...found(await quoteById(db, params.id)),
+  ...(await quoteLikes.of(db, { subjectId: params.id, userId })),
+});
+
 export const createQuote: Controller<typeof api.createQuote> = async (call) => {
   const { db, classId, userId: authorId, now: createdAt, body } = call;
   const limit = QUOTE_LIMITS.perClass;

@@ -54,6 +54,9 @@ export const requestSample: Controller<typeof api.requestSample> = async (call) 
   return request;
 };
 
+export const getSample: Controller<typeof api.getSample> = ({ db, params }) =>
+  sampleById(db, params.id);
+
 export const withdrawSample: Controller<typeof api.withdrawSample> = async ({ db, params }) => {
   const { id, status } = await sampleById(db, params.id);
   if (status !== "requested") throw new Refusal("sample_already_answered");
@@ -69,7 +72,7 @@ export const answerSample: Controller<typeof api.answerSample> = async (call) =>
   await lockClass(db, (await sampleById(db, params.id)).classId);
   // It may have been withdrawn while this waited for the lock.
   const before = await sampleById(db, params.id);
-  const { status, note = status === before.status ? before.note : "" } = body;
+  const { status = before.status, note = status === before.status ? before.note : "" } = body;
   if (status === before.status && note === before.note) return before;
 
   await updateSample(db, before.id, { status, note });

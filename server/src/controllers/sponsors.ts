@@ -31,6 +31,9 @@ export const createSponsor: Controller<typeof api.createSponsor> = async (call) 
   return sponsor;
 };
 
+export const getSponsor: Controller<typeof api.getSponsor> = async ({ db, params }) =>
+  found(await sponsorById(db, params.id));
+
 export const updateSponsor: Controller<typeof api.updateSponsor> = async ({ db, params, body }) => {
   const sponsor = { ...found(await sponsorById(db, params.id)), ...body };
   await saveSponsor(db, sponsor);

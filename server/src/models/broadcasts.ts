@@ -17,6 +17,14 @@ export async function broadcastPage(db: Db, classId: string, before?: string) {
   return asPage(rows, perPage, (row) => row.id);
 }
 
+export const broadcastById = (db: Db, id: string) =>
+  db
+    .selectFrom("broadcasts")
+    .selectAll()
+    .where("id", "=", id)
+    .where("deleted", "=", 0)
+    .executeTakeFirst();
+
 /** Includes deleted broadcasts. */
 export const latestSendTimes = (db: Db, classId: string, count: number) =>
   newestOf(db, classId).select("sentAt").limit(count).execute();

@@ -23,6 +23,7 @@ const memberRows = prepared((db, { classId }: { classId: string }) =>
     .innerJoin("users", "users.id", "memberships.userId")
     .select(({ fn }) => [
       "userId",
+      "classId",
       "role",
       "removed",
       "joinedAt",

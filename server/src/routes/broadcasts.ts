@@ -8,6 +8,7 @@ export const broadcastsFeature: Feature = {
     route(api.sendBroadcast, broadcasts.sendBroadcast),
     route(api.listBroadcasts, broadcasts.listBroadcasts),
     route(api.getBroadcastReach, broadcasts.getBroadcastReach),
+    route(api.getBroadcast, broadcasts.getBroadcast, { record: "broadcasts" }),
     route(api.deleteBroadcast, broadcasts.deleteBroadcast, { record: "broadcasts" }),
     route(api.getPushSupport, pushTokens.getPushSupport),
     route(api.registerPushToken, pushTokens.registerPushToken),

@@ -17,6 +17,7 @@ export const clothingFeature: Feature = {
   routes: [
     route(api.listItems, items.listItems),
     route(api.createItem, items.createItem),
+    route(api.getItem, items.getItem, ITEM),
     route(api.updateItem, items.updateItem, ITEM),
     route(api.deleteItem, items.deleteItem, ITEM),
     route(api.reorderItems, items.reorderItems),
@@ -29,6 +30,7 @@ export const clothingFeature: Feature = {
     route(api.listRoundChanges, round.listRoundChanges),
     route(orderApi.listOrders, orders.listOrders),
     route(orderApi.placeOrder, orders.placeOrder, { lock: "shared" }),
+    route(orderApi.getOrder, orders.getOrder, ORDER),
     route(orderApi.updateOrder, orders.updateOrder, ORDER),
     route(orderApi.cancelOrder, orders.cancelOrder, ORDER),
     route(orderApi.orderTotals, orderTotals),

@@ -11,6 +11,7 @@ export const forumFeature: Feature = {
     route(api.deleteThread, threads.deleteThread, { record: "threads" }),
     route(api.listPosts, posts.listPosts, { record: "threads" }),
     route(api.createPost, posts.createPost, { record: "threads" }),
+    route(api.getPost, posts.getPost, { record: "posts" }),
     route(api.updatePost, posts.updatePost, { record: "posts" }),
     route(api.deletePost, posts.deletePost, { record: "posts" }),
   ],

@@ -3,7 +3,7 @@ import * as api from "@yearbook/common/endpoints/ideas";
 import { addIdea } from "../controllers/ideas/adding";
 import * as changing from "../controllers/ideas/changing";
 import * as motto from "../controllers/ideas/classMotto";
-import { listIdeas, setLike } from "../controllers/ideas/listing";
+import { getIdea, listIdeas, setLike } from "../controllers/ideas/listing";
 import * as voting from "../controllers/ideas/mottoVote";
 import { route, slowRoute, type Feature } from "./route";
 
@@ -14,6 +14,7 @@ export const ideasFeature: Feature = {
   routes: [
     route(api.listIdeas, listIdeas),
     route(api.addIdea, addIdea),
+    route(api.getIdea, getIdea, idea),
     route(api.updateIdea, changing.updateIdea, idea),
     route(api.deleteIdea, changing.deleteIdea, idea),
     route(api.mergeIdea, changing.mergeIdea, idea),

@@ -14,6 +14,7 @@ export const mediaFeature: Feature = {
     route(api.renameAlbum, albums.renameAlbum, { record: "albums" }),
     route(api.deleteAlbum, albums.deleteAlbum, { record: "albums" }),
     slowRoute(api.uploadPhoto, albums.uploadPhoto, { record: "albums", recordField: "albumId" }),
+    route(api.getPhoto, photos.getPhoto, { record: "photos" }),
     slowRoute(api.getPhotoFile, photos.getPhotoFile, { record: "photos" }),
     route(api.deletePhoto, photos.deletePhoto, { record: "photos" }),
     slowRoute(api.uploadDocument, documents.uploadDocument),

@@ -17,6 +17,7 @@ export const profilesFeature: Feature = {
     route(api.deleteProfile, gallery.deleteProfile, { record: "profiles" }),
     route(api.listComments, comments.listComments, { record: "profiles" }),
     route(api.createComment, comments.createComment, { record: "profiles" }),
+    route(api.getComment, comments.getComment, { record: "comments" }),
     route(api.updateComment, comments.updateComment, { record: "comments" }),
     route(api.deleteComment, comments.deleteComment, { record: "comments" }),
   ],

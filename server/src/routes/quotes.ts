@@ -8,6 +8,7 @@ export const quotesFeature: Feature = {
   routes: [
     route(api.listQuotes, quotes.listQuotes),
     route(api.createQuote, quotes.createQuote),
+    route(api.getQuote, quotes.getQuote, { record: "quotes" }),
     route(api.deleteQuote, quotes.deleteQuote, { record: "quotes" }),
     route(api.likeQuote, quotes.setQuoteLike(true), liking),
     route(api.unlikeQuote, quotes.setQuoteLike(false), liking),

@@ -6,6 +6,7 @@ export const samplesFeature: Feature = {
   routes: [
     route(api.listSamples, samples.listSamples),
     route(api.requestSample, samples.requestSample),
+    route(api.getSample, samples.getSample, { record: "sampleRequests" }),
     route(api.withdrawSample, samples.withdrawSample, { record: "sampleRequests" }),
     route(api.listAllSamples, samples.listAllSamples),
     route(api.answerSample, samples.answerSample),

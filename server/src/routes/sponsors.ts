@@ -6,6 +6,7 @@ export const sponsorsFeature: Feature = {
   routes: [
     route(api.listSponsors, sponsors.listSponsors),
     route(api.createSponsor, sponsors.createSponsor),
+    route(api.getSponsor, sponsors.getSponsor, { record: "sponsors" }),
     route(api.updateSponsor, sponsors.updateSponsor, { record: "sponsors" }),
     route(api.deleteSponsor, sponsors.deleteSponsor, { record: "sponsors" }),
   ],

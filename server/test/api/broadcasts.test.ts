@@ -121,7 +121,7 @@ test("two sessions that claim a token at once leave it with one", async () => {
 test.each([
   ["ExponentPushToken[abc]", /token: must be a device token/],
   ["../other", /token: must be a device token/],
-  ["abc123", /platform: must be ios or android/],
+  [undefined, /must give pushToken/],
 ])("the token %s is refused with the cause", async (token, message) => {
   const person = await world.people.signIn();
   expect((await person.refusal(api.registerPushToken, { body: { token } })).message).toMatch(

@@ -6,6 +6,7 @@ import { broadcastSchema } from "@yearbook/common/schemas/broadcasts";
 import { newId } from "../../adapters/secrets";
 import { reviseAnswer } from "../../models/answers";
 import {
+  broadcastById,
   broadcastPage,
   emptyBroadcast,
   insertBroadcast,
@@ -51,6 +52,15 @@ export const listBroadcasts: Controller<typeof api.listBroadcasts> = async (call
   const { items, next } = await broadcastPage(call.db, call.classId, call.query.before);
   const nameOf = await nameLookup(call.db, call.classId);
   return { items: items.map((row) => ({ ...row, senderName: nameOf(row.senderId) })), next };
+};
+
+export const getBroadcast: Controller<typeof api.getBroadcast> = async ({
+  db,
+  classId,
+  params,
+}) => {
+  const row = found(await broadcastById(db, params.id));
+  return { ...row, senderName: (await nameLookup(db, classId))(row.senderId) };
 };
 
 export const getBroadcastReach: Controller<typeof api.getBroadcastReach> = async (call) => {

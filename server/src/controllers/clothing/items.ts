@@ -42,6 +42,11 @@ const collection = async (call: MemberContext) => ({
 
 export const listItems: Controller<typeof api.listItems> = collection;
 
+export const getItem: Controller<typeof api.getItem> = async (call) => {
+  const { item } = found(await offerOf(call.db, call.classId, call.params.id));
+  return (await itemReplies(call))(item);
+};
+
 export const createItem: Controller<typeof api.createItem> = async (call) => {
   const { db, classId } = call;
   const { sizes, colours, ...fields } = call.body;

@@ -9,6 +9,7 @@ import { offerOf, type Item } from "../../models/clothing/items";
 import {
   insertOrder,
   lockedOrder,
+  orderById,
   replaceOrder,
   type OrderRow,
 } from "../../models/clothing/orders";
@@ -103,6 +104,15 @@ export const cancelOrder: Controller<typeof api.cancelOrder> = async (call) => {
   const { order } = await orderToChange(call, call.params.id);
   if (order.status === "cancelled") return;
   await saveChange(call, order, call.query.version, { status: "cancelled" });
+};
+
+export const getOrder: Controller<typeof api.getOrder> = async (call) => {
+  const order = found((await orderById(call.db, call.params))[0]);
+  requireAuthorOrOrganiser(call, order.userId);
+  const { item } = found(await offerOf(call.db, call.classId, order.itemId));
+  // A cancelled order does not keep its size or colour from being removed.
+  const nameOf = (optionId: string) => optionById(item, optionId)?.option.name ?? "";
+  return { ...order, size: nameOf(order.sizeId), colour: nameOf(order.colourId) };
 };
 
 export const listOrders: Controller<typeof api.listOrders> = async (call) => {

@@ -52,6 +52,9 @@ export const listPosts: Controller<typeof api.listPosts> = async (call) => {
   return { items: items.map(await postPresenter(call)), next };
 };
 
+export const getPost: Controller<typeof api.getPost> = async (call) =>
+  (await postPresenter(call))(found(await postById(call.db, call.params.id)));
+
 export const createPost: Controller<typeof api.createPost> = async (call) => {
   const thread = found(await threadById(call.db, call.params.id));
   return (await postPresenter(call))(await addPost(call, thread.id, call.body.body));

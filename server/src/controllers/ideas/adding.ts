@@ -78,5 +78,5 @@ async function saveFromArchive(call: MemberContext, mottoId: string) {
 
 export const addIdea: Controller<typeof api.addIdea> = (call) => {
   const { mottoId, text, subline = "" } = call.body;
-  return text ? addOwn(call, { text, subline }) : saveFromArchive(call, found(mottoId));
+  return mottoId ? saveFromArchive(call, mottoId) : addOwn(call, { text: found(text), subline });
 };

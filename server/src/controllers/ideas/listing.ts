@@ -36,6 +36,9 @@ export async function presentIdea({ db, classId, userId }: MemberContext, row: I
   return present(row, nameOf(row.authorId), likes, await ideasMergedInto(db, row.id));
 }
 
+export const getIdea: Controller<typeof api.getIdea> = async (call) =>
+  presentIdea(call, await visibleIdea(call));
+
 export const listIdeas: Controller<typeof api.listIdeas> = async (call) => {
   const { db, classId, query } = call;
   const rows = await ideasOf(db, call);

@@ -12,6 +12,11 @@ async function visiblePhoto(context: MemberContext, id: string) {
   return photo;
 }
 
+export const getPhoto: Controller<typeof api.getPhoto> = async (call) => ({
+  ...(await visiblePhoto(call, call.params.id)),
+  status: "ready",
+});
+
 export const getPhotoFile: Controller<typeof api.getPhotoFile> = async (call) => {
   const { size } = call.query;
   const photo = await visiblePhoto(call, call.params.id);

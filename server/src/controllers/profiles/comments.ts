@@ -28,6 +28,12 @@ export const listComments: Controller<typeof api.listComments> = async (call) =>
   return { items: comments.map(await authorNamer(call)) };
 };
 
+export const getComment: Controller<typeof api.getComment> = async (call) => {
+  const comment = await commentById(call, call.params.id);
+  await visibleProfile(call, comment.profileId);
+  return (await authorNamer(call))(comment);
+};
+
 export const createComment: Controller<typeof api.createComment> = async (call) => {
   const { db, classId, userId, now } = call;
   const profile = await visibleProfile(call, call.params.id);

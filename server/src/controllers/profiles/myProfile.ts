@@ -20,8 +20,9 @@ async function ownProfile(context: MemberContext): Promise<ProfileRow> {
 
 export const getMyProfile: Controller<typeof api.getMyProfile> = async (call) => {
   const profile = await storedProfile(call);
-  if (!profile) return { id: null, answers: {}, photoIds: [], status: "draft" };
-  return shownProfile(call, profile);
+  if (profile) return shownProfile(call, profile);
+  const { classId, userId } = call;
+  return { id: null, classId, userId, answers: {}, photoIds: [], status: "draft", updatedAt: null };
 };
 
 export const saveMyProfile: Controller<typeof api.saveMyProfile> = async (call) => {

@@ -4,8 +4,10 @@ import { newId } from "../../adapters/secrets";
 import { saveTemplate, templateOf } from "../../models/profileTemplates";
 import type { Controller } from "../call";
 
-export const getTemplate: Controller<typeof api.getTemplate> = ({ db, classId }) =>
-  templateOf(db, classId);
+export const getTemplate: Controller<typeof api.getTemplate> = async ({ db, classId }) => ({
+  classId,
+  ...(await templateOf(db, classId)),
+});
 
 export const setTemplate: Controller<typeof api.setTemplate> = async ({ db, classId, body }) => {
   const { fields, photoSlots } = body;
@@ -15,5 +17,5 @@ export const setTemplate: Controller<typeof api.setTemplate> = async ({ db, clas
   });
   const template = { ...reviseFields(await templateOf(db, classId), fields, newId), photoSlots };
   await saveTemplate(db, classId, template);
-  return template;
+  return { classId, ...template };
 };

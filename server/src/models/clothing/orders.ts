@@ -31,14 +31,14 @@ export async function insertOrder(db: Db, order: OrderRow): Promise<void> {
   await addToCounts(db, [order]);
 }
 
-const orderRow = prepared((db, { id }: { id: string }) =>
+export const orderById = prepared((db, { id }: { id: string }) =>
   db.selectFrom("orders").selectAll().where("id", "=", id),
 );
 
 /** Order writes share the class's lock, so an edit needs one on its own order. */
 export async function lockedOrder(db: Db, id: string): Promise<OrderRow | undefined> {
   await lock(db, `order ${id}`);
-  return (await orderRow(db, { id }))[0];
+  return (await orderById(db, { id }))[0];
 }
 
 /** `before` is the active order as `lockedOrder` gave it. */
