@@ -14,7 +14,7 @@ test("each kind of failure has its message, and the form keeps its text", async 
     const messages = [
       [403, refusalText("not_a_member", "en")],
       [409, refusalText("last_organiser", "en")],
-      [429, /5 minutes/],
+      [429, "Please try again in 5 min."],
       ["timeout", "The server is taking too long to answer"],
       ["offline", "You're offline"],
     ] as const;

@@ -131,6 +131,7 @@ test("the legal pages show the operator's texts, or say that there are none", as
       await expect(shown(page, /^Version \d|What the app stores/)).toBeVisible();
       await tap(page, "Back");
     }
+    await page.context().close();
   } finally {
     await server.close();
   }

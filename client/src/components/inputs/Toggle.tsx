@@ -3,18 +3,16 @@ import {
   mdiCheckboxMarked,
   mdiRadioboxBlank,
   mdiRadioboxMarked,
-  mdiToggleSwitch,
-  mdiToggleSwitchOffOutline,
 } from "@mdi/js";
 import { View } from "react-native";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../icons/Icon";
 import { Caption, Label } from "../text/Typography";
+import { SwitchMark } from "./SwitchMark";
 
 const MARKS = {
-  checkbox: { on: mdiCheckboxMarked, off: mdiCheckboxBlankOutline, size: 28 },
-  radio: { on: mdiRadioboxMarked, off: mdiRadioboxBlank, size: 28 },
-  switch: { on: mdiToggleSwitch, off: mdiToggleSwitchOffOutline, size: 48 },
+  checkbox: { on: mdiCheckboxMarked, off: mdiCheckboxBlankOutline },
+  radio: { on: mdiRadioboxMarked, off: mdiRadioboxBlank },
 };
 
 export interface ToggleProps {
@@ -22,7 +20,7 @@ export interface ToggleProps {
   detail?: string;
   value: boolean;
   onChange: (value: boolean) => unknown;
-  kind?: keyof typeof MARKS;
+  kind?: "switch" | keyof typeof MARKS;
   /** Padded like a `Row`, for use in a `RowGroup` or a flush `Card`. */
   inset?: boolean;
   disabled?: boolean;
@@ -38,7 +36,6 @@ export function Toggle({
   inset,
   disabled,
 }: ToggleProps) {
-  const { on, off, size } = MARKS[kind];
   return (
     <Touchable
       role={kind}
@@ -51,7 +48,15 @@ export function Toggle({
         <Label>{label}</Label>
         {!!detail && <Caption>{detail}</Caption>}
       </View>
-      <Icon path={value ? on : off} size={size} tone={value ? "accent" : "muted"} />
+      {kind === "switch" ? (
+        <SwitchMark value={value} />
+      ) : (
+        <Icon
+          path={MARKS[kind][value ? "on" : "off"]}
+          size={28}
+          tone={value ? "accent" : "muted"}
+        />
+      )}
     </Touchable>
   );
 }
