@@ -1,5 +1,7 @@
 import type { Page } from "@playwright/test";
+import { listItems } from "@yearbook/common/endpoints/clothing";
 import type { Access } from "@yearbook/common/endpoints/endpoint";
+import { placeOrder } from "@yearbook/common/endpoints/orders";
 import type { Caller } from "../server/src/standIn/caller";
 import { DEMO_ACCOUNTS, fillDemoClass } from "../server/src/standIn/demoClass";
 import type { DemoCast } from "../server/src/standIn/demoClass/cast";
@@ -28,6 +30,10 @@ let demo: DemoCast;
 test.describe.configure({ timeout: 20 * 60_000 });
 test.beforeAll(async () => {
   demo = await fillDemoClass(await startStandInWithApp({ demoAccounts: DEMO_ACCOUNTS }));
+  // The demo leaves ordering to its student, and the screen for changing an order needs one.
+  const { id: itemId, sizes, colours } = (await demo.student.call(listItems)).items[0]!;
+  const body = { itemId, size: sizes[0]!, colour: colours[0]!, quantity: 1 };
+  await demo.student.call(placeOrder, { body });
 });
 test.afterAll(() => demo.standIn.close());
 

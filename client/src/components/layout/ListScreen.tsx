@@ -69,6 +69,8 @@ export function ListScreen<Item>(props: Props<Item>) {
           onEndReachedThreshold={1}
           // FlashList would follow a row that moves, and hide a new first row above the fold.
           maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+          // Lets the keyboard scroll a list whose rows are only text.
+          tabIndex={Platform.OS === "web" ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={CONTENT}
           {...(Platform.OS !== "web" && pull)}
