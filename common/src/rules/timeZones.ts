@@ -27,6 +27,14 @@ const STYLES = {
   short: { day: "numeric", month: "short", hour: "2-digit", minute: "2-digit" },
   weekday: { weekday: "long", hour: "2-digit", minute: "2-digit" },
   date: { day: "numeric", month: "long", year: "numeric" },
+  digits: {
+    day: "numeric",
+    month: "numeric",
+    year: "numeric",
+    hour: "numeric",
+    minute: "numeric",
+    hour12: false,
+  },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Making a formatter costs far more than using one.

@@ -1,6 +1,7 @@
+import { tzOffset } from "@date-fns/tz";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { instantAt, wallClockAt } from "./wallClock";
+import { asUtc, instantAt, wallClockAt } from "./wallClock";
 
 const berlin = (month, day, hours, minutes) =>
   instantAt({ year: 2027, month, day, hours, minutes }, "Europe/Berlin");
@@ -24,5 +25,17 @@ test("every shown time leads back to an instant that shows it, and never an earl
       expect(back >= instant).toBe(true);
     }),
     { numRuns: 2000 },
+  );
+});
+
+test("the clock agrees with the zone's offset, at midnight too", () => {
+  const zone = fc.constantFrom(...Intl.supportedValuesOf("timeZone"));
+  fc.assert(
+    fc.property(fc.nat(100_000), zone, (quarter, timeZone) => {
+      const date = new Date(Date.UTC(2027, 0, 1, 0, quarter * 15));
+      const shown = asUtc(wallClockAt(date.toISOString(), timeZone));
+      expect(shown - date.getTime()).toBe(tzOffset(timeZone, date) * 60_000);
+    }),
+    { numRuns: 500, examples: [[92, "Europe/Berlin"]] },
   );
 });

@@ -1,5 +1,4 @@
-import { tzOffset } from "@date-fns/tz";
-import { DAY, MINUTE } from "./timeZones";
+import { DAY, formatInstant } from "./timeZones";
 
 /** What a clock on the wall shows. The month counts from 1. */
 export interface WallClock {
@@ -10,25 +9,24 @@ export interface WallClock {
   minutes: number;
 }
 
-const offsetAt = (timeZone: string, time: number) => tzOffset(timeZone, new Date(time)) * MINUTE;
+/** Reads a formatted time, since @date-fns/tz would need a large Intl polyfill on phones. */
+export function wallClockAt(instant: string, timeZone: string): WallClock {
+  const numbers = formatInstant(instant, timeZone, "de", "digits").split(/\D+/).map(Number);
+  const [day = 0, month = 0, year = 0, hours = 0, minutes = 0] = numbers;
+  // Some engines call midnight 24.
+  return { year, month, day, hours: hours % 24, minutes };
+}
+
+/** The time at which a clock in UTC shows the same. */
+export const asUtc = ({ year, month, day, hours, minutes }: WallClock): number =>
+  Date.UTC(year, month - 1, day, hours, minutes);
 
 /** Null for a time that the clocks skip in spring; the later one for a time that occurs twice. */
 export function instantAt(clock: WallClock, timeZone: string): string | null {
-  const asUtc = Date.UTC(clock.year, clock.month - 1, clock.day, clock.hours, clock.minutes);
-  const candidates = [asUtc - DAY, asUtc + DAY]
-    .map((nearby) => asUtc - offsetAt(timeZone, nearby))
-    .filter((time) => time + offsetAt(timeZone, time) === asUtc);
+  const wanted = asUtc(clock);
+  const shownAt = (time: number) => asUtc(wallClockAt(new Date(time).toISOString(), timeZone));
+  const candidates = [wanted - DAY, wanted + DAY]
+    .map((nearby) => wanted - (shownAt(nearby) - nearby))
+    .filter((time) => shownAt(time) === wanted);
   return candidates.length ? new Date(Math.max(...candidates)).toISOString() : null;
-}
-
-export function wallClockAt(instant: string, timeZone: string): WallClock {
-  const time = Date.parse(instant);
-  const shifted = new Date(time + offsetAt(timeZone, time));
-  return {
-    year: shifted.getUTCFullYear(),
-    month: shifted.getUTCMonth() + 1,
-    day: shifted.getUTCDate(),
-    hours: shifted.getUTCHours(),
-    minutes: shifted.getUTCMinutes(),
-  };
 }
