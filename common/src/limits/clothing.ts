@@ -17,4 +17,11 @@ export const CLOTHING_LIMITS = {
   reminderLeadHours: 24,
   /** The least time between two reminders that organisers send. */
   reminderGapHours: 12,
+  /**
+   * Notices that changes to the deadline or the collection send in a class. Further changes are made,
+   * and told in one notice at the end of that hour.
+   */
+  noticesPerHour: 30,
+  /** The newest changes of the deadline that are listed. */
+  deadlineChangesShown: 100,
 } as const;

@@ -33,10 +33,16 @@ export async function notify({ services, db, now }: Context, notice: Notice): Pr
     const own = typeof wordings === "function" ? wordings(userId) : wordings;
     const { subject, body } = own[language];
     const mail = { subject, text: framed(body, language, link, schoolClass) };
-    mails.set(userId, { kind: "mail", userId, target: email, payload: JSON.stringify(mail) });
+    mails.set(userId, {
+      kind: "mail",
+      userId,
+      classId,
+      target: email,
+      payload: JSON.stringify(mail),
+    });
     if (pushToken && platform && pushPlatforms.includes(platform)) {
       const payload = JSON.stringify({ platform, title: subject, body, path });
-      pushes.push({ kind: "push", userId, target: pushToken, payload });
+      pushes.push({ kind: "push", userId, classId, target: pushToken, payload });
     }
   }
   await enqueue(db, now, [...mails.values(), ...pushes]);

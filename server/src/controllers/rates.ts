@@ -19,11 +19,19 @@ export function waitDetails(now: string, until: string) {
   return { minutes: Math.ceil(wait / MINUTE), retryAfterSeconds: Math.ceil(wait / 1000) };
 }
 
-/** Counts one use in the database, so that the limit holds across processes and restarts. */
-export async function spend(context: Context, rate: Rate): Promise<void> {
+/**
+ * Counts one use in the database, so that the limit holds across processes and restarts. Past the
+ * limit, returns when it lifts.
+ */
+export async function spentUntil(context: Context, rate: Rate): Promise<string | null> {
   const { db, now } = context;
   const used = await countUp(db, counterId(context, rate), now, later(now, rate.windowMs));
-  if (used.count > rate.limit) throw new Refusal("too_often", waitDetails(now, used.resetsAt));
+  return used.count > rate.limit ? used.resetsAt : null;
+}
+
+export async function spend(context: Context, rate: Rate): Promise<void> {
+  const until = await spentUntil(context, rate);
+  if (until) throw new Refusal("too_often", waitDetails(context.now, until));
 }
 
 export const refund = (context: Context, rate: Rate) =>

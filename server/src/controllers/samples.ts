@@ -6,6 +6,7 @@ import { DAY } from "@yearbook/common/rules/timeZones";
 import type { SampleRequest } from "@yearbook/common/schemas/samples";
 import { newId } from "../adapters/secrets";
 import { sampleAnswered, sampleRequested } from "../data/mail/samples";
+import { eraseAnswersHolding } from "../models/answers";
 import { lockClass } from "../models/classes";
 import type { Db } from "../models/database/database";
 import { enqueue } from "../models/outbox";
@@ -21,6 +22,7 @@ function tellOperators({ services: { settings }, db, now }: Context, request: Sa
   const payload = JSON.stringify(sampleRequested(request, link));
   const mails = settings.operatorEmails.map((target) => ({
     kind: "mail" as const,
+    classId: request.classId,
     target,
     payload,
   }));
@@ -58,9 +60,10 @@ export const getSample: Controller<typeof api.getSample> = ({ db, params }) =>
   sampleById(db, params.id);
 
 export const withdrawSample: Controller<typeof api.withdrawSample> = async ({ db, params }) => {
-  const { id, status } = await sampleById(db, params.id);
+  const { id, classId, status } = await sampleById(db, params.id);
   if (status !== "requested") throw new Refusal("sample_already_answered");
   await deleteSample(db, id);
+  await eraseAnswersHolding(db, classId, id);
 };
 
 export const listAllSamples: Controller<typeof api.listAllSamples> = async ({ db }) => ({

@@ -4,7 +4,7 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sponsorTotals } from "@yearbook/common/rules/sponsors";
 import { SPONSOR_DEFAULTS } from "@yearbook/common/schemas/sponsors";
 import { newId } from "../adapters/secrets";
-import { deleteAnswersHolding } from "../models/answers";
+import { eraseAnswersHolding } from "../models/answers";
 import { countRecords } from "../models/classes";
 import {
   deleteSponsorRow,
@@ -42,5 +42,5 @@ export const updateSponsor: Controller<typeof api.updateSponsor> = async ({ db, 
 
 export const deleteSponsor: Controller<typeof api.deleteSponsor> = async (call) => {
   await deleteSponsorRow(call.db, call.params.id);
-  await deleteAnswersHolding(call.db, call.classId, call.params.id);
+  await eraseAnswersHolding(call.db, call.classId, call.params.id);
 };

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
-import type { Download, Services, UserContext } from "../controllers/call";
+import type { Download, Services, MemberContext } from "../controllers/call";
 import type { Db } from "../models/database/database";
 import type { Route } from "../routes/route";
 import { assertGuarded, authenticate, authorise, type Claim } from "./access";
@@ -54,7 +54,7 @@ export function serveRoute(app: FastifyInstance, services: Services, route: Rout
       // Only calls about a class are remembered: the others may end the account itself.
       if (typeof key !== "string" || !key || !call.classId) return answer();
       const asked = [endpoint.method, request.url, call.body];
-      return answerOnce(call as UserContext, key, asked, answer);
+      return answerOnce(call as MemberContext, key, asked, answer);
     });
 
   async function handler(request: FastifyRequest, reply: FastifyReply) {

@@ -1,6 +1,6 @@
+import type { ExpressionBuilder } from "kysely";
 import type { Db } from "./database/database";
 import { prepared } from "./database/prepared";
-import type { MemberKey } from "./members";
 import type { Tables } from "./tables";
 
 export const answerFor = prepared((db, { userId, key }: { userId: string; key: string }) =>
@@ -12,27 +12,37 @@ export const answerFor = prepared((db, { userId, key }: { userId: string; key: s
 );
 
 export const insertAnswer = prepared(
-  (db, { userId, key, requestHash, reply, createdAt }: Tables["answers"]) =>
-    db.insertInto("answers").values({ userId, key, requestHash, reply, createdAt }),
+  (db, { userId, key, classId, requestHash, reply, createdAt }: Tables["answers"]) =>
+    db.insertInto("answers").values({ userId, key, classId, requestHash, reply, createdAt }),
 );
 
-/** Deletes the stored replies of a class's members that hold this text. */
-export const deleteAnswersHolding = (db: Db, classId: string, text: string) =>
+const inClass =
+  (classId: string) =>
+  ({ eb, selectFrom }: ExpressionBuilder<Tables, "answers">) =>
+    eb(
+      "userId",
+      "in",
+      selectFrom("memberships").select("userId").where("classId", "=", classId),
+    ).and("classId", "=", classId);
+
+/**
+ * Erases a class's stored replies that hold this text, as a rule the id of something deleted. Their
+ * keys stay, so that a late repeat does not create it again.
+ */
+export const eraseAnswersHolding = (db: Db, classId: string, text: string) =>
   db
-    .deleteFrom("answers")
-    .where("userId", "in", (query) =>
-      query.selectFrom("memberships").select("userId").where("classId", "=", classId),
-    )
+    .updateTable("answers")
+    .set({ reply: null })
+    .where(inClass(classId))
     .where("reply", "like", `%${text}%`)
     .execute();
 
-/** Replies that classmates got about a person may carry that person's name. */
-export const deleteAnswersAbout = (db: Db, { classId, userId }: MemberKey) =>
-  deleteAnswersHolding(db, classId, userId);
+export const deleteAnswersOf = (db: Db, classId: string) =>
+  db.deleteFrom("answers").where(inClass(classId)).execute();
 
 /**
  * Overwrites the stored reply that created a record, so that words taken back are gone from there
- * too. Deleting it instead would let a late repeat create the record again.
+ * too. Unlike erasing it, this lets a late repeat from the offline queue succeed.
  */
 export async function reviseAnswer(db: Db, creatorId: string | null, record: { id: string }) {
   if (!creatorId) return;

@@ -14,7 +14,9 @@ export function enqueue(db: Db, now: string, entries: readonly OutboxEntry[]): P
   return inSlices(entries, (slice) =>
     db
       .insertInto("outbox")
-      .values(slice.map((entry) => ({ id: newId(), userId: null, ...defaults, ...entry })))
+      .values(
+        slice.map((entry) => ({ id: newId(), userId: null, classId: null, ...defaults, ...entry })),
+      )
       .execute(),
   );
 }

@@ -4,6 +4,7 @@ import * as availability from "../controllers/clothing/availability";
 import { CONFIRMATION_TIMER, sendConfirmation } from "../controllers/clothing/confirmation";
 import { cancelOpenOrders, eraseOrders } from "../controllers/clothing/departures";
 import * as items from "../controllers/clothing/items";
+import { FURTHER_CHANGES_TIMER, tellOfFurtherChanges } from "../controllers/clothing/notices";
 import * as orders from "../controllers/clothing/orders";
 import * as roster from "../controllers/clothing/roster";
 import * as round from "../controllers/clothing/round";
@@ -44,7 +45,7 @@ export const clothingFeature: Feature = {
   timers: {
     [CONFIRMATION_TIMER]: sendConfirmation,
     [round.CLOSING_TIMER]: round.tellOfClosing,
-    [round.REMINDER_TIMER]: async (context, { classId }) =>
-      void (await roster.remindUnanswered(context, classId)),
+    [round.REMINDER_TIMER]: roster.remindOnTime,
+    [FURTHER_CHANGES_TIMER]: tellOfFurtherChanges,
   },
 };

@@ -21,4 +21,5 @@ export const profilesFeature: Feature = {
     route(api.updateComment, comments.updateComment, { record: "comments" }),
     route(api.deleteComment, comments.deleteComment, { record: "comments" }),
   ],
+  onAccountDeleted: myProfile.forgetProfile,
 };

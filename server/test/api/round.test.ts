@@ -1,5 +1,6 @@
 import * as api from "@yearbook/common/endpoints/clothing";
 import * as orders from "@yearbook/common/endpoints/orders";
+import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { DAY, HOUR, MINUTE, later } from "@yearbook/common/rules/timeZones";
 import { expect, test } from "vitest";
 import { HOODIE, one, openShop } from "../shop";
@@ -143,4 +144,19 @@ test("an organiser can remind once in twelve hours", async () => {
   expect((await organiser.call(orders.getRoster)).nextReminderAt).toBeNull();
   await organiser.call(orders.sendReminder);
   expect(await subjects(students[0])).toEqual([REMINDER, REMINDER]);
+});
+
+test("changing things back and forth floods nobody, and the class still hears of it", async () => {
+  const { organiser, students, item, order, clearMail } = await openShop(world);
+  await order(students[0]);
+  await world.advance(HOUR);
+  await clearMail();
+  const { noticesPerHour } = CLOTHING_LIMITS;
+  for (let change = 1; change <= noticesPerHour; change++) {
+    await organiser.call(api.setDeadline, until(world.in(5 * DAY + change * MINUTE)));
+    await organiser.call(api.updateItem, { ...one(item), body: { priceCents: change } });
+  }
+  expect(await subjects(students[0])).toHaveLength(noticesPerHour);
+  await world.advance(HOUR);
+  expect(await subjects(students[0])).toEqual(["Please check your clothing order"]);
 });

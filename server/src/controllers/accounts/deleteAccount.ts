@@ -1,7 +1,8 @@
 import type * as api from "@yearbook/common/endpoints/accounts";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { deleteAnswersAbout } from "../../models/answers";
+import { deleteAnswersOf, eraseAnswersHolding } from "../../models/answers";
 import { deleteClass, lockClass } from "../../models/classes";
+import { eraseTraces, lock } from "../../models/database/database";
 import {
   activeMembersOf,
   classIdsEverJoined,
@@ -18,11 +19,13 @@ async function leaveForGood(context: Context, member: MemberKey, successorId?: s
   const { classId, userId } = member;
   await lockClass(db, classId);
   for (const hooks of services.hooks) await hooks.onAccountDeleted?.(context, member);
-  await deleteAnswersAbout(db, member);
+  // Replies that classmates got about a person may carry that person's name.
+  await eraseAnswersHolding(db, classId, userId);
 
   const others = (await activeMembersOf(db, classId)).filter((other) => other.userId !== userId);
   if (others.length === 0) {
     for (const hooks of services.hooks) await hooks.onClassDeleted?.(context, classId);
+    await deleteAnswersOf(db, classId);
     await deleteClass(db, classId);
   } else if (!others.some((other) => other.role === "organiser")) {
     const heir = successorId ? others.find((other) => other.userId === successorId) : others[0];
@@ -33,12 +36,16 @@ async function leaveForGood(context: Context, member: MemberKey, successorId?: s
 
 export const deleteMe: Controller<typeof api.deleteMe> = async (call) => {
   const { db, userId } = call;
+  const { email } = await userById(db, userId);
+  // A sign-in at this moment could otherwise join a class that the loop below does not see.
+  await lock(db, `address ${email}`);
   for (const classId of await classIdsEverJoined(db, userId)) {
     const successor = call.body?.successors?.find((choice) => choice.classId === classId);
     await leaveForGood(call, { classId, userId }, successor?.userId);
   }
-  const { email } = await userById(db, userId);
+
   await deleteCode(db, email);
   await deleteEntriesFor(db, email);
   await deleteUser(db, userId);
+  eraseTraces(db);
 };

@@ -7,9 +7,9 @@ import { classById } from "../../models/classes";
 import { offerOf, saveItem } from "../../models/clothing/items";
 import { changeOrders, usesOfItem } from "../../models/clothing/orders";
 import { found, type Controller } from "../call";
-import { notify } from "../notify";
 import { membersAmong, usesOfOption } from "./itemChanges";
 import { itemReplies } from "./items";
+import { tellOfChange } from "./notices";
 import { openDeadline } from "./openDeadline";
 
 export const setAvailability: Controller<typeof api.setAvailability> = async (call) => {
@@ -19,7 +19,7 @@ export const setAvailability: Controller<typeof api.setAvailability> = async (ca
   if (option.unavailable !== body.unavailable) {
     option.unavailable = body.unavailable;
     await saveItem(db, item);
-    await notify(call, {
+    await tellOfChange(call, {
       classId,
       to: membersAmong(usesOfOption(await usesOfItem(db, item.id), option.id)),
       page: "clothing",
@@ -50,7 +50,7 @@ export const moveOrders: Controller<typeof api.moveOrders> = async (call) => {
     { [column]: to.id, updatedAt: now },
   );
   const { timeZone } = await classById(db, classId);
-  await notify(call, {
+  await tellOfChange(call, {
     classId,
     to: membersAmong(moved),
     page: "clothing",

@@ -4,7 +4,7 @@ import { itemChangeMail } from "../../data/mail/orders";
 import type { Item } from "../../models/clothing/items";
 import type { usesOfItem } from "../../models/clothing/orders";
 import type { Context } from "../call";
-import { notify } from "../notify";
+import { tellOfChange } from "./notices";
 
 type Use = Awaited<ReturnType<typeof usesOfItem>>[number];
 
@@ -43,7 +43,7 @@ export async function tellOfItemChange(context: Context, before: Item, after: It
       ? null
       : { from: before.priceCents, to: after.priceCents };
 
-  await notify(context, {
+  await tellOfChange(context, {
     classId: after.classId,
     to: everyone.filter((userId) => price || renamesFor(userId).length > 0),
     page: "clothing",

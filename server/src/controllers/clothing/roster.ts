@@ -6,9 +6,11 @@ import { HOUR, later } from "@yearbook/common/rules/timeZones";
 import { reminderMail } from "../../data/mail/round";
 import { answerOf, rosterOf, saveAnswer } from "../../models/clothing/roster";
 import { roundOf, saveRemindedAt } from "../../models/clothing/rounds";
+import type { Timer } from "../../models/timers";
 import { found, type Context, type Controller } from "../call";
-import { notify } from "../notify";
+import { notify, type Notice } from "../notify";
 import { waitDetails } from "../rates";
+import { tellOfChange } from "./notices";
 import { openDeadline } from "./openDeadline";
 
 export const getAnswer: Controller<typeof api.getAnswer> = async (call) =>
@@ -38,13 +40,18 @@ export const getRoster: Controller<typeof api.getRoster> = async ({ db, classId,
   nextReminderAt: nextReminderAt((await roundOf(db, classId)).remindedAt, now),
 });
 
-/** Returns how many were reminded. After a long outage the round may be closed: then nobody is. */
-export async function remindUnanswered(context: Context, classId: string): Promise<number> {
+/** After a long outage the round may be closed: then there is none. */
+async function reminderFor(context: Context, classId: string): Promise<Notice | null> {
   const open = await openDeadline(context, classId);
-  if (!open) return 0;
+  if (!open) return null;
   const roster = await rosterOf(context.db, classId);
   const to = roster.filter(({ state }) => state === "noAnswer").map(({ userId }) => userId);
-  return notify(context, { classId, to, page: "clothing", wordings: reminderMail(open) });
+  return { classId, to, page: "clothing", wordings: reminderMail(open) };
+}
+
+export async function remindOnTime(context: Context, { classId }: Timer): Promise<void> {
+  const reminder = await reminderFor(context, classId);
+  if (reminder) await tellOfChange(context, reminder);
 }
 
 export const sendReminder: Controller<typeof api.sendReminder> = async (call) => {
@@ -56,7 +63,7 @@ export const sendReminder: Controller<typeof api.sendReminder> = async (call) =>
     const wait = waitDetails(now, next);
     throw new Refusal("reminded_recently", { ...wait, hours: Math.ceil(wait.minutes / 60) });
   }
-  const reminded = await remindUnanswered(call, classId);
+  const reminded = await notify(call, found(await reminderFor(call, classId)));
   if (reminded > 0) await saveRemindedAt(db, classId, now);
   return { reminded };
 };

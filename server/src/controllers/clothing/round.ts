@@ -13,7 +13,7 @@ import { roundChangesOf, roundOf, saveRoundChange } from "../../models/clothing/
 import { activeMembersOf, nameLookup } from "../../models/members";
 import { clearTimer, setTimer, type Timer } from "../../models/timers";
 import type { Context, Controller, MemberContext } from "../call";
-import { notify } from "../notify";
+import { tellOfChange } from "./notices";
 
 export const REMINDER_TIMER = "orderReminder";
 export const CLOSING_TIMER = "roundClosed";
@@ -40,11 +40,11 @@ async function changeDeadline(call: MemberContext, before: string | null, deadli
     // Organisers hear from the closing timer.
     const students = (await activeMembersOf(db, classId)).filter(({ role }) => role === "member");
     const to = students.map((student) => student.userId);
-    await notify(call, { classId, to, page: "clothing", wordings: closedEarlyMail });
+    await tellOfChange(call, { classId, to, page: "clothing", wordings: closedEarlyMail });
   } else {
     const { timeZone } = await classById(db, classId);
     const wordings = deadlineMail(kind, { deadline, timeZone });
-    await notify(call, { classId, to: "everyone", page: "clothing", wordings });
+    await tellOfChange(call, { classId, to: "everyone", page: "clothing", wordings });
   }
   return roundReply(call, deadline);
 }
@@ -84,5 +84,5 @@ export async function tellOfClosing(context: Context, { classId }: Timer): Promi
   const pieces = counts.reduce((sum, { quantity }) => sum + quantity, 0);
   const roster = await rosterOf(context.db, classId);
   const wordings = closedMail(pieces, roster.filter(({ state }) => state === "noAnswer").length);
-  await notify(context, { classId, to: "organisers", page: "orderOverview", wordings });
+  await tellOfChange(context, { classId, to: "organisers", page: "orderOverview", wordings });
 }

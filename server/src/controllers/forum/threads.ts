@@ -2,7 +2,7 @@ import type * as api from "@yearbook/common/endpoints/forum";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { threadSchema } from "@yearbook/common/schemas/forum";
 import { newId } from "../../adapters/secrets";
-import { deleteAnswersHolding, reviseAnswer } from "../../models/answers";
+import { eraseAnswersHolding, reviseAnswer } from "../../models/answers";
 import { nameLookup } from "../../models/members";
 import { postersIn } from "../../models/posts";
 import { deleteThreadRow, insertThread, threadById, threadPage } from "../../models/threads";
@@ -41,6 +41,6 @@ export const deleteThread: Controller<typeof api.deleteThread> = async (call) =>
     throw new Refusal("thread_has_replies");
   }
   await deleteThreadRow(db, thread.id);
-  await deleteAnswersHolding(db, classId, `"threadId":"${thread.id}"`);
+  await eraseAnswersHolding(db, classId, `"threadId":"${thread.id}"`);
   await reviseAnswer(db, thread.authorId, threadSchema.parse({ ...thread, title: "" }));
 };

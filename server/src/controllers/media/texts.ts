@@ -2,6 +2,7 @@ import type * as api from "@yearbook/common/endpoints/media";
 import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { newId } from "../../adapters/secrets";
+import { eraseAnswersHolding } from "../../models/answers";
 import { documentById } from "../../models/documents";
 import { nameLookup } from "../../models/members";
 import {
@@ -66,5 +67,6 @@ export const deleteText: Controller<typeof api.deleteText> = async (call) => {
   const { id, authorId, fileId } = found(await textById(call.db, call.params.id));
   requireAuthorOrOrganiser(call, authorId);
   await deleteTextRow(call.db, id);
+  await eraseAnswersHolding(call.db, call.classId, id);
   if (fileId) await eraseDocuments(call, { id: fileId });
 };

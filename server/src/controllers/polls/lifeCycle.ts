@@ -3,6 +3,7 @@ import { statusAt } from "@yearbook/common/rules/polls";
 import { keyedDigest, newId } from "../../adapters/secrets";
 import { StartError } from "../../config/startError";
 import { lockClass } from "../../models/classes";
+import { eraseTraces } from "../../models/database/database";
 import { deletePollRow, pollById, savePoll, unsealedPolls, type PollRow } from "../../models/polls";
 import { clearTimer, setTimer, type Timer } from "../../models/timers";
 import { hasVotes, scramble } from "../../models/votes";
@@ -32,6 +33,7 @@ async function seal({ db, now }: Context, poll: PollRow): Promise<PollRow> {
   const closed = { ...poll, status: "closed" as const, closesAt, secretFingerprint: null };
   await savePoll(db, closed);
   await scramble(db, poll.id);
+  eraseTraces(db);
   await clearTimer(db, timerOf(poll));
   return closed;
 }

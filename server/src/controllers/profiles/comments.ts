@@ -2,6 +2,7 @@ import type * as api from "@yearbook/common/endpoints/profiles";
 import { PROFILE_LIMITS } from "@yearbook/common/limits/profiles";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { newId } from "../../adapters/secrets";
+import { eraseAnswersHolding } from "../../models/answers";
 import {
   changeComment,
   commentsWhere,
@@ -60,4 +61,5 @@ export const deleteComment: Controller<typeof api.deleteComment> = async (call) 
   const { id, authorId } = await commentById(call, call.params.id);
   requireAuthorOrOrganiser(call, authorId);
   await deleteCommentRow(call.db, id);
+  await eraseAnswersHolding(call.db, call.classId, id);
 };

@@ -1,5 +1,6 @@
 import type * as api from "@yearbook/common/endpoints/profiles";
 import { answersTo } from "@yearbook/common/rules/profileAnswers";
+import { eraseAnswersHolding } from "../../models/answers";
 import { activeMembersOf, nameLookup } from "../../models/members";
 import { photosIn } from "../../models/photos";
 import {
@@ -39,4 +40,5 @@ export const deleteProfile: Controller<typeof api.deleteProfile> = async (call) 
   requireAuthorOrOrganiser(call, userId);
   await erasePhotos(call, { profileId: id });
   await deleteProfileRow(call.db, id);
+  await eraseAnswersHolding(call.db, call.classId, id);
 };

@@ -65,3 +65,20 @@ export function reminderMail(at: Deadline): Wordings {
     },
   };
 }
+
+/** `open` is null unless ordering is open. */
+export function furtherChangesMail(open: Deadline | null): Wordings {
+  const until = open && spellDeadline(open);
+  const en = until ? `Ordering closes on ${until.en}.` : "Ordering is closed.";
+  const de = until ? `Die Bestellung endet am ${until.de}.` : "Die Bestellung ist geschlossen.";
+  return {
+    en: {
+      subject: "Please check your clothing order",
+      body: `Your organisers made further changes to the deadline or the collection. ${en}`,
+    },
+    de: {
+      subject: "Bitte prüfe deine Bestellung",
+      body: `Dein Orga-Team hat die Frist oder die Kollektion noch einmal geändert. ${de}`,
+    },
+  };
+}

@@ -1,3 +1,4 @@
+import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import type { Db } from "../database/database";
 import { prepared } from "../database/prepared";
 import type { Tables } from "../tables";
@@ -32,4 +33,5 @@ export const roundChangesOf = (db: Db, classId: string) =>
     .selectAll()
     .where("classId", "=", classId)
     .orderBy("id", "desc")
+    .limit(CLOTHING_LIMITS.deadlineChangesShown)
     .execute();

@@ -25,6 +25,11 @@ export async function lock(db: Db, key: string, mode: LockMode = "exclusive"): P
   await db.executeQuery(CompiledQuery.raw(`select ${take}(hashtextextended($1, 0))`, [key]));
 }
 
+export const tracesToErase = new WeakSet<Db>();
+
+/** After this transaction, SQLite empties its write-ahead log, where deleted rows stay readable. */
+export const eraseTraces = (db: Db): void => void tracesToErase.add(db);
+
 // Both databases cap the parameters of one statement.
 const ROWS_PER_STATEMENT = 500;
 

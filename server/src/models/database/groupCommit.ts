@@ -10,7 +10,7 @@ interface Waiting {
  * Runs the writes that arrive together one after another, each in its own savepoint, and syncs the
  * disk once for all of them. No caller hears of its outcome before that commit.
  */
-export function groupCommit(connection: Sqlite.Database) {
+export function groupCommit(connection: Sqlite.Database, afterCommit: () => void) {
   const statement = (text: string) => {
     const prepared = connection.prepare(text);
     return () => void prepared.run();
@@ -48,6 +48,7 @@ export function groupCommit(connection: Sqlite.Database) {
       const answers = [];
       for (const write of group) answers.push(await runOne(write));
       commit();
+      afterCommit();
       for (const answer of answers) answer();
     } catch (error) {
       for (const { reject } of group) reject(error);

@@ -1,7 +1,7 @@
 import Sqlite from "better-sqlite3";
 import { Kysely, SqliteDialect, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
-import type { Database, Db } from "./database";
+import { tracesToErase, type Database, type Db } from "./database";
 import { groupCommit } from "./groupCommit";
 
 const IN_MEMORY = ":memory:";
@@ -53,11 +53,27 @@ function withStatementCache(connection: Sqlite.Database) {
 const queriesOn = (connection: Sqlite.Database): Db =>
   new Kysely({ dialect: new SqliteDialect({ database: withStatementCache(connection) }) });
 
+/** Says whether it could. Waiting for a backup that reads the log would stall every request. */
+function emptyLog(connection: Sqlite.Database): boolean {
+  const patience = connection.pragma("busy_timeout", { simple: true });
+  connection.pragma("busy_timeout = 0");
+  try {
+    return connection.pragma("wal_checkpoint(TRUNCATE)", { simple: true }) === 0;
+  } catch {
+    // Such as on a full disk. The commit stands, and the next one tries again.
+    return false;
+  } finally {
+    connection.pragma(`busy_timeout = ${patience}`);
+  }
+}
+
 export function openSqlite(file = IN_MEMORY): Database {
   const writer = connect(file);
   const reader = file === IN_MEMORY ? writer : connect(file);
   const writeDb = queriesOn(writer);
-  const commit = groupCommit(writer);
+  const commit = groupCommit(writer, () => {
+    if (tracesToErase.has(writeDb) && emptyLog(writer)) tracesToErase.delete(writeDb);
+  });
   return {
     read: queriesOn(reader),
     write: (work) => commit(() => work(writeDb)),

@@ -29,4 +29,5 @@ export const clearContactBy = (db: Db, { classId, userId }: MemberKey) =>
     .set({ contact: "" })
     .where("classId", "=", classId)
     .where("contactBy", "=", userId)
+    .returning("classId")
     .execute();

@@ -5,6 +5,7 @@ export async function createWork(db: Db): Promise<void> {
   await recordTable(db, "outbox")
     .addColumn("kind", "text", required)
     .addColumn("userId", "text", maybeOwnedBy("users"))
+    .addColumn("classId", "text", maybeOwnedBy("classes"))
     .addColumn("target", "text", required)
     .addColumn("payload", "text", required)
     .addColumn("attempts", "integer", required)
@@ -13,6 +14,7 @@ export async function createWork(db: Db): Promise<void> {
     .execute();
   await addIndex(db, "outbox", "kind", "dueAt");
   await addIndex(db, "outbox", "userId");
+  await addIndex(db, "outbox", "classId");
   await addIndex(db, "outbox", "target");
 
   await db.schema
@@ -34,8 +36,10 @@ export async function createWork(db: Db): Promise<void> {
     .createTable("answers")
     .addColumn("userId", "text", ownedBy("users"))
     .addColumn("key", "text", required)
+    // No foreign key, whose index every order would pay for. Rows are found through their users.
+    .addColumn("classId", "text", required)
     .addColumn("requestHash", "text", required)
-    .addColumn("reply", "text", required)
+    .addColumn("reply", "text")
     .addColumn("createdAt", "text", required)
     .addPrimaryKeyConstraint("answers_key", ["userId", "key"])
     .execute();

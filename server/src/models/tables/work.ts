@@ -4,6 +4,7 @@ export interface WorkTables {
     id: string;
     kind: "signIn" | "mail" | "push" | "removeFile";
     userId: string | null;
+    classId: string | null;
     /** The address, push token or file key. */
     target: string;
     payload: string;
@@ -14,5 +15,13 @@ export interface WorkTables {
   timers: { classId: string; kind: string; subjectId: string; dueAt: string };
   rateCounts: { id: string; count: number; resetsAt: string };
   /** The first reply to each Idempotency-Key. */
-  answers: { userId: string; key: string; requestHash: string; reply: string; createdAt: string };
+  answers: {
+    userId: string;
+    key: string;
+    classId: string;
+    requestHash: string;
+    /** Null once what it told of was deleted. */
+    reply: string | null;
+    createdAt: string;
+  };
 }
