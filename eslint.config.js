@@ -48,10 +48,14 @@ export default defineConfig(
   },
   forbid(["{server,client}/src/**"], [], "", ["server/src/standIn/**"]),
   forbid(["common/src/**"], ["node:*", "@yearbook/*"], "common does no I/O and imports no side."),
-  forbid(["server/src/routes/**"], folders("models", "adapters"), "Routes call controllers."),
+  forbid(
+    ["server/src/routes/**"],
+    folders("models", "views", "adapters"),
+    "Routes call controllers.",
+  ),
   forbid(["server/src/controllers/**"], [...folders("routes"), "kysely"], "SQL lives in models."),
   forbid(
-    ["server/src/{models,exports,adapters}/**"],
+    ["server/src/{models,views,exports,imports,adapters}/**"],
     folders("routes", "controllers", "middleware", "jobs"),
     "Controllers call this layer, not the other way round.",
   ),

@@ -43,3 +43,8 @@ test("a closed vote is pending until a motto is decided after it", () => {
   expect(pendingVote({ vote, motto: decided("2027-01-01") })).toBe(vote);
   expect(pendingVote({ vote, motto: decided("2027-03-01") })).toBeNull();
 });
+
+test("an idea is the same with the quotes and dashes of another keyboard", () => {
+  const typed = (text: string) => ({ text, subline: "" });
+  expect(sameWords(typed("That’s „it“ – bye"), typed(`That's "it" - bye`))).toBe(true);
+});

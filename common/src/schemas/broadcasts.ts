@@ -25,9 +25,9 @@ export const broadcastReachSchema = z.object({
   pushRecipients: z.int(),
   leftToday: z.int(),
 });
-export type BroadcastReach = z.infer<typeof broadcastReachSchema>;
 
 export const pushPlatformSchema = z.enum(["ios", "android"]);
+export type PushPlatform = z.infer<typeof pushPlatformSchema>;
 
 const deviceTokenSchema = z
   .string()

@@ -54,7 +54,6 @@ export const albumPhotoSchema = z.object({
 export type AlbumPhoto = z.infer<typeof albumPhotoSchema>;
 
 export const documentSchema = z.object({ id: z.string(), name: z.string(), byteSize: z.int() });
-export type TextDocument = z.infer<typeof documentSchema>;
 
 export const textKindSchema = z.enum(["courseReport", "ownPage"]);
 export type TextKind = z.infer<typeof textKindSchema>;
@@ -77,7 +76,6 @@ export const textSummarySchema = z.object({
   fileName: z.string().nullable(),
   updatedAt: instantSchema,
 });
-export type TextSummary = z.infer<typeof textSummarySchema>;
 
 export const textSchema = textSummarySchema.extend({ body: z.string().nullable() });
 export type TextEntry = z.infer<typeof textSchema>;

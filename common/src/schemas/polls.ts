@@ -64,4 +64,3 @@ const placeSchema = z.object({
 export const pollResultsSchema = z.object({
   questions: z.array(questionSchema.extend({ ranking: z.array(placeSchema) })),
 });
-export type PollResults = z.infer<typeof pollResultsSchema>;

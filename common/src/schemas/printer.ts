@@ -97,4 +97,3 @@ export const ticksSchema = z.object({
     .max(LIMITS.ticksAtOnce),
   handedOut: z.boolean(),
 });
-export type Ticks = z.infer<typeof ticksSchema>;

@@ -3,7 +3,6 @@ import { PROFILE_LIMITS } from "../limits/profiles";
 import { idSchema, instantSchema, line, paragraphs } from "./basics";
 
 export const fieldTypeSchema = z.enum(["short", "long", "choice", "date"]);
-export type FieldType = z.infer<typeof fieldTypeSchema>;
 
 export const fieldSchema = z.object({
   key: z.string(),
@@ -75,7 +74,6 @@ export const profileCardSchema = z.object({
   photoId: z.string().nullable(),
   commentCount: z.int(),
 });
-export type ProfileCard = z.infer<typeof profileCardSchema>;
 
 export const commentInputSchema = z.object({ text: paragraphs(PROFILE_LIMITS.commentLength) });
 

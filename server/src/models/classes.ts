@@ -1,3 +1,4 @@
+import { Refusal } from "@yearbook/common/refusals/refusal";
 import { lock, type Db, type LockMode } from "./database/database";
 import type { Tables } from "./tables";
 
@@ -7,7 +8,11 @@ export type ClassRow = Tables["classes"];
 export const lockClass = (db: Db, id: string, mode?: LockMode) => lock(db, `class ${id}`, mode);
 
 export const classById = (db: Db, id: string) =>
-  db.selectFrom("classes").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
+  db
+    .selectFrom("classes")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => new Refusal("not_a_member"));
 
 export const classByInviteCode = (db: Db, inviteCode: string) =>
   db.selectFrom("classes").selectAll().where("inviteCode", "=", inviteCode).executeTakeFirst();

@@ -1,7 +1,6 @@
-import { compareNames } from "@yearbook/common/rules/names";
 import type { Answers } from "@yearbook/common/schemas/profiles";
 import type { Db } from "./database/database";
-import type { MemberKey, MemberRow } from "./members";
+import type { MemberKey } from "./members";
 import type { Tables } from "./tables";
 
 export type ProfileRow = Omit<Tables["profiles"], "answers"> & { answers: Answers };
@@ -42,20 +41,6 @@ export const profileCardsOf = (db: Db, classId: string) =>
         .as("commentCount"),
     ])
     .execute();
-
-/** Pairs profiles with their owners, by surname. Those of removed members drop out. */
-export function withOwners<Profile extends { userId: string }>(
-  profiles: readonly Profile[],
-  members: readonly MemberRow[],
-) {
-  const byOwner = new Map(profiles.map((profile) => [profile.userId, profile]));
-  return members
-    .flatMap((owner) => {
-      const profile = !owner.removed && byOwner.get(owner.userId);
-      return profile ? [{ ...profile, owner }] : [];
-    })
-    .sort((a, b) => compareNames(a.owner, b.owner));
-}
 
 export function saveProfile(db: Db, profile: ProfileRow) {
   const row = { ...profile, answers: JSON.stringify(profile.answers) };

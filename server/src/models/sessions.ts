@@ -1,5 +1,5 @@
+import type { PushPlatform } from "@yearbook/common/schemas/broadcasts";
 import type { Insertable } from "kysely";
-import type { PushPlatform } from "../adapters/push/pusher";
 import { lock, type Db } from "./database/database";
 import { prepared } from "./database/prepared";
 import type { Tables } from "./tables";

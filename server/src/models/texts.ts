@@ -21,15 +21,6 @@ export const wholeTextsOf = (db: Db, classId: string) =>
 export const textById = (db: Db, id: string) =>
   summaries(db).select("body").where("texts.id", "=", id).executeTakeFirst();
 
-export async function countTexts(db: Db, classId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom("texts")
-    .select(({ fn }) => fn.countAll<number>().as("count"))
-    .where("classId", "=", classId)
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
 export const insertText = (db: Db, row: TextRow) => db.insertInto("texts").values(row).execute();
 
 export const changeText = (db: Db, id: string, change: Partial<TextRow>) =>

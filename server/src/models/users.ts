@@ -1,10 +1,16 @@
+import { Refusal } from "@yearbook/common/refusals/refusal";
 import type { Db } from "./database/database";
 import type { Tables } from "./tables";
 
 export type UserRow = Tables["users"];
 
+/** A read holds no lock, so the account may have gone since access was checked. */
 export const userById = (db: Db, id: string) =>
-  db.selectFrom("users").selectAll().where("id", "=", id).executeTakeFirstOrThrow();
+  db
+    .selectFrom("users")
+    .selectAll()
+    .where("id", "=", id)
+    .executeTakeFirstOrThrow(() => new Refusal("not_signed_in"));
 
 export const userByEmail = (db: Db, email: string) =>
   db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();

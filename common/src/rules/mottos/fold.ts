@@ -15,6 +15,17 @@ export const foldWords = (text: string): string =>
 /** What searching and comparing see: "Über Lebende", "ueberlebende" and "uberlebende" are one. */
 export const foldText = (text: string): string => foldWords(text).replaceAll(" ", "");
 
-/** Equal for the same text in another case or spacing. Unlike folding, it keeps "schön" from "schon". */
+/**
+ * Equal for the same text in another case or spacing, or with the quotes and dashes that a phone's
+ * keyboard puts in. Unlike folding, it keeps "schön" from "schon".
+ */
 export const sameTextKey = (text: string): string =>
-  text.normalize("NFKC").toUpperCase().toLowerCase().replaceAll("ß", "ss").replace(/\s+/g, "");
+  text
+    .normalize("NFKC")
+    .toUpperCase()
+    .toLowerCase()
+    .replaceAll("ß", "ss")
+    .replace(/[‘’‚`]/g, "'")
+    .replace(/[“”„]/g, '"')
+    .replace(/[\u2010-\u2015]/g, "-")
+    .replace(/\s+/g, "");

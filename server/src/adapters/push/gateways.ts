@@ -1,5 +1,6 @@
+import type { PushPlatform } from "@yearbook/common/schemas/broadcasts";
 import type { Environment } from "../../config/settings";
-import type { Gateway, Pusher, PushPlatform } from "./pusher";
+import type { Gateway, Pusher } from "./pusher";
 import { readPushSettings } from "./settings";
 import { shortened } from "./shorten";
 

@@ -1,4 +1,4 @@
-export type PushPlatform = "ios" | "android";
+import type { PushPlatform } from "@yearbook/common/schemas/broadcasts";
 
 export interface Push {
   platform: PushPlatform;

@@ -1,5 +1,5 @@
 import type * as api from "@yearbook/common/endpoints/broadcasts";
-import type { PushPlatform } from "../../adapters/push/pusher";
+import type { PushPlatform } from "@yearbook/common/schemas/broadcasts";
 import { givePushToken } from "../../models/sessions";
 import { found, type Controller } from "../call";
 

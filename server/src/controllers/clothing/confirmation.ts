@@ -1,9 +1,9 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
+import { variantOf } from "@yearbook/common/rules/printer/grids";
 import { MINUTE, later } from "@yearbook/common/rules/timeZones";
 import { confirmationMail, type OrderLine } from "../../data/mail/orders";
-import { orderedPiecesOf } from "../../models/clothing/activeOrders";
-import { variantKey } from "../../models/clothing/counts";
 import { postponeTimer, type Timer } from "../../models/timers";
+import { orderedPiecesOf } from "../../views/activeOrders";
 import type { Context, MemberContext } from "../call";
 import { notify } from "../notify";
 import { openDeadline } from "./openDeadline";
@@ -29,9 +29,9 @@ export async function sendConfirmation(context: Context, { classId, subjectId }:
   const lines = new Map<string, OrderLine>();
   for (const order of await orderedPiecesOf(context.db, classId, subjectId)) {
     const { item, size, colour } = order;
-    const quantity = order.quantity + (lines.get(variantKey(order))?.quantity ?? 0);
+    const quantity = order.quantity + (lines.get(variantOf(order))?.quantity ?? 0);
     const what = `${item.name}, ${size.name}, ${colour.name}`;
-    lines.set(variantKey(order), { what, quantity, priceCents: item.priceCents });
+    lines.set(variantOf(order), { what, quantity, priceCents: item.priceCents });
   }
   const wordings = confirmationMail([...lines.values()], await openDeadline(context, classId));
   await notify(context, { classId, to: [subjectId], page: "clothing", wordings, mailOnly: true });

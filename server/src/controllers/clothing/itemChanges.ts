@@ -1,5 +1,6 @@
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { optionById } from "@yearbook/common/rules/clothing/options";
+import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { itemChangeMail } from "../../data/mail/orders";
 import type { Item } from "../../models/clothing/items";
 import type { usesOfItem } from "../../models/clothing/orders";
@@ -21,7 +22,7 @@ export const membersAmong = (orders: { userId: string | null }[]) => [
 export function requireUsedOptionsKept(before: Item, after: Item, uses: Use[]): void {
   for (const { id, name } of allOptions(before)) {
     if (optionById(after, id)) continue;
-    const count = usesOfOption(uses, id).reduce((sum, { orders }) => sum + orders, 0);
+    const count = sumOf(usesOfOption(uses, id), ({ orders }) => orders);
     if (count > 0) throw new Refusal("option_in_use", { name, count });
   }
 }

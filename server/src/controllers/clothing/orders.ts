@@ -4,7 +4,6 @@ import { requireOpen } from "@yearbook/common/rules/clothing/deadline";
 import { optionById, requireOption } from "@yearbook/common/rules/clothing/options";
 import type { OrderChoice } from "@yearbook/common/schemas/orders";
 import { newId } from "../../adapters/secrets";
-import { activeOrdersOf } from "../../models/clothing/activeOrders";
 import { offerOf, type Item } from "../../models/clothing/items";
 import {
   insertOrder,
@@ -13,6 +12,7 @@ import {
   replaceOrder,
   type OrderRow,
 } from "../../models/clothing/orders";
+import { activeOrdersOf } from "../../views/activeOrders";
 import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
 import { confirmSoon } from "./confirmation";
 import { ownerOfNewOrder } from "./owners";

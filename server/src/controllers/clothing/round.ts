@@ -2,6 +2,7 @@ import type * as api from "@yearbook/common/endpoints/clothing";
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { kindOfChange, requireOpen, roundState } from "@yearbook/common/rules/clothing/deadline";
+import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { HOUR, later } from "@yearbook/common/rules/timeZones";
 import type { Round } from "@yearbook/common/schemas/clothing";
 import { newId } from "../../adapters/secrets";
@@ -81,7 +82,7 @@ export const listRoundChanges: Controller<typeof api.listRoundChanges> = async (
 
 export async function tellOfClosing(context: Context, { classId }: Timer): Promise<void> {
   const counts = await countsOf(context.db, { classId });
-  const pieces = counts.reduce((sum, { quantity }) => sum + quantity, 0);
+  const pieces = sumOf(counts, ({ quantity }) => quantity);
   const roster = await rosterOf(context.db, classId);
   const wordings = closedMail(pieces, roster.filter(({ state }) => state === "noAnswer").length);
   await tellOfChange(context, { classId, to: "organisers", page: "orderOverview", wordings });

@@ -1,8 +1,8 @@
 import type * as api from "@yearbook/common/endpoints/printer";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { parcelsOf } from "../../exports/printer/snapshot";
-import { activeOrdersOf } from "../../models/clothing/activeOrders";
 import * as handOuts from "../../models/exports/handOuts";
+import { activeOrdersOf } from "../../views/activeOrders";
 import type { Controller } from "../call";
 
 export const listHandOuts: Controller<typeof api.listHandOuts> = async ({ db, classId }) => {

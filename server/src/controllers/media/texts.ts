@@ -3,11 +3,11 @@ import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { newId } from "../../adapters/secrets";
 import { eraseAnswersHolding } from "../../models/answers";
+import { countRecords } from "../../models/classes";
 import { documentById } from "../../models/documents";
 import { nameLookup } from "../../models/members";
 import {
   changeText,
-  countTexts,
   deleteTextRow,
   insertText,
   textById,
@@ -46,7 +46,8 @@ export const createText: Controller<typeof api.createText> = async (call) => {
   const { db, classId, userId, now } = call;
   const { title, kind, body, fileId = null } = call.body;
   const limit = MEDIA_LIMITS.textsPerClass;
-  if ((await countTexts(db, classId)) >= limit) throw new Refusal("too_many_texts", { limit });
+  if ((await countRecords(db, "texts", classId)) >= limit)
+    throw new Refusal("too_many_texts", { limit });
   const text = { id: newId(), title, kind, body: body || null, fileId };
   await requireContent(call, text);
   await insertText(db, { ...text, classId, authorId: userId, updatedAt: now });

@@ -3,13 +3,9 @@ import { answersTo } from "@yearbook/common/rules/profileAnswers";
 import { eraseAnswersHolding } from "../../models/answers";
 import { activeMembersOf, nameLookup } from "../../models/members";
 import { photosIn } from "../../models/photos";
-import {
-  deleteProfileRow,
-  profileCardsOf,
-  withOwners,
-  type ProfileRow,
-} from "../../models/profiles";
+import { deleteProfileRow, profileCardsOf, type ProfileRow } from "../../models/profiles";
 import { templateOf } from "../../models/profileTemplates";
+import { withOwners } from "../../views/profileOwners";
 import { requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
 import { erasePhotos } from "../media/storage";
 import { visibleProfile } from "./visibility";

@@ -1,4 +1,5 @@
 import { formatEuros } from "@yearbook/common/rules/money";
+import { sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { Wordings } from "./frame";
 import { spellDeadline, type Deadline } from "./round";
@@ -12,7 +13,7 @@ export interface OrderLine {
 
 function listLines(lines: OrderLine[], language: Language, sumLabel: string): string {
   const euros = (cents: number) => formatEuros(cents, language);
-  const sum = lines.reduce((cents, line) => cents + line.quantity * line.priceCents, 0);
+  const sum = sumOf(lines, (line) => line.quantity * line.priceCents);
   const rows = lines.map(
     ({ what, quantity, priceCents }) => `${quantity} × ${what}: ${euros(quantity * priceCents)}`,
   );

@@ -1,6 +1,7 @@
 import { commentsWhere } from "../../models/comments";
 import { membersOf, nameLookup } from "../../models/members";
-import { profileCardsOf, withOwners } from "../../models/profiles";
+import { profileCardsOf } from "../../models/profiles";
+import { withOwners } from "../../views/profileOwners";
 import type { Exporter } from "../exporter";
 
 const COLUMNS = {

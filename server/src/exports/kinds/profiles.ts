@@ -1,8 +1,9 @@
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { answerInWords } from "@yearbook/common/rules/profileAnswers";
 import { membersOf } from "../../models/members";
-import { submittedProfilesOf, withOwners } from "../../models/profiles";
+import { submittedProfilesOf } from "../../models/profiles";
 import { templateOf } from "../../models/profileTemplates";
+import { withOwners } from "../../views/profileOwners";
 import type { Exporter } from "../exporter";
 import { addPhoto, photoLookup } from "../photos";
 

@@ -1,7 +1,7 @@
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { statusAt } from "@yearbook/common/rules/polls";
 import { rankingPollsOf } from "../../models/polls";
-import { rankingsOf } from "../../models/rankings";
+import { rankingsOf } from "../../views/rankings";
 import type { Exporter } from "../exporter";
 
 const COLUMNS = {

@@ -1,4 +1,4 @@
-import type { ActiveOrder } from "../../models/clothing/activeOrders";
+import type { ActiveOrder } from "../../views/activeOrders";
 import type { Table } from "../table";
 import type { PrintJob } from "./job";
 import { valueOf } from "./snapshot";

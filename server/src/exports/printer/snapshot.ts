@@ -3,11 +3,11 @@ import type { Grid, PrinterDetails } from "@yearbook/common/schemas/printer";
 import { digest } from "../../adapters/secrets";
 import { classById, type ClassRow } from "../../models/classes";
 import { classMotto } from "../../models/classMotto";
-import { activeOrdersOf, type ActiveOrder, type Owner } from "../../models/clothing/activeOrders";
 import { itemsOf } from "../../models/clothing/items";
 import { rosterOf } from "../../models/clothing/roster";
 import type { Db } from "../../models/database/database";
 import { printerDetailsOf } from "../../models/exports/printerDetails";
+import { activeOrdersOf, type ActiveOrder, type Owner } from "../../views/activeOrders";
 
 export interface Parcel {
   owner: Owner;

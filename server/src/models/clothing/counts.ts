@@ -1,3 +1,4 @@
+import { variantOf } from "@yearbook/common/rules/printer/grids";
 import { sql } from "kysely";
 import { isPostgres, type Db } from "../database/database";
 import { prepared } from "../database/prepared";
@@ -21,13 +22,10 @@ const addToStripe = prepared(
       ),
 );
 
-export const variantKey = ({ itemId, sizeId, colourId }: Omit<Count, "quantity">) =>
-  `${itemId} ${sizeId} ${colourId}`;
-
 /** Takes its rows in one fixed order, so that two opposite edits cannot deadlock. */
 export async function addToCounts(db: Db, changes: Count[]): Promise<void> {
   const stripe = isPostgres(db) ? Math.floor(Math.random() * STRIPES) : 0;
-  const inOrder = changes.toSorted((a, b) => (variantKey(a) < variantKey(b) ? -1 : 1));
+  const inOrder = changes.toSorted((a, b) => (variantOf(a) < variantOf(b) ? -1 : 1));
   for (const change of inOrder) await addToStripe(db, { ...change, stripe });
 }
 

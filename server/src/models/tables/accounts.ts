@@ -1,6 +1,6 @@
 import type { Role } from "@yearbook/common/schemas/accounts";
 import type { Language } from "@yearbook/common/schemas/basics";
-import type { PushPlatform } from "../../adapters/push/pusher";
+import type { PushPlatform } from "@yearbook/common/schemas/broadcasts";
 
 export interface AccountsTables {
   users: {

@@ -1,10 +1,10 @@
 import { compareNames, fullName } from "@yearbook/common/rules/names";
 import type { ItemOption } from "@yearbook/common/schemas/clothing";
-import type { Db } from "../database/database";
-import { membersOf } from "../members";
-import { guestsOf } from "./guests";
-import { itemsOf, type Item } from "./items";
-import { activeOrderRows, type OrderRow } from "./orders";
+import type { Db } from "../models/database/database";
+import { membersOf } from "../models/members";
+import { guestsOf } from "../models/clothing/guests";
+import { itemsOf, type Item } from "../models/clothing/items";
+import { activeOrderRows, type OrderRow } from "../models/clothing/orders";
 
 /** Whom an order is for. */
 export interface Owner {

@@ -1,9 +1,9 @@
 import { compareNames } from "@yearbook/common/rules/names";
 import { ranked } from "@yearbook/common/rules/polls";
-import type { Db } from "./database/database";
-import { activeMembersOf } from "./members";
-import { questionsOf, type PollRow } from "./polls";
-import { voteCounts } from "./votes";
+import type { Db } from "../models/database/database";
+import { activeMembersOf } from "../models/members";
+import { questionsOf, type PollRow } from "../models/polls";
+import { voteCounts } from "../models/votes";
 
 /** Each question of these closed polls with its ranking. A nominee who has left drops out. */
 export async function rankingsOf(db: Db, classId: string, polls: readonly PollRow[]) {
