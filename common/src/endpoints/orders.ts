@@ -42,7 +42,7 @@ export const getOrder = endpoint({
 export const updateOrder = endpoint({
   method: "PATCH",
   path: "/orders/:id",
-  summary: "Change an order while ordering is open",
+  summary: "Change an order while ordering is open. The status `cancelled` only cancels it",
   access: "member",
   body: orderChangeSchema,
   output: orderSchema,

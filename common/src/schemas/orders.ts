@@ -24,7 +24,12 @@ export const newOrderSchema = orderChoiceSchema
   .extend({ userId: idSchema.optional(), guest: guestSchema.optional() })
   .refine(({ userId, guest }) => !(userId && guest), "give userId or guest, not both");
 
-export const orderChangeSchema = orderChoiceSchema.partial().extend({ version: seenVersionSchema });
+const orderStatusSchema = z.enum(["active", "cancelled"]);
+
+export const orderChangeSchema = orderChoiceSchema
+  .extend({ status: orderStatusSchema })
+  .partial()
+  .extend({ version: seenVersionSchema });
 
 export const orderSchema = z.object({
   id: z.string(),
@@ -38,7 +43,7 @@ export const orderSchema = z.object({
   sizeId: z.string(),
   colourId: z.string(),
   quantity: z.int(),
-  status: z.enum(["active", "cancelled"]),
+  status: orderStatusSchema,
   /** The price when the order was last saved. What counts is the item's price now. */
   orderedPriceCents: z.int(),
   version: z.int(),

@@ -125,6 +125,9 @@ test("clothing, from the item to the export", async () => {
   await student.refused(403, "GET", `/orders/${other.id}`);
   await organiser.ok("DELETE", `/orders/${other.id}`);
   expect((await organiser.ok("GET", `/orders/${other.id}`)).status).toBe("cancelled");
+  const third = await student.ok("POST", `${CLASS}/orders`, choice);
+  const cancelled = { status: "cancelled" };
+  expect(await student.ok("PATCH", `/orders/${third.id}`, cancelled)).toMatchObject(cancelled);
   const once = ["POST", `${CLASS}/orders`, choice, { "idempotency-key": "tap" }] as const;
   const order = await student.ok(...once);
   await student.refused(400, "PATCH", `/orders/${order.id}`, { quantity: 11 });

@@ -60,6 +60,12 @@ export const placeOrder: Controller<typeof api.placeOrder> = async (call) => {
   return { ...order, ...names };
 };
 
+function withNames(order: OrderRow, item: Item) {
+  // A cancelled order does not keep its size or colour from being removed.
+  const nameOf = (optionId: string) => optionById(item, optionId)?.option.name ?? "";
+  return { ...order, size: nameOf(order.sizeId), colour: nameOf(order.colourId) };
+}
+
 async function orderToChange(call: MemberContext, id: string) {
   const order = found(await lockedOrder(call.db, id));
   requireAuthorOrOrganiser(call, order.userId);
@@ -90,9 +96,11 @@ export const updateOrder: Controller<typeof api.updateOrder> = async (call) => {
   const { body, params } = call;
   const { order, item } = await orderToChange(call, params.id);
   if (order.status === "cancelled") throw new Refusal("order_cancelled");
-  const nameOf = (optionId: string) => found(optionById(item, optionId)).option.name;
-  const { quantity } = order;
-  const choice = { size: nameOf(order.sizeId), colour: nameOf(order.colourId), quantity, ...body };
+  if (body.status === "cancelled") {
+    return withNames(await saveChange(call, order, body.version, { status: "cancelled" }), item);
+  }
+  const { size, colour, quantity } = withNames(order, item);
+  const choice = { size, colour, quantity, ...body };
   const { names, columns } =
     body.itemId && body.itemId !== item.id
       ? checkChoice(await itemOnOffer(call, body.itemId), choice, 0)
@@ -110,9 +118,7 @@ export const getOrder: Controller<typeof api.getOrder> = async (call) => {
   const order = found((await orderById(call.db, call.params))[0]);
   requireAuthorOrOrganiser(call, order.userId);
   const { item } = found(await offerOf(call.db, call.classId, order.itemId));
-  // A cancelled order does not keep its size or colour from being removed.
-  const nameOf = (optionId: string) => optionById(item, optionId)?.option.name ?? "";
-  return { ...order, size: nameOf(order.sizeId), colour: nameOf(order.colourId) };
+  return withNames(order, item);
 };
 
 export const listOrders: Controller<typeof api.listOrders> = async (call) => {
