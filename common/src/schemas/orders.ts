@@ -62,8 +62,6 @@ export const totalSchema = orderSchema.pick({
   itemId: true,
   size: true,
   colour: true,
-  sizeId: true,
-  colourId: true,
   quantity: true,
 });
 export type OrderTotal = z.infer<typeof totalSchema>;

@@ -1,4 +1,5 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
+import { z } from "zod";
 import type { Download, Services, MemberContext } from "../controllers/call";
 import type { Db } from "../models/database/database";
 import type { Route } from "../routes/route";
@@ -16,8 +17,8 @@ export function serveRoute(app: FastifyInstance, services: Services, route: Rout
   const controller = route.controller as (call: object) => Promise<unknown>;
 
   // Parsing drops every field that the schema does not name, so no stored column leaks.
-  const encode = (result: unknown) =>
-    endpoint.output ? JSON.stringify(endpoint.output.parse(result)) : "";
+  const output = endpoint.output && z.compile(endpoint.output);
+  const encode = (result: unknown) => (output ? JSON.stringify(output.parse(result)) : "");
 
   async function admit(request: FastifyRequest, claim: Claim, db: Db, writes: boolean) {
     const caller = await authorise(services, db, route, claim, writes);

@@ -1,4 +1,6 @@
 import { variantOf } from "@yearbook/common/rules/printer/grids";
+import type { ItemOption } from "@yearbook/common/schemas/clothing";
+import type { OrderTotal } from "@yearbook/common/schemas/orders";
 import { sql } from "kysely";
 import { isPostgres, type Db } from "../database/database";
 import { prepared } from "../database/prepared";
@@ -64,3 +66,44 @@ export const countsOf = prepared((db, { classId }: { classId: string }) =>
     .groupBy(["itemId", "sizeId", "colourId"])
     .having(sql`sum(quantity)`, ">", 0),
 );
+
+const itemsWithCounts = prepared((db, { classId }: { classId: string }) =>
+  db
+    .selectFrom("clothingItems")
+    .select(({ selectFrom }) => [
+      "id",
+      "sizeOptions",
+      "colourOptions",
+      // One text per item crosses from the database several times faster than a row per count.
+      selectFrom("orderCounts")
+        .select(
+          sql<string>`string_agg("sizeId" || ' ' || "colourId" || ',' || quantity, ',')`.as("all"),
+        )
+        .whereRef("itemId", "=", "clothingItems.id")
+        .as("counts"),
+    ])
+    .where("classId", "=", classId)
+    .orderBy("position"),
+);
+
+/** In the collection's order: by item, then size, then colour. */
+export async function totalsOf(db: Db, classId: string): Promise<OrderTotal[]> {
+  const totals: OrderTotal[] = [];
+  for (const item of await itemsWithCounts(db, { classId })) {
+    const quantities = new Map<string, number>();
+    const cells = item.counts?.split(",") ?? [];
+    for (let at = 0; at < cells.length; at += 2) {
+      const variant = cells[at]!;
+      quantities.set(variant, (quantities.get(variant) ?? 0) + Number(cells[at + 1]));
+    }
+    const colours = JSON.parse(item.colourOptions) as ItemOption[];
+    for (const size of JSON.parse(item.sizeOptions) as ItemOption[]) {
+      for (const colour of colours) {
+        const quantity = quantities.get(`${size.id} ${colour.id}`);
+        if (quantity)
+          totals.push({ itemId: item.id, size: size.name, colour: colour.name, quantity });
+      }
+    }
+  }
+  return totals;
+}
