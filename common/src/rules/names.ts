@@ -36,6 +36,6 @@ export function numberNamesakes<Person extends PersonName>(
     const key = fullName(person).toLowerCase();
     const namesakeNumber = key ? (seen.get(key) ?? 0) + 1 : 1;
     seen.set(key, namesakeNumber);
-    return { ...person, namesakeNumber };
+    return { namesakeNumber, ...person };
   });
 }

@@ -15,7 +15,7 @@ export function ranked<Entry extends { count: number }>(
   let rank = 0;
   return sorted.map((entry, index) => {
     if (entry.count !== sorted[index - 1]?.count) rank = index + 1;
-    return { ...entry, rank };
+    return { rank, ...entry };
   });
 }
 

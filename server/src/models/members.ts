@@ -1,5 +1,5 @@
 import { fullName, numberNamesakes, withNamesakeNumber } from "@yearbook/common/rules/names";
-import type { Insertable } from "kysely";
+import { sql, type Insertable } from "kysely";
 import type { Db } from "./database/database";
 import { prepared } from "./database/prepared";
 import type { Tables } from "./tables";
@@ -17,29 +17,34 @@ export const membershipOf = prepared((db, { classId, userId }: MemberKey) =>
     .where("classId", "=", classId),
 );
 
-const memberRows = prepared((db, { classId }: { classId: string }) =>
+const inOrderOfJoining = (db: Db, classId: string) =>
   db
     .selectFrom("memberships")
     .innerJoin("users", "users.id", "memberships.userId")
     .select(({ fn }) => [
       "userId",
-      "classId",
-      "role",
-      "removed",
-      "joinedAt",
       fn.coalesce("memberships.firstName", "users.firstName").as("firstName"),
       fn.coalesce("memberships.surname", "users.surname").as("surname"),
     ])
     .where("classId", "=", classId)
     .orderBy("joinedAt")
-    .orderBy("memberships.id"),
+    .orderBy("memberships.id");
+
+const memberRows = prepared((db, { classId }: { classId: string }) =>
+  inOrderOfJoining(db, classId).select(["role", "removed", "joinedAt"]),
 );
 
 /** Everyone who joined, removed members included, in the order of joining. */
 export async function membersOf(db: Db, classId: string) {
   return numberNamesakes(await memberRows(db, { classId })).map((row) => ({
-    ...row,
+    classId,
+    userId: row.userId,
+    role: row.role,
     removed: row.removed === 1,
+    joinedAt: row.joinedAt,
+    firstName: row.firstName,
+    surname: row.surname,
+    namesakeNumber: row.namesakeNumber,
     displayName: fullName(row),
     distinctName: withNamesakeNumber(fullName(row), row.namesakeNumber),
   }));
@@ -50,11 +55,37 @@ export type MemberRow = Awaited<ReturnType<typeof membersOf>>[number];
 export const activeMembersOf = async (db: Db, classId: string) =>
   (await membersOf(db, classId)).filter((member) => !member.removed);
 
+const nameRows = prepared((db, { classId }: { classId: string }) => inOrderOfJoining(db, classId));
+
+function lookupAmong(rows: Awaited<ReturnType<typeof nameRows>>) {
+  const people = new Map(numberNamesakes(rows).map((row) => [row.userId, row]));
+  return (userId: string | null): string | null => {
+    const person = people.get(userId ?? "");
+    return person ? withNamesakeNumber(fullName(person), person.namesakeNumber) : null;
+  };
+}
+
 /** Looks up the name to show for an author; null for one whose account is gone. */
-export async function nameLookup(db: Db, classId: string) {
-  const members = await membersOf(db, classId);
-  const names = new Map(members.map((member) => [member.userId, member.distinctName]));
-  return (userId: string | null): string | null => (userId ? (names.get(userId) ?? null) : null);
+export const nameLookup = async (db: Db, classId: string) =>
+  lookupAmong(await nameRows(db, { classId }));
+
+const ownNameRow = prepared((db, { classId, userId }: MemberKey) =>
+  inOrderOfJoining(db, classId).where("userId", "=", userId),
+);
+
+const nameRowsLike = prepared((db, { classId, pattern }: { classId: string; pattern: string }) =>
+  inOrderOfJoining(db, classId).where(
+    sql<boolean>`lower(coalesce(memberships."firstName", users."firstName") || coalesce(memberships.surname, users.surname)) like ${pattern}`,
+  ),
+);
+
+/** `nameLookup` for a single author. It fetches only the members who may be their namesakes. */
+export async function shownName(db: Db, classId: string, userId: string | null) {
+  const [own] = userId ? await ownNameRow(db, { classId, userId }) : [];
+  if (!own) return null;
+  // SQLite knows the letter case of ASCII alone.
+  const pattern = ` ${fullName(own)} `.replace(/[^a-zA-Z]+/g, "%").toLowerCase();
+  return lookupAmong(await nameRowsLike(db, { classId, pattern }))(userId);
 }
 
 /** The active members; with `among`, only those of these people. */

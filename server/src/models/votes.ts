@@ -1,5 +1,5 @@
+import { randomBytes } from "node:crypto";
 import { sql } from "kysely";
-import { randomToken } from "../adapters/secrets";
 import { inSlices, isPostgres, lock, type Db } from "./database/database";
 import { prepared } from "./database/prepared";
 import type { Tables } from "./tables";
@@ -66,17 +66,23 @@ export async function hasVotes(db: Db, pollId: string): Promise<boolean> {
 const HASH_BYTES = 32;
 
 /** Sorting by a fresh random key is a fair shuffle. */
-const shuffled = <Row>(rows: readonly Row[]) =>
-  rows
-    .map((row) => ({ row, key: randomToken(HASH_BYTES) }))
-    .sort((a, b) => (a.key < b.key ? -1 : 1));
+function shuffled<Row>(rows: readonly Row[]) {
+  const random = randomBytes(rows.length * HASH_BYTES);
+  const keyAt = (at: number) =>
+    random.toString("base64url", at * HASH_BYTES, (at + 1) * HASH_BYTES);
+  return rows.map((row, at) => ({ row, key: keyAt(at) })).sort((a, b) => (a.key < b.key ? -1 : 1));
+}
 
 /**
  * Writes a poll's votes and receipts anew, so that neither row order nor transaction ids pair them.
  * Each vote gets its own random hash: a whole ballot could give its voter away.
  */
 export async function scramble(db: Db, pollId: string): Promise<void> {
-  const votes = await db.deleteFrom("votes").where("pollId", "=", pollId).returningAll().execute();
+  const votes = await db
+    .deleteFrom("votes")
+    .where("pollId", "=", pollId)
+    .returning(["questionId", "choiceId"])
+    .execute();
   const receipts = await db
     .deleteFrom("voterReceipts")
     .where("pollId", "=", pollId)
@@ -84,7 +90,7 @@ export async function scramble(db: Db, pollId: string): Promise<void> {
     .execute();
   await insertVotes(
     db,
-    shuffled(votes).map(({ row, key }) => ({ ...row, voterHash: key })),
+    shuffled(votes).map(({ row, key }) => ({ pollId, voterHash: key, ...row })),
   );
   await inSlices(shuffled(receipts), (slice) =>
     db

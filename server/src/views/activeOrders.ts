@@ -54,7 +54,7 @@ export async function orderedPiecesOf(db: Db, classId: string, userId?: string) 
     const size = item?.sizeOptions.find(({ id }) => id === row.sizeId);
     const colour = item?.colourOptions.find(({ id }) => id === row.colourId);
     // Outside a transaction, an order may have gone between the queries.
-    return item && size && colour ? [{ ...row, item, size, colour }] : [];
+    return item && size && colour ? [Object.assign(row, { item, size, colour })] : [];
   });
 }
 

@@ -17,7 +17,8 @@ export async function rankingsOf(db: Db, classId: string, polls: readonly PollRo
   const pollIds = polls.map(({ id }) => id);
   for (const { questionId, choiceId, count } of await voteCounts(db, pollIds)) {
     const nominee = nominees.get(choiceId);
-    if (nominee) tallies.get(questionId)?.push({ ...nominee, count });
+    if (nominee)
+      tallies.get(questionId)?.push({ member: nominee.member, order: nominee.order, count });
   }
   return questions.map((question) => ({
     ...question,

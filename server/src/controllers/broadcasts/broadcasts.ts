@@ -13,7 +13,7 @@ import {
   latestSendTimes,
 } from "../../models/broadcasts";
 import { classById } from "../../models/classes";
-import { nameLookup } from "../../models/members";
+import { nameLookup, shownName } from "../../models/members";
 import { recipientRows } from "../../models/recipients";
 import { found, type Controller, type MemberContext } from "../call";
 import { notify } from "../notify";
@@ -45,7 +45,7 @@ export const sendBroadcast: Controller<typeof api.sendBroadcast> = async (call) 
   const recipients = await notify(call, { classId, to: "everyone", page: "broadcasts", wordings });
   const broadcast = { id: newId(), classId, senderId, ...words, sentAt: now, recipients };
   await insertBroadcast(db, { ...broadcast, deleted: 0 });
-  return { ...broadcast, senderName: (await nameLookup(db, classId))(senderId) };
+  return { ...broadcast, senderName: await shownName(db, classId, senderId) };
 };
 
 export const listBroadcasts: Controller<typeof api.listBroadcasts> = async (call) => {
@@ -60,7 +60,7 @@ export const getBroadcast: Controller<typeof api.getBroadcast> = async ({
   params,
 }) => {
   const row = found(await broadcastById(db, params.id));
-  return { ...row, senderName: (await nameLookup(db, classId))(row.senderId) };
+  return { ...row, senderName: await shownName(db, classId, row.senderId) };
 };
 
 export const getBroadcastReach: Controller<typeof api.getBroadcastReach> = async (call) => {

@@ -125,11 +125,13 @@ export const listOrders: Controller<typeof api.listOrders> = async (call) => {
   const everyones = call.role === "organiser" && call.query.whose !== "mine";
   const orders = await activeOrdersOf(call.db, call.classId, everyones ? undefined : call.userId);
   return {
-    items: orders.map((order) => ({
-      ...order,
-      size: order.size.name,
-      colour: order.colour.name,
-      ownerName: order.owner.distinctName,
-    })),
+    items: orders.map((order) => {
+      const { size, colour, owner } = order;
+      return Object.assign(order, {
+        size: size.name,
+        colour: colour.name,
+        ownerName: owner.distinctName,
+      });
+    }),
   };
 };

@@ -8,8 +8,8 @@ import type { Controller } from "../call";
 export const listHandOuts: Controller<typeof api.listHandOuts> = async ({ db, classId }) => {
   const given = await handOuts.handedOutVersions(db, classId);
   const items = parcelsOf(await activeOrdersOf(db, classId)).map(({ owner, orders, sumCents }) => ({
-    ...owner,
     sumCents,
+    ...owner,
     orders: orders.map(({ id, version, item, size, colour, quantity }) => ({
       id,
       version,

@@ -13,12 +13,15 @@ import type { Context, SlowController } from "../call";
 import { gatherBundle, gatherContent, streamBundle } from "./bundle";
 import { requireClosed } from "./lists";
 
+const KINDS_WITH_UPLOADS = ["profiles", "texts", "albums"];
+
 /** Refuses whatever the download would, because a browser shows no reason for a failed one. */
 export const createExportLink: SlowController<typeof api.createExportLink> = async (call) => {
   const { classId, sessionId, language } = call;
   const kinds = [...new Set(call.body.kinds)];
   if (kinds.includes("orders")) await requireClosed(call);
-  const { uploads, fileName } = await gatherContent(call, kinds);
+  const withUploads = kinds.filter((kind) => KINDS_WITH_UPLOADS.includes(kind));
+  const { uploads, fileName } = await gatherContent(call, withUploads);
   const secret = randomToken(32);
   await call.write(({ db, now }) => {
     const expiresAt = later(now, EXPORT_LIMITS.linkSeconds * 1000);

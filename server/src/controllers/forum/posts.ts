@@ -2,7 +2,7 @@ import type * as api from "@yearbook/common/endpoints/forum";
 import { postSchema, type Post } from "@yearbook/common/schemas/forum";
 import { newId } from "../../adapters/secrets";
 import { reviseAnswer } from "../../models/answers";
-import { nameLookup } from "../../models/members";
+import { nameLookup, shownName } from "../../models/members";
 import { insertPost, postById, postPage, savePost, type PostRow } from "../../models/posts";
 import { markThreadActive, threadById } from "../../models/threads";
 import {
@@ -13,14 +13,14 @@ import {
   type MemberContext,
 } from "../call";
 
-async function postPresenter({ db, classId }: MemberContext) {
-  const nameOf = await nameLookup(db, classId);
-  return (row: PostRow): Post => ({
-    ...row,
-    authorName: nameOf(row.authorId),
-    deleted: row.deleted === 1,
-  });
-}
+const present = (row: PostRow, authorName: string | null): Post => ({
+  authorName,
+  ...row,
+  deleted: row.deleted === 1,
+});
+
+const shownPost = async ({ db, classId }: MemberContext, row: PostRow) =>
+  present(row, await shownName(db, classId, row.authorId));
 
 export async function addPost(context: MemberContext, threadId: string, body: string) {
   const { db, classId, userId: authorId, now: createdAt } = context;
@@ -42,22 +42,23 @@ export async function addPost(context: MemberContext, threadId: string, body: st
 async function revise(context: MemberContext, post: PostRow, change: Partial<PostRow>) {
   const revised = { ...post, ...change };
   await savePost(context.db, revised);
-  const shown = postSchema.parse((await postPresenter(context))(revised));
+  const shown = postSchema.parse(await shownPost(context, revised));
   await reviseAnswer(context.db, post.authorId, shown);
   return shown;
 }
 
 export const listPosts: Controller<typeof api.listPosts> = async (call) => {
   const { items, next } = await postPage(call.db, call.params.id, call.query.before);
-  return { items: items.map(await postPresenter(call)), next };
+  const nameOf = await nameLookup(call.db, call.classId);
+  return { items: items.map((row) => present(row, nameOf(row.authorId))), next };
 };
 
 export const getPost: Controller<typeof api.getPost> = async (call) =>
-  (await postPresenter(call))(found(await postById(call.db, call.params.id)));
+  shownPost(call, found(await postById(call.db, call.params.id)));
 
 export const createPost: Controller<typeof api.createPost> = async (call) => {
   const thread = found(await threadById(call.db, call.params.id));
-  return (await postPresenter(call))(await addPost(call, thread.id, call.body.body));
+  return shownPost(call, await addPost(call, thread.id, call.body.body));
 };
 
 export const updatePost: Controller<typeof api.updatePost> = async (call) => {

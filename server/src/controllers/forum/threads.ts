@@ -3,7 +3,7 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { threadSchema } from "@yearbook/common/schemas/forum";
 import { newId } from "../../adapters/secrets";
 import { eraseAnswersHolding, reviseAnswer } from "../../models/answers";
-import { nameLookup } from "../../models/members";
+import { nameLookup, shownName } from "../../models/members";
 import { postersIn } from "../../models/posts";
 import { deleteThreadRow, insertThread, threadById, threadPage } from "../../models/threads";
 import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
@@ -11,7 +11,7 @@ import { addPost } from "./posts";
 
 async function shownThread({ db, classId }: MemberContext, id: string) {
   const thread = found(await threadById(db, id));
-  return { ...thread, authorName: (await nameLookup(db, classId))(thread.authorId) };
+  return { ...thread, authorName: await shownName(db, classId, thread.authorId) };
 }
 
 export const listThreads: Controller<typeof api.listThreads> = async ({ db, classId, query }) => {

@@ -3,7 +3,7 @@ import { sortLiked } from "@yearbook/common/rules/likes";
 import type { Idea } from "@yearbook/common/schemas/ideas";
 import type { Likes } from "@yearbook/common/schemas/likes";
 import { ideaById, ideaLikes, ideasMergedInto, ideasOf, type IdeaRow } from "../../models/ideas";
-import { nameLookup } from "../../models/members";
+import { nameLookup, shownName } from "../../models/members";
 import { found, type Controller, type MemberContext } from "../call";
 
 export const isListed = (idea: IdeaRow) => !idea.mergedIntoId && !idea.hidden;
@@ -22,18 +22,18 @@ const present = (
   likes: Likes,
   merged: readonly IdeaRow[] = [],
 ): Idea => ({
+  authorName,
   ...row,
   ...likes,
-  authorName,
   hidden: row.hidden === 1,
   shortlisted: row.shortlisted === 1,
   mergedMottoIds: merged.flatMap(({ mottoId }) => mottoId ?? []),
 });
 
 export async function presentIdea({ db, classId, userId }: MemberContext, row: IdeaRow) {
-  const nameOf = await nameLookup(db, classId);
+  const authorName = await shownName(db, classId, row.authorId);
   const likes = await ideaLikes.of(db, { subjectId: row.id, userId });
-  return present(row, nameOf(row.authorId), likes, await ideasMergedInto(db, row.id));
+  return present(row, authorName, likes, await ideasMergedInto(db, row.id));
 }
 
 export const getIdea: Controller<typeof api.getIdea> = async (call) =>

@@ -5,7 +5,7 @@ import { newId } from "../../adapters/secrets";
 import { eraseAnswersHolding } from "../../models/answers";
 import { countRecords } from "../../models/classes";
 import { documentById } from "../../models/documents";
-import { nameLookup } from "../../models/members";
+import { nameLookup, shownName } from "../../models/members";
 import {
   changeText,
   deleteTextRow,
@@ -20,7 +20,7 @@ import { eraseDocuments } from "./storage";
 
 async function shownText({ db, classId }: MemberContext, id: string) {
   const text = found(await textById(db, id));
-  return { ...text, authorName: (await nameLookup(db, classId))(text.authorId) };
+  return { ...text, authorName: await shownName(db, classId, text.authorId) };
 }
 
 async function requireContent(

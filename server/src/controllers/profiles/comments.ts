@@ -10,15 +10,15 @@ import {
   insertComment,
   type CommentRow,
 } from "../../models/comments";
-import { nameLookup } from "../../models/members";
+import { nameLookup, shownName } from "../../models/members";
 import { found, requireAuthor, requireAuthorOrOrganiser } from "../call";
 import type { Controller, MemberContext } from "../call";
 import { visibleProfile } from "./visibility";
 
-async function authorNamer({ db, classId }: MemberContext) {
-  const nameOf = await nameLookup(db, classId);
-  return (comment: CommentRow) => ({ ...comment, authorName: nameOf(comment.authorId) });
-}
+const shownComment = async ({ db, classId }: MemberContext, comment: CommentRow) => ({
+  ...comment,
+  authorName: await shownName(db, classId, comment.authorId),
+});
 
 const commentById = async ({ db }: MemberContext, id: string) =>
   found((await commentsWhere(db, { id }))[0]);
@@ -26,13 +26,14 @@ const commentById = async ({ db }: MemberContext, id: string) =>
 export const listComments: Controller<typeof api.listComments> = async (call) => {
   const profile = await visibleProfile(call, call.params.id);
   const comments = await commentsWhere(call.db, { profileId: profile.id });
-  return { items: comments.map(await authorNamer(call)) };
+  const nameOf = await nameLookup(call.db, call.classId);
+  return { items: comments.map((row) => ({ authorName: nameOf(row.authorId), ...row })) };
 };
 
 export const getComment: Controller<typeof api.getComment> = async (call) => {
   const comment = await commentById(call, call.params.id);
   await visibleProfile(call, comment.profileId);
-  return (await authorNamer(call))(comment);
+  return shownComment(call, comment);
 };
 
 export const createComment: Controller<typeof api.createComment> = async (call) => {
@@ -46,7 +47,7 @@ export const createComment: Controller<typeof api.createComment> = async (call) 
   }
   const comment = { id: newId(), classId, ...place, ...call.body, createdAt: now, updatedAt: now };
   await insertComment(db, comment);
-  return (await authorNamer(call))(comment);
+  return shownComment(call, comment);
 };
 
 export const updateComment: Controller<typeof api.updateComment> = async (call) => {
@@ -54,7 +55,7 @@ export const updateComment: Controller<typeof api.updateComment> = async (call) 
   requireAuthor(call, comment.authorId);
   const change = { text: call.body.text, updatedAt: call.now };
   await changeComment(call.db, comment.id, change);
-  return (await authorNamer(call))({ ...comment, ...change });
+  return shownComment(call, { ...comment, ...change });
 };
 
 export const deleteComment: Controller<typeof api.deleteComment> = async (call) => {

@@ -1,7 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/profiles";
 import { answersTo } from "@yearbook/common/rules/profileAnswers";
 import { eraseAnswersHolding } from "../../models/answers";
-import { activeMembersOf, nameLookup } from "../../models/members";
+import { activeMembersOf, shownName } from "../../models/members";
 import { photosIn } from "../../models/photos";
 import { deleteProfileRow, profileCardsOf, type ProfileRow } from "../../models/profiles";
 import { templateOf } from "../../models/profileTemplates";
@@ -20,15 +20,15 @@ export const listProfiles: Controller<typeof api.listProfiles> = async ({ db, cl
   const members = await activeMembersOf(db, classId);
   const cards = withOwners(await profileCardsOf(db, classId), members);
   return {
-    items: cards.map((card) => ({ ...card, name: card.owner.distinctName })),
+    items: cards.map((card) => Object.assign(card, { name: card.owner.distinctName })),
     memberCount: members.length,
   };
 };
 
 export const getProfile: Controller<typeof api.getProfile> = async (call) => {
   const profile = await visibleProfile(call, call.params.id);
-  const nameOf = await nameLookup(call.db, call.classId);
-  return { ...(await shownProfile(call, profile)), name: nameOf(profile.userId) ?? "" };
+  const name = (await shownName(call.db, call.classId, profile.userId)) ?? "";
+  return { ...(await shownProfile(call, profile)), name };
 };
 
 export const deleteProfile: Controller<typeof api.deleteProfile> = async (call) => {

@@ -55,7 +55,7 @@ export async function rosterOf(db: Db, classId: string) {
   );
   return (await membersOf(db, classId)).sort(compareNames).flatMap((member) => {
     const answer = answers.get(member.userId);
-    return answer && !member.removed ? [{ ...member, ...answer }] : [];
+    return answer && !member.removed ? [Object.assign(member, answer)] : [];
   });
 }
 
