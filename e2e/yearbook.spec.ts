@@ -19,7 +19,7 @@ test("acceptance 7: a like moves a quote to the top, and unliking restores the o
 }) => {
   const { organiser, students } = await people.newClass(["Lena Müller"]);
   const page = await open(students[0], "/app/yearbook");
-  await expect(shown(page, "0/2 profiles done")).toBeVisible();
+  await expect(shown(page, "No questions yet")).toBeVisible();
   await expect(shown(page, "Sponsors")).toHaveCount(0);
   await expectAccessible(page);
   await tap(page, /^Quotes/);

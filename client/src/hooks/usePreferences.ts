@@ -1,6 +1,7 @@
 import type { Language } from "@yearbook/common/schemas/basics";
 import {
   appearanceStore,
+  hiddenStepsStore,
   languageStore,
   resolveLanguage,
   type LanguageChoice,
@@ -9,6 +10,10 @@ import { useStore } from "./useStore";
 
 export const useAppearance = () => useStore(appearanceStore);
 export const chooseAppearance = appearanceStore.save;
+
+export const useAreStepsHidden = (classId: string) => useStore(hiddenStepsStore).includes(classId);
+export const hideSteps = (classId: string) =>
+  hiddenStepsStore.save([...hiddenStepsStore.get(), classId]);
 
 export const useLanguageChoice = () => useStore(languageStore);
 

@@ -8,6 +8,9 @@ export type LanguageChoice = "system" | Language;
 export const appearanceStore = createSavedStore<AppearanceChoice>("appearance", "system");
 export const languageStore = createSavedStore<LanguageChoice>("language", "system");
 
+/** The classes whose first steps their organiser has hidden on this device. */
+export const hiddenStepsStore = createSavedStore<string[]>("hiddenSteps", []);
+
 export function resolveLanguage(choice: LanguageChoice): Language {
   if (choice !== "system") return choice;
   const spoken = getLocales().map(({ languageCode }) => LANGUAGES.find((l) => l === languageCode));

@@ -9,7 +9,7 @@ import { watchDeviceNetwork } from "./deviceNetwork";
 import { call } from "./http";
 import { arrivalStore, watchIncomingLinks } from "./incomingLinks";
 import { keepAppOnDevice } from "./offlineApp";
-import { appearanceStore, languageStore, resolveLanguage } from "./preferences";
+import { appearanceStore, hiddenStepsStore, languageStore, resolveLanguage } from "./preferences";
 import { startPush } from "./push";
 import { clockOffsetStore } from "./serverClock";
 import { chosenClassStore, tokenStore, userStore } from "./session";
@@ -25,6 +25,7 @@ const SAVED_STORES = [
   chosenClassStore,
   appearanceStore,
   languageStore,
+  hiddenStepsStore,
   clockOffsetStore,
   cacheIndexStore,
   writeQueueStore,

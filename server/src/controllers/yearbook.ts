@@ -9,7 +9,11 @@ export const getYearbookProgress: Controller<typeof api.getYearbookProgress> = a
   return {
     members,
     rankings: { open, voted, closed: counts.started - open },
-    profiles: { submitted, ownSubmitted: counts.ownSubmitted > 0 },
+    profiles: {
+      submitted,
+      ownSubmitted: counts.ownSubmitted > 0,
+      hasQuestions: counts.templates > 0,
+    },
     quotes,
     texts,
     albums: { count: counts.albums, photos },

@@ -16,6 +16,11 @@ export const yearbookCounts = prepared(
       .innerJoin("profiles", "profiles.userId", "memberships.userId")
       .where("profiles.classId", "=", classId)
       .where("status", "=", "submitted");
+    const template = db
+      .selectFrom("profileTemplates")
+      .select(count)
+      .where("classId", "=", classId)
+      .where("fields", "!=", "[]");
     const started = db
       .selectFrom("polls")
       .select(count)
@@ -40,6 +45,7 @@ export const yearbookCounts = prepared(
       members.$asScalar().as("members"),
       submitted.$asScalar().as("submitted"),
       submitted.where("profiles.userId", "=", userId).$asScalar().as("ownSubmitted"),
+      template.$asScalar().as("templates"),
       started.$asScalar().as("started"),
       open.$asScalar().as("open"),
       voted.$asScalar().as("voted"),

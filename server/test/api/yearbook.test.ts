@@ -45,7 +45,7 @@ test("the tiles count this class's work, as each person may see it", async () =>
   expect(await mia.call(getYearbookProgress)).toEqual({
     members: 3,
     rankings: { open: 1, voted: 1, closed: 1 },
-    profiles: { submitted: 1, ownSubmitted: true },
+    profiles: { submitted: 1, ownSubmitted: true, hasQuestions: true },
     quotes: 1,
     texts: 1,
     albums: { count: 1, photos: 1 },
@@ -59,7 +59,7 @@ test("the tiles count this class's work, as each person may see it", async () =>
   expect(await (await world.people.newClass([])).organiser.call(getYearbookProgress)).toEqual({
     members: 1,
     rankings: { open: 0, voted: 0, closed: 0 },
-    profiles: { submitted: 0, ownSubmitted: false },
+    profiles: { submitted: 0, ownSubmitted: false, hasQuestions: false },
     quotes: 0,
     texts: 0,
     albums: { count: 0, photos: 0 },

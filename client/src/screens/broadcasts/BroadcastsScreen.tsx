@@ -10,6 +10,7 @@ import { useClassTime } from "../../hooks/useClassTime";
 import { useCurrentClass } from "../../hooks/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useBroadcastsText } from "../../translations/broadcasts";
+import { useForumAction } from "../forum/useForumAction";
 import { BroadcastCard } from "./BroadcastCard";
 import { PushOffer } from "./PushOffer";
 
@@ -20,6 +21,7 @@ export default function BroadcastsScreen({ navigation }: ScreenProps<"Broadcasts
   const query = useBroadcasts();
   const deletion = useDeleteBroadcast();
   const items = query.data?.pages.flatMap((page) => page.items);
+  const askInForum = useForumAction();
   const write = () => navigation.navigate("NewBroadcast");
 
   async function remove({ id }: Broadcast) {
@@ -55,7 +57,7 @@ export default function BroadcastsScreen({ navigation }: ScreenProps<"Broadcasts
           icon={mdiBullhornOutline}
           title={t("empty.title")}
           text={t(isOrganiser ? "empty.organiser" : "empty.member")}
-          action={isOrganiser && { label: t("empty.action"), onPress: write }}
+          action={isOrganiser ? { label: t("empty.action"), onPress: write } : askInForum}
         />
       }
       footer={

@@ -11,6 +11,7 @@ import { usePolls } from "../../hooks/polls";
 import { useCurrentClass } from "../../hooks/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { usePollsText } from "../../translations/polls";
+import { useForumAction } from "../forum/useForumAction";
 
 const ORDER = ["open", "draft", "closed"];
 
@@ -49,7 +50,7 @@ export default function PollsScreen({ navigation }: ScreenProps<"Polls">) {
     icon: mdiPlus,
     onPress: () => navigation.navigate("PollForm"),
   };
-  const toForum = () => navigation.navigate("Tabs", { screen: "Forum" }, { pop: true });
+  const askInForum = useForumAction();
   return (
     <ListScreen
       query={query}
@@ -63,11 +64,7 @@ export default function PollsScreen({ navigation }: ScreenProps<"Polls">) {
           icon={mdiPodium}
           title={t(isOrganiser ? "list.emptyOrganiser" : "list.empty")}
           text={t(isOrganiser ? "list.emptyOrganiserText" : "list.emptyText")}
-          action={
-            isOrganiser
-              ? create
-              : { label: t("list.toForum"), variant: "outlined", onPress: toForum }
-          }
+          action={isOrganiser ? create : askInForum}
         />
       }
       footer={isOrganiser && polls.length > 0 && <Button {...create} />}

@@ -15,6 +15,8 @@ export default function SamplesScreen({ navigation }: ScreenProps<"Samples">) {
   const { timeZone } = useCurrentClass();
   const samples = useSamples();
   const withdrawal = useWithdrawSample();
+  const hasRequests = !!samples.data?.items.length;
+  const ask = { label: t("request"), onPress: () => navigation.navigate("RequestSample") };
 
   async function withdraw(id: string) {
     const question = { title: t("withdrawTitle"), message: t("withdrawMessage") };
@@ -28,16 +30,28 @@ export default function SamplesScreen({ navigation }: ScreenProps<"Samples">) {
       query={samples}
       items={samples.data?.items}
       keyOf={({ id }) => id}
-      header={!!samples.data?.items.length && <Body tone="muted">{t("intro")}</Body>}
+      header={hasRequests && <Body tone="muted">{t("intro")}</Body>}
       renderItem={(request) => (
         <SampleCard request={request} timeZone={timeZone}>
           {request.status === "requested" && (
-            <Button compact variant="destructive" label={t("withdraw")} onPress={() => withdraw(request.id)} />
+            <Button
+              compact
+              variant="destructive"
+              label={t("withdraw")}
+              onPress={() => withdraw(request.id)}
+            />
           )}
         </SampleCard>
       )}
-      empty={<EmptyState icon={mdiPackageVariant} title={t("emptyTitle")} text={t("intro")} />}
-      footer={<Button label={t("request")} onPress={() => navigation.navigate("RequestSample")} />}
+      empty={
+        <EmptyState
+          icon={mdiPackageVariant}
+          title={t("emptyTitle")}
+          text={t("intro")}
+          action={ask}
+        />
+      }
+      footer={hasRequests && <Button {...ask} />}
     />
   );
 }

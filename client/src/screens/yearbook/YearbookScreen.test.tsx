@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { listItems } from "@yearbook/common/endpoints/clothing";
 import { getYearbookProgress } from "@yearbook/common/endpoints/yearbook";
 import { NO_CONNECTION, renderScreen, serve } from "../../../test/render";
 import { pushStateStore } from "../../services/pushState";
@@ -7,7 +8,7 @@ import YearbookScreen from "./YearbookScreen";
 const progress = {
   members: 42,
   rankings: { open: 2, voted: 1, closed: 0 },
-  profiles: { submitted: 18, ownSubmitted: true },
+  profiles: { submitted: 18, ownSubmitted: true, hasQuestions: true },
   quotes: 1,
   texts: 0,
   albums: { count: 2, photos: 31 },
@@ -29,6 +30,19 @@ test("an organiser sees six tiles with their counts", async () => {
     expect(await screen.findByText(count)).toBeTruthy();
   }
   expect(screen.queryByText("Your turn")).toBeNull();
+});
+
+test("a new organiser is shown what is still to set up, until they hide it", async () => {
+  const profiles = { submitted: 0, ownSubmitted: false, hasQuestions: false };
+  serve(getYearbookProgress, { ...progress, profiles });
+  serve(listItems, { items: [] });
+  await renderScreen(YearbookScreen, { role: "organiser" });
+  await screen.findByText("Set up the clothing order");
+  expect(screen.getByText("Choose the profile questions")).toBeTruthy();
+  expect(screen.queryByText("Invite classmates")).toBeNull();
+  expect(screen.queryByText("Your turn")).toBeNull();
+  fireEvent.press(screen.getByText("Hide"));
+  await waitFor(() => expect(screen.queryByText("First steps")).toBeNull());
 });
 
 test("without counts the tiles still open, and a student has none for sponsors", async () => {

@@ -1,4 +1,3 @@
-import { mdiAccountPlusOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
@@ -8,36 +7,28 @@ import { Notice } from "../../components/feedback/Notice";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
 import { Screen } from "../../components/layout/Screen";
 import { useErrorText } from "../../hooks/useErrorText";
+import { useCurrentClass } from "../../hooks/useSession";
 import { refreshShown, useYearbookProgress } from "../../hooks/useYearbook";
 import { useKitText } from "../../translations/kit";
-import { useYearbookText } from "../../translations/yearbook";
 import { PushOffer } from "../broadcasts/PushOffer";
 import { OrderNudge } from "../clothing/OrderNudge";
 import { MottoBanner } from "../ideas/MottoBanner";
 import { ClassHeading } from "./ClassHeading";
+import { FirstSteps } from "./FirstSteps";
 import { useTiles } from "./useTiles";
 
 export default function YearbookScreen() {
-  const t = useYearbookText();
   const kit = useKitText();
   const errorText = useErrorText();
   const navigation = useNavigation();
+  const { isOrganiser } = useCurrentClass();
   const { data, error, refetch } = useYearbookProgress();
   const tiles = useTiles(data);
 
   return (
     <Screen onRefresh={refreshShown}>
       <ClassHeading members={data?.members} />
-      {data?.members === 1 && (
-        <Notice icon={mdiAccountPlusOutline} title={t("invite.title")} text={t("invite.text")}>
-          <Button
-            compact
-            className="mt-1"
-            label={t("invite.action")}
-            onPress={() => navigation.navigate("Invitation")}
-          />
-        </Notice>
-      )}
+      {isOrganiser && data && <FirstSteps progress={data} />}
       <OrderNudge />
       <MottoBanner />
       <PushOffer once />
@@ -59,7 +50,7 @@ export default function YearbookScreen() {
           >
             {share !== undefined && <ProgressBar progress={share} label={title} tone="success" />}
             {!!toDo && (
-              <View className="absolute -top-3 right-3">
+              <View className="absolute bottom-full right-3 -mb-3.5">
                 <Badge mood="accent" label={toDo} />
               </View>
             )}

@@ -53,6 +53,9 @@ export function useTiles(progress: YearbookProgress | undefined) {
       case "rankings":
         return rankingsStatus(t, progress, isOrganiser);
       case "profiles":
+        if (!profiles.hasQuestions) {
+          return { detail: t(isOrganiser ? "profiles.first" : "profiles.none") };
+        }
         return {
           detail: t("profiles.done", { submitted: profiles.submitted, count: members }),
           share: profiles.submitted / members,

@@ -2,6 +2,7 @@ import type { Translated } from "../defineTexts";
 import type { en } from "./en";
 
 export const de: Translated<typeof en> = {
+  ask: "Im Forum nachfragen",
   newThread: "Neues Thema",
   empty: {
     title: "Noch keine Themen",

@@ -1,4 +1,5 @@
 export const en = {
+  ask: "Ask in the forum",
   newThread: "New thread",
   empty: {
     title: "No threads yet",

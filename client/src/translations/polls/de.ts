@@ -29,7 +29,6 @@ export const de: Translated<typeof en> = {
       "Frag „Wer wird am ehesten …?“, und aus den Antworten werden die Rankings im Jahrbuch.",
     empty: "Noch keine Umfragen",
     emptyText: "Das Orga-Team startet sie hier. Schlag im Forum eine Frage vor.",
-    toForum: "Zum Forum",
   },
   poll: {
     intro: "Wähle zu jeder Frage eine Person. Du kannst Fragen auslassen.",

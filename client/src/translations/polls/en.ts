@@ -25,7 +25,6 @@ export const en = {
       "Ask “Who is most likely to …?”, and the answers become the yearbook's rankings.",
     empty: "No polls yet",
     emptyText: "Your organisers open them here. Suggest a question in the forum.",
-    toForum: "Go to the forum",
   },
   poll: {
     intro: "Pick one classmate for each question. You can skip any.",

@@ -5,10 +5,12 @@ export const de: Translated<typeof en> = {
   classOf: "Jahrgang {{year}}",
   members_one: "{{count}} Mitglied",
   members_other: "{{count}} Mitglieder",
-  invite: {
-    title: "Noch bist du allein hier",
-    text: "Schick deinem Jahrgang den Einladungslink und füllt das Jahrbuch gemeinsam.",
-    action: "Jahrgang einladen",
+  firstSteps: {
+    title: "Erste Schritte",
+    hide: "Ausblenden",
+    invite: { label: "Jahrgang einladen", detail: "Teile den Link in eurem Chat" },
+    clothing: { label: "Bestellung einrichten", detail: "Kleidung, Preise und Frist" },
+    profiles: { label: "Steckbrief-Fragen festlegen", detail: "Was alle beantworten" },
   },
   rankings: {
     title: "Rankings",
@@ -22,6 +24,8 @@ export const de: Translated<typeof en> = {
   },
   profiles: {
     title: "Steckbriefe",
+    none: "Noch keine Fragen",
+    first: "Vorlage anlegen",
     done_one: "{{submitted}}/{{count}} fertig",
     done_other: "{{submitted}}/{{count}} fertig",
     toDo: "Du bist dran",

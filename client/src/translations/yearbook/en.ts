@@ -2,10 +2,12 @@ export const en = {
   classOf: "Class of {{year}}",
   members_one: "{{count}} member",
   members_other: "{{count}} members",
-  invite: {
-    title: "It’s just you so far",
-    text: "Send your class the invitation link, and fill the yearbook together.",
-    action: "Invite classmates",
+  firstSteps: {
+    title: "First steps",
+    hide: "Hide",
+    invite: { label: "Invite classmates", detail: "Share the link in your class chat" },
+    clothing: { label: "Set up the clothing order", detail: "Items, prices and a deadline" },
+    profiles: { label: "Choose the profile questions", detail: "What everyone answers" },
   },
   rankings: {
     title: "Rankings",
@@ -19,6 +21,8 @@ export const en = {
   },
   profiles: {
     title: "Profiles",
+    none: "No questions yet",
+    first: "Create the template",
     done_one: "{{submitted}}/{{count}} profile done",
     done_other: "{{submitted}}/{{count}} profiles done",
     toDo: "Your turn",
