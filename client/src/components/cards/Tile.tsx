@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { Icon } from "../icons/Icon";
+import { useColumns } from "../layout/useColumns";
 import { Caption, Title } from "../text/Typography";
 import { Card } from "./Card";
 
@@ -14,17 +15,17 @@ type Props = PropsWithChildren<{
 }>;
 
 export function Tile({ icon, title, detail, wide, onPress, children }: Props) {
+  const isAlone = useColumns() === 1 || wide;
   return (
-    <Card
-      onPress={onPress}
-      className={wide ? "w-full flex-row items-center" : "min-w-32 grow basis-2/5"}
-    >
-      <View className="h-11 w-11 items-center justify-center rounded-xl bg-canvas">
-        <Icon path={icon} tone="accent" />
-      </View>
-      <View className={wide ? "flex-1 pl-1" : "grow"}>
-        <Title>{title}</Title>
-        {!!detail && <Caption>{detail}</Caption>}
+    <Card onPress={onPress} className={isAlone ? "w-full" : "grow basis-2/5 web:min-w-min"}>
+      <View className={isAlone ? "flex-row items-center gap-3" : "grow gap-2"}>
+        <View className="h-11 w-11 items-center justify-center rounded-xl bg-canvas">
+          <Icon path={icon} tone="accent" />
+        </View>
+        <View className="shrink">
+          <Title>{title}</Title>
+          {!!detail && <Caption>{detail}</Caption>}
+        </View>
       </View>
       {children}
     </Card>

@@ -44,10 +44,17 @@ export default function InvitationScreen({ navigation }: ScreenProps<"Invitation
   }
 
   const toClass = () => navigation.popTo("Tabs", { screen: "Yearbook" });
+  const copying = { icon: mdiContentCopy, label: t("invitation.copy"), onPress: copy };
+  const sharing = { icon: mdiShareVariant, label: t("invitation.share"), onPress: share };
 
   return (
     <Screen
-      footer={<Button variant="outlined" label={t("invitation.toClass")} onPress={toClass} />}
+      footer={
+        <>
+          <Button {...(CAN_SHARE ? sharing : copying)} />
+          <Button compact variant="text" label={t("invitation.toClass")} onPress={toClass} />
+        </>
+      }
     >
       <ClassCard schoolClass={schoolClass}>
         {isOrganiser && <Badge mood="success" label={t("invitation.organiser")} />}
@@ -65,18 +72,10 @@ export default function InvitationScreen({ navigation }: ScreenProps<"Invitation
       </ClassCard>
       <Body tone="muted">{t("invitation.text")}</Body>
       <View className="gap-2">
-        {CAN_SHARE && (
-          <Button icon={mdiShareVariant} label={t("invitation.share")} onPress={share} />
-        )}
-        <Button
-          variant={CAN_SHARE ? "outlined" : "filled"}
-          icon={mdiContentCopy}
-          label={t("invitation.copy")}
-          onPress={copy}
-        />
+        {CAN_SHARE && <Button variant="outlined" {...copying} />}
         {isOrganiser && (
           <Button
-            variant="text"
+            variant="destructive"
             label={t("invitation.renew")}
             busy={renewal.isPending}
             onPress={renew}

@@ -53,7 +53,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">) 
         />
       </RowGroup>
       <Section title={t("settings.app")}>
-        <Card>
+        <Card flush className="gap-4 p-4">
           <ChoiceChips
             label={t("settings.language")}
             value={languageChoice}

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { ListScreen } from "../../components/layout/ListScreen";
+import { useColumns } from "../../components/layout/useColumns";
 import { Photo } from "../../components/photos/Photo";
 import { PhotoCard } from "../../components/photos/PhotoCard";
 import { useAlbums, useCreateAlbum } from "../../hooks/useAlbums";
@@ -14,6 +15,7 @@ export default function AlbumsScreen({ navigation }: ScreenProps<"Albums">) {
   const t = useAlbumsText();
   const albums = useAlbums();
   const createAlbum = useCreateAlbum();
+  const columns = useColumns();
   const [isCreating, setCreating] = useState(false);
   const create = { label: t("newAlbum"), icon: mdiPlus, onPress: () => setCreating(true) };
   const open = ({ id }: { id: string }) => navigation.navigate("Album", { id });
@@ -24,7 +26,7 @@ export default function AlbumsScreen({ navigation }: ScreenProps<"Albums">) {
         query={albums}
         items={albums.data?.items}
         keyOf={({ id }) => id}
-        columns={2}
+        columns={columns}
         renderItem={(album) => (
           <PhotoCard
             title={album.name}

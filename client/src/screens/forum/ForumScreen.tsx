@@ -1,5 +1,6 @@
 import { mdiForumOutline, mdiPlus } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
+import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { ListScreen } from "../../components/layout/ListScreen";
@@ -34,7 +35,11 @@ export default function ForumScreen() {
       query={query}
       items={threads}
       keyOf={({ id }) => id}
-      action={<IconButton filled icon={mdiPlus} label={t("newThread")} onPress={start} />}
+      action={
+        <View className="pr-2">
+          <IconButton filled icon={mdiPlus} label={t("newThread")} onPress={start} />
+        </View>
+      }
       header={
         unsent.length > 0 &&
         unsent.map((write) => <UnsentCard key={write.id} write={write} queue={threadQueue} />)

@@ -6,7 +6,7 @@ import {
   mdiLightbulbOn,
   mdiBullhorn,
   mdiCog,
-  mdiFolderZipOutline,
+  mdiFolderZip,
   mdiHelpCircle,
   mdiInformation,
   mdiLicense,
@@ -39,7 +39,7 @@ const schoolClass: MoreLink[] = [
 const organising: MoreLink[] = [
   { screen: "OrderOverview", icon: mdiTableLarge },
   { screen: "Samples", icon: mdiPackageVariant },
-  { screen: "ExportCentre", icon: mdiFolderZipOutline },
+  { screen: "ExportCentre", icon: mdiFolderZip },
   { screen: "EditClass", icon: mdiSchool },
 ];
 

@@ -41,7 +41,13 @@ export function CurateMottosScreen({ navigation }: ScreenProps<"CurateMottos">) 
       items={hits}
       listRef={list}
       keyOf={({ motto }) => motto.id}
-      action={<IconButton icon={mdiSwapVertical} label={t("transfer")} onPress={() => navigation.navigate("MottoFiles")} />}
+      action={
+        <IconButton
+          icon={mdiSwapVertical}
+          label={t("transfer")}
+          onPress={() => navigation.navigate("MottoFiles")}
+        />
+      }
       pinned={<QueryBox onQuery={setQuery} />}
       header={
         hits.length > 0 && (
@@ -55,7 +61,7 @@ export function CurateMottosScreen({ navigation }: ScreenProps<"CurateMottos">) 
         <MottoCard
           motto={motto}
           found={found}
-          remark={saves && t("savedBy", { count: saves.get(motto.id) ?? 0 })}
+          remark={saves?.get(motto.id) ? t("savedBy", { count: saves.get(motto.id) }) : undefined}
           onOpen={() => navigation.navigate("MottoForm", { id: motto.id })}
         />
       )}

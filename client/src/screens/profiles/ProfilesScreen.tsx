@@ -5,6 +5,7 @@ import { RowGroup } from "../../components/cards/RowGroup";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Avatar } from "../../components/icons/Avatar";
 import { ListScreen } from "../../components/layout/ListScreen";
+import { useColumns } from "../../components/layout/useColumns";
 import { Photo } from "../../components/photos/Photo";
 import { PhotoCard } from "../../components/photos/PhotoCard";
 import { Heading } from "../../components/text/Typography";
@@ -14,7 +15,6 @@ import { useCurrentClass } from "../../hooks/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useProfilesText } from "../../translations/profiles";
 import { NoTemplate } from "./NoTemplate";
-import { StatusBadge } from "./StatusBadge";
 
 export default function ProfilesScreen({ navigation }: ScreenProps<"Profiles">) {
   const t = useProfilesText();
@@ -23,6 +23,7 @@ export default function ProfilesScreen({ navigation }: ScreenProps<"Profiles">) 
   const own = useMyProfile().query.data;
   const { isOrganiser } = useCurrentClass();
   const { items = [], memberCount = 0 } = profiles.data ?? {};
+  const columns = useColumns();
   const openOwn = () => navigation.navigate("MyProfile");
   const lacksTemplate = fields?.length === 0 && items.length === 0;
 
@@ -32,7 +33,7 @@ export default function ProfilesScreen({ navigation }: ScreenProps<"Profiles">) 
         <Row
           icon={mdiAccountEditOutline}
           label={t("mine")}
-          trailing={own && <StatusBadge status={own.status} />}
+          detail={own && t(own.status)}
           onPress={openOwn}
         />
         {isOrganiser && (
@@ -55,7 +56,7 @@ export default function ProfilesScreen({ navigation }: ScreenProps<"Profiles">) 
       query={profiles}
       items={items}
       keyOf={({ id }) => id}
-      columns={2}
+      columns={columns}
       header={header}
       renderItem={({ id, name, photoId, commentCount }) => (
         <PhotoCard

@@ -15,8 +15,8 @@ export function SponsorCard({ sponsor, onPress }: { sponsor: Sponsor; onPress: (
   return (
     <Card onPress={onPress}>
       <View>
-        <View className="flex-row gap-3">
-          <Title className="flex-1">{sponsor.name}</Title>
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Title className="max-w-full">{sponsor.name}</Title>
           <Title>{formatEuros(sponsor.amountCents, language)}</Title>
         </View>
         <Caption>{details.join(" · ")}</Caption>

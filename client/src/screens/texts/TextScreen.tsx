@@ -5,6 +5,7 @@ import { IconButton } from "../../components/buttons/IconButton";
 import { Card } from "../../components/cards/Card";
 import { Notice } from "../../components/feedback/Notice";
 import { isShowable, QueryView } from "../../components/feedback/QueryView";
+import { Labelled } from "../../components/inputs/Labelled";
 import { Screen } from "../../components/layout/Screen";
 import { confirm } from "../../components/overlays/confirm";
 import { Body, Caption, Heading } from "../../components/text/Typography";
@@ -61,14 +62,16 @@ export default function TextScreen({ route, navigation }: ScreenProps<"Text">) {
               </Card>
             )}
             {fileId && (
-              <Button
-                variant="outlined"
-                icon={mdiDownload}
-                label={fileName ?? ""}
-                aria-label={t("download", { name: fileName ?? "" })}
-                busy={download.isPending}
-                onPress={() => download.run({ params: { id: fileId } })}
-              />
+              <Labelled label={t("document")}>
+                <Button
+                  variant="outlined"
+                  icon={mdiDownload}
+                  label={fileName ?? ""}
+                  aria-label={t("download", { name: fileName ?? "" })}
+                  busy={download.isPending}
+                  onPress={() => download.run({ params: { id: fileId } })}
+                />
+              </Labelled>
             )}
             {!body && !fileId && <Notice text={t("documentGone")} />}
           </>

@@ -10,7 +10,7 @@ export const de: Translated<typeof en> = {
   noAlbumsHint: "Alle im Jahrgang können Fotos hineinladen.",
   noPhotos: "Noch keine Fotos – lade die ersten hoch",
   addPhotos: "Fotos hinzufügen",
-  limits: "Bis zu {{count}} auf einmal, JPEG oder PNG, je {{size}}",
+  limits: "Bis {{count}} auf einmal, JPEG/PNG, je {{size}}",
   photos_one: "{{count}} Foto",
   photos_other: "{{count}} Fotos",
   photoBy: "Foto {{number}} von {{name}}",
