@@ -1,5 +1,5 @@
 import type { Server } from "node:http";
-import type { AddressInfo } from "node:net";
+import type { AddressInfo, Socket } from "node:net";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { CONNECTION_LIMITS as LIMITS } from "@yearbook/common/limits/connections";
@@ -16,12 +16,26 @@ function limitWaiting(server: Server): void {
   server.setTimeout(LIMITS.silenceSeconds * 1000);
 }
 
+/** Returns the function that closes every connection with no request in hand. */
+function watchConnections(server: Server): () => void {
+  const open = new Set<Socket>();
+  server.on("connection", (socket: Socket) =>
+    open.add(socket.once("close", () => open.delete(socket))),
+  );
+  return () => {
+    server.closeIdleConnections();
+    // Browsers connect ahead of need, and Node does not count such a connection as idle.
+    for (const socket of open) if (socket.bytesRead === 0) socket.destroy();
+  };
+}
+
 export async function serve(programFolder: string): Promise<void> {
   const dependencies = await realDependencies(process.env);
   const { app, services } = await buildApp(dependencies, join(programFolder, "../web"));
   const { settings, database, mailer, pusher, log } = services;
   const { host, port } = settings;
   limitWaiting(app.server);
+  const closeIdle = watchConnections(app.server);
   await app.ready();
   await attempt(`listen on ${host}:${port}`, "set another HOST or PORT", () =>
     app.listen({ host, port }),
@@ -37,7 +51,7 @@ export async function serve(programFolder: string): Promise<void> {
 
   await stopping;
   // A kept-alive connection turns idle only after its reply, and would hold up the close.
-  setInterval(() => app.server.closeIdleConnections(), 50);
+  setInterval(closeIdle, 50);
   const finished = Promise.all([app.close(), stopJobs()]).then(async () => {
     mailer.close();
     await Promise.all([pusher.close(), database.close()]);

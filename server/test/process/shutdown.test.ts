@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { writeFileSync } from "node:fs";
 import { Agent, request } from "node:http";
+import { connect } from "node:net";
 import { join } from "node:path";
 import { json } from "node:stream/consumers";
 import { getMe } from "@yearbook/common/endpoints/accounts";
@@ -38,6 +39,14 @@ test.each(["SIGTERM", "SIGINT"] as const)("%s lets a request in hand finish", as
 
   person.url = (await scratchProcess(server.settings)).url;
   expect((await person.call(getMe)).displayName).toBe("Last Minute");
+});
+
+test("a connection that never asked for anything does not hold up the stop", async () => {
+  const server = await scratchServer();
+  await once(connect(Number(new URL(server.url).port), "127.0.0.1"), "connect");
+  await fetch(`${server.url}/health`);
+  expect(await server.stop()).toBe(0);
+  expect(server.output()).not.toContain("stopped before");
 });
 
 test("ending npm start ends the server", async () => {
