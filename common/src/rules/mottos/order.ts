@@ -28,7 +28,11 @@ export function mottoOfTheDay(ordered: readonly Motto[], nowMs: number): Motto |
 }
 
 /** For a `chance` from 0 up to 1: any but the one on show, in its language where there is one. */
-export function surprise(mottos: readonly Motto[], shown: Pick<Motto, "language"> & { id?: string }, chance: number) {
+export function surprise(
+  mottos: readonly Motto[],
+  shown: Pick<Motto, "language"> & { id?: string },
+  chance: number,
+) {
   const others = mottos.filter(({ id }) => id !== shown.id);
   const readable = others.filter(({ language }) => language === shown.language);
   const pool = readable.length > 0 ? readable : others;
