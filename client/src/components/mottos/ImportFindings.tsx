@@ -10,7 +10,9 @@ import { Body, Caption, Label } from "../text/Typography";
 
 const KINDS = { wrong: "warn", added: "success", changed: "idea", unchanged: "info" } as const;
 
-const Finding = ({ children }: PropsWithChildren) => <View className="gap-1 px-4 py-3">{children}</View>;
+const Finding = ({ children }: PropsWithChildren) => (
+  <View className="gap-1 px-4 py-3">{children}</View>
+);
 
 /** What a file would add and change, and what is wrong with it. */
 export function ImportFindings({ preview }: { preview: ImportPreview }) {
@@ -25,12 +27,18 @@ export function ImportFindings({ preview }: { preview: ImportPreview }) {
     <>
       <View className="flex-row flex-wrap gap-2">
         {(Object.keys(KINDS) as (keyof typeof KINDS)[]).map((kind) => (
-          <Badge key={kind} mood={counts[kind] > 0 ? KINDS[kind] : "info"} label={`${t(`import.${kind}`)}: ${counts[kind]}`} />
+          <Badge
+            key={kind}
+            mood={counts[kind] > 0 ? KINDS[kind] : "info"}
+            label={`${t(`import.${kind}`)}: ${counts[kind]}`}
+          />
         ))}
       </View>
       {counts.wrong > 0 && <Notice mood="warn" text={t("import.fixFirst")} />}
       {counts.wrong + counts.added + counts.changed === 0 && <Notice text={t("import.nothing")} />}
-      {ignoredColumns.length > 0 && <Notice text={t("import.ignored", { columns: ignoredColumns.join(", ") })} />}
+      {ignoredColumns.length > 0 && (
+        <Notice text={t("import.ignored", { columns: ignoredColumns.join(", ") })} />
+      )}
       {wrong.length > 0 && (
         <RowGroup title={t("import.wrong")}>
           {wrong.map(({ row, message }) => (
@@ -44,7 +52,15 @@ export function ImportFindings({ preview }: { preview: ImportPreview }) {
       {added.length > 0 && (
         <RowGroup title={t("import.added")}>
           {added.map(({ row, title, looksLike }) => (
-            <Row key={row} label={title} detail={looksLike ? t("import.looksLike", { row, title: looksLike }) : t("import.row", { row })} />
+            <Row
+              key={row}
+              label={title}
+              detail={
+                looksLike
+                  ? t("import.looksLike", { row, title: looksLike })
+                  : t("import.row", { row })
+              }
+            />
           ))}
           {unlisted("added")}
         </RowGroup>

@@ -42,7 +42,12 @@ export function MottoPoster({ motto: { title, description, tags }, kicker }: Pro
           {kicker}
         </Text>
       )}
-      <Text role="heading" aria-level={2} className="font-extrabold" style={[INK, titleSize(title, width)]}>
+      <Text
+        role="heading"
+        aria-level={2}
+        className="font-extrabold"
+        style={[INK, titleSize(title, width)]}
+      >
         {title.split(/(ABI)/).map((piece, at) => (
           <Text key={at} style={piece === "ABI" && HIGHLIGHT}>
             {piece}

@@ -16,7 +16,11 @@ export function NoMottos({ query, unfiltered, onUnfilter }: Props) {
   if (unfiltered > 0) {
     const label = t("empty.unfilter", { count: unfiltered });
     return (
-      <EmptyState icon={mdiFilterOffOutline} title={t("empty.filteredTitle")} action={{ label, onPress: onUnfilter }} />
+      <EmptyState
+        icon={mdiFilterOffOutline}
+        title={t("empty.filteredTitle")}
+        action={{ label, onPress: onUnfilter }}
+      />
     );
   }
   return (
@@ -24,7 +28,10 @@ export function NoMottos({ query, unfiltered, onUnfilter }: Props) {
       icon={mdiLightbulbOnOutline}
       title={t(query ? "empty.title" : "empty.archiveTitle")}
       text={query ? t("empty.text", { query }) : t("empty.archiveText")}
-      action={{ label: t("empty.add"), onPress: () => navigation.navigate("IdeaForm", { text: query }) }}
+      action={{
+        label: t("empty.add"),
+        onPress: () => navigation.navigate("IdeaForm", { text: query }),
+      }}
     />
   );
 }

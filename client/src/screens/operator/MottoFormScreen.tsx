@@ -42,18 +42,26 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
   const blank = { title: "", description: "", tags: [], language, trademark: false };
   const form = useForm(mottoFormSchema, mottoFormValues(motto ?? blank), {
     explain: ({ path }) =>
-      path[0] === "tags" ? t("form.tooManyTags", { count: tagsPerMotto, length: tagLength }) : undefined,
+      path[0] === "tags"
+        ? t("form.tooManyTags", { count: tagsPerMotto, length: tagLength })
+        : undefined,
   });
 
   const findLookAlikes = useMemo(
-    () => lookAlikeFinder(mottos.filter((other) => other.id !== id), ({ title }) => title),
+    () =>
+      lookAlikeFinder(
+        mottos.filter((other) => other.id !== id),
+        ({ title }) => title,
+      ),
     [mottos, id],
   );
   const title = form.watch("title");
   const lookAlikes = useMemo(() => findLookAlikes(title), [findLookAlikes, title]);
 
   const save = form.submit(async (body) => {
-    await (motto ? update.mutateAsync({ params: { id: motto.id }, body }) : create.mutateAsync({ body }));
+    await (motto
+      ? update.mutateAsync({ params: { id: motto.id }, body })
+      : create.mutateAsync({ body }));
     showToast(kit("saved"));
     onDone();
   });
@@ -64,16 +72,30 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
     const unsaved = form.getValues();
     // Changes to an entry that goes need no question on leaving.
     form.reset();
-    if (!(await removal.run({ params: { id } }))) return form.reset(unsaved, { keepDefaultValues: true });
+    if (!(await removal.run({ params: { id } })))
+      return form.reset(unsaved, { keepDefaultValues: true });
     showToast(t("form.removed"));
     onDone();
   }
 
   return (
-    <Screen title={motto ? undefined : t("add")} footer={<SubmitButton form={form} label={kit("save")} onPress={save} />}>
-      <TextField form={form} name="title" label={t("fields.title")} hint={t("form.titleHint")} limit={titleLength} />
+    <Screen
+      title={motto ? undefined : t("add")}
+      footer={<SubmitButton form={form} label={kit("save")} onPress={save} />}
+    >
+      <TextField
+        form={form}
+        name="title"
+        label={t("fields.title")}
+        hint={t("form.titleHint")}
+        limit={titleLength}
+      />
       {lookAlikes.length > 0 && (
-        <Notice mood="warn" title={t("form.lookAlikes")} text={lookAlikes.map((other) => other.title).join("\n")} />
+        <Notice
+          mood="warn"
+          title={t("form.lookAlikes")}
+          text={lookAlikes.map((other) => other.title).join("\n")}
+        />
       )}
       <TextField
         form={form}
@@ -91,7 +113,13 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
         hint={t("form.themesHint")}
         choices={THEME_KEYS.map((value) => ({ value, label: THEMES[value][language] }))}
       />
-      <TextField form={form} name="tags" label={t("form.otherTags")} hint={t("form.otherTagsHint")} optional />
+      <TextField
+        form={form}
+        name="tags"
+        label={t("form.otherTags")}
+        hint={t("form.otherTagsHint")}
+        optional
+      />
       <ChoiceField
         form={form}
         name="language"
@@ -100,7 +128,12 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
       />
       <ToggleField form={form} name="trademark" label={t("fields.trademark")} />
       {motto && (
-        <Button variant="destructive" label={t("form.remove")} busy={removal.isPending} onPress={() => remove(motto)} />
+        <Button
+          variant="destructive"
+          label={t("form.remove")}
+          busy={removal.isPending}
+          onPress={() => remove(motto)}
+        />
       )}
     </Screen>
   );
@@ -113,7 +146,13 @@ export function MottoFormScreen({ navigation, route }: ScreenProps<"MottoForm">)
   if (!hasSettled && data && !isFetching) setSettled(true);
   return (
     <QueryView query={{ data: hasSettled ? data : undefined, error, refetch }}>
-      {({ items }) => <MottoForm id={route.params?.id} mottos={items} onDone={() => navigation.popTo("CurateMottos")} />}
+      {({ items }) => (
+        <MottoForm
+          id={route.params?.id}
+          mottos={items}
+          onDone={() => navigation.popTo("CurateMottos")}
+        />
+      )}
     </QueryView>
   );
 }

@@ -1,5 +1,9 @@
 import { SAMPLE_LIMITS } from "@yearbook/common/limits/samples";
-import { SAMPLE_STATUSES, sampleAnswerSchema, type SampleRequest } from "@yearbook/common/schemas/samples";
+import {
+  SAMPLE_STATUSES,
+  sampleAnswerSchema,
+  type SampleRequest,
+} from "@yearbook/common/schemas/samples";
 import { showToast } from "../../components/feedback/toast";
 import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
@@ -19,7 +23,10 @@ export function SampleAnswerSheet({ request: { id, school, status, note }, onClo
   const t = useSamplesText();
   const kit = useKitText();
   const answer = useAnswerSample();
-  const form = useForm(sampleAnswerSchema, { status: status === "requested" ? "shipped" : status, note });
+  const form = useForm(sampleAnswerSchema, {
+    status: status === "requested" ? "shipped" : status,
+    note,
+  });
   const save = form.submit(async (body) => {
     await answer.mutateAsync({ params: { id }, body });
     showToast(kit("saved"));
@@ -27,7 +34,11 @@ export function SampleAnswerSheet({ request: { id, school, status, note }, onClo
   });
 
   return (
-    <Sheet title={school} onClose={onClose} footer={<SubmitButton form={form} label={t("operator.tell")} onPress={save} />}>
+    <Sheet
+      title={school}
+      onClose={onClose}
+      footer={<SubmitButton form={form} label={t("operator.tell")} onPress={save} />}
+    >
       <ChoiceField
         form={form}
         name="status"

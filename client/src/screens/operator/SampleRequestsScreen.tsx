@@ -1,5 +1,9 @@
 import { mdiPackageVariantClosed } from "@mdi/js";
-import { SAMPLE_STATUSES, type SampleRequest, type SampleStatus } from "@yearbook/common/schemas/samples";
+import {
+  SAMPLE_STATUSES,
+  type SampleRequest,
+  type SampleStatus,
+} from "@yearbook/common/schemas/samples";
 import { useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
@@ -50,10 +54,16 @@ export default function SampleRequestsScreen() {
           </SampleCard>
         )}
         empty={
-          <EmptyState icon={mdiPackageVariantClosed} title={t("operator.empty")} text={t("operator.emptyText")} />
+          <EmptyState
+            icon={mdiPackageVariantClosed}
+            title={t("operator.empty")}
+            text={t("operator.emptyText")}
+          />
         }
       />
-      {answering && <SampleAnswerSheet request={answering} onClose={() => setAnswering(undefined)} />}
+      {answering && (
+        <SampleAnswerSheet request={answering} onClose={() => setAnswering(undefined)} />
+      )}
     </>
   );
 }

@@ -9,7 +9,13 @@ export const mottoFormSchema = mottoFieldsSchema
   .transform(({ themes, tags, ...rest }) => ({ ...rest, tags: [...themes, ...parseTags(tags)] }))
   .pipe(mottoFieldsSchema);
 
-export const mottoFormValues = ({ title, description, language, trademark, tags }: MottoFields) => ({
+export const mottoFormValues = ({
+  title,
+  description,
+  language,
+  trademark,
+  tags,
+}: MottoFields) => ({
   title,
   description,
   language,

@@ -25,7 +25,8 @@ export const de: Translated<typeof en> = {
     lookAlikes: "So etwas steht schon im Archiv",
     remove: "Aus dem Archiv entfernen",
     removeTitle: "„{{title}}“ entfernen?",
-    removeMessage: "Es verschwindet endgültig aus dem Archiv. Jahrgänge, die es gespeichert haben, behalten ihre Idee.",
+    removeMessage:
+      "Es verschwindet endgültig aus dem Archiv. Jahrgänge, die es gespeichert haben, behalten ihre Idee.",
     removed: "Motto entfernt",
   },
   export: { title: "Export", xlsx: "Excel-Mappe (XLSX)", csv: "CSV-Datei" },
@@ -45,7 +46,8 @@ export const de: Translated<typeof en> = {
     after: "Nachher: {{text}}",
     more: "… und {{count}} weitere",
     ignored: "Diese Spalten werden nicht importiert: {{columns}}",
-    fixFirst: "Korrigiere die fehlerhaften Zeilen und wähle die Datei noch einmal. Bis dahin wird nichts importiert.",
+    fixFirst:
+      "Korrigiere die fehlerhaften Zeilen und wähle die Datei noch einmal. Bis dahin wird nichts importiert.",
     nothing: "Diese Datei ändert nichts am Archiv.",
     apply_one: "{{count}} Motto importieren",
     apply_other: "{{count}} Mottos importieren",

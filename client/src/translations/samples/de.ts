@@ -2,7 +2,8 @@ import type { Translated } from "../defineTexts";
 import type { en } from "./en";
 
 export const de: Translated<typeof en> = {
-  intro: "Fühlt den Stoff und probiert die Größen, bevor ihr wählt. Ein Paket ist kostenlos und unverbindlich.",
+  intro:
+    "Fühlt den Stoff und probiert die Größen, bevor ihr wählt. Ein Paket ist kostenlos und unverbindlich.",
   request: "Paket anfragen",
   send: "Anfrage senden",
   sent: "Anfrage gesendet",

@@ -1,5 +1,6 @@
 export const en = {
-  intro: "Feel the fabric and try the sizes before you choose. A package is free and commits you to nothing.",
+  intro:
+    "Feel the fabric and try the sizes before you choose. A package is free and commits you to nothing.",
   request: "Request a package",
   send: "Send request",
   sent: "Request sent",
