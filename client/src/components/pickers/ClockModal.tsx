@@ -15,11 +15,17 @@ registerTranslation("de", de);
 interface Props {
   part: "date" | "time";
   clock: WallClock;
+  earliest?: WallClock;
   onPick: (clock: WallClock) => void;
   onClose: () => void;
 }
 
-export default function ClockModal({ part, clock, onPick, onClose }: Props) {
+/** Whoever types 24:00 means the end of that day, not its start. */
+const LAST_MINUTE = { hours: 23, minutes: 59 };
+
+const dayOf = ({ year, month, day }: WallClock) => new Date(year, month - 1, day);
+
+export default function ClockModal({ part, clock, earliest, onPick, onClose }: Props) {
   const t = useKitText();
   const locale = useLanguage() === "de" ? "de" : "en-GB";
   const shared = { visible: true, locale, onDismiss: onClose };
@@ -31,7 +37,8 @@ export default function ClockModal({ part, clock, onPick, onClose }: Props) {
       startWeekOnMonday
       label={t("dates.chooseDate")}
       saveLabel={t("done")}
-      date={new Date(clock.year, clock.month - 1, clock.day)}
+      date={dayOf(clock)}
+      validRange={earliest && { startDate: dayOf(earliest) }}
       onConfirm={({ date }) =>
         date
           ? onPick({
@@ -52,7 +59,7 @@ export default function ClockModal({ part, clock, onPick, onClose }: Props) {
       confirmLabel={t("done")}
       hours={clock.hours}
       minutes={clock.minutes}
-      onConfirm={({ hours, minutes }) => onPick({ ...clock, hours: hours % 24, minutes })}
+      onConfirm={(time) => onPick({ ...clock, ...(time.hours === 24 ? LAST_MINUTE : time) })}
     />
   );
 }

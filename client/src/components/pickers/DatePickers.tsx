@@ -14,9 +14,10 @@ import { PickerButton } from "./PickerButton";
 const ClockModal = lazyComponent(() => import("./ClockModal"));
 
 /** The time that a picked date has until another is chosen. */
-const EVENING = { hours: 20, minutes: 0 };
+export const EVENING = { hours: 20, minutes: 0 };
 
-const today = (timeZone: string) => wallClockAt(new Date(serverNow()).toISOString(), timeZone);
+export const today = (timeZone: string) =>
+  wallClockAt(new Date(serverNow()).toISOString(), timeZone);
 const twoDigits = (value: number) => String(value).padStart(2, "0");
 const timeOf = (clock: WallClock) => `${twoDigits(clock.hours)}:${twoDigits(clock.minutes)}`;
 const dateOf = (clock: WallClock) =>
@@ -66,7 +67,7 @@ export function DatePicker({ value, onChange, ...labels }: DatePickerProps) {
 
 export type DateTimePickerProps = DatePickerProps & { timeZone: string };
 
-/** An ISO instant, picked on the class's wall clock. A time that the clocks skip gives "". */
+/** An ISO instant from today on, picked on the class's wall clock. A time that the clocks skip gives "". */
 export function DateTimePicker({ value, onChange, timeZone, ...labels }: DateTimePickerProps) {
   const t = useKitText();
   const language = useLanguage();
@@ -108,6 +109,7 @@ export function DateTimePicker({ value, onChange, timeZone, ...labels }: DateTim
         <ClockModal
           part={openPart}
           clock={clock ?? { ...today(timeZone), ...EVENING }}
+          earliest={today(timeZone)}
           onClose={() => setOpenPart(undefined)}
           onPick={(next) => {
             setOpenPart(undefined);

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { instantAt, wallClockAt } from "@yearbook/common/rules/wallClock";
 import { deadlineSchema } from "@yearbook/common/schemas/clothing";
 import { View } from "react-native";
@@ -5,29 +6,27 @@ import { showToast } from "../../../components/feedback/toast";
 import { DateTimeField } from "../../../components/fields/DateFields";
 import { SubmitButton } from "../../../components/fields/SubmitButton";
 import { Chip } from "../../../components/inputs/Chip";
+import { EVENING, today } from "../../../components/pickers/DatePickers";
 import { Caption } from "../../../components/text/Typography";
 import { useSetDeadline, type Ordering } from "../../../hooks/round";
 import { useForm } from "../../../hooks/useForm";
-import { serverNow } from "../../../hooks/useServerNow";
 import { useCurrentClass } from "../../../hooks/useSession";
 import { useClothingText } from "../../../translations/clothing";
 import { useFormats } from "../useFormats";
-
-const EVENING = { hours: 20, minutes: 0 };
 
 export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Ordering }) {
   const t = useClothingText();
   const { when } = useFormats();
   const { timeZone } = useCurrentClass();
   const setDeadline = useSetDeadline();
-  const form = useForm(deadlineSchema, { deadline: undefined });
+  const navigation = useNavigation();
   const isOpen = phase === "open";
+  // Starting from the deadline, a change of the time alone keeps its day.
+  const form = useForm(deadlineSchema, { deadline: isOpen ? deadline : undefined });
 
   // Whole days on the wall clock, so that 20:00 stays 20:00 when the clocks change.
   function pickDaysAhead(days: number) {
-    const start = isOpen
-      ? wallClockAt(deadline, timeZone)
-      : { ...wallClockAt(new Date(serverNow()).toISOString(), timeZone), ...EVENING };
+    const start = isOpen ? wallClockAt(deadline, timeZone) : { ...today(timeZone), ...EVENING };
     const later = { ...start, day: start.day + days };
     const instant = instantAt(later, timeZone) ?? instantAt({ ...later, ...EVENING }, timeZone);
     form.setValue("deadline", instant ?? "", { shouldDirty: true, shouldValidate: true });
@@ -42,6 +41,8 @@ export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Orde
   const save = form.submit(async (body) => {
     await setDeadline.mutateAsync({ body });
     showToast(t("round.saved", { when: when(body.deadline, "short") }));
+    // The tab shows what comes after opening.
+    if (deadline === null && navigation.isFocused()) navigation.goBack();
   });
   const verb = isOpen ? "move" : phase === "closed" ? "reopen" : "open";
 
@@ -58,7 +59,12 @@ export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Orde
           <Chip key={days} role="button" label={label} onPress={() => pickDaysAhead(days)} />
         ))}
       </View>
-      <SubmitButton form={form} label={t(`round.${verb}`)} onPress={save} />
+      <SubmitButton
+        form={form}
+        label={t(`round.${verb}`)}
+        disabled={isOpen && !form.formState.isDirty}
+        onPress={save}
+      />
       <Caption className="text-center">{t("round.told")}</Caption>
     </View>
   );
