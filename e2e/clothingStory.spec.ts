@@ -64,8 +64,7 @@ test(`from the collection to handing out the boxes ${NEEDS_PDFTOTEXT}`, async ({
     await tap(page, "Set the deadline");
     await tap(page, "In 7 days");
     await tap(page, "Open ordering");
-    await expect(shown(page, /^Opened until/)).toBeVisible();
-    await tap(page, "Back");
+    await expect(page.getByRole("button", { name: /^Ordering closes in/ })).toBeVisible();
   });
 
   await test.step("orders, one of them for a guest", async () => {

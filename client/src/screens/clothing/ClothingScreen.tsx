@@ -12,6 +12,7 @@ import { useCurrentClass } from "../../hooks/useSession";
 import { useClothingText } from "../../translations/clothing";
 import { MottoBanner } from "../ideas/MottoBanner";
 import { RoundCard } from "./round/RoundCard";
+import { InviteStep } from "./tab/InviteStep";
 import { ItemGrid } from "./tab/ItemGrid";
 import { MyAnswer } from "./tab/MyAnswer";
 import { MyOrders } from "./tab/MyOrders";
@@ -26,6 +27,7 @@ export default function ClothingScreen() {
   const orders = useMyOrders();
   const answer = useAnswer();
   const queries = [collection, ordering.query, orders, answer];
+  const isOpen = ordering.phase === "open";
   const addItem = () => navigation.navigate("NewItem");
 
   const empty = (
@@ -52,16 +54,25 @@ export default function ClothingScreen() {
           ) : (
             <>
               <RoundCard ordering={ordering} onPress={() => navigation.navigate("Deadline")} />
+              {isOrganiser && isOpen && <InviteStep />}
               {isOrganiser && ordering.phase === "closed" && (
                 <Button
                   label={t("tab.toExport")}
                   onPress={() => navigation.navigate("OrderOverview")}
                 />
               )}
-              <MyOrders query={orders} items={items} canChange={ordering.phase === "open"} />
-              <ItemGrid items={items.filter(({ withdrawn }) => !withdrawn)} />
+              <MyOrders query={orders} items={items} canChange={isOpen} />
+              <ItemGrid items={items.filter(({ withdrawn }) => !withdrawn)} isOpen={isOpen} />
+              {isOrganiser && ordering.phase === "notOpened" && (
+                <Button
+                  variant="outlined"
+                  icon={mdiPlus}
+                  label={t("tab.addAnother")}
+                  onPress={addItem}
+                />
+              )}
               {answer.data && ordering.deadline !== null && (
-                <MyAnswer answer={answer.data} canChange={ordering.phase === "open"} />
+                <MyAnswer answer={answer.data} canChange={isOpen} />
               )}
             </>
           )

@@ -18,10 +18,15 @@ export const de: Translated<typeof en> = {
   quantity: "Anzahl",
   withdrawn: "Zurückgezogen",
   itemGone: "Dieser Artikel ist nicht mehr in der Kollektion",
-  pieces: "{{pieces}} bestellt",
-  minimum: "Mindestmenge: {{ordered}} von {{minimum}}",
+  pieces: "{{pieces}}\u00a0bestellt",
+  minimum: "Mindestmenge: {{ordered}}\u00a0von\u00a0{{minimum}}",
   minimumReached: "Mindestmenge erreicht",
   nudge: { title: "Bestell bis {{when}}", text: "Such dir deine Jahrgangskleidung aus" },
+  invite: {
+    title: "Außer dir ist noch niemand dabei",
+    text: "Teil den Link in eurem Chat, damit alle bestellen können.",
+    action: "Jahrgang einladen",
+  },
   tab: {
     collection: "Kollektion",
     empty: "Noch keine Kleidung",
@@ -29,6 +34,8 @@ export const de: Translated<typeof en> = {
     emptyOrganiser:
       "Leg einen Hoodie oder ein Shirt an, setz eine Frist, und dein Jahrgang kann bestellen.",
     addFirst: "Ersten Artikel anlegen",
+    addAnother: "Weiteren Artikel anlegen",
+    order: "Bestellen",
     myOrders: "Meine Bestellungen",
     total: "Summe",
     noPayment: "In der App wird nichts bezahlt.",
@@ -180,7 +187,7 @@ export const de: Translated<typeof en> = {
     minimumHint: "Alle sehen, wie viel noch fehlt.",
     articleNumber: "Artikelnummer der Druckerei",
     printNote: "Druckhinweis",
-    printNoteHint: "Steht auf dem Blatt für die Druckerei.",
+    printNoteHint: "Steht auf dem Druckauftrag.",
     add: "Zur Kollektion hinzufügen",
     changedElsewhere:
       "Jemand anderes hat diesen Artikel geändert. Speichern ersetzt nur, was du geändert hast.",

@@ -1,3 +1,4 @@
+import { mdiChevronRight } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { View, useWindowDimensions } from "react-native";
@@ -6,7 +7,8 @@ import { Section } from "../../../components/cards/Section";
 import { Backdrop } from "../../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
-import { Body, Caption, Title } from "../../../components/text/Typography";
+import { Icon } from "../../../components/icons/Icon";
+import { Body, Caption, Label, Title } from "../../../components/text/Typography";
 import { useClassMotto } from "../../../hooks/classMotto";
 import { useClothingText } from "../../../translations/clothing";
 import { colourToShow } from "../ItemThumb";
@@ -19,9 +21,11 @@ interface CardProps {
   item: ClothingItem;
   motto?: string;
   isWide: boolean;
+  isOpen: boolean;
 }
 
-function ItemCard({ item, motto, isWide }: CardProps) {
+function ItemCard({ item, motto, isWide, isOpen }: CardProps) {
+  const t = useClothingText();
   const navigation = useNavigation();
   const price = useFormats().euros(item.priceCents);
   const drawingSize = Math.min(200, useWindowDimensions().width / 2 - 44);
@@ -41,7 +45,7 @@ function ItemCard({ item, motto, isWide }: CardProps) {
           motto={motto}
         />
       </Backdrop>
-      <View className={`gap-1.5 px-1.5 ${isWide ? "flex-1" : ""}`}>
+      <View className={`gap-1.5 px-1.5 ${isWide ? "flex-1" : "grow"}`}>
         <View>
           <Title numberOfLines={3}>{item.name}</Title>
           <Body>{price}</Body>
@@ -53,12 +57,18 @@ function ItemCard({ item, motto, isWide }: CardProps) {
           {colours.length > SWATCHES_SHOWN && <Caption>+{colours.length - SWATCHES_SHOWN}</Caption>}
         </View>
         <MinimumProgress item={item} />
+        {isOpen && (
+          <View className="mt-auto flex-row items-center">
+            <Label tone="accent">{t("tab.order")}</Label>
+            <Icon path={mdiChevronRight} size={20} tone="accent" />
+          </View>
+        )}
       </View>
     </Card>
   );
 }
 
-export function ItemGrid({ items }: { items: ClothingItem[] }) {
+export function ItemGrid({ items, isOpen }: { items: ClothingItem[]; isOpen: boolean }) {
   const t = useClothingText();
   const motto = useClassMotto();
   if (items.length === 0) return null;
@@ -69,7 +79,7 @@ export function ItemGrid({ items }: { items: ClothingItem[] }) {
       <View className="-m-1.5 flex-row flex-wrap">
         {items.map((item, index) => (
           <View key={item.id} className={`p-1.5 ${isWide(index) ? "w-full" : "w-1/2"}`}>
-            <ItemCard item={item} motto={motto?.text} isWide={isWide(index)} />
+            <ItemCard item={item} motto={motto?.text} isWide={isWide(index)} isOpen={isOpen} />
           </View>
         ))}
       </View>
