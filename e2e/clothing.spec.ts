@@ -64,7 +64,7 @@ test("an organiser builds a collection and opens ordering", async ({ people, ope
   await expectAccessible(page);
   await tap(page, "Add to collection");
 
-  await tap(page, "Add item");
+  await tap(page, "Add another item");
   await pick(page, "Bag");
   await fill(page, "Price", "6.50");
   await tick(page, "Natural");
@@ -91,6 +91,9 @@ test("an organiser builds a collection and opens ordering", async ({ people, ope
   await tap(page, "Set the deadline");
   await tap(page, "In 7 days");
   await tap(page, "Open ordering");
+  await tap(page, "Invite classmates");
+  await tap(page, "Back");
+  await tap(page, "Deadline");
   await expect(shown(page, /^Opened until .*20:00/)).toBeVisible();
   await tap(page, "+ 1 day");
   await tap(page, "Move the deadline");
@@ -230,6 +233,7 @@ test("an organiser orders for others, reminds, and swaps a colour", async ({ peo
   await tap(page, "All orders");
   await tap(page, "Order for someone");
   await tap(page, "Hoodie");
+  await expect(page.getByRole("group", { name: "Quantity" })).toBeInViewport({ ratio: 1 });
   await tap(page, /^Order ·/);
   await expect(shown(page, "Choose whom this is for.")).toBeVisible();
   await tap(page, /^Classmate/);

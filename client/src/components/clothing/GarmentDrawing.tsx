@@ -10,7 +10,8 @@ interface Props {
   garment: Garment;
   /** The cloth, as `#rrggbb`. */
   swatch?: string | null;
-  size: number;
+  /** In points, or as large as fits into a parent that has a height of its own. */
+  size: number | "fill";
   /** Printed on the front, in an ink that stands out. */
   motto?: string | null;
   /** What a screen reader says. Without it the drawing is a decoration. */
@@ -47,13 +48,15 @@ export const GarmentDrawing = memo(function GarmentDrawing(props: Props) {
   const gradientId = `cloth${useId().replace(/\W/g, "")}`;
   const paints = clothPaints(cloth, `url(#${gradientId})`);
   const { layers, print } = GARMENT_SHAPES[garment];
+  const side = size === "fill" ? "100%" : size;
   return (
     <View
+      className={size === "fill" ? "absolute inset-2" : undefined}
       {...(label
         ? { accessible: true, role: "img", "aria-label": label }
         : { "aria-hidden": true })}
     >
-      <Svg width={size} height={size} viewBox="0 0 200 200">
+      <Svg width={side} height={side} viewBox="0 0 200 200">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
             {clothStops(cloth).map(([offset, colour]) => (

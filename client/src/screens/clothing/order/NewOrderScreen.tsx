@@ -55,7 +55,6 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
       footer={<OrderFooter write={write} label={label} missing={missing} onPress={submit} />}
     >
       {isOrganiser && <RecipientFields form={recipientForm} isFrozen={isFrozen} />}
-      <OrderFields {...{ item, form, isFrozen }} />
       {earlier.length > 0 && !isFrozen && recipientForm.watch("whom") === "me" && (
         <Notice
           mood="success"
@@ -64,6 +63,7 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
           })}
         />
       )}
+      <OrderFields {...{ item, form, isFrozen }} />
     </Screen>
   );
 }

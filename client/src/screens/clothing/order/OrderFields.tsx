@@ -1,5 +1,5 @@
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
-import { View, useWindowDimensions } from "react-native";
+import { View } from "react-native";
 import { Backdrop } from "../../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
@@ -19,13 +19,9 @@ interface Props {
   isFrozen: boolean;
 }
 
-/** Leaves room for the colours and sizes below the drawing without scrolling. */
-const DRAWING_SHARE = 0.26;
-
 export function OrderFields({ item, form, isFrozen }: Props) {
   const t = useClothingText();
   const { euros } = useFormats();
-  const { height } = useWindowDimensions();
   const motto = useClassMotto();
   const values = form.watch();
   const colour = colourToShow(item, values.colour);
@@ -42,12 +38,13 @@ export function OrderFields({ item, form, isFrozen }: Props) {
 
   return (
     <>
-      <Backdrop className="rounded-2xl py-2">
+      {/* The drawing takes the room that the choices leave, so that they need no scrolling. */}
+      <Backdrop className="max-h-80 min-h-36 grow rounded-2xl">
         <GarmentDrawing
           garment={item.garment}
           swatch={colour?.swatch}
           motto={motto?.text}
-          size={Math.min(280, Math.round(height * DRAWING_SHARE))}
+          size="fill"
           label={t("order.drawing", { item: item.name, colour: colour?.name ?? "" })}
         />
         <View className="absolute right-2 top-2 rounded-xl bg-canvas px-2.5 py-1">
