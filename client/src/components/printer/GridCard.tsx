@@ -6,6 +6,7 @@ import { View } from "react-native";
 import { useLanguage } from "../../translations/i18n";
 import { usePrinterText } from "../../translations/printer";
 import { Card } from "../cards/Card";
+import { Backdrop } from "../clothing/Backdrop";
 import { GarmentDrawing } from "../clothing/GarmentDrawing";
 import { Badge } from "../feedback/Badge";
 import { Caption, Title } from "../text/Typography";
@@ -24,16 +25,22 @@ export const GridCard = memo(function GridCard({ grid }: { grid: Grid }) {
   return (
     <Card flush className="gap-2 p-3">
       <View className="flex-row items-center gap-2">
-        <GarmentDrawing garment={grid.garment} swatch={favourite?.colour.swatch} size={48} />
-        <View className="flex-1">
-          <Title role="heading" aria-level={2}>
-            {grid.name}
-          </Title>
-          <Caption>{[price, grid.articleNumber].filter(Boolean).join(" · ")}</Caption>
-        </View>
-        <View className="items-end pr-1">
-          <Title aria-label={t("pieces", { count: grid.pieces })}>{grid.pieces}</Title>
-          <Caption>{formatEuros(grid.valueCents, language)}</Caption>
+        <Backdrop className="rounded-xl p-0.5">
+          <GarmentDrawing garment={grid.garment} swatch={favourite?.colour.swatch} size={44} />
+        </Backdrop>
+        <View className="flex-1 pr-1">
+          <View className="flex-row gap-2">
+            <Title role="heading" aria-level={2} className="flex-1">
+              {grid.name}
+            </Title>
+            <Title aria-label={t("pieces", { count: grid.pieces })}>{grid.pieces}</Title>
+          </View>
+          <View className="flex-row flex-wrap justify-between gap-x-2">
+            <Caption className="shrink">
+              {[price, grid.articleNumber].filter(Boolean).join(" · ")}
+            </Caption>
+            <Caption>{formatEuros(grid.valueCents, language)}</Caption>
+          </View>
         </View>
       </View>
       {warnings.map(

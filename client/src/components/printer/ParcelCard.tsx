@@ -3,12 +3,12 @@ import { formatEuros } from "@yearbook/common/rules/money";
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { variantName } from "@yearbook/common/rules/printer/lists";
 import type { HandOut } from "@yearbook/common/schemas/printer";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 import { useLanguage } from "../../translations/i18n";
 import { usePrinterText } from "../../translations/printer";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../icons/Icon";
-import { Body, Caption, Label } from "../text/Typography";
+import { Body, Caption, Title } from "../text/Typography";
 
 /** Surname first, as the list is sorted. */
 export const listedName = ({ surname, firstName, namesakeNumber }: HandOut) =>
@@ -31,20 +31,19 @@ export function ParcelCard({ person, isDone, onToggle }: Props) {
       onPress={onToggle}
       className={`flex-row items-center gap-3 rounded-2xl px-4 py-3 shadow-sm ${isDone ? "bg-success-soft" : "bg-card"}`}
     >
-      <View className="flex-1">
-        <Label className="text-left" style={{ writingDirection: "ltr" }}>
+      <View className="flex-1 gap-1">
+        <Title className="text-left" style={{ writingDirection: "ltr" }}>
           {listedName(person)}
-        </Label>
+        </Title>
         {person.kind !== "member" && <Caption>{t(`handOut.${person.kind}`)}</Caption>}
         {person.orders.map((order) => {
-          const line = `${order.quantity} × ${variantName(order)}`;
+          const line = variantName(order);
           const isGivenEarlier = order.handedOut && !isDone;
           return (
-            <Body
-              key={order.id}
-              tone={isGivenEarlier ? "success" : "ink"}
-              className={order.quantity > 1 ? "font-bold" : "font-normal"}
-            >
+            <Body key={order.id} tone={isGivenEarlier ? "success" : "ink"}>
+              <Text className={order.quantity > 1 ? "font-extrabold" : "font-normal"}>
+                {order.quantity} ×
+              </Text>{" "}
               {isGivenEarlier ? t("handOut.lineDone", { line }) : line}
             </Body>
           );

@@ -6,7 +6,7 @@ import { usePrinterText } from "../../translations/printer";
 import { Swatch } from "../clothing/Swatch";
 
 // In points at the usual text size.
-const WIDTH = { label: 90, total: 44, leastCell: 27, letter: 8 };
+const WIDTH = { leastLabel: 88, swatch: 24, total: 44, leastCell: 27, letter: 8 };
 /** The screen's, the card's and the panel's padding. */
 const MARGINS = 32 + 24 + 12;
 const WIDEST_COLUMN = 672;
@@ -19,20 +19,25 @@ interface Line {
 }
 
 /** Colours sit beside their numbers where there is room, and above them where there is not. */
-function useLayout(sizes: ItemOption[]) {
+function useLayout({ sizes, rows }: Grid) {
   const { width, fontScale } = useWindowDimensions();
   const available = (Math.min(width, WIDEST_COLUMN) - MARGINS) / fontScale;
   const widths = sizes.map(({ name }) => Math.max(WIDTH.leastCell, name.length * WIDTH.letter + 3));
-  const isBeside = WIDTH.label + sumOf(widths, Number) + WIDTH.total <= available;
-  return { widths, isBeside, bands: inBands(widths, available), fontScale };
+  const words = rows.flatMap(({ colour }) => colour.name.split(" "));
+  const label = Math.max(
+    WIDTH.leastLabel,
+    ...words.map((word) => word.length * WIDTH.letter + WIDTH.swatch),
+  );
+  const isBeside = label + sumOf(widths, Number) + WIDTH.total <= available;
+  return { widths, label, isBeside, bands: inBands(widths, available), fontScale };
 }
 
 /** Pieces by colour and size, with the sums of rows and columns. */
 export function QuantityGrid({ grid }: { grid: Grid }) {
   const t = usePrinterText();
-  const { widths, isBeside, bands, fontScale } = useLayout(grid.sizes);
+  const { widths, label, isBeside, bands, fontScale } = useLayout(grid);
   const cell = (column: number) => ({ flex: widths[column] });
-  const labelWidth = { width: WIDTH.label * fontScale };
+  const labelWidth = { width: label * fontScale };
   const totalWidth = { minWidth: WIDTH.total * fontScale };
 
   const lines: Line[] = grid.rows.map((row) => ({ ...row, label: row.colour.name }));
@@ -69,7 +74,7 @@ export function QuantityGrid({ grid }: { grid: Grid }) {
         className={`gap-1 py-2 ${colour ? "border-t border-card" : "border-t-2 border-line"}`}
       >
         {!isBeside && (
-          <View className="flex-row items-center gap-2 px-1">
+          <View className="flex-row flex-wrap items-center gap-x-2 px-1">
             {name}
             {/* Beside the name, since at the right it would read as the last size's. */}
             {isLastBand && (

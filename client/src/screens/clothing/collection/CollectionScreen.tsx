@@ -1,4 +1,4 @@
-import { mdiArrowDown, mdiArrowUp, mdiPlus, mdiTshirtCrewOutline } from "@mdi/js";
+import { mdiArrowDown, mdiArrowUp, mdiDotsVertical, mdiPlus, mdiTshirtCrewOutline } from "@mdi/js";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { useState } from "react";
 import { View } from "react-native";
@@ -7,6 +7,7 @@ import { IconButton } from "../../../components/buttons/IconButton";
 import { Card } from "../../../components/cards/Card";
 import { Row } from "../../../components/cards/Row";
 import { EmptyState } from "../../../components/feedback/EmptyState";
+import { Icon } from "../../../components/icons/Icon";
 import { ListScreen } from "../../../components/layout/ListScreen";
 import { useCollection, useReorderItems } from "../../../hooks/collection";
 import type { ScreenProps } from "../../../routes/types";
@@ -39,6 +40,11 @@ export default function CollectionScreen({ navigation }: ScreenProps<"Collection
             leading={<ItemThumb item={item} />}
             label={name}
             detail={facts.filter(Boolean).join(" · ")}
+            trailing={
+              <View className="-ml-3 -mr-4">
+                <Icon path={mdiDotsVertical} tone="muted" />
+              </View>
+            }
             onPress={() => setOpenItem(item)}
           />
         </View>

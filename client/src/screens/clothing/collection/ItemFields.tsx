@@ -2,6 +2,7 @@ import { GARMENTS, type Garment } from "@yearbook/common/schemas/clothing";
 import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Touchable } from "../../../components/buttons/Touchable";
+import { Backdrop } from "../../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { EuroField, WholeNumberField } from "../../../components/fields/NumberFields";
 import { TextField } from "../../../components/fields/TextField";
@@ -32,9 +33,11 @@ function GarmentField({ form, onGarmentChange }: Props) {
             role="radio"
             aria-checked={garment === chosen}
             onPress={() => choose(garment)}
-            className={`min-w-[84px] items-center rounded-xl px-0.5 py-1.5 ${garment === chosen ? "bg-chosen" : "bg-raised"}`}
+            className={`min-w-[84px] items-center gap-0.5 rounded-xl p-1 ${garment === chosen ? "bg-chosen" : "bg-card"}`}
           >
-            <GarmentDrawing garment={garment} swatch={colours.at(-1)?.swatch} size={60} />
+            <Backdrop className="self-stretch rounded-lg py-0.5">
+              <GarmentDrawing garment={garment} swatch={colours.at(-1)?.swatch} size={56} />
+            </Backdrop>
             <Caption tone={garment === chosen ? "on-chosen" : "ink"}>
               {t(`garments.${garment}`)}
             </Caption>

@@ -49,12 +49,16 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
         <ItemThumb item={item} colourId={order.colourId} />
         <View className="flex-1">
           <Label>{showOwner ? ownerName(order) : item.name}</Label>
-          <Body>{describeOrder(order, showOwner ? item.name : undefined)}</Body>
+          <View className="flex-row flex-wrap justify-between gap-x-3">
+            <Body className="shrink">
+              {describeOrder(order, showOwner ? item.name : undefined)}
+            </Body>
+            {!showOwner && <Label>{euros(order.quantity * item.priceCents)}</Label>}
+          </View>
           {order.enteredByName !== null && (
             <Caption>{t("line.enteredBy", { name: order.enteredByName })}</Caption>
           )}
         </View>
-        {!showOwner && <Label>{euros(order.quantity * item.priceCents)}</Label>}
         {canChange && (
           <View className="-mx-2">
             <Icon path={mdiChevronRight} tone="muted" />
