@@ -2,9 +2,10 @@ import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
 import { useDeferredValue, useState } from "react";
 import { View, useWindowDimensions } from "react-native";
 import { Card } from "../../components/cards/Card";
+import { Backdrop } from "../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
-import { Swatch } from "../../components/clothing/Swatch";
-import { ChoiceChips } from "../../components/inputs/ChoiceChips";
+import { SwatchButton } from "../../components/clothing/SwatchButton";
+import { Caption, Label } from "../../components/text/Typography";
 import { useCollectionColours } from "../../hooks/useCollectionColours";
 import { useIdeasText } from "../../translations/ideas";
 
@@ -34,8 +35,8 @@ export function HoodiePreview({
   const [picked, pick] = useState<string>();
   const colour = colours.find(({ name }) => name === picked) ?? colours[0]!;
   return (
-    <Card>
-      <View className="items-center">
+    <Card flush className="gap-2 p-2">
+      <Backdrop className="rounded-xl py-2">
         <GarmentDrawing
           garment="hoodie"
           size={Math.min(maxSize, width - MARGINS)}
@@ -43,20 +44,27 @@ export function HoodiePreview({
           motto={text}
           label={t("hoodie.picture", { colour: colour.name, text })}
         />
+        <View className="absolute right-2 top-2 max-w-[35%] rounded-xl bg-canvas px-2.5 py-1">
+          <Label numberOfLines={1}>{colour.name}</Label>
+        </View>
+      </Backdrop>
+      <View
+        role="radiogroup"
+        aria-label={t("hoodie.colour")}
+        className="flex-row flex-wrap justify-center"
+      >
+        {colours.map(({ name, swatch }) => (
+          <SwatchButton
+            key={name}
+            role="radio"
+            label={name}
+            swatch={swatch}
+            selected={name === colour.name}
+            onPress={() => pick(name)}
+          />
+        ))}
       </View>
-      <ChoiceChips
-        scroll
-        hideLabel
-        label={t("hoodie.colour")}
-        hint={own?.length === 0 ? t("hoodie.standIns") : undefined}
-        choices={colours.map(({ name, swatch }) => ({
-          value: name,
-          label: name,
-          leading: <Swatch swatch={swatch} />,
-        }))}
-        value={colour.name}
-        onChange={pick}
-      />
+      {own?.length === 0 && <Caption className="pb-1 text-center">{t("hoodie.standIns")}</Caption>}
     </Card>
   );
 }

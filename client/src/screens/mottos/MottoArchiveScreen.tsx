@@ -1,4 +1,4 @@
-import { mdiDiceMultiple, mdiLightbulbGroup } from "@mdi/js";
+import { mdiDiceMultiple, mdiLightbulbOn } from "@mdi/js";
 import type { FlashListRef } from "@shopify/flash-list";
 import { filterHits } from "@yearbook/common/rules/mottos/filter";
 import { mottoOfTheDay, surprise } from "@yearbook/common/rules/mottos/order";
@@ -7,8 +7,8 @@ import type { Language } from "@yearbook/common/schemas/basics";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
-import { IconButton } from "../../components/buttons/IconButton";
 import { Touchable } from "../../components/buttons/Touchable";
+import { Icon } from "../../components/icons/Icon";
 import { ListScreen } from "../../components/layout/ListScreen";
 import { LanguageChips, TagChips } from "../../components/mottos/FilterChips";
 import { MottoPoster } from "../../components/mottos/MottoPoster";
@@ -56,12 +56,14 @@ export function MottoArchiveScreen({ navigation, route }: ScreenProps<"Mottos">)
     );
   const ideasButton = useMemo(
     () => (
-      <IconButton
-        icon={mdiLightbulbGroup}
-        tone="idea"
-        label={t("ourIdeas")}
+      <Touchable
+        aria-label={t("ourIdeas")}
         onPress={() => navigation.navigate("Ideas")}
-      />
+        className="min-h-11 flex-row items-center gap-1 rounded-xl px-3"
+      >
+        <Icon path={mdiLightbulbOn} size={20} tone="idea" />
+        <Label tone="idea">{t("ideas")}</Label>
+      </Touchable>
     ),
     [navigation, t],
   );

@@ -10,6 +10,7 @@ export const de: Translated<typeof en> = {
   count_other: "{{count}} Mottos",
   today: "Motto des Tages",
   surprise: "Überrasch mich",
+  ideas: "Ideen",
   ourIdeas: "Unsere Ideen",
   empty: {
     title: "Das gibt es noch nicht",

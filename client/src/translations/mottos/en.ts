@@ -7,6 +7,7 @@ export const en = {
   count_other: "{{count}} mottos",
   today: "Motto of the day",
   surprise: "Surprise me",
+  ideas: "Ideas",
   ourIdeas: "Our ideas",
   empty: {
     title: "Nothing like that yet",
