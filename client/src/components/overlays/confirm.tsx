@@ -1,4 +1,5 @@
 import { useEffect, useState } from "react";
+import { Keyboard, Platform } from "react-native";
 import { useKitText } from "../../translations/kit";
 import { Button } from "../buttons/Button";
 import { Body } from "../text/Typography";
@@ -18,8 +19,11 @@ type OpenQuestion = Question & { resolve: (isConfirmed: boolean) => void };
 
 let show: ((question: OpenQuestion) => void) | undefined;
 
-export const confirm = (question: Question) =>
-  new Promise<boolean>((resolve) => show?.({ ...question, resolve }));
+export function confirm(question: Question) {
+  // On a small phone the keyboard would leave no room for the question.
+  if (Platform.OS !== "web") Keyboard.dismiss();
+  return new Promise<boolean>((resolve) => show?.({ ...question, resolve }));
+}
 
 export function ConfirmHost() {
   const t = useKitText();
