@@ -11,12 +11,14 @@ import {
   mdiTshirtCrewOutline,
 } from "@mdi/js";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/icons/Icon";
 import { Header } from "../components/layout/Header";
 import { ReachableWhenFocused } from "../components/layout/ReachableWhenFocused";
+import { COLUMN_WIDTH } from "../components/layout/ScreenFrame";
 import { useSession } from "../hooks/useSession";
-import { useColours } from "../theme/theme";
+import { useAppTheme } from "../theme/theme";
 import { useKitText } from "../translations/kit";
 import { guardedScreen } from "./guardedScreen";
 import type { TabParams } from "./types";
@@ -63,7 +65,8 @@ const WITHOUT_A_CLASS = ["Start", "More"] as const;
 
 export function TabNavigator() {
   const t = useKitText();
-  const colours = useColours();
+  const { colours, colors } = useAppTheme();
+  const { width } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const names = useSession().schoolClass ? IN_A_CLASS : WITHOUT_A_CLASS;
   return (
@@ -77,7 +80,13 @@ export function TabNavigator() {
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: "below-icon",
         tabBarInactiveTintColor: colours.muted,
-        tabBarStyle: { height: 60 + bottom, paddingTop: 2 },
+        // As in the systems' own tab bars: larger labels would be cut off.
+        tabBarAllowFontScaling: false,
+        tabBarStyle: {
+          height: 60 + bottom,
+          paddingTop: 2,
+          paddingHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
+        },
         tabBarLabelStyle: { fontFamily: "System", fontSize: 12, lineHeight: 16, fontWeight: "700" },
       }}
     >
@@ -90,8 +99,8 @@ export function TabNavigator() {
             title: t(`tabs.${name}`),
             tabBarLabel: t(`tabs.${name}`),
             tabBarAccessibilityLabel: t(`tabs.${name}`),
-            tabBarIcon: ({ focused, color }) => (
-              <Icon path={TABS[name].icons[focused ? 0 : 1]} size={26} colour={color} />
+            tabBarIcon: ({ focused }) => (
+              <Icon path={TABS[name].icons[focused ? 0 : 1]} size={26} colour={colors.primary} />
             ),
           }}
         />

@@ -1,7 +1,7 @@
 import { createStore } from "./store";
 
 /** `disconnected`: the device has no network. `unreachable`: it has, but the last call failed. */
-export type Connection = "online" | "unreachable" | "disconnected";
+type Connection = "online" | "unreachable" | "disconnected";
 
 export const connectionStore = createStore<Connection>("online");
 

@@ -33,12 +33,12 @@ export function requestHeaders(): Record<string, string> {
   };
 }
 
-export function failIfDisconnected() {
+function failIfDisconnected() {
   if (connectionStore.get() === "disconnected") throw new ApiError("offline", false);
 }
 
 /** The error for a reply of 400 or more. One that is not ours comes from a proxy in between. */
-export function errorFromReply(status: number, body: unknown): ApiError {
+function errorFromReply(status: number, body: unknown): ApiError {
   const { code, message, details } = (body ?? {}) as Partial<RefusalReply>;
   if (!code || !message) return new ApiError("offline", true);
   return new ApiError("refusal", false, { status, code, message, details });

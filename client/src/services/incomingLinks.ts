@@ -4,7 +4,7 @@ import { chosenClassStore } from "./session";
 import { createSavedStore, createStore } from "./store";
 
 /** How far someone has come in getting in. It survives a reload and a switch to the mail app. */
-export interface Arrival {
+interface Arrival {
   inviteCode?: string;
   /** The address that a code was sent to, and until when that code holds. */
   codeSent?: { email: string; validUntil: number };

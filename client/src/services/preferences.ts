@@ -2,7 +2,7 @@ import { LANGUAGES, type Language } from "@yearbook/common/schemas/basics";
 import { getLocales } from "expo-localization";
 import { createSavedStore } from "./store";
 
-export type AppearanceChoice = "system" | "light" | "dark";
+type AppearanceChoice = "system" | "light" | "dark";
 export type LanguageChoice = "system" | Language;
 
 export const appearanceStore = createSavedStore<AppearanceChoice>("appearance", "system");

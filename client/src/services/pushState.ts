@@ -4,7 +4,7 @@ import { createSavedStore, createStore } from "./store";
  * `unavailable`: a browser, or a server without this platform's gateway.
  * `blocked`: only the system's settings can turn it on.
  */
-export type PushState = "unavailable" | "askable" | "blocked" | "on";
+type PushState = "unavailable" | "askable" | "blocked" | "on";
 
 export const pushStateStore = createStore<PushState>("unavailable");
 

@@ -27,7 +27,7 @@ export function createStore<Value>(initial: Value): Store<Value> {
 
 export type KeyValueStorage = Pick<typeof AsyncStorage, "getItem" | "setItem" | "removeItem">;
 
-export interface SavedStore<Value> extends Omit<Store<Value>, "set"> {
+interface SavedStore<Value> extends Omit<Store<Value>, "set"> {
   /** Changes the value at once, and resolves when it is on the device. */
   save(value: Value): Promise<void>;
   load(): Promise<void>;

@@ -4,7 +4,7 @@ import { DefaultTheme as paper, useTheme } from "react-native-paper";
 import colourClasses from "./colourClasses.json";
 import palette from "./palette.json";
 
-export type Scheme = "light" | "dark";
+type Scheme = "light" | "dark";
 
 /** The names that work as `bg-…`, `text-…` and `border-…` classes, and in `useColours()`. */
 export type ColourName = keyof typeof colourClasses;

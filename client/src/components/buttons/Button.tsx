@@ -11,6 +11,9 @@ const VARIANTS = {
   text: { box: "border-transparent", tone: "accent" },
 } as const;
 
+/** A faded red would leave its label unreadable, most of all in the dark. */
+const DISABLED_FILL = { box: "border-card bg-card", tone: "muted" } as const;
+
 export interface ButtonProps {
   label: string;
   onPress: () => unknown;
@@ -28,7 +31,8 @@ export interface ButtonProps {
 /** Unlike Paper's button it wraps a long label, which German and large text need. */
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = "filled", icon, busy, disabled, compact, className } = props;
-  const { box, tone } = VARIANTS[variant];
+  const isFilled = variant === "filled";
+  const { box, tone } = disabled && isFilled ? DISABLED_FILL : VARIANTS[variant];
   const colours = useColours();
   const size = compact ? "min-h-11 px-3 py-1" : "min-h-12 px-4 py-2";
   return (
@@ -37,7 +41,7 @@ export function Button(props: ButtonProps) {
       aria-busy={busy}
       disabled={disabled}
       onPress={busy ? undefined : onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-xl border-2 ${size} ${box} ${disabled ? "opacity-40" : "opacity-100"} ${className ?? ""}`}
+      className={`flex-row items-center justify-center gap-2 rounded-xl border-2 ${size} ${box} ${disabled && !isFilled ? "opacity-40" : "opacity-100"} ${className ?? ""}`}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colours[tone]} />

@@ -1,7 +1,7 @@
 import type { Ref } from "react";
 import { Platform, Pressable, type PressableProps, type View } from "react-native";
 
-export type TouchableProps = Omit<PressableProps, "onPress" | "style"> & {
+type TouchableProps = Omit<PressableProps, "onPress" | "style"> & {
   onPress?: () => unknown;
   ref?: Ref<View>;
 };

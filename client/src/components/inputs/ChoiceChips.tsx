@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native";
 import { Chip, type ChipProps } from "./Chip";
 import { Labelled, type LabelProps } from "./Labelled";
 
-export interface Choice<Value> extends Pick<ChipProps, "label" | "leading" | "disabled"> {
+interface Choice<Value> extends Pick<ChipProps, "label" | "leading" | "disabled"> {
   value: Value;
 }
 

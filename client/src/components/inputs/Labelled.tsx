@@ -34,7 +34,7 @@ export function Labelled({ label, hideLabel, optional, hint, error, counter, chi
             <Caption className="flex-1">{hint}</Caption>
           )}
           {counter && (
-            <Caption tone={counter.used > counter.limit ? "warn" : "muted"}>
+            <Caption className="pl-2" tone={counter.used > counter.limit ? "warn" : "muted"}>
               {counter.used}/{counter.limit}
             </Caption>
           )}

@@ -42,21 +42,24 @@ export function Toggle({
       aria-checked={value}
       disabled={disabled}
       onPress={() => onChange(!value)}
-      className={`flex-row items-center gap-3 rounded-2xl ${inset ? "min-h-14 px-4 py-1" : "min-h-11"} ${disabled ? "opacity-40" : "opacity-100"}`}
+      className={`flex-row items-center gap-3 rounded-2xl ${inset ? "min-h-14 px-4 py-2" : "min-h-11"}`}
     >
       <View className="flex-1">
-        <Label>{label}</Label>
+        <Label tone={disabled ? "muted" : "ink"}>{label}</Label>
         {!!detail && <Caption>{detail}</Caption>}
       </View>
-      {kind === "switch" ? (
-        <SwitchMark value={value} />
-      ) : (
-        <Icon
-          path={MARKS[kind][value ? "on" : "off"]}
-          size={28}
-          tone={value ? "accent" : "muted"}
-        />
-      )}
+      {/* Only the mark fades, because the detail may say why the line is disabled. */}
+      <View className={disabled ? "opacity-30" : "opacity-100"}>
+        {kind === "switch" ? (
+          <SwitchMark value={value} />
+        ) : (
+          <Icon
+            path={MARKS[kind][value ? "on" : "off"]}
+            size={28}
+            tone={value ? "accent" : "muted"}
+          />
+        )}
+      </View>
     </Touchable>
   );
 }

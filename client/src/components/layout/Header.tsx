@@ -22,11 +22,12 @@ export function Header({ title, onBack, action }: Props) {
       style={{ paddingTop: useSafeAreaInsets().top }}
     >
       {!!title && (
-        <View className="min-h-14 w-full max-w-2xl flex-row items-center gap-1 self-center px-2">
+        <View className="min-h-14 w-full max-w-2xl flex-row items-center gap-1 self-center px-2 py-1">
           {onBack && <IconButton icon={mdiArrowLeft} label={t("back")} onPress={onBack} />}
           <Text
             role="heading"
             numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
             className={`flex-1 font-extrabold text-ink ${onBack ? "text-xl leading-6" : "pl-3 text-3xl"}`}
           >
             {title}

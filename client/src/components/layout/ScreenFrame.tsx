@@ -21,6 +21,7 @@ export interface FrameProps {
 
 /** A readable column on wide screens. */
 export const COLUMN = "w-full max-w-2xl self-center px-4";
+export const COLUMN_WIDTH = 672;
 
 /** What `Screen` and `ListScreen` share. */
 export function ScreenFrame({ title, action, footer, children }: PropsWithChildren<FrameProps>) {

@@ -24,7 +24,7 @@ const dateOf = (clock: WallClock) =>
   `${clock.year}-${twoDigits(clock.month)}-${twoDigits(clock.day)}`;
 const midnightOf = (date: string) => `${date}T00:00:00Z`;
 
-export interface DatePickerProps extends LabelProps {
+interface DatePickerProps extends LabelProps {
   value: string | null | undefined;
   /** Null when an optional value is cleared. */
   onChange: (value: string | null) => unknown;
@@ -65,7 +65,7 @@ export function DatePicker({ value, onChange, ...labels }: DatePickerProps) {
   );
 }
 
-export type DateTimePickerProps = DatePickerProps & { timeZone: string };
+type DateTimePickerProps = DatePickerProps & { timeZone: string };
 
 /** An ISO instant from today on, picked on the class's wall clock. A time that the clocks skip gives "". */
 export function DateTimePicker({ value, onChange, timeZone, ...labels }: DateTimePickerProps) {

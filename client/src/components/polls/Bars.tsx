@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { BarChart } from "react-native-gifted-charts";
 import { useColours } from "../../theme/theme";
 
-export interface BarsProps {
+interface BarsProps {
   bars: readonly { count: number; leads: boolean }[];
   width: number;
   height: number;
