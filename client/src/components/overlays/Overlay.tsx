@@ -1,4 +1,4 @@
-import { useEffect, type PropsWithChildren } from "react";
+import { useEffect, useEffectEvent, type PropsWithChildren } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 
@@ -6,13 +6,15 @@ export type OverlayProps = PropsWithChildren<{ label: string; onClose: () => voi
 
 /** Paper's portal rather than a native modal, because iOS shows only one of those at a time. */
 export function Overlay({ onClose, children }: OverlayProps) {
+  // The newest listener is asked first, so one that is added again would pass a dialog above it.
+  const close = useEffectEvent(onClose);
   useEffect(() => {
     const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      onClose();
+      close();
       return true;
     });
     return () => listener.remove();
-  }, [onClose]);
+  }, []);
 
   return (
     <Portal>

@@ -1,6 +1,7 @@
 import { useState } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 import { usePollsText } from "../../translations/polls";
+import { Decoration } from "../layout/Decoration";
 import { lazyComponent } from "../layout/lazyComponent";
 import { Body, Caption, Label } from "../text/Typography";
 
@@ -18,8 +19,6 @@ const LETTERS = "ABCDEFGH";
 const NARROWEST_NAME = 80;
 const BAR_HEIGHT = 140;
 const CHART_BOX = { height: BAR_HEIGHT };
-// The library wraps its bars in a button, which a keyboard would stop at.
-const OUT_OF_REACH = Platform.OS === "web" && { inert: true };
 
 /** A bar chart of the first places, and below it all of them as text. */
 export function ResultChart({ places }: { places: readonly Place[] }) {
@@ -30,12 +29,7 @@ export function ResultChart({ places }: { places: readonly Place[] }) {
   const bars = drawn.map(({ rank, count }) => ({ count, leads: rank === 1 }));
   return (
     <View className="gap-3">
-      <View
-        aria-hidden
-        {...OUT_OF_REACH}
-        pointerEvents="none"
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
+      <Decoration onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View className="mb-1 overflow-hidden border-b border-line" style={CHART_BOX}>
           {width > 0 && <Bars bars={bars} width={width} height={BAR_HEIGHT} />}
         </View>
@@ -46,7 +40,7 @@ export function ResultChart({ places }: { places: readonly Place[] }) {
             </Caption>
           ))}
         </View>
-      </View>
+      </Decoration>
       <View role="list" className="gap-2 border-t border-canvas pt-3">
         {places.map(({ id, label, rank, count }, index) => (
           <View
