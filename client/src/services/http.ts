@@ -14,7 +14,12 @@ import { currentClass, endSession, tokenStore, wasSignedOutStore } from "./sessi
 const TIMEOUT_MS = 15_000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
 
-export const http = axios.create({ baseURL: SERVER_URL, validateStatus: null });
+// There are no cookies, and a browser makes each request wait while axios looks for one.
+export const http = axios.create({
+  baseURL: SERVER_URL,
+  validateStatus: null,
+  withXSRFToken: false,
+});
 
 export interface CallOptions {
   idempotencyKey?: string;

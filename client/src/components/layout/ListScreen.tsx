@@ -32,6 +32,8 @@ interface Props<Item> extends FrameProps {
 
 // Each cell has half a gap around it, which keeps columns equal.
 const CONTENT = { paddingHorizontal: 10, paddingTop: 2, paddingBottom: 18 };
+// FlashList's own on phones. In a browser it would draw more rows out of sight than in it.
+const DRAW_DISTANCE = 250;
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 export function ListScreen<Item>(props: Props<Item>) {
@@ -59,6 +61,7 @@ export function ListScreen<Item>(props: Props<Item>) {
           keyExtractor={keyOf}
           CellRendererComponent={ListCell}
           numColumns={columns}
+          drawDistance={DRAW_DISTANCE}
           renderItem={({ item, index }) => (
             <View className="grow p-1.5">{renderItem(item, index)}</View>
           )}

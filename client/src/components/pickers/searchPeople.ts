@@ -6,6 +6,7 @@ export function searchPeople<Person>(
   typed: string,
   nameOf: (person: Person) => string,
 ): Person[] {
+  if (!typed) return [...people];
   const words = foldWords(typed).split(" ");
   return people.filter((person) => {
     const name = foldWords(nameOf(person));
