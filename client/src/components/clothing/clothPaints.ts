@@ -15,7 +15,7 @@ function tint(hex: string, share: number): string {
 }
 
 /** Whether white stands out better on it than black, by WCAG's luminance. */
-export function isDark(hex: string): boolean {
+function isDark(hex: string): boolean {
   const [red = 0, green = 0, blue = 0] = channels(hex).map((value) => (value / 255) ** 2.2);
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue < 0.18;
 }

@@ -2,7 +2,7 @@ import type { Garment } from "@yearbook/common/schemas/clothing";
 import type { Paint } from "./clothPaints";
 
 /** A path on a 200 × 200 board. A `pair` is drawn on the left and mirrored to the right. */
-export type Layer = [paint: Paint, path: string, pair?: "pair"];
+type Layer = [paint: Paint, path: string, pair?: "pair"];
 
 /** Where a motto goes: the centre and size of a box. */
 export interface PrintArea {

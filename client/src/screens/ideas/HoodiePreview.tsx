@@ -17,15 +17,9 @@ const USUAL_COLOURS = [
 const MARGINS = 64;
 
 /** Any text on the hoodie drawing, in the colours of the class's collection. */
-export function HoodiePreview({
-  words,
-  maxSize = 300,
-}: {
-  words: { text: string };
-  maxSize?: number;
-}) {
+export function HoodiePreview({ text: typed, maxSize = 300 }: { text: string; maxSize?: number }) {
   // While someone types, the drawing may lag behind the field.
-  const text = useDeferredValue(words.text.trim().slice(0, IDEA_LIMITS.textLength));
+  const text = useDeferredValue(typed.trim().slice(0, IDEA_LIMITS.textLength));
   const t = useIdeasText();
   const { width } = useWindowDimensions();
   const own = useCollectionColours();

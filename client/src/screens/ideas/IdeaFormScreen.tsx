@@ -101,7 +101,7 @@ function IdeaForm({ start, edited }: { start: Words; edited?: Idea }) {
           ))}
         </Section>
       )}
-      <HoodiePreview words={words} />
+      <HoodiePreview text={text} />
     </Screen>
   );
 }

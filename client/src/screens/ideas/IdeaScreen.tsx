@@ -106,7 +106,7 @@ function IdeaDetails({ idea }: { idea: Idea }) {
           <IdeaLike idea={idea} onLike={like} />
         </View>
       </View>
-      <HoodiePreview words={idea} />
+      <HoodiePreview text={text} />
       {isOnBallot && (isMine || isOrganiser) && <Notice text={t("idea.inVote")} />}
       <RowGroup>
         {isMine && !isOnBallot && (

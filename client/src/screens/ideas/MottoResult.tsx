@@ -84,7 +84,7 @@ export function MottoResult({ vote, result, motto, isPending }: Props) {
         </Section>
       )}
       <Turnout ballot={vote} timeZone={timeZone} />
-      {winner && <HoodiePreview words={winner} />}
+      {winner && <HoodiePreview text={winner.text} />}
       {isOrganiser && (
         <RowGroup title={t("idea.organisers")}>
           <Row
@@ -92,7 +92,7 @@ export function MottoResult({ vote, result, motto, isPending }: Props) {
             label={t("vote.again")}
             onPress={() => navigation.replace("Shortlist")}
           />
-          <Row icon={mdiDeleteOutline} tone="accent" {...discard} />
+          <Row icon={mdiDeleteOutline} tone="accent" trailing={null} {...discard} />
         </RowGroup>
       )}
       {isOpening && (

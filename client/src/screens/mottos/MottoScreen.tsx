@@ -70,7 +70,7 @@ function MottoPage({ motto, mottos, navigation }: PageProps) {
         <Notice icon={mdiTrademark} title={t("trademark.title")} text={t("trademark.text")} />
       )}
       <Section title={t("onHoodie")}>
-        <HoodiePreview words={words} maxSize={240} />
+        <HoodiePreview text={motto.title} maxSize={240} />
       </Section>
       <Button
         variant="outlined"

@@ -69,7 +69,7 @@ export default function DeadlineScreen() {
         {() => (
           <>
             <RoundCard ordering={ordering} />
-            {isOrganiser && <DeadlineForm key={`${phase} ${deadline}`} ordering={ordering} />}
+            {isOrganiser && <DeadlineForm key={deadline} ordering={ordering} />}
             {isOrganiser && deadline !== null && <CloseOrReopen isOpen={phase === "open"} />}
             <History />
           </>

@@ -8,6 +8,7 @@ import { Backdrop } from "../../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { Icon } from "../../../components/icons/Icon";
+import { useColumns } from "../../../components/layout/useColumns";
 import { Body, Caption, Label, Title } from "../../../components/text/Typography";
 import { useClassMotto } from "../../../hooks/classMotto";
 import { useClothingText } from "../../../translations/clothing";
@@ -71,14 +72,18 @@ function ItemCard({ item, motto, isWide, isOpen }: CardProps) {
 export function ItemGrid({ items, isOpen }: { items: ClothingItem[]; isOpen: boolean }) {
   const t = useClothingText();
   const motto = useClassMotto();
+  const isCramped = useColumns() === 1;
   if (items.length === 0) return null;
   // With an odd number, the first takes a row of its own and no gap is left.
-  const isWide = (index: number) => index === 0 && items.length % 2 === 1;
+  const isWide = (index: number) => !isCramped && index === 0 && items.length % 2 === 1;
   return (
     <Section title={t("tab.collection")}>
       <View className="-m-1.5 flex-row flex-wrap">
         {items.map((item, index) => (
-          <View key={item.id} className={`p-1.5 ${isWide(index) ? "w-full" : "w-1/2"}`}>
+          <View
+            key={item.id}
+            className={`p-1.5 ${isCramped || isWide(index) ? "w-full" : "w-1/2"}`}
+          >
             <ItemCard item={item} motto={motto?.text} isWide={isWide(index)} isOpen={isOpen} />
           </View>
         ))}
