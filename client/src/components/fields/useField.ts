@@ -12,8 +12,10 @@ export function useField<Value, Values extends FieldValues, Output>({
   form,
   name,
 }: FieldProps<Values, Output>) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  useUnsavedInSheet(fieldState.isDirty);
+  const { field, fieldState, formState } = useController({ control: form.control, name });
+  const { isSubmitting } = formState;
+  // A save may open another screen, which closes the sheet before the form is reset.
+  useUnsavedInSheet(fieldState.isDirty && !isSubmitting);
   return {
     value: field.value as Value,
     onChange: field.onChange as (value: Value) => void,
