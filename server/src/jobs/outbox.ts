@@ -51,15 +51,16 @@ async function tryDelivery(services: Dependencies, entry: OutboxRow): Promise<bo
   }
 }
 
-async function deliver(services: Dependencies, entry: OutboxRow): Promise<void> {
+async function deliver(services: Dependencies, entry: OutboxRow, turn?: Promise<unknown>) {
   const { database, clock, log } = services;
   const postpone = (delay: number) =>
     database.write((db) => postponeEntry(db, entry.id, later(clock(), delay)));
   const renewal = setInterval(() => {
     postpone(LEASE).catch((err: unknown) => log.warn({ err }, "could not renew a lease"));
   }, LEASE / 3);
-  const done = await tryDelivery(services, entry);
-  clearInterval(renewal);
+  const done = await Promise.resolve(turn)
+    .then(() => tryDelivery(services, entry))
+    .finally(() => clearInterval(renewal));
   if (done) await database.write((db) => deleteEntry(db, entry.id));
   else await postpone(retryDelay(entry.attempts));
 }
@@ -73,6 +74,11 @@ export async function deliverDue(services: Dependencies, kind: Kind): Promise<bo
   // Asked after the read: a backup that starts later no longer refers to these files.
   if (kind === "removeFile" && (await isBackupRunning(services.settings.dataDir))) return false;
   const claimed = await database.write((db) => claimEntries(db, ids, now, later(now, LEASE)));
-  await Promise.all(claimed.map((entry) => deliver(services, entry)));
+  // "Closed" and "reopened" must reach one person in that order; different people need not wait.
+  const lastTo = new Map<string, Promise<unknown>>();
+  for (const entry of claimed.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))) {
+    lastTo.set(entry.target, deliver(services, entry, lastTo.get(entry.target)));
+  }
+  await Promise.all(lastTo.values());
   return true;
 }

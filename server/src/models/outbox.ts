@@ -28,6 +28,7 @@ export const dueEntries = (db: Db, kind: OutboxRow["kind"], now: string, limit: 
     .where("kind", "=", kind)
     .where("dueAt", "<=", now)
     .orderBy("dueAt")
+    .orderBy("id")
     .limit(limit)
     .execute();
 

@@ -44,7 +44,7 @@ function relay(url: string, { raw, method, headers }: FastifyRequest, reply: Fas
 
 /**
  * A stand-in that answers nothing itself: it hands each request to the next of three processes,
- * which share its PostgreSQL, its clock and an S3 bucket. All three run the jobs, at once.
+ * which share its PostgreSQL, its clock and an S3 bucket. Runs of the jobs go round in the same way.
  */
 export async function startCluster(databaseUrl: string, options: Options): Promise<StandIn> {
   let turn = 0;
@@ -65,7 +65,7 @@ export async function startCluster(databaseUrl: string, options: Options): Promi
       const offset = Date.parse(instant) - Date.now();
       await Promise.all([front.setClock(instant), callAll("setClockOffset", offset)]);
     },
-    runJobs: () => callAll("runJobs"),
+    runJobs: async () => void (await workers[turn++ % PROCESSES]!.call("runJobs")),
     async close() {
       await Promise.all(workers.map(({ stop }) => stop()));
       await front.close();
