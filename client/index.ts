@@ -1,4 +1,4 @@
-import "./src/services/setUp";
+import "./src/services/startup/setUp";
 import "./global.css";
 import { registerRootComponent } from "expo";
 import { App } from "./src/App";

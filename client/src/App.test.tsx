@@ -3,8 +3,8 @@ import { listMembers } from "@yearbook/common/endpoints/classes";
 import { ME, serve } from "../test/render";
 import { AppProviders } from "./provider/AppProviders";
 import { RootNavigator } from "./routes/RootNavigator";
-import { openPath } from "./services/incomingLinks";
-import { beginSession } from "./services/session";
+import { openPath } from "./services/links/incomingLinks";
+import { beginSession } from "./services/account/session";
 
 const renderApp = () => render(<RootNavigator />, { wrapper: AppProviders });
 

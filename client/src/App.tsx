@@ -2,8 +2,8 @@ import { useEffect, useState } from "react";
 import { ErrorBoundary } from "./components/feedback/ErrorBoundary";
 import { AppProviders } from "./provider/AppProviders";
 import { RootNavigator } from "./routes/RootNavigator";
-import { startCrashReports } from "./services/crashReports";
-import { startServices } from "./services/startServices";
+import { startCrashReports } from "./services/startup/crashReports";
+import { startServices } from "./services/startup/startServices";
 
 startCrashReports();
 const starting = startServices();

@@ -1,7 +1,7 @@
 import { PATH_PARAM, type Endpoint } from "@yearbook/common/endpoints/endpoint";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { AxiosError } from "axios";
-import { http } from "../src/services/http";
+import { http } from "../src/services/api/http";
 
 export interface SeenRequest {
   url: string;

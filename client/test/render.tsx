@@ -9,10 +9,10 @@ import { Text } from "react-native";
 import { AppProviders } from "../src/provider/AppProviders";
 import { navigationRef } from "../src/routes/linking";
 import { STACK_SCREENS } from "../src/routes/stackScreens";
-import { connectionStore } from "../src/services/connection";
-import { queryClient } from "../src/services/queryClient";
-import { beginSession, endSession } from "../src/services/session";
-import { writeQueueStore } from "../src/services/writeQueue";
+import { connectionStore } from "../src/services/api/connection";
+import { queryClient } from "../src/services/storage/queryClient";
+import { beginSession, endSession } from "../src/services/account/session";
+import { writeQueueStore } from "../src/services/storage/writeQueue";
 import { i18n } from "../src/translations/i18n";
 
 export * from "./fakeServer";

@@ -3,7 +3,7 @@ import type { PropsWithChildren } from "react";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { ToastHost } from "../components/feedback/toast";
 import { ConfirmHost } from "../components/overlays/confirm";
-import { queryClient } from "../services/queryClient";
+import { queryClient } from "../services/storage/queryClient";
 import { DeviceFrame } from "./DeviceFrame";
 import { ThemeProvider } from "./ThemeProvider";
 

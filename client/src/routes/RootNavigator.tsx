@@ -3,8 +3,8 @@ import { createStackNavigator, type StackNavigationOptions } from "@react-naviga
 import { useMemo, useState } from "react";
 import { Header } from "../components/layout/Header";
 import { ReachableWhenFocused } from "../components/layout/ReachableWhenFocused";
-import { useFreshUser } from "../hooks/useFreshUser";
-import { useSession } from "../hooks/useSession";
+import { useFreshUser } from "../hooks/account/useFreshUser";
+import { useSession } from "../hooks/account/useSession";
 import SignInScreen from "../screens/account/SignInScreen";
 import { useAppTheme } from "../theme/theme";
 import { useLanguage } from "../translations/i18n";

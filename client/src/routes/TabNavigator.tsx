@@ -17,7 +17,7 @@ import { Icon } from "../components/icons/Icon";
 import { Header } from "../components/layout/Header";
 import { ReachableWhenFocused } from "../components/layout/ReachableWhenFocused";
 import { COLUMN_WIDTH } from "../components/layout/ScreenFrame";
-import { useSession } from "../hooks/useSession";
+import { useSession } from "../hooks/account/useSession";
 import { useAppTheme } from "../theme/theme";
 import { useKitText } from "../translations/kit";
 import { guardedScreen } from "./guardedScreen";

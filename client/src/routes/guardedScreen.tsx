@@ -4,7 +4,7 @@ import type { ComponentType } from "react";
 import { EmptyState } from "../components/feedback/EmptyState";
 import { ErrorBoundary } from "../components/feedback/ErrorBoundary";
 import { lazyComponent } from "../components/layout/lazyComponent";
-import { useSession } from "../hooks/useSession";
+import { useSession } from "../hooks/account/useSession";
 import { useLanguage } from "../translations/i18n";
 import { useKitText } from "../translations/kit";
 import type { StackScreen } from "./stackScreen";

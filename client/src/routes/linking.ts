@@ -5,9 +5,13 @@ import {
   type LinkingOptions,
 } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useStore } from "../hooks/useStore";
-import { changeArrival, openedInvitationStore, wantedPathStore } from "../services/incomingLinks";
-import { chosenClassStore, userStore } from "../services/session";
+import { useStore } from "../hooks/app/useStore";
+import {
+  changeArrival,
+  openedInvitationStore,
+  wantedPathStore,
+} from "../services/links/incomingLinks";
+import { chosenClassStore, userStore } from "../services/account/session";
 import { ENTRANCE_PATHS, TAB_PATHS } from "./homePaths";
 import type { StackScreen } from "./stackScreen";
 import { STACK_SCREENS } from "./stackScreens";

@@ -1,6 +1,6 @@
 import { mdiCloudOffOutline } from "@mdi/js";
 import { View } from "react-native";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { useIsOnline } from "../../hooks/api/useIsOnline";
 import { useKitText } from "../../translations/kit";
 import { Icon } from "../icons/Icon";
 import { Caption } from "../text/Typography";

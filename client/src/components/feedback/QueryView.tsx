@@ -1,6 +1,6 @@
 import { mdiAlertOutline, mdiCloudOffOutline } from "@mdi/js";
 import type { ReactNode } from "react";
-import { isOffline, isRefusal, useErrorText } from "../../hooks/useErrorText";
+import { isOffline, isRefusal, useErrorText } from "../../hooks/api/useErrorText";
 import { useKitText } from "../../translations/kit";
 import { EmptyState } from "./EmptyState";
 import { Spinner } from "./Spinner";

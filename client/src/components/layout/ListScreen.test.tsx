@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { listMembers } from "@yearbook/common/endpoints/classes";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { TIMEOUT, goOffline, renderScreen, serve } from "../../../test/render";
-import { useMembers } from "../../hooks/useMembers";
+import { useMembers } from "../../hooks/account/useMembers";
 import { Body } from "../text/Typography";
 import { ListScreen } from "./ListScreen";
 

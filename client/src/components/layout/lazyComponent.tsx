@@ -1,5 +1,5 @@
 import type { ComponentType } from "react";
-import { useChunk } from "../../hooks/useChunk";
+import { useChunk } from "../../hooks/app/useChunk";
 import { LoadFailure } from "../feedback/QueryView";
 import { Spinner } from "../feedback/Spinner";
 

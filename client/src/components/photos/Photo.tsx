@@ -2,7 +2,7 @@ import { mdiImageOutline } from "@mdi/js";
 import type { PhotoSize } from "@yearbook/common/schemas/media";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
-import { usePhotoSource } from "../../hooks/usePhotoSource";
+import { usePhotoSource } from "../../hooks/photos/usePhotoSource";
 import { Icon } from "../icons/Icon";
 import { Picture, type PictureProps } from "./Picture";
 

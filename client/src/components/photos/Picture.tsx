@@ -1,6 +1,6 @@
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
-import type { PhotoSource } from "../../hooks/usePhotoSource";
+import type { PhotoSource } from "../../hooks/photos/usePhotoSource";
 
 export interface PictureProps {
   source: PhotoSource;

@@ -1,6 +1,6 @@
 import { Linking, View } from "react-native";
-import { useErrorText } from "../../hooks/useErrorText";
-import { canRetry, type PhotoUploads } from "../../hooks/usePhotoUploads";
+import { useErrorText } from "../../hooks/api/useErrorText";
+import { canRetry, type PhotoUploads } from "../../hooks/photos/usePhotoUploads";
 import { useAlbumsText } from "../../translations/albums";
 import { useKitText } from "../../translations/kit";
 import { Button } from "../buttons/Button";

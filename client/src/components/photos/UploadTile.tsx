@@ -1,6 +1,6 @@
 import { mdiAlert, mdiRefresh } from "@mdi/js";
 import { View } from "react-native";
-import { canRetry, type PhotoUpload } from "../../hooks/usePhotoUploads";
+import { canRetry, type PhotoUpload } from "../../hooks/photos/usePhotoUploads";
 import { useAlbumsText } from "../../translations/albums";
 import { Touchable } from "../buttons/Touchable";
 import { ProgressBar } from "../feedback/ProgressBar";

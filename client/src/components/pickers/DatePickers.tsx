@@ -3,7 +3,7 @@ import { formatInstant } from "@yearbook/common/rules/timeZones";
 import { instantAt, wallClockAt, type WallClock } from "@yearbook/common/rules/wallClock";
 import { useState } from "react";
 import { View } from "react-native";
-import { serverNow } from "../../hooks/useServerNow";
+import { serverNow } from "../../hooks/api/useServerNow";
 import { useLanguage } from "../../translations/i18n";
 import { useKitText } from "../../translations/kit";
 import { IconButton } from "../buttons/IconButton";

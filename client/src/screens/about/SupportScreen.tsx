@@ -7,7 +7,7 @@ import { Notice } from "../../components/feedback/Notice";
 import { QueryView } from "../../components/feedback/QueryView";
 import { showToast } from "../../components/feedback/toast";
 import { Screen } from "../../components/layout/Screen";
-import { useServiceInfo } from "../../hooks/useServiceInfo";
+import { useServiceInfo } from "../../hooks/app/useServiceInfo";
 import { useAboutText } from "../../translations/about";
 import { Topics } from "./Topics";
 import { Version } from "./Version";

@@ -4,8 +4,8 @@ import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/layout/Screen";
-import { useForm } from "../../hooks/useForm";
-import { serverNow } from "../../hooks/useServerNow";
+import { useForm } from "../../hooks/app/useForm";
+import { serverNow } from "../../hooks/api/useServerNow";
 import { useAccountText } from "../../translations/account";
 
 type ClassDetails = z.infer<typeof newClassSchema>;

@@ -1,4 +1,4 @@
-import { useCreateClass } from "../../hooks/useClasses";
+import { useCreateClass } from "../../hooks/account/useClasses";
 import type { ScreenProps } from "../../routes/types";
 import { useAccountText } from "../../translations/account";
 import { ClassForm } from "./ClassForm";

@@ -9,7 +9,7 @@ import { Screen } from "../../components/layout/Screen";
 import { confirm } from "../../components/overlays/confirm";
 import { PersonPicker } from "../../components/pickers/PersonPicker";
 import { Body, Title } from "../../components/text/Typography";
-import { useClassesToHandOver, useDeleteAccount } from "../../hooks/useAccount";
+import { useClassesToHandOver, useDeleteAccount } from "../../hooks/account/useAccount";
 import { useAccountText } from "../../translations/account";
 
 const longestStanding = (members: Member[]) =>

@@ -1,5 +1,5 @@
-import { useUpdateClass } from "../../hooks/useClasses";
-import { useCurrentClass } from "../../hooks/useSession";
+import { useUpdateClass } from "../../hooks/account/useClasses";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useKitText } from "../../translations/kit";
 import { ClassForm } from "./ClassForm";

@@ -6,8 +6,8 @@ import { showToast } from "../../components/feedback/toast";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Caption } from "../../components/text/Typography";
-import { isRefusal, useErrorText } from "../../hooks/useErrorText";
-import { useForm } from "../../hooks/useForm";
+import { isRefusal, useErrorText } from "../../hooks/api/useErrorText";
+import { useForm } from "../../hooks/app/useForm";
 import {
   forgetInvitation,
   sendCode,
@@ -15,8 +15,8 @@ import {
   useDemoAccounts,
   useInvitation,
   useWasSignedOut,
-} from "../../hooks/useSignIn";
-import { useSlowCall } from "../../hooks/useSlowCall";
+} from "../../hooks/account/useSignIn";
+import { useSlowCall } from "../../hooks/api/useSlowCall";
 import { useAccountText } from "../../translations/account";
 import { useKitText } from "../../translations/kit";
 import { useMoreLinks } from "../more/useMoreLinks";

@@ -1,7 +1,7 @@
 import { Button } from "../../components/buttons/Button";
 import { Screen } from "../../components/layout/Screen";
-import { useSignOut, useUpdateMe } from "../../hooks/useAccount";
-import { useMe } from "../../hooks/useSession";
+import { useSignOut, useUpdateMe } from "../../hooks/account/useAccount";
+import { useMe } from "../../hooks/account/useSession";
 import { useAccountText } from "../../translations/account";
 import { Greeting } from "./Greeting";
 import { NameForm } from "./NameForm";

@@ -1,7 +1,7 @@
 import { Notice } from "../../components/feedback/Notice";
 import { Spinner } from "../../components/feedback/Spinner";
-import { useErrorText } from "../../hooks/useErrorText";
-import { useInvitation } from "../../hooks/useSignIn";
+import { useErrorText } from "../../hooks/api/useErrorText";
+import { useInvitation } from "../../hooks/account/useSignIn";
 import { useAccountText } from "../../translations/account";
 import { ClassCard } from "./ClassCard";
 

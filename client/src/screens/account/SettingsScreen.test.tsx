@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { CLASS, ME, goOffline, renderScreen } from "../../../test/render";
 import { guardedScreen } from "../../routes/guardedScreen";
-import { tokenStore } from "../../services/session";
-import { queueWrite, writeQueueStore } from "../../services/writeQueue";
+import { tokenStore } from "../../services/account/session";
+import { queueWrite, writeQueueStore } from "../../services/storage/writeQueue";
 
 const Settings = guardedScreen({ access: "user", load: () => import("./SettingsScreen") });
 

@@ -9,14 +9,14 @@ import { Avatar } from "../../components/icons/Avatar";
 import { ChoiceChips } from "../../components/inputs/ChoiceChips";
 import { Screen } from "../../components/layout/Screen";
 import { Sheet } from "../../components/overlays/Sheet";
-import { useSignOut, useUpdateMe } from "../../hooks/useAccount";
+import { useSignOut, useUpdateMe } from "../../hooks/account/useAccount";
 import {
   chooseAppearance,
   chooseLanguage,
   useAppearance,
   useLanguageChoice,
-} from "../../hooks/usePreferences";
-import { useMe } from "../../hooks/useSession";
+} from "../../hooks/app/usePreferences";
+import { useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useAccountText } from "../../translations/account";
 import { useKitText } from "../../translations/kit";

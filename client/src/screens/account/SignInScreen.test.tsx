@@ -5,8 +5,8 @@ import { getServiceInfo } from "@yearbook/common/endpoints/service";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { getItemAsync } from "expo-secure-store";
 import { CLASS, ME, NO_CONNECTION, renderScreen, serve } from "../../../test/render";
-import { forgetCode, forgetInvitation } from "../../hooks/useSignIn";
-import { openPath } from "../../services/incomingLinks";
+import { forgetCode, forgetInvitation } from "../../hooks/account/useSignIn";
+import { openPath } from "../../services/links/incomingLinks";
 import SignInScreen from "./SignInScreen";
 
 const SIGNED_IN = { token: "fresh", user: ME, joinedClassId: CLASS.id, joinRefusal: null };

@@ -1,5 +1,5 @@
 import { Screen } from "../../components/layout/Screen";
-import { usePendingSignIn } from "../../hooks/useSignIn";
+import { usePendingSignIn } from "../../hooks/account/useSignIn";
 import { CodeStep } from "./CodeStep";
 import { EmailStep } from "./EmailStep";
 

@@ -1,5 +1,5 @@
 import { Screen } from "../../components/layout/Screen";
-import { useMe } from "../../hooks/useSession";
+import { useMe } from "../../hooks/account/useSession";
 import { useAccountText } from "../../translations/account";
 import { Greeting } from "./Greeting";
 import { NewClassRows } from "./NewClassRows";

@@ -6,7 +6,7 @@ import { ListScreen } from "../../components/layout/ListScreen";
 import { useColumns } from "../../components/layout/useColumns";
 import { Photo } from "../../components/photos/Photo";
 import { PhotoCard } from "../../components/photos/PhotoCard";
-import { useAlbums, useCreateAlbum } from "../../hooks/useAlbums";
+import { useAlbums, useCreateAlbum } from "../../hooks/photos/useAlbums";
 import type { ScreenProps } from "../../routes/types";
 import { useAlbumsText } from "../../translations/albums";
 import { AlbumNameSheet } from "./AlbumNameSheet";

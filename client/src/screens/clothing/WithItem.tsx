@@ -1,7 +1,7 @@
 import { mdiTshirtCrewOutline } from "@mdi/js";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import type { ReactNode } from "react";
-import { useCollection } from "../../hooks/collection";
+import { useCollection } from "../../hooks/clothing/useCollection";
 import { useClothingText } from "../../translations/clothing";
 import { Missing } from "./Missing";
 

@@ -1,7 +1,7 @@
 import { formatEuros } from "@yearbook/common/rules/money";
 import { formatInstant } from "@yearbook/common/rules/timeZones";
 import type { Order } from "@yearbook/common/schemas/orders";
-import { useCurrentClass } from "../../hooks/useSession";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import { useLanguage } from "../../translations/i18n";
 
 /** Money in the person's language, and times on the class's wall clock. */

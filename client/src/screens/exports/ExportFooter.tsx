@@ -3,9 +3,9 @@ import { Button } from "../../components/buttons/Button";
 import { Notice } from "../../components/feedback/Notice";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
 import { Caption } from "../../components/text/Typography";
-import { SHARES_FILES } from "../../hooks/useDownload";
-import { useErrorText } from "../../hooks/useErrorText";
-import type { useExportDownload } from "../../hooks/useExportDownload";
+import { SHARES_FILES } from "../../hooks/api/useDownload";
+import { useErrorText } from "../../hooks/api/useErrorText";
+import type { useExportDownload } from "../../hooks/yearbook/useExportDownload";
 import { useExportsText } from "../../translations/exports";
 import { useKitText } from "../../translations/kit";
 

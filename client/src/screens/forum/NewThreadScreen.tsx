@@ -3,8 +3,8 @@ import { threadInputSchema } from "@yearbook/common/schemas/forum";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/layout/Screen";
-import { useForm } from "../../hooks/useForm";
-import { useThreadQueue } from "../../hooks/useForum";
+import { useForm } from "../../hooks/app/useForm";
+import { useThreadQueue } from "../../hooks/messages/useForum";
 import type { ScreenProps } from "../../routes/types";
 import { useForumText } from "../../translations/forum";
 

@@ -5,7 +5,7 @@ import { IconButton } from "../../components/buttons/IconButton";
 import { Card } from "../../components/cards/Card";
 import { Avatar } from "../../components/icons/Avatar";
 import { Body, Caption, Label } from "../../components/text/Typography";
-import { useClassTime } from "../../hooks/useClassTime";
+import { useClassTime } from "../../hooks/account/useClassTime";
 import { useForumText } from "../../translations/forum";
 
 interface Props {

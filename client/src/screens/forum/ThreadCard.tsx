@@ -5,7 +5,7 @@ import { Card } from "../../components/cards/Card";
 import { Avatar } from "../../components/icons/Avatar";
 import { Icon } from "../../components/icons/Icon";
 import { Caption, Title } from "../../components/text/Typography";
-import { useClassTime } from "../../hooks/useClassTime";
+import { useClassTime } from "../../hooks/account/useClassTime";
 import { useForumText } from "../../translations/forum";
 
 export function ThreadCard({ thread, onPress }: { thread: Thread; onPress: () => unknown }) {

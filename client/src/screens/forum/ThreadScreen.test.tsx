@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createPost, listPosts } from "@yearbook/common/endpoints/forum";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { ME, goOffline, goOnline, renderScreen, serve } from "../../../test/render";
-import { sendQueuedWrites } from "../../services/writeQueue";
+import { sendQueuedWrites } from "../../services/storage/writeQueue";
 import ThreadScreen from "./ThreadScreen";
 import { unlisted } from "./unlisted";
 

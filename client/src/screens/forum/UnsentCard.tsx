@@ -5,8 +5,8 @@ import { Card } from "../../components/cards/Card";
 import { Icon } from "../../components/icons/Icon";
 import { confirm } from "../../components/overlays/confirm";
 import { Body, Caption, Title } from "../../components/text/Typography";
-import { isRefusal, useErrorText } from "../../hooks/useErrorText";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { isRefusal, useErrorText } from "../../hooks/api/useErrorText";
+import { useIsOnline } from "../../hooks/api/useIsOnline";
 import { useForumText } from "../../translations/forum";
 import { useKitText } from "../../translations/kit";
 

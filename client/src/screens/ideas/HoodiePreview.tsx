@@ -6,7 +6,7 @@ import { Backdrop } from "../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
 import { SwatchButton } from "../../components/clothing/SwatchButton";
 import { Caption, Label } from "../../components/text/Typography";
-import { useCollectionColours } from "../../hooks/useCollectionColours";
+import { useCollectionColours } from "../../hooks/clothing/useCollectionColours";
 import { useIdeasText } from "../../translations/ideas";
 
 const USUAL_COLOURS = [

@@ -5,7 +5,7 @@ import type { ReactNode } from "react";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
 import { Spinner } from "../../components/feedback/Spinner";
-import { useIdea } from "../../hooks/ideas";
+import { useIdea } from "../../hooks/mottos/useIdeas";
 import { useIdeasText } from "../../translations/ideas";
 
 export function IdeaLoader({ id, children }: { id: string; children: (idea: Idea) => ReactNode }) {

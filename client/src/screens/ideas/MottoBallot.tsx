@@ -12,8 +12,12 @@ import { Toggle } from "../../components/inputs/Toggle";
 import { Screen } from "../../components/layout/Screen";
 import { Turnout } from "../../components/polls/Turnout";
 import { Heading } from "../../components/text/Typography";
-import { useChooseMotto, useMottoChoice, useUpdateMottoVote } from "../../hooks/classMotto";
-import { useCurrentClass } from "../../hooks/useSession";
+import {
+  useChooseMotto,
+  useMottoChoice,
+  useUpdateMottoVote,
+} from "../../hooks/mottos/useClassMotto";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import { useIdeasText } from "../../translations/ideas";
 import { BallotControls } from "../polls/BallotControls";
 import { useDiscardVote } from "./useDiscardVote";

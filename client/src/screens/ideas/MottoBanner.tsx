@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
 import { MottoHeadline } from "../../components/ideas/MottoHeadline";
-import { useMottoState } from "../../hooks/classMotto";
+import { useMottoState } from "../../hooks/mottos/useClassMotto";
 import { useIdeasText } from "../../translations/ideas";
 
 export function VoteLink({ vote }: { vote: MottoVote }) {

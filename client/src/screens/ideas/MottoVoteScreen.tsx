@@ -3,7 +3,7 @@ import { pendingVote } from "@yearbook/common/rules/ideas";
 import type { MottoState } from "@yearbook/common/schemas/ideas";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
-import { useMottoState } from "../../hooks/classMotto";
+import { useMottoState } from "../../hooks/mottos/useClassMotto";
 import type { ScreenProps } from "../../routes/types";
 import { useIdeasText } from "../../translations/ideas";
 import { MottoBallot } from "./MottoBallot";

@@ -4,8 +4,8 @@ import { Touchable } from "../../components/buttons/Touchable";
 import { showToast } from "../../components/feedback/toast";
 import { Icon } from "../../components/icons/Icon";
 import { Label } from "../../components/text/Typography";
-import { useAddIdea, useSavedIdea } from "../../hooks/ideas";
-import { useSession } from "../../hooks/useSession";
+import { useAddIdea, useSavedIdea } from "../../hooks/mottos/useIdeas";
+import { useSession } from "../../hooks/account/useSession";
 import { useIdeasText } from "../../translations/ideas";
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { MottoVote } from "@yearbook/common/schemas/ideas";
 import { confirm } from "../../components/overlays/confirm";
-import { useDeleteMottoVote } from "../../hooks/classMotto";
+import { useDeleteMottoVote } from "../../hooks/mottos/useClassMotto";
 import { useIdeasText } from "../../translations/ideas";
 
 /** Cancels an open vote or discards a result, after asking. */

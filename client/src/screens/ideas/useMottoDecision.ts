@@ -2,7 +2,7 @@ import { sameWords } from "@yearbook/common/rules/ideas";
 import type { Words } from "@yearbook/common/schemas/ideas";
 import { showToast } from "../../components/feedback/toast";
 import { confirm } from "../../components/overlays/confirm";
-import { useClassMotto, useClearMotto, useDecideMotto } from "../../hooks/classMotto";
+import { useClassMotto, useClearMotto, useDecideMotto } from "../../hooks/mottos/useClassMotto";
 import { useIdeasText } from "../../translations/ideas";
 
 /** Sets or removes the class's motto, after asking. */

@@ -1,7 +1,7 @@
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { Screen } from "../../components/layout/Screen";
-import { useSession } from "../../hooks/useSession";
+import { useSession } from "../../hooks/account/useSession";
 import { useAccountText } from "../../translations/account";
 import { Version } from "../about/Version";
 import { MORE_LINKS } from "./moreLinks";

@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from "@react-navigation/native";
-import { useSession } from "../../hooks/useSession";
+import { useSession } from "../../hooks/account/useSession";
 import { STACK_SCREENS } from "../../routes/stackScreens";
 import { useLanguage } from "../../translations/i18n";
 import { MORE_LINKS } from "./moreLinks";

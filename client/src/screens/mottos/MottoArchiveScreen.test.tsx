@@ -3,9 +3,9 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { listIdeas } from "@yearbook/common/endpoints/ideas";
 import { getArchive } from "@yearbook/common/endpoints/mottos";
 import { goOffline, navigationRef, renderScreen, serve } from "../../../test/render";
-import { loadArchive, saveArchive } from "../../services/archiveStorage";
-import { endSession } from "../../services/session";
-import { wipeDataOfLostAccess } from "../../services/deviceData";
+import { loadArchive, saveArchive } from "../../services/storage/archiveStorage";
+import { endSession } from "../../services/account/session";
+import { wipeDataOfLostAccess } from "../../services/account/deviceData";
 import { MottoArchiveScreen } from "./MottoArchiveScreen";
 
 const motto = (id: string, title: string, description: string, tag: string): any => ({

@@ -18,7 +18,7 @@ import { Screen } from "../../components/layout/Screen";
 import { MottoPoster } from "../../components/mottos/MottoPoster";
 import { ThemeTile } from "../../components/mottos/ThemeTile";
 import { Body } from "../../components/text/Typography";
-import { useClassArchive } from "../../hooks/useMottos";
+import { useClassArchive } from "../../hooks/mottos/useMottos";
 import type { ScreenProps } from "../../routes/types";
 import { useLanguage } from "../../translations/i18n";
 import { useMottosText } from "../../translations/mottos";

@@ -14,9 +14,9 @@ import { Icon } from "../../components/icons/Icon";
 import { Screen } from "../../components/layout/Screen";
 import { ImportFindings } from "../../components/mottos/ImportFindings";
 import { Body, Label } from "../../components/text/Typography";
-import { useMottoExport } from "../../hooks/useCuration";
-import { isRefusal, useErrorText } from "../../hooks/useErrorText";
-import { useMottoImport } from "../../hooks/useMottoImport";
+import { useMottoExport } from "../../hooks/mottos/useCuration";
+import { isRefusal, useErrorText } from "../../hooks/api/useErrorText";
+import { useMottoImport } from "../../hooks/mottos/useMottoImport";
 import { useOperatorText } from "../../translations/operator";
 
 const FORMAT_ICONS = { xlsx: mdiFileExcelOutline, csv: mdiFileDelimitedOutline };

@@ -9,8 +9,8 @@ import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
-import { useForm } from "../../hooks/useForm";
-import { useAnswerSample } from "../../hooks/useSamples";
+import { useForm } from "../../hooks/app/useForm";
+import { useAnswerSample } from "../../hooks/clothing/useSamples";
 import { useKitText } from "../../translations/kit";
 import { useSamplesText } from "../../translations/samples";
 

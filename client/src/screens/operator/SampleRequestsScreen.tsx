@@ -10,7 +10,7 @@ import { EmptyState } from "../../components/feedback/EmptyState";
 import { ChoiceChips } from "../../components/inputs/ChoiceChips";
 import { ListScreen } from "../../components/layout/ListScreen";
 import { SampleCard } from "../../components/samples/SampleCard";
-import { useAllSamples } from "../../hooks/useSamples";
+import { useAllSamples } from "../../hooks/clothing/useSamples";
 import { useSamplesText } from "../../translations/samples";
 import { SampleAnswerSheet } from "./SampleAnswerSheet";
 

@@ -4,8 +4,8 @@ import { DateTimeField } from "../../components/fields/DateFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { Sheet } from "../../components/overlays/Sheet";
 import { Body } from "../../components/text/Typography";
-import { useForm } from "../../hooks/useForm";
-import { useCurrentClass } from "../../hooks/useSession";
+import { useForm } from "../../hooks/app/useForm";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import { usePollsText } from "../../translations/polls";
 
 const schema = z.object({ closesAt: closingTimeSchema });

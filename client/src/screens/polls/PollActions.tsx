@@ -4,7 +4,7 @@ import type { Poll } from "@yearbook/common/schemas/polls";
 import { IconButton } from "../../components/buttons/IconButton";
 import { showToast } from "../../components/feedback/toast";
 import { confirm } from "../../components/overlays/confirm";
-import { useDeletePoll } from "../../hooks/polls";
+import { useDeletePoll } from "../../hooks/yearbook/usePolls";
 import { usePollsText } from "../../translations/polls";
 
 /** An organiser's buttons in the header of a poll. */

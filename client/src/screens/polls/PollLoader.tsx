@@ -2,7 +2,7 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import type { Poll } from "@yearbook/common/schemas/polls";
 import type { ReactNode } from "react";
 import { QueryView } from "../../components/feedback/QueryView";
-import { usePoll } from "../../hooks/polls";
+import { usePoll } from "../../hooks/yearbook/usePolls";
 
 export function PollLoader({ id, children }: { id: string; children: (poll: Poll) => ReactNode }) {
   const { data, error, isFetching, refetch } = usePoll(id);

@@ -5,8 +5,8 @@ import { ListScreen } from "../../components/layout/ListScreen";
 import { ResultChart } from "../../components/polls/ResultChart";
 import { Turnout } from "../../components/polls/Turnout";
 import { Body, Title } from "../../components/text/Typography";
-import { usePollResults } from "../../hooks/polls";
-import { useCurrentClass } from "../../hooks/useSession";
+import { usePollResults } from "../../hooks/yearbook/usePolls";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import { usePollsText } from "../../translations/polls";
 
 export function PollRankings({ poll }: { poll: Poll }) {

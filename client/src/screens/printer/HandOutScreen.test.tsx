@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { listHandOuts, tickHandOuts } from "@yearbook/common/endpoints/printer";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { goOffline, goOnline, renderScreen, serve } from "../../../test/render";
-import { sendQueuedWrites } from "../../services/writeQueue";
+import { sendQueuedWrites } from "../../services/storage/writeQueue";
 import HandOutScreen from "./HandOutScreen";
 
 const lena = (namesakeNumber: number) => ({

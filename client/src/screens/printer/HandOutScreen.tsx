@@ -12,9 +12,9 @@ import { ListScreen } from "../../components/layout/ListScreen";
 import { searchPeople } from "../../components/pickers/searchPeople";
 import { listedName, ParcelCard } from "../../components/printer/ParcelCard";
 import { Caption, Label } from "../../components/text/Typography";
-import { useErrorText } from "../../hooks/useErrorText";
-import { isHandedOut, useHandOuts } from "../../hooks/useHandOuts";
-import { useIsOnline } from "../../hooks/useIsOnline";
+import { useErrorText } from "../../hooks/api/useErrorText";
+import { isHandedOut, useHandOuts } from "../../hooks/clothing/useHandOuts";
+import { useIsOnline } from "../../hooks/api/useIsOnline";
 import { useKitText } from "../../translations/kit";
 import { usePrinterText } from "../../translations/printer";
 

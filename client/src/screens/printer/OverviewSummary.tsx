@@ -8,7 +8,7 @@ import { Badge } from "../../components/feedback/Badge";
 import { Notice } from "../../components/feedback/Notice";
 import { ChangeLines } from "../../components/printer/ChangeLines";
 import { Body, Caption, Display } from "../../components/text/Typography";
-import type { Ordering } from "../../hooks/round";
+import type { Ordering } from "../../hooks/clothing/useRound";
 import { useLanguage } from "../../translations/i18n";
 import { usePrinterText } from "../../translations/printer";
 import { unavailablePieces } from "./usePrinterActions";

@@ -2,8 +2,8 @@ import { sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Overview } from "@yearbook/common/schemas/printer";
 import { showToast } from "../../components/feedback/toast";
 import { confirm } from "../../components/overlays/confirm";
-import { SHARES_FILES } from "../../hooks/useDownload";
-import { useOrderExport, usePrinterSheet } from "../../hooks/usePrinter";
+import { SHARES_FILES } from "../../hooks/api/useDownload";
+import { useOrderExport, usePrinterSheet } from "../../hooks/clothing/usePrinter";
 import { usePrinterText } from "../../translations/printer";
 
 export const unavailablePieces = (overview?: Overview) =>

@@ -8,8 +8,12 @@ import { Section } from "../../components/cards/Section";
 import { QueryView, type Loadable } from "../../components/feedback/QueryView";
 import { confirm } from "../../components/overlays/confirm";
 import { Body, Label } from "../../components/text/Typography";
-import { useCreateComment, useDeleteComment, useUpdateComment } from "../../hooks/useProfiles";
-import { useCurrentClass, useMe } from "../../hooks/useSession";
+import {
+  useCreateComment,
+  useDeleteComment,
+  useUpdateComment,
+} from "../../hooks/yearbook/useProfiles";
+import { useCurrentClass, useMe } from "../../hooks/account/useSession";
 import { useKitText } from "../../translations/kit";
 import { useProfilesText } from "../../translations/profiles";
 import { CommentForm } from "./CommentForm";

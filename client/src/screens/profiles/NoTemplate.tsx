@@ -1,7 +1,7 @@
 import { mdiCardAccountDetailsOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { useCurrentClass } from "../../hooks/useSession";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import { useProfilesText } from "../../translations/profiles";
 import { useForumAction } from "../forum/useForumAction";
 

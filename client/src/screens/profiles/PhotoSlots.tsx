@@ -10,8 +10,8 @@ import { Labelled } from "../../components/inputs/Labelled";
 import { Photo, PhotoFrame } from "../../components/photos/Photo";
 import { UploadNotices } from "../../components/photos/UploadNotices";
 import { UploadTile } from "../../components/photos/UploadTile";
-import { useProfileUploads } from "../../hooks/useMyProfile";
-import { useDeletePhoto } from "../../hooks/usePhotoUploads";
+import { useProfileUploads } from "../../hooks/yearbook/useMyProfile";
+import { useDeletePhoto } from "../../hooks/photos/usePhotoUploads";
 import { useProfilesText } from "../../translations/profiles";
 
 const Slot = ({ children }: PropsWithChildren) => (

@@ -9,8 +9,13 @@ import { Screen } from "../../components/layout/Screen";
 import { confirm } from "../../components/overlays/confirm";
 import { Photo, PhotoFrame } from "../../components/photos/Photo";
 import { Body, Caption } from "../../components/text/Typography";
-import { useComments, useDeleteProfile, useProfile, useTemplate } from "../../hooks/useProfiles";
-import { useCurrentClass, useMe } from "../../hooks/useSession";
+import {
+  useComments,
+  useDeleteProfile,
+  useProfile,
+  useTemplate,
+} from "../../hooks/yearbook/useProfiles";
+import { useCurrentClass, useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useLanguage } from "../../translations/i18n";
 import { useProfilesText } from "../../translations/profiles";

@@ -12,9 +12,9 @@ import { ChoiceField, ToggleField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
-import { useErrorText } from "../../hooks/useErrorText";
-import { useForm } from "../../hooks/useForm";
-import { confirmDiscard } from "../../hooks/useLeaveGuard";
+import { useErrorText } from "../../hooks/api/useErrorText";
+import { useForm } from "../../hooks/app/useForm";
+import { confirmDiscard } from "../../hooks/app/useLeaveGuard";
 import { useKitText } from "../../translations/kit";
 import { useProfilesText } from "../../translations/profiles";
 

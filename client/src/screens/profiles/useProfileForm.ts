@@ -4,10 +4,10 @@ import { PROFILE_LIMITS } from "@yearbook/common/limits/profiles";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
 import { z } from "zod";
-import { useErrorText } from "../../hooks/useErrorText";
-import { useForm } from "../../hooks/useForm";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
-import type { OwnProfile } from "../../hooks/useMyProfile";
+import { useErrorText } from "../../hooks/api/useErrorText";
+import { useForm } from "../../hooks/app/useForm";
+import { useLeaveGuard } from "../../hooks/app/useLeaveGuard";
+import type { OwnProfile } from "../../hooks/yearbook/useMyProfile";
 
 const TYPING_PAUSE_MS = 600;
 

@@ -3,8 +3,8 @@ import { quoteInputSchema } from "@yearbook/common/schemas/quotes";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/layout/Screen";
-import { useForm } from "../../hooks/useForm";
-import { useAddQuote } from "../../hooks/useQuotes";
+import { useForm } from "../../hooks/app/useForm";
+import { useAddQuote } from "../../hooks/yearbook/useQuotes";
 import type { ScreenProps } from "../../routes/types";
 import { useQuotesText } from "../../translations/quotes";
 

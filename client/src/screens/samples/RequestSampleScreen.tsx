@@ -9,8 +9,8 @@ import { useField } from "../../components/fields/useField";
 import { Labelled } from "../../components/inputs/Labelled";
 import { Toggle } from "../../components/inputs/Toggle";
 import { Screen } from "../../components/layout/Screen";
-import { useForm } from "../../hooks/useForm";
-import { useRequestSample, useSamples } from "../../hooks/useSamples";
+import { useForm } from "../../hooks/app/useForm";
+import { useRequestSample, useSamples } from "../../hooks/clothing/useSamples";
 import type { ScreenProps } from "../../routes/types";
 import { useSamplesText } from "../../translations/samples";
 

@@ -5,8 +5,8 @@ import { ListScreen } from "../../components/layout/ListScreen";
 import { confirm } from "../../components/overlays/confirm";
 import { SampleCard } from "../../components/samples/SampleCard";
 import { Body } from "../../components/text/Typography";
-import { useSamples, useWithdrawSample } from "../../hooks/useSamples";
-import { useCurrentClass } from "../../hooks/useSession";
+import { useSamples, useWithdrawSample } from "../../hooks/clothing/useSamples";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useSamplesText } from "../../translations/samples";
 

@@ -1,4 +1,4 @@
-import { useAddSponsor } from "../../hooks/useSponsors";
+import { useAddSponsor } from "../../hooks/yearbook/useSponsors";
 import type { ScreenProps } from "../../routes/types";
 import { SponsorForm } from "./SponsorForm";
 

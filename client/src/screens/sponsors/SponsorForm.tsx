@@ -11,7 +11,7 @@ import { EuroField } from "../../components/fields/NumberFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/layout/Screen";
-import { useForm } from "../../hooks/useForm";
+import { useForm } from "../../hooks/app/useForm";
 import { useKitText } from "../../translations/kit";
 import { useSponsorsText } from "../../translations/sponsors";
 

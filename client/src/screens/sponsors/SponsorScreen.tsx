@@ -5,7 +5,7 @@ import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
 import { confirm } from "../../components/overlays/confirm";
-import { useChangeSponsor, useDeleteSponsor, useSponsors } from "../../hooks/useSponsors";
+import { useChangeSponsor, useDeleteSponsor, useSponsors } from "../../hooks/yearbook/useSponsors";
 import type { ScreenProps } from "../../routes/types";
 import { useSponsorsText } from "../../translations/sponsors";
 import { SponsorForm } from "./SponsorForm";

@@ -3,7 +3,7 @@ import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { isShowable } from "../../components/feedback/QueryView";
 import { ListScreen } from "../../components/layout/ListScreen";
-import { useSponsors } from "../../hooks/useSponsors";
+import { useSponsors } from "../../hooks/yearbook/useSponsors";
 import type { ScreenProps } from "../../routes/types";
 import { useSponsorsText } from "../../translations/sponsors";
 import { SponsorCard } from "./SponsorCard";

@@ -8,8 +8,8 @@ import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
 import { Labelled } from "../../components/inputs/Labelled";
-import { useErrorText } from "../../hooks/useErrorText";
-import type { useDocumentUpload } from "../../hooks/useTexts";
+import { useErrorText } from "../../hooks/api/useErrorText";
+import type { useDocumentUpload } from "../../hooks/yearbook/useTexts";
 import { useTextsText } from "../../translations/texts";
 
 export interface Attachment {

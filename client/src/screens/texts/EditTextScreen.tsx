@@ -1,5 +1,5 @@
 import { QueryView } from "../../components/feedback/QueryView";
-import { useText, useUpdateText } from "../../hooks/useTexts";
+import { useText, useUpdateText } from "../../hooks/yearbook/useTexts";
 import type { ScreenProps } from "../../routes/types";
 import { TextForm } from "./TextForm";
 

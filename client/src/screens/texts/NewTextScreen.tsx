@@ -1,4 +1,4 @@
-import { useCreateText } from "../../hooks/useTexts";
+import { useCreateText } from "../../hooks/yearbook/useTexts";
 import type { ScreenProps } from "../../routes/types";
 import { TextForm } from "./TextForm";
 

@@ -9,8 +9,8 @@ import { Labelled } from "../../components/inputs/Labelled";
 import { Screen } from "../../components/layout/Screen";
 import { confirm } from "../../components/overlays/confirm";
 import { Body, Caption, Heading } from "../../components/text/Typography";
-import { useCurrentClass, useMe } from "../../hooks/useSession";
-import { useDeleteText, useDocumentDownload, useText } from "../../hooks/useTexts";
+import { useCurrentClass, useMe } from "../../hooks/account/useSession";
+import { useDeleteText, useDocumentDownload, useText } from "../../hooks/yearbook/useTexts";
 import type { ScreenProps } from "../../routes/types";
 import { useTextsText } from "../../translations/texts";
 

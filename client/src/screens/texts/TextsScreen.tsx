@@ -4,7 +4,7 @@ import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { ListScreen } from "../../components/layout/ListScreen";
-import { useTexts } from "../../hooks/useTexts";
+import { useTexts } from "../../hooks/yearbook/useTexts";
 import type { ScreenProps } from "../../routes/types";
 import { useTextsText } from "../../translations/texts";
 

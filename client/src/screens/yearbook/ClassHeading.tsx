@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { Body, Heading, Label } from "../../components/text/Typography";
-import { useCurrentClass } from "../../hooks/useSession";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import { useYearbookText } from "../../translations/yearbook";
 import { YearbookCover } from "./YearbookCover";
 

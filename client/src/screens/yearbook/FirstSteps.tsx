@@ -4,9 +4,9 @@ import type { YearbookProgress } from "@yearbook/common/schemas/yearbook";
 import { Button } from "../../components/buttons/Button";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
-import { useCollection } from "../../hooks/collection";
-import { hideSteps, useAreStepsHidden } from "../../hooks/usePreferences";
-import { useCurrentClass } from "../../hooks/useSession";
+import { useCollection } from "../../hooks/clothing/useCollection";
+import { hideSteps, useAreStepsHidden } from "../../hooks/app/usePreferences";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import { useYearbookText } from "../../translations/yearbook";
 
 /** What an organiser has still to set up. A step goes once it is done. */

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { listItems } from "@yearbook/common/endpoints/clothing";
 import { getYearbookProgress } from "@yearbook/common/endpoints/yearbook";
 import { NO_CONNECTION, renderScreen, serve } from "../../../test/render";
-import { pushStateStore } from "../../services/pushState";
+import { pushStateStore } from "../../services/push/pushState";
 import YearbookScreen from "./YearbookScreen";
 
 const progress = {

@@ -8,7 +8,7 @@ import {
 } from "@mdi/js";
 import { formatEuros } from "@yearbook/common/rules/money";
 import type { YearbookProgress } from "@yearbook/common/schemas/yearbook";
-import { useCurrentClass } from "../../hooks/useSession";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import { useLanguage } from "../../translations/i18n";
 import { useYearbookText } from "../../translations/yearbook";
 

@@ -9,7 +9,7 @@ import { Row } from "../../../components/cards/Row";
 import { EmptyState } from "../../../components/feedback/EmptyState";
 import { Icon } from "../../../components/icons/Icon";
 import { ListScreen } from "../../../components/layout/ListScreen";
-import { useCollection, useReorderItems } from "../../../hooks/collection";
+import { useCollection, useReorderItems } from "../../../hooks/clothing/useCollection";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
 import { ItemThumb } from "../ItemThumb";

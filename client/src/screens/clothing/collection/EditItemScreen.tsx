@@ -5,7 +5,7 @@ import { Notice } from "../../../components/feedback/Notice";
 import { showToast } from "../../../components/feedback/toast";
 import { SubmitButton } from "../../../components/fields/SubmitButton";
 import { Screen } from "../../../components/layout/Screen";
-import { useUpdateItem } from "../../../hooks/collection";
+import { useUpdateItem } from "../../../hooks/clothing/useCollection";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";

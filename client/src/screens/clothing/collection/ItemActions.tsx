@@ -5,7 +5,7 @@ import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { Sheet } from "../../../components/overlays/Sheet";
 import { confirm } from "../../../components/overlays/confirm";
-import { useDeleteItem, useUpdateItem } from "../../../hooks/collection";
+import { useDeleteItem, useUpdateItem } from "../../../hooks/clothing/useCollection";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
 

@@ -3,7 +3,7 @@ import type { Garment } from "@yearbook/common/schemas/clothing";
 import { showToast } from "../../../components/feedback/toast";
 import { SubmitButton } from "../../../components/fields/SubmitButton";
 import { Screen } from "../../../components/layout/Screen";
-import { useCreateItem } from "../../../hooks/collection";
+import { useCreateItem } from "../../../hooks/clothing/useCollection";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";

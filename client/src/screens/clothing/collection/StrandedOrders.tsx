@@ -11,8 +11,8 @@ import { Chip } from "../../../components/inputs/Chip";
 import { Labelled } from "../../../components/inputs/Labelled";
 import { confirm } from "../../../components/overlays/confirm";
 import { Caption } from "../../../components/text/Typography";
-import { useMoveOrders } from "../../../hooks/collection";
-import { useOrdering } from "../../../hooks/round";
+import { useMoveOrders } from "../../../hooks/clothing/useCollection";
+import { useOrdering } from "../../../hooks/clothing/useRound";
 import { useClothingText } from "../../../translations/clothing";
 import { useOwnerName } from "../order/OrderLine";
 

@@ -9,9 +9,9 @@ import { SubmitButton } from "../../../components/fields/SubmitButton";
 import { TextField } from "../../../components/fields/TextField";
 import { Screen } from "../../../components/layout/Screen";
 import { Body } from "../../../components/text/Typography";
-import { useAnswer, useUpdateAnswer } from "../../../hooks/orders";
-import { useForm } from "../../../hooks/useForm";
-import { useMe } from "../../../hooks/useSession";
+import { useAnswer, useUpdateAnswer } from "../../../hooks/clothing/useOrders";
+import { useForm } from "../../../hooks/app/useForm";
+import { useMe } from "../../../hooks/account/useSession";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
 

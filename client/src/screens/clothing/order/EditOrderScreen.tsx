@@ -9,10 +9,15 @@ import { showToast } from "../../../components/feedback/toast";
 import { Screen } from "../../../components/layout/Screen";
 import { confirm } from "../../../components/overlays/confirm";
 import { Heading } from "../../../components/text/Typography";
-import { useAllOrders, useCancelOrder, useMyOrders, useUpdateOrder } from "../../../hooks/orders";
-import { useOrdering } from "../../../hooks/round";
-import { useCurrentClass, useMe } from "../../../hooks/useSession";
-import { useSureWrite } from "../../../hooks/useSureWrite";
+import {
+  useAllOrders,
+  useCancelOrder,
+  useMyOrders,
+  useUpdateOrder,
+} from "../../../hooks/clothing/useOrders";
+import { useOrdering } from "../../../hooks/clothing/useRound";
+import { useCurrentClass, useMe } from "../../../hooks/account/useSession";
+import { useSureWrite } from "../../../hooks/api/useSureWrite";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
 import { Missing } from "../Missing";

@@ -5,7 +5,7 @@ import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { ChoiceField, StepperField } from "../../../components/fields/ChoiceFields";
 import { Label } from "../../../components/text/Typography";
-import { useClassMotto } from "../../../hooks/classMotto";
+import { useClassMotto } from "../../../hooks/mottos/useClassMotto";
 import { useClothingText } from "../../../translations/clothing";
 import { colourToShow } from "../ItemThumb";
 import { MinimumProgress } from "../MinimumProgress";

@@ -2,9 +2,9 @@ import { mdiCalendarClock, mdiLock, mdiRefresh } from "@mdi/js";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../../components/buttons/Button";
 import { Notice } from "../../../components/feedback/Notice";
-import { useOrdering } from "../../../hooks/round";
-import { isRefusal, useErrorText } from "../../../hooks/useErrorText";
-import type { SureWrite } from "../../../hooks/useSureWrite";
+import { useOrdering } from "../../../hooks/clothing/useRound";
+import { isRefusal, useErrorText } from "../../../hooks/api/useErrorText";
+import type { SureWrite } from "../../../hooks/api/useSureWrite";
 import { useClothingText } from "../../../translations/clothing";
 
 interface Props {

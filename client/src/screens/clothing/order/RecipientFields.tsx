@@ -5,9 +5,9 @@ import { ChoiceField } from "../../../components/fields/ChoiceFields";
 import { TextField } from "../../../components/fields/TextField";
 import { useField } from "../../../components/fields/useField";
 import { PersonPicker } from "../../../components/pickers/PersonPicker";
-import { useForm } from "../../../hooks/useForm";
-import { useMembers } from "../../../hooks/useMembers";
-import { useMe } from "../../../hooks/useSession";
+import { useForm } from "../../../hooks/app/useForm";
+import { useMembers } from "../../../hooks/account/useMembers";
+import { useMe } from "../../../hooks/account/useSession";
 import { useClothingText } from "../../../translations/clothing";
 
 const recipientSchema = z.discriminatedUnion("whom", [

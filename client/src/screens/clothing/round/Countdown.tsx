@@ -6,7 +6,7 @@ import { Text, View } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Icon } from "../../../components/icons/Icon";
 import { Caption, Label } from "../../../components/text/Typography";
-import { useServerNow } from "../../../hooks/useServerNow";
+import { useServerNow } from "../../../hooks/api/useServerNow";
 import { useClothingText } from "../../../translations/clothing";
 import { useFormats } from "../useFormats";
 

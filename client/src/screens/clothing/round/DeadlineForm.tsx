@@ -8,9 +8,9 @@ import { SubmitButton } from "../../../components/fields/SubmitButton";
 import { Chip } from "../../../components/inputs/Chip";
 import { EVENING, today } from "../../../components/pickers/DatePickers";
 import { Caption } from "../../../components/text/Typography";
-import { useSetDeadline, type Ordering } from "../../../hooks/round";
-import { useForm } from "../../../hooks/useForm";
-import { useCurrentClass } from "../../../hooks/useSession";
+import { useSetDeadline, type Ordering } from "../../../hooks/clothing/useRound";
+import { useForm } from "../../../hooks/app/useForm";
+import { useCurrentClass } from "../../../hooks/account/useSession";
 import { useClothingText } from "../../../translations/clothing";
 import { useFormats } from "../useFormats";
 

@@ -5,8 +5,13 @@ import { RowGroup } from "../../../components/cards/RowGroup";
 import { QueryView } from "../../../components/feedback/QueryView";
 import { Screen } from "../../../components/layout/Screen";
 import { confirm } from "../../../components/overlays/confirm";
-import { useCloseRound, useOrdering, useReopenRound, useRoundChanges } from "../../../hooks/round";
-import { useCurrentClass } from "../../../hooks/useSession";
+import {
+  useCloseRound,
+  useOrdering,
+  useReopenRound,
+  useRoundChanges,
+} from "../../../hooks/clothing/useRound";
+import { useCurrentClass } from "../../../hooks/account/useSession";
 import { useClothingText } from "../../../translations/clothing";
 import { useFormats } from "../useFormats";
 import { DeadlineForm } from "./DeadlineForm";

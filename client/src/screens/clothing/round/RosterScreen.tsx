@@ -12,8 +12,8 @@ import { Avatar } from "../../../components/icons/Avatar";
 import { ChoiceChips } from "../../../components/inputs/ChoiceChips";
 import { ListScreen } from "../../../components/layout/ListScreen";
 import { Caption } from "../../../components/text/Typography";
-import { useOrdering, useRoster, useSendReminder } from "../../../hooks/round";
-import { serverNow } from "../../../hooks/useServerNow";
+import { useOrdering, useRoster, useSendReminder } from "../../../hooks/clothing/useRound";
+import { serverNow } from "../../../hooks/api/useServerNow";
 import { useClothingText } from "../../../translations/clothing";
 import { useFormats } from "../useFormats";
 

@@ -2,7 +2,7 @@ import { mdiAccountPlusOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../../components/buttons/Button";
 import { Notice } from "../../../components/feedback/Notice";
-import { useMembers } from "../../../hooks/useMembers";
+import { useMembers } from "../../../hooks/account/useMembers";
 import { useClothingText } from "../../../translations/clothing";
 
 /** For an organiser who has opened ordering to a class that nobody has joined yet. */

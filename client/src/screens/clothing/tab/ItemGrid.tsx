@@ -10,7 +10,7 @@ import { Swatch } from "../../../components/clothing/Swatch";
 import { Icon } from "../../../components/icons/Icon";
 import { useColumns } from "../../../components/layout/useColumns";
 import { Body, Caption, Label, Title } from "../../../components/text/Typography";
-import { useClassMotto } from "../../../hooks/classMotto";
+import { useClassMotto } from "../../../hooks/mottos/useClassMotto";
 import { useClothingText } from "../../../translations/clothing";
 import { colourToShow } from "../ItemThumb";
 import { MinimumProgress } from "../MinimumProgress";

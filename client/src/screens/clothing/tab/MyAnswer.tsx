@@ -3,7 +3,7 @@ import type { Answer } from "@yearbook/common/schemas/orders";
 import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { Toggle } from "../../../components/inputs/Toggle";
-import { useUpdateAnswer } from "../../../hooks/orders";
+import { useUpdateAnswer } from "../../../hooks/clothing/useOrders";
 import { useClothingText } from "../../../translations/clothing";
 
 export function MyAnswer({ answer, canChange }: { answer: Answer; canChange: boolean }) {

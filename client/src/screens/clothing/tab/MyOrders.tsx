@@ -6,7 +6,7 @@ import { RowGroup } from "../../../components/cards/RowGroup";
 import { Notice } from "../../../components/feedback/Notice";
 import type { Loadable } from "../../../components/feedback/QueryView";
 import { Title } from "../../../components/text/Typography";
-import { useErrorText } from "../../../hooks/useErrorText";
+import { useErrorText } from "../../../hooks/api/useErrorText";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
 import { OrderLine, withItems } from "../order/OrderLine";

@@ -1,0 +1,63 @@
+import { useQueries } from "@tanstack/react-query";
+import { deleteMe, updateMe } from "@yearbook/common/endpoints/accounts";
+import { listMembers } from "@yearbook/common/endpoints/classes";
+import { confirm } from "../../components/overlays/confirm";
+import { call } from "../../services/api/http";
+import { queryKeyOf } from "../../services/storage/replyCache";
+import { endSession, userStore } from "../../services/account/session";
+import { endRetiredTokens, retireToken } from "../../services/account/signOut";
+import { discardWrites, writeQueueStore } from "../../services/storage/writeQueue";
+import { useAccountText } from "../../translations/account";
+import { useApiMutation } from "../api/useApiMutation";
+import { useMe } from "./useSession";
+import { forgetCode } from "./useSignIn";
+
+const leaveDevice = () => Promise.all([forgetCode(), discardWrites(() => true), endSession()]);
+
+export const useUpdateMe = () =>
+  useApiMutation(updateMe, {
+    invalidates: [listMembers],
+    onSuccess: (user) => userStore.save(user),
+  });
+
+export const useDeleteAccount = () => useApiMutation(deleteMe, { onSuccess: leaveDevice });
+
+export function useSignOut() {
+  const t = useAccountText();
+  return async () => {
+    const count = writeQueueStore.get().filter(({ status }) => status !== "saved").length;
+    const question = {
+      title: t("settings.unsentTitle"),
+      message: t("settings.unsent", { count }),
+      action: t("settings.signOut"),
+      destructive: true,
+    };
+    if (count > 0 && !(await confirm(question))) return;
+    await retireToken();
+    await leaveDevice();
+    await endRetiredTokens();
+  };
+}
+
+/** The classes that have no other organiser, each with its other members by surname. */
+export function useClassesToHandOver() {
+  const me = useMe();
+  const organised = me.classes.filter(({ role }) => role === "organiser");
+  const lists = useQueries({
+    queries: organised.map(({ id: classId }) => ({
+      queryKey: queryKeyOf(listMembers, { params: { classId } }),
+      queryFn: () => call(listMembers, { params: { classId } }),
+    })),
+  });
+  const classes = organised
+    .map((schoolClass, index) => ({
+      schoolClass,
+      others: lists[index]?.data?.items.filter(({ userId }) => userId !== me.id) ?? [],
+    }))
+    .filter(({ others }) => !others.some(({ role }) => role === "organiser"));
+  return {
+    data: lists.every(({ data }) => data) ? classes : undefined,
+    error: lists.find(({ error }) => error)?.error,
+    refetch: () => Promise.all(lists.map((list) => list.refetch())),
+  };
+}

@@ -1,0 +1,24 @@
+import { useEffect, useState } from "react";
+import { loadChunk } from "../../services/startup/chunks";
+import { useIsOnline } from "../api/useIsOnline";
+
+const loaded = new WeakMap<() => unknown, unknown>();
+
+/** The module behind an `import()`. A failed download is tried again on reconnecting. */
+export function useChunk<Chunk>(load: () => Promise<Chunk>) {
+  const [chunk, setChunk] = useState(loaded.get(load) as Chunk | undefined);
+  const [error, setError] = useState<unknown>();
+  const [attempt, setAttempt] = useState(0);
+  const isOnline = useIsOnline();
+
+  useEffect(() => {
+    if (chunk) return;
+    setError(undefined);
+    loadChunk(load).then((arrived) => {
+      loaded.set(load, arrived);
+      setChunk(arrived);
+    }, setError);
+  }, [load, chunk, attempt, isOnline]);
+
+  return { chunk, error, isOnline, retry: () => setAttempt(attempt + 1) };
+}

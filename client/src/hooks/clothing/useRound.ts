@@ -1,0 +1,56 @@
+import { useIsFocused } from "@react-navigation/native";
+import * as api from "@yearbook/common/endpoints/clothing";
+import { getRoster, sendReminder } from "@yearbook/common/endpoints/orders";
+import { DAY } from "@yearbook/common/rules/timeZones";
+import type { Round } from "@yearbook/common/schemas/clothing";
+import { useEffect, useReducer } from "react";
+import type { ReplyCache } from "../../services/storage/replyCache";
+import { clockOffsetStore, serverNow } from "../../services/api/serverClock";
+import { useApiMutation } from "../api/useApiMutation";
+import { useApiQuery } from "../api/useApiQuery";
+import { useStore } from "../app/useStore";
+
+/** How soon an open screen learns that an organiser has moved the deadline. */
+const POLL_MS = 20_000;
+
+export type Ordering =
+  | { phase: "loading" | "notOpened"; deadline: null }
+  | { phase: "open" | "closed"; deadline: string };
+
+function orderingOf(round: Round | undefined): Ordering {
+  if (!round?.deadline) return { phase: round ? "notOpened" : "loading", deadline: null };
+  const isOpen = round.state === "open" && serverNow() < Date.parse(round.deadline);
+  return { phase: isOpen ? "open" : "closed", deadline: round.deadline };
+}
+
+/** Whether ordering is open by the server's clock. Renders again the moment the deadline passes. */
+export function useOrdering() {
+  const query = useApiQuery(api.getRound, {}, { refetchInterval: useIsFocused() && POLL_MS });
+  const clockOffset = useStore(clockOffsetStore);
+  const [wakings, wake] = useReducer((count: number) => count + 1, 0);
+  const ordering = orderingOf(query.data);
+  const closesAt = ordering.phase === "open" ? Date.parse(ordering.deadline) : null;
+
+  useEffect(() => {
+    if (closesAt === null) return;
+    // A delay of more than 24 days would overflow and fire at once.
+    const timer = setTimeout(wake, Math.min(closesAt - serverNow(), DAY));
+    return () => clearTimeout(timer);
+  }, [closesAt, clockOffset, wakings]);
+
+  return { ...ordering, query };
+}
+
+const showsSavedRound = {
+  invalidates: [api.getRound, api.listRoundChanges],
+  onSuccess: (round: Round, cache: ReplyCache) => cache.update(api.getRound, () => round),
+};
+
+export const useSetDeadline = () => useApiMutation(api.setDeadline, showsSavedRound);
+export const useCloseRound = () => useApiMutation(api.closeRound, showsSavedRound);
+export const useReopenRound = () => useApiMutation(api.reopenRound, showsSavedRound);
+export const useRoundChanges = () => useApiQuery(api.listRoundChanges, {});
+
+export const useRoster = () => useApiQuery(getRoster, {});
+export const useSendReminder = () =>
+  useApiMutation(sendReminder, { invalidates: [getRoster, api.getRound] });

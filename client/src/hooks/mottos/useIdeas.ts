@@ -1,0 +1,70 @@
+import * as api from "@yearbook/common/endpoints/ideas";
+import type { Idea } from "@yearbook/common/schemas/ideas";
+import type { ReplyCache } from "../../services/storage/replyCache";
+import { useApiMutation } from "../api/useApiMutation";
+import { useApiQuery } from "../api/useApiQuery";
+import { useLike } from "../api/useLike";
+
+const invalidates = [api.listIdeas];
+
+const changeList = (cache: ReplyCache, change: (ideas: Idea[]) => Idea[]) =>
+  cache.update(api.listIdeas, ({ items }) => ({ items: change(items) }));
+
+const without = (ideas: Idea[], id: string) => ideas.filter((idea) => idea.id !== id);
+
+const showSaved = (idea: Idea, cache: ReplyCache) =>
+  changeList(cache, (ideas) => [...without(ideas, idea.id), idea]);
+
+/** In no fixed order; organisers get the hidden ones too. */
+export const useIdeas = () => useApiQuery(api.listIdeas, {});
+
+/** Null if the list does not have it. */
+export const useIdea = (id: string | undefined) =>
+  useApiQuery(
+    api.listIdeas,
+    {},
+    { select: ({ items }) => items.find((idea) => idea.id === id) ?? null },
+  );
+
+/** The class's idea for an archive entry. */
+export function useSavedIdea(mottoId: string) {
+  const isIt = (idea: Idea) => idea.mottoId === mottoId || idea.mergedMottoIds.includes(mottoId);
+  // Every row of the archive asks, and one scrolling into view is no reason to fetch again.
+  const options = { staleTime: 60_000 };
+  return useApiQuery(api.listIdeas, {}, { ...options, select: ({ items }) => items.find(isIt) })
+    .data;
+}
+
+export const useAddIdea = () => useApiMutation(api.addIdea, { invalidates, onSuccess: showSaved });
+
+export const useRewordIdea = () =>
+  useApiMutation(api.updateIdea, { invalidates, onSuccess: showSaved });
+
+/** Hides or shortlists. */
+export const useMarkIdea = () =>
+  useApiMutation(api.updateIdea, {
+    invalidates,
+    inOrder: true,
+    optimistic: (cache, { params, body }) =>
+      changeList(cache, (ideas) =>
+        ideas.map((idea) => (idea.id === params.id ? { ...idea, ...body } : idea)),
+      ),
+  });
+
+export const useDeleteIdea = () =>
+  useApiMutation(api.deleteIdea, {
+    invalidates,
+    onSuccess: (_, cache, { params }) => changeList(cache, (ideas) => without(ideas, params.id)),
+  });
+
+export const useMergeIdea = () =>
+  useApiMutation(api.mergeIdea, {
+    invalidates,
+    onSuccess(kept, cache, { params }) {
+      changeList(cache, (ideas) => without(ideas, params.id));
+      showSaved(kept, cache);
+    },
+  });
+
+export const useLikeIdea = () =>
+  useLike({ like: api.likeIdea, unlike: api.unlikeIdea, list: api.listIdeas });

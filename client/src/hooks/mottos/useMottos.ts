@@ -1,0 +1,64 @@
+import { useQuery, type QueryKey } from "@tanstack/react-query";
+import { getArchive } from "@yearbook/common/endpoints/mottos";
+import { browsingOrder } from "@yearbook/common/rules/mottos/order";
+import { mottoSearch, type MottoSearch } from "@yearbook/common/rules/mottos/search";
+import { withYear } from "@yearbook/common/rules/mottos/year";
+import type { Motto } from "@yearbook/common/schemas/mottos";
+import {
+  forgetArchive,
+  loadArchive,
+  saveArchive,
+  type Archive,
+} from "../../services/storage/archiveStorage";
+import { call } from "../../services/api/http";
+import { queryClient } from "../../services/storage/queryClient";
+import { useLanguage } from "../../translations/i18n";
+import { useCurrentClass, useMe } from "../account/useSession";
+
+async function refreshArchive(queryKey: QueryKey, signal: AbortSignal): Promise<Archive> {
+  let kept = queryClient.getQueryData<Archive>(queryKey);
+  if (!kept) {
+    kept = await loadArchive();
+    if (kept && !signal.aborted) queryClient.setQueryData(queryKey, kept);
+  }
+  const reply = await call(getArchive, { query: { known: kept?.version }, signal });
+  if (!reply.items && kept) return kept;
+  const archive = { version: reply.version, items: reply.items ?? [] };
+  // On a full device the archive still works online, and leaves the room to unsent writes.
+  await saveArchive(archive).catch(forgetArchive);
+  return archive;
+}
+
+/** The archive as stored: from the device at once, and from the server only if it has changed. */
+export function useStoredArchive() {
+  const queryKey = [getArchive.path, useMe().id];
+  return useQuery({
+    queryKey,
+    queryFn: ({ signal }) => refreshArchive(queryKey, signal),
+    persister: undefined,
+    structuralSharing: false,
+  });
+}
+
+interface ClassArchive {
+  key: string;
+  mottos: Motto[];
+  search: MottoSearch;
+}
+
+// Shared by the list and every detail page, since indexing is the one costly step.
+const prepared = new WeakMap<Archive, ClassArchive>();
+
+/** The archive as this class reads it: with its year, and the reader's language first. */
+export function useClassArchive() {
+  const query = useStoredArchive();
+  const { id: classId, year } = useCurrentClass();
+  const language = useLanguage();
+  const key = `${classId} ${year} ${language}`;
+  const stored = query.data;
+  if (stored && prepared.get(stored)?.key !== key) {
+    const mottos = browsingOrder(stored.items, language, classId).map((m) => withYear(m, year));
+    prepared.set(stored, { key, mottos, search: mottoSearch(mottos) });
+  }
+  return { data: stored && prepared.get(stored), error: query.error, refetch: query.refetch };
+}

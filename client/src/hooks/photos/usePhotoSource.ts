@@ -1,0 +1,11 @@
+import type { PhotoSize } from "@yearbook/common/schemas/media";
+import { photoRequest } from "../../services/photos/photoRequest";
+
+export interface PhotoSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+/** What a `Picture` needs to show a stored photo. Undefined while there is nothing to show. */
+export const usePhotoSource = (id: string, size: PhotoSize): PhotoSource | undefined =>
+  photoRequest(id, size);

@@ -1,5 +1,0 @@
-import { listMembers } from "@yearbook/common/endpoints/classes";
-import { useApiQuery } from "./useApiQuery";
-
-/** The current class's members by surname. Show a member by `distinctName`. */
-export const useMembers = () => useApiQuery(listMembers, {});

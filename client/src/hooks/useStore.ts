@@ -1,5 +1,0 @@
-import { useSyncExternalStore } from "react";
-import type { Store } from "../services/store";
-
-export const useStore = <Value>(store: Omit<Store<Value>, "set">): Value =>
-  useSyncExternalStore(store.subscribe, store.get);

@@ -1,0 +1,48 @@
+import * as api from "@yearbook/common/endpoints/polls";
+import type { Poll } from "@yearbook/common/schemas/polls";
+import type { ReplyCache } from "../../services/storage/replyCache";
+import { useApiMutation } from "../api/useApiMutation";
+import { useApiQuery } from "../api/useApiQuery";
+import { useBallotRefresh } from "./useBallotRefresh";
+
+export const usePolls = () => useApiQuery(api.listPolls, {});
+
+/** Taken from the list, so that it shows at once. Null if the list does not have it. */
+export function usePoll(id: string) {
+  const nextRefresh = useBallotRefresh();
+  const select = (list?: { items: Poll[] }) => list?.items.find((poll) => poll.id === id) ?? null;
+  return useApiQuery(
+    api.listPolls,
+    {},
+    { select, refetchInterval: ({ state }) => nextRefresh(select(state.data)) },
+  );
+}
+
+export const usePollResults = (id: string) => useApiQuery(api.getPollResults, { params: { id } });
+
+export const useBallot = (id: string) =>
+  useApiQuery(api.getBallot, { params: { id } }, { persist: false });
+
+const invalidates = [api.listPolls];
+
+const showPoll = (saved: Poll, cache: ReplyCache) =>
+  cache.update(api.listPolls, ({ items }) => ({
+    items: items.some(({ id }) => id === saved.id)
+      ? items.map((poll) => (poll.id === saved.id ? saved : poll))
+      : [saved, ...items],
+  }));
+
+export const useCreatePoll = () =>
+  useApiMutation(api.createPoll, { invalidates, onSuccess: showPoll });
+export const useUpdatePoll = () =>
+  useApiMutation(api.updatePoll, { invalidates, onSuccess: showPoll });
+export const useDeletePoll = () => useApiMutation(api.deletePoll, { invalidates });
+
+export const useCastBallot = () =>
+  useApiMutation(api.castBallot, {
+    invalidates: [...invalidates, api.getBallot],
+    onSuccess(poll, cache, { params, body }) {
+      showPoll(poll, cache);
+      cache.update(api.getBallot, () => body, { params });
+    },
+  });

@@ -1,0 +1,28 @@
+import * as api from "@yearbook/common/endpoints/media";
+import { DOCUMENT_FORMATS, type TextEntry } from "@yearbook/common/schemas/media";
+import type { ReplyCache } from "../../services/storage/replyCache";
+import { useApiMutation } from "../api/useApiMutation";
+import { useApiQuery } from "../api/useApiQuery";
+import { useDownload } from "../api/useDownload";
+import { useUpload } from "../api/useUpload";
+
+const SAVING = {
+  invalidates: [api.listTexts],
+  onSuccess: (text: TextEntry, cache: ReplyCache) =>
+    cache.set(api.getText, { params: { id: text.id } }, text),
+};
+
+export const useTexts = () => useApiQuery(api.listTexts, {});
+
+export const useText = (id: string) => useApiQuery(api.getText, { params: { id } });
+
+export const useCreateText = () => useApiMutation(api.createText, SAVING);
+
+export const useUpdateText = () => useApiMutation(api.updateText, SAVING);
+
+export const useDeleteText = () => useApiMutation(api.deleteText, { invalidates: [api.listTexts] });
+
+export const useDocumentUpload = () =>
+  useUpload(api.uploadDocument, Object.values(DOCUMENT_FORMATS));
+
+export const useDocumentDownload = () => useDownload(api.getDocumentFile);

@@ -1,0 +1,28 @@
+import type { SchoolClass, User } from "@yearbook/common/schemas/accounts";
+import { secretStorage } from "../storage/secretStorage";
+import { createSavedStore, createStore } from "../storage/store";
+
+export const tokenStore = createSavedStore<string | null>("token", null, secretStorage);
+
+/** The last answer of `GET /me`, so that the app starts without a connection. */
+export const userStore = createSavedStore<User | null>("user", null);
+
+export const chosenClassStore = createSavedStore<string | null>("class", null);
+
+/** The server no longer knew the token, so the sign-in screen owes an explanation. */
+export const wasSignedOutStore = createStore(false);
+
+export function pickClass(user: User | null, chosenId: string | null): SchoolClass | undefined {
+  return user?.classes.find(({ id }) => id === chosenId) ?? user?.classes[0];
+}
+
+export const currentClass = () => pickClass(userStore.get(), chosenClassStore.get());
+
+export async function beginSession(token: string, user: User) {
+  wasSignedOutStore.set(false);
+  await Promise.all([tokenStore.save(token), userStore.save(user)]);
+}
+
+export async function endSession() {
+  await Promise.all([userStore.save(null), tokenStore.save(null), chosenClassStore.save(null)]);
+}

@@ -1,3 +1,0 @@
-// Runs before anything else. Hermes lacks Intl.PluralRules.
-import "intl-pluralrules";
-import "./deviceNetwork";

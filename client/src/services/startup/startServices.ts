@@ -1,0 +1,79 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+import { getHealth } from "@yearbook/common/endpoints/service";
+import { AppState, Platform } from "react-native";
+import { i18n } from "../../translations/i18n";
+import { cacheIndexStore } from "../storage/cacheStorage";
+import { connectionStore } from "../api/connection";
+import { wipeDataOfLostAccess } from "../account/deviceData";
+import { watchDeviceNetwork } from "../api/deviceNetwork";
+import { call } from "../api/http";
+import { arrivalStore, watchIncomingLinks } from "../links/incomingLinks";
+import { keepAppOnDevice } from "./offlineApp";
+import {
+  appearanceStore,
+  hiddenStepsStore,
+  languageStore,
+  resolveLanguage,
+} from "../storage/preferences";
+import { startPush } from "../push/push";
+import { clockOffsetStore } from "../api/serverClock";
+import { chosenClassStore, tokenStore, userStore } from "../account/session";
+import { endRetiredTokens, retiredTokensStore } from "../account/signOut";
+import { sendQueuedWrites, writeQueueStore } from "../storage/writeQueue";
+
+const RETRY_EVERY_MS = 5000;
+
+const SAVED_STORES = [
+  tokenStore,
+  retiredTokensStore,
+  userStore,
+  chosenClassStore,
+  appearanceStore,
+  languageStore,
+  hiddenStepsStore,
+  clockOffsetStore,
+  cacheIndexStore,
+  writeQueueStore,
+  arrivalStore,
+];
+
+function applyLanguage() {
+  const language = resolveLanguage(languageStore.get());
+  void i18n.changeLanguage(language);
+  if (Platform.OS === "web") document.documentElement.lang = language;
+}
+
+function sendWhatWaits() {
+  if (connectionStore.get() === "disconnected") return;
+  void endRetiredTokens();
+  void sendQueuedWrites();
+}
+
+function followConnection() {
+  // React Query would listen to the browser alone, which knows nothing of our server.
+  onlineManager.setEventListener((setOnline) =>
+    connectionStore.subscribe(() => setOnline(connectionStore.get() === "online")),
+  );
+  onlineManager.subscribe((isOnline) => isOnline && sendWhatWaits());
+  watchDeviceNetwork((isConnected) => connectionStore.set(isConnected ? "online" : "disconnected"));
+  setInterval(() => {
+    // The probe's outcome reaches the connection store by itself.
+    if (connectionStore.get() === "unreachable") call(getHealth, {}).catch(() => undefined);
+    else sendWhatWaits();
+  }, RETRY_EVERY_MS);
+}
+
+/** Reads what the device has saved, then starts what runs beside the screens. */
+export async function startServices() {
+  // A store that cannot be read keeps its first value, and the app still starts.
+  await Promise.allSettled(SAVED_STORES.map((store) => store.load()));
+  applyLanguage();
+  languageStore.subscribe(applyLanguage);
+  wipeDataOfLostAccess();
+  followConnection();
+  keepAppOnDevice();
+  AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
+  await watchIncomingLinks();
+  void startPush();
+  sendWhatWaits();
+}
