@@ -4,7 +4,7 @@ import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
-import { deferSharedCode, writeServiceWorker } from "./webRelease";
+import { compileWhileLoading, deferSharedCode, writeServiceWorker } from "./webRelease";
 
 const TARGET = "dist/web";
 // Expo exports only into its own project. A running server keeps the old build until the swap.
@@ -26,6 +26,7 @@ execSync("npx expo export --platform web --output-dir dist/web", {
 });
 rmSync(join(STAGING, "metadata.json"), { force: true });
 deferSharedCode(STAGING);
+compileWhileLoading(STAGING);
 writeServiceWorker(STAGING);
 
 const files = readdirSync(STAGING, { recursive: true, encoding: "utf8" });

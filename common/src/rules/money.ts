@@ -1,4 +1,5 @@
 import type { Language } from "../schemas/basics";
+import { LOCALES } from "./timeZones";
 
 const PLAIN = /^(\d+)(?:[.,](\d{0,2}|-{1,2}|–))?$/;
 const GERMAN_GROUPS = /^(\d{1,3}(?:\.\d{3})+),(\d{1,2}|-{1,2}|–)$/;
@@ -14,9 +15,12 @@ export function parseEuros(typed: string): number | null {
   return Number.isSafeInteger(total) ? total : null;
 }
 
-const euroFormat = (locale: string) =>
-  new Intl.NumberFormat(locale, { style: "currency", currency: "EUR" });
-const EURO_FORMATS = { en: euroFormat("en-GB"), de: euroFormat("de-DE") };
+const euroFormats: Partial<Record<Language, Intl.NumberFormat>> = {};
 
-export const formatEuros = (cents: number, language: Language): string =>
-  EURO_FORMATS[language].format(cents / 100);
+export function formatEuros(cents: number, language: Language): string {
+  euroFormats[language] ??= new Intl.NumberFormat(LOCALES[language], {
+    style: "currency",
+    currency: "EUR",
+  });
+  return euroFormats[language].format(cents / 100);
+}

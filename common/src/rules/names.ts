@@ -3,14 +3,16 @@ export interface PersonName {
   surname: string;
 }
 
-const dictionaryOrder = new Intl.Collator("de", { numeric: true });
+// Made on first use: loading its tables would hold up the app's first screen.
+let dictionaryOrder: Intl.Collator | undefined;
 
 const LEADING_PARTICLES =
   /^(?:(?:von|vom|van|de|del|della|den|der|des|di|da|das|do|dos|du|la|le|zu|zum|zur|ten|ter|te|und|af|av|al|el|bin|ben|'t) |[dl]['’]|[ae]l-)+(?=.)/;
 
 const filedUnder = (surname: string) => surname.replace(LEADING_PARTICLES, "");
 
-export const compareText = (a: string, b: string): number => dictionaryOrder.compare(a, b);
+export const compareText = (a: string, b: string): number =>
+  (dictionaryOrder ??= new Intl.Collator("de", { numeric: true })).compare(a, b);
 
 /** By surname, then first name, in German dictionary order: "von Arnim" files under A. */
 export function compareNames(a: PersonName, b: PersonName): number {

@@ -13,7 +13,7 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-const LOCALES = { en: "en-GB", de: "de-DE" } as const;
+export const LOCALES = { en: "en-GB", de: "de-DE" } as const;
 
 const STYLES = {
   full: {

@@ -9,6 +9,7 @@ import { watchDeviceNetwork } from "../api/deviceNetwork";
 import { call } from "../api/http";
 import { arrivalStore, watchIncomingLinks } from "../links/incomingLinks";
 import { keepAppOnDevice } from "./offlineApp";
+import { prefetchInvitation } from "./prefetchInvitation";
 import {
   appearanceStore,
   hiddenStepsStore,
@@ -74,6 +75,7 @@ export async function startServices() {
   keepAppOnDevice();
   AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
   await watchIncomingLinks();
+  prefetchInvitation();
   void startPush();
   sendWhatWaits();
 }

@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from "@yearbook/common/schemas/basics";
-import { getLocales } from "expo-localization";
+import { deviceLanguages } from "../startup/deviceLanguages";
 import { createSavedStore } from "./store";
 
 type AppearanceChoice = "system" | "light" | "dark";
@@ -13,6 +13,6 @@ export const hiddenStepsStore = createSavedStore<string[]>("hiddenSteps", []);
 
 export function resolveLanguage(choice: LanguageChoice): Language {
   if (choice !== "system") return choice;
-  const spoken = getLocales().map(({ languageCode }) => LANGUAGES.find((l) => l === languageCode));
+  const spoken = deviceLanguages().map((code) => LANGUAGES.find((ours) => ours === code));
   return spoken.find(Boolean) ?? "en";
 }
