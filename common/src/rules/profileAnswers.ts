@@ -3,6 +3,7 @@ import { Refusal } from "../refusals/refusal";
 import type { Language } from "../schemas/basics";
 import type { Answers, ProfileField } from "../schemas/profiles";
 import { cleanLine } from "./text";
+import { formatInstant } from "./timeZones";
 import { readingsOfDate } from "./typedDates";
 
 export const answerLimit = ({ type }: ProfileField): number =>
@@ -26,15 +27,8 @@ export function answerProblem(field: ProfileField, typed = ""): Refusal | undefi
 /** An answer as classmates and the export show it: every date in one spelling. */
 export function answerInWords(field: ProfileField, answer: string, language: Language): string {
   const [day, other] = field.type === "date" ? readingsOfDate(answer) : [];
-  return day && !other ? DATE_FORMATS[language]().format(new Date(day)) : answer;
+  return day && !other ? formatInstant(day, "UTC", language, "date") : answer;
 }
-
-function dateFormat(locale: string) {
-  let format: Intl.DateTimeFormat | undefined;
-  return () => (format ??= new Intl.DateTimeFormat(locale, { dateStyle: "long", timeZone: "UTC" }));
-}
-
-const DATE_FORMATS = { en: dateFormat("en-GB"), de: dateFormat("de") };
 
 /** Leaves out the answers to fields that are no longer asked. */
 export const answersTo = (fields: readonly ProfileField[], answers: Answers): Answers =>
