@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
 import { useMemo, useState } from "react";
 import { Header } from "../components/layout/Header";
+import { OnceFocused } from "../components/layout/OnceFocused";
 import { ReachableWhenFocused } from "../components/layout/ReachableWhenFocused";
 import { useFreshUser } from "../hooks/account/useFreshUser";
 import { useSession } from "../hooks/account/useSession";
@@ -70,7 +71,7 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
-        screenLayout={({ children }) => <ReachableWhenFocused>{children}</ReachableWhenFocused>}
+        screenLayout={({ children }) => <OnceFocused><ReachableWhenFocused>{children}</ReachableWhenFocused></OnceFocused>}
       >
         <Stack.Screen
           name={home}

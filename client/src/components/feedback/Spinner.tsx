@@ -1,8 +1,8 @@
-import { View } from "react-native";
-import { ActivityIndicator } from "react-native-paper";
+import { ActivityIndicator, View } from "react-native";
 import { useColours } from "../../theme/theme";
 import { useKitText } from "../../translations/kit";
 
+/** Not Paper's, which a browser animates on the thread that is busy drawing what is awaited. */
 export function Spinner() {
   const t = useKitText();
   return (

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 import { useColours, type ColourName } from "../../theme/theme";
+import { Shapes } from "./Shapes";
 
 interface Props {
   /** A path from @mdi/js. */
@@ -14,11 +13,5 @@ interface Props {
 /** A decoration: what it means has to be in the text or label beside it. */
 export function Icon({ path, size = 24, tone = "ink", colour }: Props) {
   const colours = useColours();
-  return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 24 24">
-        <Path d={path} fill={colour ?? colours[tone]} />
-      </Svg>
-    </View>
-  );
+  return <Shapes size={size} grid={24} shapes={[{ d: path, fill: colour ?? colours[tone] }]} />;
 }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import { useCallback, useState, type ReactNode, type Ref } from "react";
 import { Platform, View } from "react-native";
 import { QueryView, isShowable, type Loadable } from "../feedback/QueryView";
 import { Spinner } from "../feedback/Spinner";
@@ -32,8 +32,8 @@ interface Props<Item> extends FrameProps {
 
 // Each cell has half a gap around it, which keeps columns equal.
 const CONTENT = { paddingHorizontal: 10, paddingTop: 2, paddingBottom: 18 };
-// FlashList's own on phones. In a browser it would draw more rows out of sight than in it.
-const DRAW_DISTANCE = 250;
+// Rows out of sight cost as much as those in it, so few are drawn until the list moves.
+const DRAW_DISTANCE = { atTop: 30, scrolled: 250 };
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 export function ListScreen<Item>(props: Props<Item>) {
@@ -51,6 +51,11 @@ export function ListScreen<Item>(props: Props<Item>) {
     ...frame
   } = props;
   const pull = usePullToRefresh(() => query.refetch());
+  const [isScrolled, setScrolled] = useState(false);
+  const renderCell = useCallback<ListRenderItem<Item>>(
+    ({ item, index }) => <View className="grow p-1.5">{renderItem(item, index)}</View>,
+    [renderItem],
+  );
   return (
     <ScreenFrame {...frame}>
       <View className="w-full max-w-2xl flex-1 self-center">
@@ -61,10 +66,8 @@ export function ListScreen<Item>(props: Props<Item>) {
           keyExtractor={keyOf}
           CellRendererComponent={ListCell}
           numColumns={columns}
-          drawDistance={DRAW_DISTANCE}
-          renderItem={({ item, index }) => (
-            <View className="grow p-1.5">{renderItem(item, index)}</View>
-          )}
+          drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+          renderItem={renderCell}
           ListHeaderComponent={header ? <View className="gap-4 p-1.5">{header}</View> : null}
           ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
           ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
@@ -78,6 +81,10 @@ export function ListScreen<Item>(props: Props<Item>) {
           contentContainerStyle={CONTENT}
           {...(Platform.OS !== "web" && pull)}
           {...listProps}
+          onScroll={(event) => {
+            setScrolled(event.nativeEvent.contentOffset.y > 0);
+            listProps?.onScroll?.(event);
+          }}
         />
       </View>
     </ScreenFrame>

@@ -1,9 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 import { getPhotoFile } from "@yearbook/common/endpoints/media";
 import type { PhotoSize } from "@yearbook/common/schemas/media";
-import { send } from "../../services/api/http";
+import { photoRequest } from "../../services/photos/photoRequest";
 import { queryClient } from "../../services/storage/queryClient";
-import type { ReceivedFile } from "../../services/files/receivedFile";
 import { queryKeyOf } from "../../services/storage/replyCache";
 import type { PhotoSource } from "./usePhotoSource";
 
@@ -25,9 +24,11 @@ export function usePhotoSource(id: string, size: PhotoSize): PhotoSource | undef
     async queryFn({ queryKey, signal }) {
       const kept = queryClient.getQueryData<PhotoSource>(queryKey);
       if (kept) return kept;
-      const options = { signal, asFile: true, timeoutMs: 0 } as const;
-      const { bytes, mediaType } = (await send(getPhotoFile, args, options)) as ReceivedFile;
-      return { uri: URL.createObjectURL(new Blob([bytes], { type: mediaType })) };
+      // Straight into a blob: the bytes never pass through the page's thread.
+      const { uri, headers } = photoRequest(id, size);
+      const reply = await fetch(uri, { headers, signal });
+      if (!reply.ok) throw new Error(`The photo was refused with ${reply.status}.`);
+      return { uri: URL.createObjectURL(await reply.blob()) };
     },
   }).data;
 }

@@ -22,9 +22,6 @@ import { useMottosText } from "../../translations/mottos";
 import { NoMottos } from "./NoMottos";
 import { SaveableMotto } from "./SaveableMotto";
 
-// Each letter draws all rows anew, which costs far more than the search.
-const FEW_ROWS_AHEAD = { drawDistance: 80 };
-
 export function MottoArchiveScreen({ navigation, route }: ScreenProps<"Mottos">) {
   const t = useMottosText();
   const ownLanguage = useLanguage();
@@ -76,7 +73,6 @@ export function MottoArchiveScreen({ navigation, route }: ScreenProps<"Mottos">)
       query={archive}
       items={hits}
       listRef={list}
-      listProps={isBrowsing ? undefined : FEW_ROWS_AHEAD}
       keyOf={({ motto }) => motto.id}
       action={ideasButton}
       pinned={

@@ -112,27 +112,40 @@ function matchQuery(entries: readonly Entry[], words: string[]): Matches {
   return matches;
 }
 
-function entriesOf(mottos: readonly Motto[]): Entry[] {
-  const byTags = new Map<string, Pick<Entry, "tags" | "tagKeys">>();
-  return mottos.map((motto, position) => {
-    const key = motto.tags.join();
-    const names = (tag: string) => [tag, ...LANGUAGES.map((language) => tagLabel(tag, language))];
-    const { tags, tagKeys } = byTags.get(key) ?? {
-      tags: fieldOf(motto.tags.flatMap(names).join(" ")),
-      tagKeys: motto.tags.map(tagKey),
-    };
-    byTags.set(key, { tags, tagKeys });
-    const title = fieldOf(motto.title);
-    return { motto, position, tagKeys, title, tags, description: fieldOf(motto.description) };
-  });
+/** Many mottos have the same tags, so what follows from those is worked out once. */
+function oncePerTags<Value>(workOut: (tags: readonly string[]) => Value) {
+  const known = new Map<string, Value>();
+  return ({ tags }: Motto): Value => {
+    const key = tags.join();
+    const value = known.get(key) ?? workOut(tags);
+    known.set(key, value);
+    return value;
+  };
+}
+
+function entriesOf(everything: readonly Hit[]): Entry[] {
+  const names = (tag: string) => [tag, ...LANGUAGES.map((language) => tagLabel(tag, language))];
+  const tagField = oncePerTags((tags) => fieldOf(tags.flatMap(names).join(" ")));
+  return everything.map(({ motto, tagKeys }, position) => ({
+    motto,
+    position,
+    tagKeys,
+    title: fieldOf(motto.title),
+    tags: tagField(motto),
+    description: fieldOf(motto.description),
+  }));
 }
 
 export type MottoSearch = (query: string) => readonly Hit[];
 
-/** Prepares an archive once. Hits come best first; ties, and an empty query, keep the order given. */
+/**
+ * Hits come best first; ties, and an empty query, keep the order given. The first query prepares
+ * the texts, so browsing does not wait for that.
+ */
 export function mottoSearch(mottos: readonly Motto[]): MottoSearch {
-  const entries = entriesOf(mottos);
-  const everything = entries.map(({ motto, tagKeys }) => ({ motto, tagKeys, found: [] }));
+  const tagKeysOf = oncePerTags((tags) => tags.map(tagKey));
+  const everything = mottos.map((motto) => ({ motto, tagKeys: tagKeysOf(motto), found: [] }));
+  let entries: Entry[] | undefined;
   return (query) => {
     const typed = query.trim();
     if (!typed) return everything;
@@ -142,6 +155,7 @@ export function mottoSearch(mottos: readonly Motto[]): MottoSearch {
       return everything.filter(({ motto }) => (motto.title + motto.description).includes(typed));
     }
     const ranked: (Hit & { score: number; position: number })[] = [];
+    entries ??= entriesOf(everything);
     matchQuery(entries, words.split(" ")).forEach(({ score, found }, entry) => {
       const { motto, tagKeys, position } = entry;
       ranked.push({ motto, tagKeys, found, score, position });
