@@ -6,6 +6,7 @@ import type { Role, SchoolClass, User } from "@yearbook/common/schemas/accounts"
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { ComponentType } from "react";
 import { Text } from "react-native";
+import { HeaderAction } from "../src/components/layout/HeaderAction";
 import { AppProviders } from "../src/provider/AppProviders";
 import { navigationRef } from "../src/routes/linking";
 import { STACK_SCREENS } from "../src/routes/stackScreens";
@@ -82,7 +83,7 @@ export async function renderScreen(Screen: ComponentType<any>, options: Options 
   return render(
     <AppProviders>
       <NavigationContainer ref={navigationRef} initialState={{ index: 1, routes }}>
-        <Stack.Navigator screenOptions={{ animation: "none" }}>
+        <Stack.Navigator screenOptions={{ animation: "none", headerRight: () => <HeaderAction /> }}>
           {["Tabs", ...Object.keys(STACK_SCREENS)].map((name) => (
             <Stack.Screen key={name} name={name} component={Elsewhere} />
           ))}

@@ -2,6 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
 import { useMemo, useState } from "react";
 import { Header } from "../components/layout/Header";
+import { HeaderAction } from "../components/layout/HeaderAction";
 import { OnceFocused } from "../components/layout/OnceFocused";
 import { ReachableWhenFocused } from "../components/layout/ReachableWhenFocused";
 import { useFreshUser } from "../hooks/account/useFreshUser";
@@ -40,11 +41,7 @@ const STACK_OPTIONS: StackNavigationOptions = {
   // Without it a browser gives lists no height, and they render every row.
   cardStyle: { flex: 1 },
   header: ({ options, navigation, back }) => (
-    <Header
-      title={options.title}
-      onBack={back && navigation.goBack}
-      action={options.headerRight?.({})}
-    />
+    <Header title={options.title} onBack={back && navigation.goBack} action={<HeaderAction />} />
   ),
 };
 
@@ -71,7 +68,11 @@ export function RootNavigator() {
     >
       <Stack.Navigator
         screenOptions={STACK_OPTIONS}
-        screenLayout={({ children }) => <OnceFocused><ReachableWhenFocused>{children}</ReachableWhenFocused></OnceFocused>}
+        screenLayout={({ children }) => (
+          <OnceFocused>
+            <ReachableWhenFocused>{children}</ReachableWhenFocused>
+          </OnceFocused>
+        )}
       >
         <Stack.Screen
           name={home}

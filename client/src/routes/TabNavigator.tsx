@@ -15,15 +15,22 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/icons/Icon";
 import { Header } from "../components/layout/Header";
+import { HeaderAction } from "../components/layout/HeaderAction";
 import { ReachableWhenFocused } from "../components/layout/ReachableWhenFocused";
 import { COLUMN_WIDTH } from "../components/layout/ScreenFrame";
 import { useSession } from "../hooks/account/useSession";
+import { useChunksAhead } from "../hooks/app/useChunk";
 import { useAppTheme } from "../theme/theme";
 import { useKitText } from "../translations/kit";
 import { guardedScreen } from "./guardedScreen";
+import { STACK_SCREENS } from "./stackScreens";
 import type { TabParams } from "./types";
 
 const Tab = createBottomTabNavigator<TabParams>();
+
+const loadClothing = () => import("../screens/clothing/ClothingScreen");
+/** What most people come for. */
+const LOADED_AHEAD = [loadClothing, STACK_SCREENS.NewOrder.load, STACK_SCREENS.Mottos.load];
 
 const TABS = {
   Start: {
@@ -44,7 +51,7 @@ const TABS = {
     icons: [mdiTshirtCrew, mdiTshirtCrewOutline],
     component: guardedScreen({
       access: "member",
-      load: () => import("../screens/clothing/ClothingScreen"),
+      load: loadClothing,
     }),
   },
   Forum: {
@@ -69,14 +76,13 @@ export function TabNavigator() {
   const { width } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const names = useSession().schoolClass ? IN_A_CLASS : WITHOUT_A_CLASS;
+  useChunksAhead(LOADED_AHEAD);
   return (
     <Tab.Navigator
       screenLayout={({ children }) => <ReachableWhenFocused>{children}</ReachableWhenFocused>}
       backBehavior="history"
       screenOptions={{
-        header: ({ options }) => (
-          <Header title={options.title} action={options.headerRight?.({ canGoBack: false })} />
-        ),
+        header: ({ options }) => <Header title={options.title} action={<HeaderAction />} />,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: "below-icon",
         tabBarInactiveTintColor: colours.muted,

@@ -1,4 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItem } from "@shopify/flash-list";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+  type ListRenderItem,
+} from "@shopify/flash-list";
 import { useCallback, useState, type ReactNode, type Ref } from "react";
 import { Platform, View } from "react-native";
 import { QueryView, isShowable, type Loadable } from "../feedback/QueryView";
@@ -30,10 +35,12 @@ interface Props<Item> extends FrameProps {
   listProps?: Partial<FlashListProps<Item>>;
 }
 
-// Each cell has half a gap around it, which keeps columns equal.
+// With the padding of a cell, the usual margins.
 const CONTENT = { paddingHorizontal: 10, paddingTop: 2, paddingBottom: 18 };
 // Rows out of sight cost as much as those in it, so few are drawn until the list moves.
 const DRAW_DISTANCE = { atTop: 30, scrolled: 250 };
+// FlashList would measure the first screenful two rows at a time, with a layout after each pair.
+const IN_ONE_GO = { initialDrawBatchSize: 12 };
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
 export function ListScreen<Item>(props: Props<Item>) {
@@ -53,7 +60,7 @@ export function ListScreen<Item>(props: Props<Item>) {
   const pull = usePullToRefresh(() => query.refetch());
   const [isScrolled, setScrolled] = useState(false);
   const renderCell = useCallback<ListRenderItem<Item>>(
-    ({ item, index }) => <View className="grow p-1.5">{renderItem(item, index)}</View>,
+    ({ item, index }) => <>{renderItem(item, index)}</>,
     [renderItem],
   );
   return (
@@ -67,6 +74,7 @@ export function ListScreen<Item>(props: Props<Item>) {
           CellRendererComponent={ListCell}
           numColumns={columns}
           drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+          overrideProps={IN_ONE_GO}
           renderItem={renderCell}
           ListHeaderComponent={header ? <View className="gap-4 p-1.5">{header}</View> : null}
           ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}

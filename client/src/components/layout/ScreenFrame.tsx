@@ -9,6 +9,7 @@ import {
 } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useHeaderAction } from "../../hooks/app/useHeaderAction";
 
 export interface FrameProps {
   /** Replaces the route's title in the header. */
@@ -32,11 +33,7 @@ export function ScreenFrame({ title, action, footer, children }: PropsWithChildr
   useLayoutEffect(() => {
     if (title !== undefined) navigation?.setOptions({ title });
   }, [navigation, title]);
-  useLayoutEffect(() => {
-    if (!action) return;
-    navigation?.setOptions({ headerRight: () => action });
-    return () => navigation?.setOptions({ headerRight: undefined });
-  }, [navigation, action]);
+  useHeaderAction(action);
 
   return (
     <View className="flex-1 bg-canvas" style={{ paddingBottom: isAboveTabBar ? 0 : bottom }}>

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { loadChunk } from "../../services/startup/chunks";
+import { loadChunk, loadChunkAhead } from "../../services/startup/chunks";
 import { useIsOnline } from "../api/useIsOnline";
 
 const loaded = new WeakMap<() => unknown, unknown>();
@@ -21,4 +21,17 @@ export function useChunk<Chunk>(load: () => Promise<Chunk>) {
   }, [load, chunk, attempt, isOnline]);
 
   return { chunk, error, isOnline, retry: () => setAttempt(attempt + 1) };
+}
+
+const AHEAD_PAUSE_MS = 300;
+
+/** Loads chunks one by one after the screen in hand. `useChunk` meets a failure again, and shows it. */
+export function useChunksAhead(loads: readonly (() => Promise<unknown>)[]) {
+  useEffect(() => {
+    async function loadAll() {
+      for (const load of loads) loaded.set(load, await loadChunkAhead(load));
+    }
+    const timer = setTimeout(() => void Promise.allSettled([loadAll()]), AHEAD_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [loads]);
 }

@@ -27,6 +27,7 @@ export function useHandOuts() {
       if (status === "refused") continue;
       for (const order of args.body.orders) ticks.set(keyOf(order), args.body.handedOut);
     }
+    if (ticks.size === 0) return query.data?.items;
     return query.data?.items.map((person) => ({
       ...person,
       orders: person.orders.map((order) => ({

@@ -1,5 +1,6 @@
 import { mdiPencilOutline, mdiTrashCanOutline } from "@mdi/js";
 import type { Post } from "@yearbook/common/schemas/forum";
+import { memo } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { Card } from "../../components/cards/Card";
@@ -10,13 +11,13 @@ import { useForumText } from "../../translations/forum";
 
 interface Props {
   post: Post;
-  onEdit?: () => unknown;
-  onDelete?: () => unknown;
+  onEdit?: (post: Post) => unknown;
+  onDelete?: (post: Post) => unknown;
 }
 
 const LABEL_WORDS = 8;
 
-export function PostCard({ post, onEdit, onDelete }: Props) {
+export const PostCard = memo(function PostCard({ post, onEdit, onDelete }: Props) {
   const t = useForumText();
   const time = useClassTime()(post.createdAt);
   if (post.deleted) return <Caption className="px-4 py-1 italic">{t("deleted")}</Caption>;
@@ -36,7 +37,7 @@ export function PostCard({ post, onEdit, onDelete }: Props) {
             icon={mdiPencilOutline}
             tone="muted"
             label={t("editThis", { text })}
-            onPress={onEdit}
+            onPress={() => onEdit(post)}
           />
         )}
         {onDelete && (
@@ -44,7 +45,7 @@ export function PostCard({ post, onEdit, onDelete }: Props) {
             icon={mdiTrashCanOutline}
             tone="muted"
             label={t("deleteThis", { text })}
-            onPress={onDelete}
+            onPress={() => onDelete(post)}
           />
         )}
       </View>
@@ -53,4 +54,4 @@ export function PostCard({ post, onEdit, onDelete }: Props) {
       </Body>
     </Card>
   );
-}
+});

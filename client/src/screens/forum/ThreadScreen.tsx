@@ -1,6 +1,6 @@
 import { mdiForumOutline } from "@mdi/js";
 import type { Post } from "@yearbook/common/schemas/forum";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
@@ -30,7 +30,7 @@ export default function ThreadScreen({ navigation, route }: ScreenProps<"Thread"
   const thread = useThread(id);
   const query = usePosts(id);
   const queue = usePostQueue();
-  const deletion = useDeletePost();
+  const { run: deletePost } = useDeletePost();
   const [edited, setEdited] = useState<Post>();
   const pages = query.data?.pages;
   const posts = useMemo(() => pages?.flatMap((page) => page.items).reverse() ?? [], [pages]);
@@ -43,18 +43,21 @@ export default function ThreadScreen({ navigation, route }: ScreenProps<"Thread"
   );
   const isUnanswered = posts.every((post) => post.deleted || isOwn(post));
   const mayDelete = thread && (isOrganiser || (isOwn(thread) && isUnanswered));
-  const end = useListEnd<Post>(unsent.at(-1)?.id ?? posts.at(-1)?.id);
+  const end = useListEnd<Post>(posts.length, unsent.at(-1)?.id ?? posts.at(-1)?.id);
 
   async function reply(body: { body: string }) {
     end.follow();
     await queue.enqueue({ params: { id }, body });
   }
 
-  async function remove(post: Post) {
-    const question = t("deletePost", { returnObjects: true });
-    if (await confirm({ ...question, destructive: true }))
-      await deletion.run({ params: { id: post.id } });
-  }
+  const remove = useCallback(
+    async (post: Post) => {
+      const question = t("deletePost", { returnObjects: true });
+      if (await confirm({ ...question, destructive: true }))
+        await deletePost({ params: { id: post.id } });
+    },
+    [t, deletePost],
+  );
 
   return (
     <>
@@ -84,8 +87,8 @@ export default function ThreadScreen({ navigation, route }: ScreenProps<"Thread"
         renderItem={(post) => (
           <PostCard
             post={post}
-            onEdit={isOwn(post) ? () => setEdited(post) : undefined}
-            onDelete={isOwn(post) || isOrganiser ? () => remove(post) : undefined}
+            onEdit={isOwn(post) ? setEdited : undefined}
+            onDelete={isOwn(post) || isOrganiser ? remove : undefined}
           />
         )}
         empty={

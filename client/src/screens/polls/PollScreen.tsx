@@ -8,6 +8,7 @@ import { EmptyState } from "../../components/feedback/EmptyState";
 import { Notice } from "../../components/feedback/Notice";
 import { Screen } from "../../components/layout/Screen";
 import { useUpdatePoll } from "../../hooks/yearbook/usePolls";
+import { useHeaderAction } from "../../hooks/app/useHeaderAction";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { usePollsText } from "../../translations/polls";
@@ -51,10 +52,8 @@ function PollByStatus({
 }: { poll: Poll } & Pick<ScreenProps<"Poll">, "navigation">) {
   const t = usePollsText();
   const { isOrganiser } = useCurrentClass();
-  useLayoutEffect(() => {
-    const headerRight = () => isOrganiser && <PollActions poll={poll} />;
-    navigation.setOptions({ title: poll.title, headerRight });
-  }, [navigation, poll, isOrganiser]);
+  useLayoutEffect(() => navigation.setOptions({ title: poll.title }), [navigation, poll.title]);
+  useHeaderAction(isOrganiser && <PollActions poll={poll} />);
 
   if (poll.status === "draft") return <PollDraft poll={poll} />;
   if (poll.status === "open") return <PollBallot poll={poll} />;

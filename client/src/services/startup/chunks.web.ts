@@ -17,10 +17,15 @@ async function reloadIfOutdated() {
   if (reply.ok && !isCurrent) window.location.reload();
 }
 
+/** For code that nobody is waiting for yet, so its failure never reloads the page. */
+export async function loadChunkAhead<Chunk>(load: () => Promise<Chunk>) {
+  await loadSharedCode();
+  return load();
+}
+
 export async function loadChunk<Chunk>(load: () => Promise<Chunk>) {
   try {
-    await loadSharedCode();
-    return await load();
+    return await loadChunkAhead(load);
   } catch (error) {
     await Promise.allSettled([reloadIfOutdated()]);
     throw error;
