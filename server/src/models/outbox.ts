@@ -1,6 +1,7 @@
 import { DAY, later } from "@yearbook/common/rules/timeZones";
 import { newId } from "../adapters/secrets";
-import { inSlices, type Db } from "./database/database";
+import type { Db } from "./database/database";
+import { insertMany } from "./database/insertMany";
 import type { Tables } from "./tables";
 
 export type OutboxRow = Tables["outbox"];
@@ -11,13 +12,10 @@ const KEEP_TRYING = 7 * DAY;
 /** Queues work that leaves the database, in the transaction that calls for it. */
 export function enqueue(db: Db, now: string, entries: readonly OutboxEntry[]): Promise<void> {
   const defaults = { payload: "", attempts: 0, dueAt: now, expiresAt: later(now, KEEP_TRYING) };
-  return inSlices(entries, (slice) =>
-    db
-      .insertInto("outbox")
-      .values(
-        slice.map((entry) => ({ id: newId(), userId: null, classId: null, ...defaults, ...entry })),
-      )
-      .execute(),
+  return insertMany(
+    db,
+    "outbox",
+    entries.map((entry) => ({ id: newId(), userId: null, classId: null, ...defaults, ...entry })),
   );
 }
 

@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import { sql } from "kysely";
-import { inSlices, isPostgres, lock, type Db } from "./database/database";
+import { isPostgres, lock, type Db } from "./database/database";
+import { insertMany } from "./database/insertMany";
 import { prepared } from "./database/prepared";
 import type { Tables } from "./tables";
 
@@ -20,9 +21,6 @@ export const choicesOf = prepared((db, { pollId, voterHash }: Voter) =>
 const deleteChoices = prepared((db, { pollId, voterHash }: Voter) =>
   db.deleteFrom("votes").where("pollId", "=", pollId).where("voterHash", "=", voterHash),
 );
-
-const insertVotes = (db: Db, rows: readonly VoteRow[]) =>
-  inSlices(rows, (slice) => db.insertInto("votes").values(slice).execute());
 
 const addReceipt = prepared((db, { pollId, userId }: Receipt) =>
   db
@@ -49,9 +47,10 @@ export async function replaceBallot(db: Db, voter: Voter & Receipt, choices: rea
   // Ballots only share the class's lock.
   await lock(db, `ballots ${pollId}`);
   await deleteChoices(db, voter);
-  await insertVotes(
+  await insertMany(
     db,
-    choices.map((choice) => ({ pollId, voterHash, ...choice })),
+    "votes",
+    choices.map((choice) => ({ pollId, voterHash, ...choice, count: 1 })),
   );
   if (choices.length === 0) return void (await deleteReceipt(db, voter));
   const isFirst = (await addReceipt(db, voter)).length > 0;
@@ -75,28 +74,26 @@ function shuffled<Row>(rows: readonly Row[]) {
 
 /**
  * Writes a poll's votes and receipts anew, so that neither row order nor transaction ids pair them.
- * Each vote gets its own random hash: a whole ballot could give its voter away.
+ * Equal votes become one row with its own random hash: a whole ballot could give its voter away.
+ * Needs the class's exclusive lock.
  */
 export async function scramble(db: Db, pollId: string): Promise<void> {
-  const votes = await db
-    .deleteFrom("votes")
-    .where("pollId", "=", pollId)
-    .returning(["questionId", "choiceId"])
-    .execute();
+  const votes = await voteCounts(db, [pollId]);
+  await db.deleteFrom("votes").where("pollId", "=", pollId).execute();
   const receipts = await db
     .deleteFrom("voterReceipts")
     .where("pollId", "=", pollId)
     .returningAll()
     .execute();
-  await insertVotes(
+  await insertMany(
     db,
+    "votes",
     shuffled(votes).map(({ row, key }) => ({ pollId, voterHash: key, ...row })),
   );
-  await inSlices(shuffled(receipts), (slice) =>
-    db
-      .insertInto("voterReceipts")
-      .values(slice.map(({ row }) => row))
-      .execute(),
+  await insertMany(
+    db,
+    "voterReceipts",
+    shuffled(receipts).map(({ row }) => row),
   );
 }
 
@@ -105,7 +102,7 @@ export const voteCounts = async (db: Db, pollIds: readonly string[]) =>
     ? []
     : db
         .selectFrom("votes")
-        .select(({ fn }) => ["questionId", "choiceId", fn.countAll<number>().as("count")])
+        .select(({ fn }) => ["questionId", "choiceId", fn.sum<number>("count").as("count")])
         .where("pollId", "in", pollIds)
         .groupBy(["questionId", "choiceId"])
         .execute();

@@ -57,6 +57,7 @@ test.each(["an organiser", "its timer"])(
     const dump = await world.dump();
     expect(Object.keys(dump.votes![0]).sort()).toEqual([
       "choiceId",
+      "count",
       "pollId",
       "questionId",
       "voterHash",
@@ -86,6 +87,16 @@ test.each(["an organiser", "its timer"])(
     }
   },
 );
+
+test("closing keeps only how many voted alike, under a hash that is none of theirs", async () => {
+  const poll = await openPoll(organiser);
+  for (const voter of voters.slice(0, 3)) await poll.vote(voter, organiser);
+  await poll.close();
+  const rows = await rawRows("votes", poll.id);
+  expect(rows).toMatchObject([{ choiceId: organiser.userId, count: 3 }]);
+  expect(voters.map((voter) => hashOf(poll.id, voter))).not.toContain(rows[0].voterHash);
+  expect(await poll.ranking()).toEqual(["1. Olivia Organ: 3"]);
+});
 
 test("without the secret, the tables of an open poll pair nothing either", async () => {
   const poll = await openPoll(organiser);

@@ -13,6 +13,7 @@ import { createSponsors } from "./011_sponsors";
 import { createForum } from "./012_forum";
 import { createBroadcasts } from "./013_broadcasts";
 import { createSamples } from "./014_samples";
+import { addVoteCounts } from "./015_voteCounts";
 
 /** In order. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -30,4 +31,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "012_forum": createForum,
   "013_broadcasts": createBroadcasts,
   "014_samples": createSamples,
+  "015_voteCounts": addVoteCounts,
 };

@@ -21,6 +21,8 @@ export interface PollsTables {
     questionId: string;
     /** The nominee's user id, or the id of an option of a motto vote. */
     choiceId: string;
+    /** 1 while the poll is open. Closing merges equal votes into one row. */
+    count: number;
   };
   voterReceipts: {
     pollId: string;
