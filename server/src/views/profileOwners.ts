@@ -10,7 +10,7 @@ export function withOwners<Profile extends { userId: string }>(
   return members
     .flatMap((owner) => {
       const profile = !owner.removed && byOwner.get(owner.userId);
-      return profile ? [{ owner, ...profile }] : [];
+      return profile ? [Object.assign(profile, { owner })] : [];
     })
     .sort((a, b) => compareNames(a.owner, b.owner));
 }

@@ -155,7 +155,7 @@ describe.skipIf(!hasPdfToText)(`the PDFs ${NEEDS_PDFTOTEXT}`, () => {
   });
 
   test("names in any script are whole in every file", async () => {
-    const surnames = ["Yılmaz", "Nguyễn", "Шевченко", "محمد علي", "王", "김", "शर्मा", "კაპანაძე"];
+    const surnames = "Yılmaz,Nguyễn,Trịnh,Шевченко,محمد علي,王,김,शर्मा,კაპანაძე".split(",");
     const { organiser } = await closedShop(surnames.map((surname) => `Kim ${surname}`));
     const zip = await exportOf(organiser);
     const texts = [

@@ -1,6 +1,6 @@
 import type * as api from "@yearbook/common/endpoints/exports";
 import { EXPORT_KINDS, type ExportKind } from "@yearbook/common/schemas/exports";
-import { asUtc, wallClockAt } from "@yearbook/common/rules/wallClock";
+import { wallClockAt } from "@yearbook/common/rules/wallClock";
 import { downloadName } from "../../exports/downloadName";
 import { Folder } from "../../exports/folder";
 import { EXPORTERS } from "../../exports/kinds";
@@ -65,9 +65,9 @@ export async function streamBundle(
     const { addPrinterFiles } = await import("../../exports/printer/files");
     await addPrinterFiles(root, job);
   }
-  const body = await writeZip([...root.entries, ...bundle.uploads], {
+  const body = writeZip([...root.entries, ...bundle.uploads], {
     files,
-    date: new Date(asUtc(wallClockAt(bundle.now, schoolClass.timeZone))),
+    date: wallClockAt(bundle.now, schoolClass.timeZone),
     reportMissing(missing) {
       log.warn({ err: missing[0]?.error, files: missing.length }, "an export lacks files");
       const lines = [words.missing, "", ...missing.map(({ path }) => path), ""];

@@ -2,15 +2,17 @@ import { once } from "node:events";
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 import { crc32 } from "node:zlib";
+import { unzipSync } from "fflate";
 import { expect, test, vi } from "vitest";
 import { writeZip } from "./zip";
 
 const ENTRIES = ["a", "b", "c"].map((path) => ({ path, content: { storageKey: path, bytes: 0 } }));
-const zipOf = (open) => writeZip(ENTRIES, { files: { open }, date: new Date() } as any);
+const DATE = { year: 2027, month: 3, day: 28, hours: 23, minutes: 59 };
+const zipOf = (open) => writeZip(ENTRIES, { files: { open }, date: DATE } as any);
 
 test("a file's checksum covers all of its chunks", async () => {
   const chunks = ["one", "two", "three"].map((text) => Buffer.from(text));
-  const zip = await buffer(await zipOf(async () => Readable.from(chunks)));
+  const zip = await buffer(zipOf(async () => Readable.from(chunks)));
   const directory = zip.indexOf("PK\x01\x02");
   expect(zip.readUInt32LE(directory + 16)).toBe(crc32("onetwothree"));
 });
@@ -18,7 +20,7 @@ test("a file's checksum covers all of its chunks", async () => {
 test("a reader who leaves closes the open file, and no further one is opened", async () => {
   const endless = new Readable({ read: () => endless.push(Buffer.alloc(65_536)) });
   const open = vi.fn(async () => endless);
-  const zip = await zipOf(open);
+  const zip = zipOf(open);
   await once(zip, "readable");
   zip.destroy();
   await vi.waitFor(() => expect(endless.destroyed).toBe(true));
@@ -30,7 +32,22 @@ test("a file that fails halfway breaks the download off, so that it never looks 
     yield Buffer.from("half");
     throw new Error("disk fault");
   }
-  await expect(buffer(await zipOf(async () => Readable.from(failing())))).rejects.toThrow(
-    "disk fault",
-  );
+  await expect(buffer(zipOf(async () => Readable.from(failing())))).rejects.toThrow("disk fault");
+});
+
+test("small and large files keep their order and their bytes", async () => {
+  const sizes = { a: 10, b: 200_000, c: 0 };
+  const bytesOf = (key) => Buffer.alloc(sizes[key], key);
+  const files = unzipSync(await buffer(zipOf(async (key) => Readable.from(bytesOf(key)))));
+  expect(Object.keys(files)).toEqual(["a", "b", "c"]);
+  for (const key in files) expect(bytesOf(key).equals(files[key])).toBe(true);
+});
+
+test("a reader who waits holds the writing up", async () => {
+  let chunks = 0;
+  const endless = new Readable({ read: () => endless.push(Buffer.alloc(65_536, ++chunks)) });
+  const zip = zipOf(async () => endless);
+  await vi.waitFor(() => expect(endless.readableLength).toBeGreaterThan(0));
+  expect(chunks).toBeLessThan(50);
+  zip.destroy();
 });

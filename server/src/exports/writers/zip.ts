@@ -1,47 +1,105 @@
 import { once } from "node:events";
-import type { Readable } from "node:stream";
-import { crc32 } from "node:zlib";
-import scriptedChecksum from "crc-32";
+import { PassThrough, type Readable } from "node:stream";
+import { promisify } from "node:util";
+import { constants, crc32, deflateRaw } from "node:zlib";
+import type { WallClock } from "@yearbook/common/rules/wallClock";
+import { Zip, type ZipInputFile } from "fflate";
 import type { FileStore } from "../../adapters/files/fileStore";
 import type { ZipEntry } from "../folder";
 
-// Archiver spends most of its time in this package's checksum, and has no option for another one.
-Object.assign(scriptedChecksum, {
-  buf: (bytes: Uint8Array, seed?: unknown) => crc32(bytes, typeof seed === "number" ? seed : 0),
-});
-
 export interface ZipOptions {
   files: FileStore;
-  /** The date of every entry. A ZIP knows no time zones and shows this date's UTC fields. */
-  date: Date;
+  /** The date of every entry. A ZIP knows no time zones. */
+  date: WallClock;
   /** Gives the file that stands in for those that could not be opened. */
   reportMissing(missing: { path: string; error: unknown }[]): { path: string; content: Buffer };
 }
 
-/** Streams the entries one at a time, as fast as the reader takes them. */
-export async function writeZip(
+const METHODS = { stored: 0, deflated: 8 };
+// Some programs misread the UTF-8 names of entries that claim to come from DOS.
+const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
+const NO_BYTES = new Uint8Array();
+const PIECE_BYTES = 64 * 1024;
+
+const deflate = promisify(deflateRaw);
+
+/** Joins headers and small files, each of which would otherwise be a write to the socket. */
+function zipInto(output: PassThrough): Zip {
+  let gathered: Uint8Array[] = [];
+  let length = 0;
+  function flush() {
+    if (length > 0) output.write(Buffer.concat(gathered, length));
+    gathered = [];
+    length = 0;
+  }
+  return new Zip((error, bytes, isLast) => {
+    if (error) return void output.destroy(error);
+    if (bytes.length >= PIECE_BYTES) {
+      flush();
+      output.write(bytes);
+    } else {
+      gathered.push(bytes);
+      length += bytes.length;
+    }
+    if (isLast || length >= PIECE_BYTES) flush();
+    if (isLast) output.end();
+  });
+}
+
+/**
+ * Streams the entries one at a time, as fast as the reader takes them. fflate lays out the archive,
+ * with ZIP64 where needed; checksums and compression are left to zlib, which is much faster at them.
+ */
+export function writeZip(
   entries: readonly ZipEntry[],
   { files, date, reportMissing }: ZipOptions,
-): Promise<Readable> {
-  const { ZipArchive } = await import("archiver");
-  const zip = new ZipArchive({ highWaterMark: 1024 * 1024 });
+): Readable {
+  const output = new PassThrough({ highWaterMark: 1024 * 1024 });
+  const zip = zipInto(output);
+  const mtime = new Date(date.year, date.month - 1, date.day, date.hours, date.minutes);
   const readerGone = new AbortController();
-  zip.once("close", () => readerGone.abort());
+  let source: Readable | undefined;
+  output.once("close", () => {
+    readerGone.abort();
+    source?.destroy();
+  });
 
-  async function add(name: string, source: Buffer | Readable) {
-    // Uploads are compressed already.
-    zip.append(source, { name, date, store: !Buffer.isBuffer(source) });
-    await once(zip, "entry", { signal: readerGone.signal });
+  function begin(filename: string, compression: number): ZipInputFile {
+    const entry = { filename, compression, mtime, size: 0, crc: 0, ...UNIX_FILE };
+    zip.add(entry);
+    return entry;
+  }
+
+  async function send(entry: ZipInputFile, bytes: Uint8Array, isLast: boolean) {
+    readerGone.signal.throwIfAborted();
+    entry.ondata!(null, bytes as Uint8Array<ArrayBuffer>, isLast);
+    if (output.writableNeedDrain) await once(output, "drain", { signal: readerGone.signal });
+  }
+
+  async function addDeflated(path: string, content: Buffer) {
+    const entry = begin(path, METHODS.deflated);
+    entry.size = content.length;
+    entry.crc = crc32(content);
+    await send(entry, await deflate(content, { level: constants.Z_BEST_SPEED }), true);
+  }
+
+  async function addStored(path: string, chunks: AsyncIterable<Buffer>) {
+    const entry = begin(path, METHODS.stored);
+    for await (const chunk of chunks) {
+      entry.size += chunk.length;
+      entry.crc = crc32(chunk, entry.crc);
+      await send(entry, chunk, false);
+    }
+    await send(entry, NO_BYTES, true);
   }
 
   async function addAll() {
     const missing = [];
     for (const { path, content } of entries) {
       if (Buffer.isBuffer(content)) {
-        await add(path, content);
+        await addDeflated(path, content);
         continue;
       }
-      let source: Readable;
       try {
         source = await files.open(content.storageKey);
       } catch (error) {
@@ -49,16 +107,16 @@ export async function writeZip(
         missing.push({ path, error });
         continue;
       }
-      source.on("error", (error) => zip.destroy(error));
-      await add(path, source).finally(() => source.destroy());
+      // Uploads are compressed already.
+      await addStored(path, source);
     }
     if (missing.length > 0) {
       const report = reportMissing(missing);
-      await add(report.path, report.content);
+      await addDeflated(report.path, report.content);
     }
-    await zip.finalize();
+    zip.end();
   }
 
-  addAll().catch((error: Error) => zip.destroy(error));
-  return zip;
+  addAll().catch((error: Error) => output.destroy(error));
+  return output;
 }

@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { create, type Font } from "fontkit";
+import { withQuickLayout } from "./shaping";
 
 export type Weight = "regular" | "bold";
 
@@ -54,7 +55,9 @@ const opened = new Map<string, Font>();
 function open(file: string): Font {
   let font = opened.get(file);
   if (!font) {
-    font = create(readFileSync(resolve(file))) as Font;
+    const bytes = readFileSync(resolve(file));
+    font = create(bytes) as Font;
+    if (Object.values(MAIN_FILES).includes(file)) font = withQuickLayout(font, bytes);
     const sliceName = /([^/]+)-wght/.exec(file)?.[1];
     if (sliceName) {
       font = font.getVariation({ wght: 400 });

@@ -1,9 +1,11 @@
 import { buffer } from "node:stream/consumers";
 import { setImmediate } from "node:timers/promises";
+import { sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Language } from "@yearbook/common/schemas/basics";
 import PDFDocument from "pdfkit";
 import { mainFont, type Weight } from "./fonts";
-import { lettersOf, runsOf, type Run } from "./runs";
+import { runsOf, type Run } from "./runs";
+import { wrapLines } from "./wrap";
 
 export const INK = {
   black: "#16181D",
@@ -27,6 +29,12 @@ export interface Box {
   align?: "left" | "center" | "right";
 }
 
+/** Widths are in ems. */
+interface Line {
+  runs: (Run & { ems: number; reordered: boolean })[];
+  ems: number;
+}
+
 /** A4, in points. */
 export const PAGE = {
   left: 42,
@@ -40,6 +48,8 @@ export const PAGE = {
 
 export const lineHeight = ({ size }: TextStyle): number => size * 1.36;
 
+const SPARE_ON_LEFT = { left: 0, center: 0.5, right: 1 };
+
 // These scripts draw letters in another order than they are typed.
 const REORDERED = /[\p{Script=Devanagari}\p{Script=Bengali}\p{Script=Tamil}\p{Script=Khmer}]/u;
 
@@ -48,7 +58,9 @@ export class Paper {
   /** Where the next thing goes on the current page. */
   y = PAGE.top;
   private readonly pdf: PDFKit.PDFDocument;
-  private readonly measured = new Map<string, (Run & { ems: number })[]>();
+  private readonly measured = { regular: new Map<string, Line>(), bold: new Map<string, Line>() };
+  /** What is set on the current page. PDFKit writes a setting out again each time it is given. */
+  private pen: { fill?: string; stroke?: string; thickness?: number } = {};
 
   constructor(title: string, language: Language, now: string) {
     this.pdf = new PDFDocument({
@@ -68,43 +80,38 @@ export class Paper {
     return this.pdf.font(font as unknown as Buffer, size);
   }
 
-  private measure(line: string, weight: Weight = "regular") {
-    const key = `${weight} ${line}`;
-    let runs = this.measured.get(key);
-    if (!runs) {
-      runs = runsOf(line, weight).map((run) => ({
-        ...run,
+  private fillWith(colour: string) {
+    if (this.pen.fill !== colour) this.pdf.fillColor((this.pen.fill = colour));
+    return this.pdf;
+  }
+
+  private strokeWith(colour: string, thickness: number) {
+    if (this.pen.stroke !== colour) this.pdf.strokeColor((this.pen.stroke = colour));
+    if (this.pen.thickness !== thickness) this.pdf.lineWidth((this.pen.thickness = thickness));
+    return this.pdf;
+  }
+
+  private measure(text: string, weight: Weight = "regular"): Line {
+    let line = this.measured[weight].get(text);
+    if (!line) {
+      const runs = runsOf(text, weight).map((run) => ({
+        text: run.text,
+        font: run.font,
         ems: this.select(run, 1).widthOfString(run.text),
+        reordered: REORDERED.test(run.text),
       }));
-      this.measured.set(key, runs);
+      line = { runs, ems: sumOf(runs, ({ ems }) => ems) };
+      this.measured[weight].set(text, line);
     }
-    return runs;
+    return line;
   }
 
   widthOf(line: string, { size, weight }: TextStyle): number {
-    return this.measure(line, weight).reduce((sum, { ems }) => sum + ems * size, 0);
+    return this.measure(line, weight).ems * size;
   }
 
-  /** Breaks between words, and inside a word only where it fills a line. Nothing is cut off. */
   wrap(text: string, width: number, style: TextStyle): string[] {
-    const fits = (line: string) => this.widthOf(line, style) <= width;
-    return text.split("\n").flatMap((paragraph) => {
-      if (fits(paragraph)) return [paragraph];
-      const lines = [""];
-      const append = (piece: string, gap: string) => {
-        const last = lines.pop()!;
-        if (!last) lines.push(piece);
-        else if (fits(last + gap + piece)) lines.push(last + gap + piece);
-        else lines.push(last, piece);
-      };
-      for (const word of paragraph.split(/[ \t]+/)) {
-        (fits(word) ? [word] : word.split(/(?<=-)/)).forEach((part, index) => {
-          const pieces = fits(part) ? [part] : Array.from(lettersOf(part), (one) => one.segment);
-          pieces.forEach((piece, at) => append(piece, index + at === 0 ? " " : ""));
-        });
-      }
-      return lines;
-    });
+    return wrapLines(text, (line) => this.widthOf(line, style) <= width);
   }
 
   heightOf(text: string, width: number, style: TextStyle): number {
@@ -114,25 +121,25 @@ export class Paper {
   /** Draws wrapped text from the top of the box, and returns its height. */
   write(text: string, box: Box, style: TextStyle): number {
     const lines = this.wrap(text, box.width, style);
-    this.pdf.fillColor(style.colour ?? INK.black);
+    const { size, weight, colour = INK.black } = style;
+    this.fillWith(colour);
     lines.forEach((line, index) => {
-      const spare = box.width - this.widthOf(line, style);
-      let x = box.x + spare * { left: 0, center: 0.5, right: 1 }[box.align ?? "left"];
-      const baseline = box.y + index * lineHeight(style) + style.size * 1.04;
-      for (const run of this.measure(line, style.weight)) {
-        const reordered = REORDERED.test(run.text);
-        if (reordered) this.pdf.markContent("Span", { actual: run.text });
+      const { runs, ems } = this.measure(line, weight);
+      let x = box.x + (box.width - ems * size) * SPARE_ON_LEFT[box.align ?? "left"];
+      const baseline = box.y + index * lineHeight(style) + size * 1.04;
+      for (const run of runs) {
+        if (run.reordered) this.pdf.markContent("Span", { actual: run.text });
         // Only the main font has a bold face; the others are thickened with an outline.
-        const stroke = style.weight === "bold" && run.font !== mainFont("bold");
-        if (stroke) this.pdf.lineWidth(style.size / 40).strokeColor(style.colour ?? INK.black);
-        this.select(run, style.size).text(run.text, x, baseline, {
+        const stroke = weight === "bold" && run.font !== mainFont("bold");
+        if (stroke) this.strokeWith(colour, size / 40);
+        this.select(run, size).text(run.text, x, baseline, {
           lineBreak: false,
           baseline: "alphabetic",
           fill: true,
           stroke,
         });
-        if (reordered) this.pdf.endMarkedContent();
-        x += run.ems * style.size;
+        if (run.reordered) this.pdf.endMarkedContent();
+        x += run.ems * size;
       }
     });
     return lines.length * lineHeight(style);
@@ -147,12 +154,12 @@ export class Paper {
   }
 
   rule(y: number, thickness = 0.5, colour = INK.line): void {
-    this.pdf.moveTo(PAGE.left, y).lineTo(PAGE.right, y).lineWidth(thickness).stroke(colour);
+    this.strokeWith(colour, thickness).moveTo(PAGE.left, y).lineTo(PAGE.right, y).stroke();
   }
 
   rectangle({ x, y, width }: Box, height: number, paint: { fill?: string; outline?: string }) {
-    if (paint.fill) this.pdf.rect(x, y, width, height).fill(paint.fill);
-    if (paint.outline) this.pdf.rect(x, y, width, height).lineWidth(0.7).stroke(paint.outline);
+    if (paint.fill) this.fillWith(paint.fill).rect(x, y, width, height).fill();
+    if (paint.outline) this.strokeWith(paint.outline, 0.7).rect(x, y, width, height).stroke();
   }
 
   /** Starts a new page unless this height still fits. Returns whether it did. */
@@ -161,6 +168,7 @@ export class Paper {
     // Other requests are answered between the pages of a long list.
     await setImmediate();
     this.pdf.addPage();
+    this.pen = {};
     this.y = PAGE.top;
     return true;
   }
@@ -171,6 +179,7 @@ export class Paper {
     const box = { ...PAGE.across, y: PAGE.footer };
     for (let page = 0; page < count; page++) {
       this.pdf.switchToPage(page);
+      this.pen = {};
       this.write(footer, { ...box, width: PAGE.width - 80 }, style);
       this.write(pageLabel(page + 1, count), { ...box, align: "right" }, style);
     }
