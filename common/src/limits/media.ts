@@ -2,9 +2,14 @@ export const MEDIA_LIMITS = {
   photoBytes: 15 * 2 ** 20,
   /** A PNG pixel can take eight bytes of memory, a JPEG pixel four. */
   megapixels: { jpeg: 70, png: 35 },
+  /** A process works on one larger photo at a time, which bounds its memory. */
+  largePhotoMegapixels: 25,
   photoSidePixels: 20_000,
   /** How many photos the app takes from one pick. Each is a request of its own. */
   photosPerBatch: 50,
+  /** Files that are arriving, waiting or being worked on, counted by each process. The app sends three. */
+  uploadsAtOncePerPerson: 60,
+  uploadsAtOncePerProcess: 1000,
   photosPerAlbum: 2000,
   albumPhotosPerClass: 10_000,
   albumsPerClass: 200,

@@ -76,4 +76,14 @@ export const mediaRefusals = {
     en: "A class can have at most {limit} texts.",
     de: "Ein Jahrgang kann höchstens {limit} Texte haben.",
   },
+  too_many_uploads: {
+    status: 429,
+    en: "You can send up to {limit} files at once. Send this one again when the others are done.",
+    de: "Du kannst bis zu {limit} Dateien gleichzeitig senden. Sende diese noch einmal, wenn die anderen fertig sind.",
+  },
+  uploads_busy: {
+    status: 429,
+    en: "The server is busy with other uploads. Please send this file again shortly.",
+    de: "Der Server ist mit anderen Uploads ausgelastet. Bitte sende diese Datei gleich noch einmal.",
+  },
 } satisfies RefusalCatalogue;

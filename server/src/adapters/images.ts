@@ -1,10 +1,14 @@
 import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import type { PhotoFormat, PhotoSize } from "@yearbook/common/schemas/media";
+import pLimit from "p-limit";
 import type { Sharp } from "sharp";
 
 const PREVIEW_PIXELS = 1600;
 const THUMBNAIL_PIXELS = 360;
+
+// Turning a photo upright, or reading a progressive one, takes all its pixels into memory.
+const oneAtATime = pLimit(1);
 
 export interface PreparedPhoto {
   format: PhotoFormat;
@@ -63,8 +67,12 @@ export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
   const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
   const { autoOrient: upright } = await image.metadata().catch(damaged);
   requireSaneSize(format, upright);
-  const full = await forPrint(image, format).toBuffer().catch(damaged);
-  const preview = await forScreen(sharp(full), PREVIEW_PIXELS, "inside");
-  const thumbnail = await forScreen(sharp(preview), THUMBNAIL_PIXELS, "cover");
-  return { format, ...upright, sizes: { full, preview, thumbnail } };
+  async function encode(): Promise<PreparedPhoto> {
+    const full = await forPrint(image, format).toBuffer().catch(damaged);
+    const preview = await forScreen(sharp(full), PREVIEW_PIXELS, "inside");
+    const thumbnail = await forScreen(sharp(preview), THUMBNAIL_PIXELS, "cover");
+    return { format, ...upright, sizes: { full, preview, thumbnail } };
+  }
+  const isLarge = upright.width * upright.height > MEDIA_LIMITS.largePhotoMegapixels * 1e6;
+  return isLarge ? oneAtATime(encode) : encode();
 }

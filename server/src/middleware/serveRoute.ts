@@ -33,9 +33,13 @@ export function serveRoute(app: FastifyInstance, services: Services, route: Rout
     };
   }
 
+  async function startUpload(request: FastifyRequest, maxBytes: number) {
+    const { userId } = await authenticate(database.read, request.headers.authorization);
+    return openUpload(request, userId, maxBytes);
+  }
+
   async function runSlow(request: FastifyRequest, claim: Claim) {
-    if (endpoint.upload) await authenticate(database.read, claim.authorization);
-    const upload = endpoint.upload && (await openUpload(request, endpoint.upload.maxBytes));
+    const upload = endpoint.upload && (await startUpload(request, endpoint.upload.maxBytes));
     if (upload) claim.body = upload.fields;
     const write = (work: (call: object) => Promise<unknown>) =>
       database.write(async (db) => work(await admit(request, claim, db, true)));

@@ -1,16 +1,13 @@
 import { open, rm, writeFile, type FileHandle } from "node:fs/promises";
-import { availableParallelism, tmpdir } from "node:os";
+import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { Multipart, MultipartFile } from "@fastify/multipart";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sizeInWords } from "@yearbook/common/rules/fileSizes";
 import type { FastifyRequest } from "fastify";
-import pLimit from "p-limit";
 import { digest, randomToken } from "../adapters/secrets";
 import type { Upload } from "../controllers/call";
-
-// Leaves a core, and half of Node's four worker threads, to every other request.
-const inTurn = pLimit(availableParallelism() > 2 ? 2 : 1);
+import { inUploadQueue } from "./uploadQueue";
 
 const unreadable = (cause: string) => new Refusal("invalid_input", { cause });
 
@@ -45,7 +42,7 @@ async function nextFile(parts: AsyncIterator<Multipart>): Promise<MultipartFile 
 }
 
 /** Reads a multipart request up to the start of its file. */
-export async function openUpload(request: FastifyRequest, maxBytes: number) {
+export async function openUpload(request: FastifyRequest, userId: string, maxBytes: number) {
   if (!request.isMultipart()) {
     throw new Refusal("wrong_content_type", { expected: "multipart/form-data" });
   }
@@ -71,21 +68,22 @@ export async function openUpload(request: FastifyRequest, maxBytes: number) {
   );
 
   // The file waits on disk, so a slow sender holds neither memory nor a turn.
-  async function use<Result>(work: (bytes: Buffer) => Promise<Result>): Promise<Result> {
-    const spool = await openSpool();
-    try {
-      await writeFile(spool, chunksOf(part, maxBytes));
-      // Reaches the end of the form, or refuses a second file.
-      await nextFile(parts);
-      return await inTurn(async () => {
-        const bytes = Buffer.alloc((await spool.stat()).size);
-        await spool.read({ buffer: bytes, position: 0 });
-        return work(bytes);
-      });
-    } finally {
-      await spool.close();
-    }
-  }
+  const use: Upload["use"] = (work) =>
+    inUploadQueue(userId, async (inTurn) => {
+      const spool = await openSpool();
+      try {
+        await writeFile(spool, chunksOf(part, maxBytes));
+        // Reaches the end of the form, or refuses a second file.
+        await nextFile(parts);
+        return await inTurn(async () => {
+          const bytes = Buffer.alloc((await spool.stat()).size);
+          await spool.read({ buffer: bytes, position: 0 });
+          return work(bytes);
+        });
+      } finally {
+        await spool.close();
+      }
+    });
 
   const sentKey = request.headers["idempotency-key"];
   const key = sentKey ? digest(String(sentKey)) : undefined;

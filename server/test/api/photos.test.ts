@@ -191,3 +191,32 @@ test("members remove their own photos and albums, organisers any", async () => {
   await world.runJobs();
   expect(stored()).toEqual([]);
 });
+
+test("a whole batch can be sent at once", async () => {
+  const { upload, photos } = await newAlbum();
+  await Promise.all(Array.from({ length: MEDIA_LIMITS.photosPerBatch }, () => upload(jpeg)));
+  expect(await photos()).toHaveLength(MEDIA_LIMITS.photosPerBatch);
+});
+
+test("stalled uploads count against their sender until their connections end", async () => {
+  const { mia, ben, albumId, args } = await newAlbum();
+  const part = (disposition) => `--cut\r\ncontent-disposition: form-data; ${disposition}\r\n\r\n`;
+  const headers = {
+    authorization: `Bearer ${mia.token}`,
+    "content-type": "multipart/form-data; boundary=cut",
+  };
+  // Enough for each process of a cluster.
+  const stalled = Array.from({ length: 4 * MEDIA_LIMITS.uploadsAtOncePerPerson }, () => {
+    const sending = request(`${mia.url}/photos`, { method: "POST", headers }).on("error", () => {});
+    sending.write(
+      `${part('name="albumId"')}${albumId}\r\n${part('name="file"; filename="a"')}half`,
+    );
+    return sending;
+  });
+  const send = (by) => by.send(api.uploadPhoto, args(jpeg));
+  const patience = { timeout: 10_000 };
+  await vi.waitFor(async () => expect((await send(mia)).status).toBe(429), patience);
+  expect((await send(ben)).status).toBe(201);
+  for (const sending of stalled) sending.destroy();
+  await vi.waitFor(async () => expect((await send(mia)).status).toBe(201), patience);
+});
