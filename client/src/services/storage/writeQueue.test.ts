@@ -61,6 +61,18 @@ test("a refused write stays with its text, and does not hold up the next", async
   ]);
 });
 
+test("a write refused for its rate waits, and is sent later", async () => {
+  await queue({ text: "one too many" });
+  serve(NOTE, new Refusal("too_many_posts", { limit: 300, minutes: 5 }));
+  await reconnect();
+  expect(writeQueueStore.get()).toMatchObject([{ status: "waiting" }]);
+
+  const sent = serve(NOTE, {});
+  await reconnect();
+  expect(sent.map(({ body }) => body.text)).toEqual(["one too many"]);
+  expect(writeQueueStore.get()).toEqual([]);
+});
+
 test("writes with one key are merged into one", async () => {
   const merge = (older: any, newer: any) => ({ body: { ...older.body, ...newer.body } });
   await queue({ a: 1, b: 1 }, "draft", merge);

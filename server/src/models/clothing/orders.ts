@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { lock, type Db } from "../database/database";
 import { prepared } from "../database/prepared";
 import type { MemberKey } from "../members";
@@ -8,27 +9,43 @@ export type OrderRow = Tables["orders"];
 
 // Every write to orders lives here, because each must keep the counts in step.
 
-const insertRow = prepared((db, order: OrderRow) =>
-  db.insertInto("orders").values({
-    id: order.id,
-    classId: order.classId,
-    userId: order.userId,
-    guestId: order.guestId,
-    enteredBy: order.enteredBy,
-    itemId: order.itemId,
-    sizeId: order.sizeId,
-    colourId: order.colourId,
-    quantity: order.quantity,
-    status: order.status,
-    orderedPriceCents: order.orderedPriceCents,
-    version: order.version,
-    updatedAt: order.updatedAt,
-  }),
-);
+export type NewOrder = Omit<OrderRow, "ordinal">;
 
-export async function insertOrder(db: Db, order: OrderRow): Promise<void> {
-  await insertRow(db, order);
+const insertFor = (owner: "userId" | "guestId") =>
+  prepared((db, order: NewOrder) =>
+    db
+      .insertInto("orders")
+      .values({
+        id: order.id,
+        classId: order.classId,
+        userId: order.userId,
+        guestId: order.guestId,
+        enteredBy: order.enteredBy,
+        itemId: order.itemId,
+        sizeId: order.sizeId,
+        colourId: order.colourId,
+        quantity: order.quantity,
+        status: order.status,
+        orderedPriceCents: order.orderedPriceCents,
+        version: order.version,
+        updatedAt: order.updatedAt,
+        ordinal: db
+          .selectFrom("orders")
+          .select(sql<number>`coalesce(max(ordinal), 0) + 1`.as("next"))
+          .where(owner, "=", order[owner])
+          .where("classId", "=", order.classId),
+      })
+      .returning("ordinal"),
+  );
+
+const insertForMember = insertFor("userId");
+const insertForGuest = insertFor("guestId");
+
+/** Returns the order's ordinal. */
+export async function insertOrder(db: Db, order: NewOrder): Promise<number> {
+  const [row] = await (order.userId ? insertForMember : insertForGuest)(db, order);
   await addToCounts(db, [order]);
+  return row!.ordinal;
 }
 
 export const orderById = prepared((db, { id }: { id: string }) =>
