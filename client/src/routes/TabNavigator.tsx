@@ -18,6 +18,7 @@ import { Header } from "../components/layout/Header";
 import { HeaderAction } from "../components/layout/HeaderAction";
 import { ReachableWhenFocused } from "../components/layout/ReachableWhenFocused";
 import { COLUMN_WIDTH } from "../components/layout/ScreenFrame";
+import { useTextScale } from "../components/layout/useTextScale";
 import { useSession } from "../hooks/account/useSession";
 import { useChunksAhead } from "../hooks/app/useChunk";
 import { useAppTheme } from "../theme/theme";
@@ -70,6 +71,10 @@ const TABS = {
 const IN_A_CLASS = ["Yearbook", "Clothing", "Forum", "More"] as const;
 const WITHOUT_A_CLASS = ["Start", "More"] as const;
 
+// Labels follow the text size only as far as they stay whole.
+const TAB_PADDING = 10;
+const LONGEST_LABEL_EMS = 4.8;
+
 export function TabNavigator() {
   const t = useKitText();
   const { colours, colors } = useAppTheme();
@@ -77,6 +82,9 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets();
   const names = useSession().schoolClass ? IN_A_CLASS : WITHOUT_A_CLASS;
   useChunksAhead(LOADED_AHEAD);
+  const labelRoom = Math.min(width, COLUMN_WIDTH) / IN_A_CLASS.length - TAB_PADDING;
+  const fontSize = Math.min(12 * useTextScale(), labelRoom / LONGEST_LABEL_EMS);
+  const lineHeight = Math.ceil((fontSize * 4) / 3);
   return (
     <Tab.Navigator
       screenLayout={({ children }) => <ReachableWhenFocused>{children}</ReachableWhenFocused>}
@@ -86,14 +94,18 @@ export function TabNavigator() {
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: "below-icon",
         tabBarInactiveTintColor: colours.muted,
-        // As in the systems' own tab bars: larger labels would be cut off.
         tabBarAllowFontScaling: false,
         tabBarStyle: {
-          height: 60 + bottom,
+          height: 44 + lineHeight + bottom,
           paddingTop: 2,
           paddingHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2),
         },
-        tabBarLabelStyle: { fontFamily: "System", fontSize: 12, lineHeight: 16, fontWeight: "700" },
+        tabBarLabelStyle: {
+          fontFamily: "System",
+          fontSize,
+          lineHeight,
+          fontWeight: "700",
+        },
       }}
     >
       {names.map((name) => (

@@ -1,11 +1,16 @@
 import { mdiArrowLeft } from "@mdi/js";
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { Text, View } from "react-native";
+import { Text, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useKitText } from "../../translations/kit";
 import { IconButton } from "../buttons/IconButton";
 import { OfflineBanner } from "../feedback/OfflineBanner";
+import { useScreenFocus } from "./useScreenFocus";
+import { useTextScale } from "./useTextScale";
+
+/** The width at which the longest titles just fit at the usual text size. */
+const NARROW = 256;
 
 interface Props {
   title?: string;
@@ -16,6 +21,11 @@ interface Props {
 export function Header({ title, onBack, action }: Props) {
   const t = useKitText();
   const isFocused = useIsFocused();
+  const titleRef = useScreenFocus(isFocused);
+  const { width } = useWindowDimensions();
+  // The header never scrolls away, so its title grows only as far as the window leaves room.
+  const scale = Math.min(useTextScale(), width / NARROW, 1.5);
+  const fontSize = Math.round((onBack ? 20 : 30) * scale);
   return (
     <View
       className={`bg-canvas ${isFocused ? "" : "web:invisible"}`}
@@ -25,10 +35,12 @@ export function Header({ title, onBack, action }: Props) {
         <View className="min-h-14 w-full max-w-2xl flex-row items-center gap-1 self-center px-2 py-1">
           {onBack && <IconButton icon={mdiArrowLeft} label={t("back")} onPress={onBack} />}
           <Text
+            ref={titleRef}
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
-            className={`flex-1 font-extrabold text-ink ${onBack ? "text-xl leading-6" : "pl-3 text-3xl"}`}
+            allowFontScaling={false}
+            className={`flex-1 py-1 font-extrabold text-ink web:outline-none ${onBack ? "" : "pl-3"}`}
+            style={{ fontSize, lineHeight: fontSize * 1.2 }}
           >
             {title}
           </Text>

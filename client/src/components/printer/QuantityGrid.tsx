@@ -4,12 +4,13 @@ import type { Grid } from "@yearbook/common/schemas/printer";
 import { Text, useWindowDimensions, View } from "react-native";
 import { usePrinterText } from "../../translations/printer";
 import { Swatch } from "../clothing/Swatch";
+import { COLUMN_WIDTH } from "../layout/ScreenFrame";
+import { useTextScale } from "../layout/useTextScale";
 
 // In points at the usual text size.
 const WIDTH = { leastLabel: 88, swatch: 24, total: 44, leastCell: 27, letter: 8 };
 /** The screen's, the card's and the panel's padding. */
 const MARGINS = 32 + 24 + 12;
-const WIDEST_COLUMN = 672;
 
 interface Line {
   label: string;
@@ -19,9 +20,10 @@ interface Line {
 }
 
 /** Colours sit beside their numbers where there is room, and above them where there is not. */
-function useLayout({ sizes, rows }: Grid) {
-  const { width, fontScale } = useWindowDimensions();
-  const available = (Math.min(width, WIDEST_COLUMN) - MARGINS) / fontScale;
+function useLayout({ sizes, rows, sizeTotals }: Grid) {
+  const { width } = useWindowDimensions();
+  const fontScale = useTextScale();
+  const available = (Math.min(width, COLUMN_WIDTH) - MARGINS) / fontScale;
   const widths = sizes.map(({ name }) => Math.max(WIDTH.leastCell, name.length * WIDTH.letter + 3));
   const words = rows.flatMap(({ colour }) => colour.name.split(" "));
   const label = Math.max(
@@ -29,7 +31,16 @@ function useLayout({ sizes, rows }: Grid) {
     ...words.map((word) => word.length * WIDTH.letter + WIDTH.swatch),
   );
   const isBeside = label + sumOf(widths, Number) + WIDTH.total <= available;
-  return { widths, label, isBeside, bands: inBands(widths, available), fontScale };
+  let bands = inBands(widths, available);
+  if (bands.length > 1) {
+    // Sizes that nobody ordered give way before the table is split.
+    const ordered = [...sizes.keys()].filter((column) => sizeTotals[column]);
+    bands = inBands(
+      ordered.map((column) => widths[column] ?? 0),
+      available,
+    ).map((band) => band.flatMap((at) => ordered[at] ?? []));
+  }
+  return { widths, label, isBeside, bands, fontScale };
 }
 
 /** Pieces by colour and size, with the sums of rows and columns. */
