@@ -1,23 +1,6 @@
-import type { Page } from "@playwright/test";
 import { createItem, getRound } from "@yearbook/common/endpoints/clothing";
-import { expect, shot, shown, tap, test } from "./support/fixtures";
+import { expect, expectAccessible, fill, shot, shown, tap, test } from "./support/fixtures";
 import { startStandInWithApp } from "./support/standIn";
-
-// The picker's months count from 0.
-const dayInMarch = (page: Page, day: number) =>
-  page.getByTestId(`react-native-paper-dates-day-2027-2-${day}`);
-
-async function pickTime(page: Page, hours: string, minutes: string) {
-  await tap(page, /eadline: time/);
-  await tap(page, "toggle keyboard");
-  for (const [at, digits] of [hours, minutes].entries()) {
-    const box = page.getByRole("dialog").getByRole("textbox").nth(at);
-    // A box rewrites its text when it gets the focus.
-    await box.click();
-    await box.fill(digits);
-  }
-  await tap(page, "Done");
-}
 
 test("the deadline is picked on the class's clock, which skips an hour in March", async ({
   open,
@@ -32,11 +15,17 @@ test("the deadline is picked on the class's clock, which skips an hour in March"
     const page = await open(organiser, "/app/clothing", { timezoneId: "America/New_York" });
 
     await tap(page, "Set the deadline");
-    await tap(page, /^Deadline: date/);
-    await expect(dayInMarch(page, 19)).toBeDisabled();
-    await dayInMarch(page, 28).click();
-    await tap(page, "Done");
-    await pickTime(page, "2", "30");
+    const date = page.getByLabel("Deadline: date");
+    await expect(date).toHaveAttribute("min", "2027-03-20");
+    await tap(page, "Open ordering");
+    await expect(shown(page, "Choose a date.")).toBeVisible();
+    await date.fill("0027-03-28");
+    await date.blur();
+    await expect(shown(page, /Sunday,? 28 March 2027 at 20:00/)).toBeVisible();
+    await fill(page, "Deadline: time", "evening");
+    await expect(shown(page, "Enter a time such as 18:00.")).toBeVisible();
+    await expectAccessible(page);
+    await fill(page, "Deadline: time", "230");
     await tap(page, "Open ordering");
     await expect(
       shown(page, "02:30 does not exist on that day, because the clocks go forward."),
@@ -44,7 +33,7 @@ test("the deadline is picked on the class's clock, which skips an hour in March"
     await shot(page, "deadline-skipped");
     expect(await saved()).toBeNull();
 
-    await pickTime(page, "24", "00");
+    await fill(page, "Deadline: time", "24:00");
     await tap(page, "Open ordering");
     await expect.poll(saved).toBe("2027-03-28T21:59:00.000Z");
     await expect(shown(page, "Nobody else has joined yet")).toBeVisible();
@@ -53,7 +42,7 @@ test("the deadline is picked on the class's clock, which skips an hour in March"
     await test.step("a new time alone keeps the day", async () => {
       await tap(page, /^Ordering closes in/);
       await expect(page.getByRole("button", { name: "Move the deadline" })).toBeDisabled();
-      await pickTime(page, "18", "15");
+      await fill(page, "New deadline: time", "6.15 pm");
       await tap(page, "Move the deadline");
       await expect.poll(saved).toBe("2027-03-28T16:15:00.000Z");
     });

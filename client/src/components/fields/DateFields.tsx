@@ -1,6 +1,7 @@
 import type { FieldValues } from "react-hook-form";
 import type { LabelProps } from "../inputs/Labelled";
-import { DatePicker, DateTimePicker } from "../pickers/DatePickers";
+import { DatePicker } from "../pickers/DatePicker";
+import { DateTimePicker } from "../pickers/DateTimePicker";
 import { useField, type FieldProps } from "./useField";
 
 type Props<Values extends FieldValues, Output> = FieldProps<Values, Output> & LabelProps;

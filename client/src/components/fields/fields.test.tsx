@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { instantInputSchema, line } from "@yearbook/common/schemas/basics";
-import { TimePickerModal } from "react-native-paper-dates";
+import { DatePickerModal } from "react-native-paper-dates";
 import { z } from "zod";
 import { TIMEOUT, navigationRef, renderScreen, serve } from "../../../test/render";
 import { useApiMutation } from "../../hooks/api/useApiMutation";
@@ -40,12 +40,6 @@ const type = (label: string, text: string) =>
   fireEvent.changeText(screen.getByLabelText(label), text);
 const press = (name: string | RegExp) => fireEvent.press(screen.getByRole("button", { name }));
 
-async function pickTime(hours: number, minutes: number) {
-  press(/Deadline: time/);
-  const picker = await waitFor(() => screen.UNSAFE_getByType((TimePickerModal as any).type));
-  act(() => picker.props.onConfirm({ hours, minutes }));
-}
-
 test("errors are sentences in the person's language", async () => {
   await renderScreen(Form, { language: "de" });
   type("Name", "Far too long a name");
@@ -60,12 +54,12 @@ test("a skipped hour is refused, and a retry after a timeout repeats the same re
   await renderScreen(Form);
   type("Name", "Hoodie");
   type("Price", "29,9 €");
-  await pickTime(2, 30);
+  type("Deadline: time", "2.30");
   await screen.findByText(/02:30 does not exist on that day/);
   await act(async () => press("Save"));
   expect(timedOut).toEqual([]);
 
-  await pickTime(23, 59);
+  type("Deadline: time", "24:00");
   press("Save");
   await screen.findByText(/taking too long/);
   const sent = serve(ADD, {});
@@ -78,6 +72,19 @@ test("a skipped hour is refused, and a retry after a timeout repeats the same re
     deadline: "2027-03-28T21:59:00.000Z",
   });
   expect(sent[0].headers["Idempotency-Key"]).toBe(timedOut[0].headers["Idempotency-Key"]);
+});
+
+test("a day from the calendar keeps the typed time, and a time that is none is named", async () => {
+  await renderScreen(Form);
+  type("Deadline: time", "25");
+  await act(async () => press("Save"));
+  expect(screen.getByText("Enter a time such as 18:00.")).toBeOnTheScreen();
+
+  type("Deadline: time", "6 pm");
+  press(/Deadline: date/);
+  const calendar = await waitFor(() => screen.UNSAFE_getByType((DatePickerModal as any).type));
+  await act(async () => calendar.props.onConfirm({ date: new Date(2027, 3, 2) }));
+  expect(screen.getByText(/Friday,? 2 April 2027 at 18:00/)).toBeOnTheScreen();
 });
 
 test("leaving a changed form asks first", async () => {

@@ -27,7 +27,7 @@ export function CodeBoxes({ value, onChange, onSubmit, ...labels }: Props) {
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
             <View
               key={index}
-              className={`min-h-14 flex-1 items-center justify-center rounded-xl bg-card ${inputBorder(isFocused && index === cursor, labels.error)}`}
+              className={`min-h-14 flex-1 items-center justify-center rounded-xl bg-card ${inputBorder(isFocused && index === cursor, !!labels.error)}`}
             >
               <Title className="text-2xl">{value[index]}</Title>
             </View>

@@ -25,7 +25,11 @@ export function Labelled({ label, hideLabel, optional, hint, error, counter, chi
       {children}
       {!!(error || hint || counter) && (
         <View className="flex-row gap-1.5">
-          {!!error && <Icon path={mdiAlert} size={18} tone="warn" />}
+          {!!error && (
+            <View className="h-[1.25rem] justify-center">
+              <Icon path={mdiAlert} size={18} tone="warn" />
+            </View>
+          )}
           {error ? (
             <Caption key="error" role="alert" tone="warn" className="flex-1 font-bold">
               {error}

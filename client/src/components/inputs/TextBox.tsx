@@ -8,6 +8,8 @@ export interface TextBoxProps extends LabelProps, Omit<TextInputProps, "maxLengt
   limit?: number;
   /** The lines that a multiline box shows. */
   lines?: number;
+  /** Marks the box whose error is shown by a group around it. */
+  invalid?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -15,8 +17,8 @@ export interface TextBoxProps extends LabelProps, Omit<TextInputProps, "maxLengt
 
 const LINE_HEIGHT = 24;
 
-export function inputBorder(isFocused: boolean, error?: string) {
-  if (error) return "border-2 border-warn";
+export function inputBorder(isFocused: boolean, isInvalid: boolean) {
+  if (isInvalid) return "border-2 border-warn";
   return isFocused ? "border-2 border-fill" : "border border-line p-px";
 }
 
@@ -28,6 +30,7 @@ export function TextBox(props: TextBoxProps) {
     optional,
     hint,
     error,
+    invalid = !!error,
     limit,
     lines = 4,
     leading,
@@ -39,15 +42,17 @@ export function TextBox(props: TextBoxProps) {
   const counter = limit === undefined ? undefined : { used: input.value?.length ?? 0, limit };
   return (
     <Labelled {...{ label, hideLabel, optional, hint, error, counter }}>
-      <View className={`flex-row items-center rounded-xl bg-card ${inputBorder(isFocused, error)}`}>
+      <View
+        className={`flex-row items-center rounded-xl bg-card ${inputBorder(isFocused, invalid)}`}
+      >
         {!!leading && <View className="pl-3">{leading}</View>}
         <TextInput
           aria-label={label}
-          aria-invalid={!!error}
+          aria-invalid={invalid}
           placeholderTextColor={colours.muted}
           cursorColor={colours.fill}
           textAlignVertical={input.multiline ? "top" : "center"}
-          className="min-w-0 flex-1 px-3 py-2.5 text-[16px] text-ink web:outline-none web:placeholder:text-muted"
+          className="min-w-0 flex-1 px-3 py-2.5 text-[1rem] text-ink web:max-h-[40vh] web:text-ellipsis web:outline-none web:[field-sizing:content] web:placeholder:text-muted"
           {...input}
           style={{ minHeight: (input.multiline ? lines : 1) * LINE_HEIGHT + 20 }}
           onFocus={(event) => {

@@ -19,7 +19,7 @@ export function PickerButton({ label, icon, value, placeholder, error, ...press 
   return (
     <Touchable
       aria-label={`${label}, ${value ?? placeholder}`}
-      className={`shrink grow rounded-xl bg-card ${inputBorder(false, error)}`}
+      className={`shrink grow rounded-xl bg-card ${inputBorder(false, !!error)}`}
       {...press}
     >
       <View className="min-h-11 flex-row items-center gap-2 px-3 py-1">

@@ -62,10 +62,12 @@ export const de: Translated<typeof en> = {
   },
   dates: {
     chooseDate: "Datum wählen",
-    chooseTime: "Uhrzeit wählen",
+    noDate: "Wähle ein Datum.",
+    noTime: "Gib eine Uhrzeit wie 18:00 ein.",
     date: "{{label}}: Datum",
     time: "{{label}}: Uhrzeit",
     zone: "Zeit in {{zone}}",
+    inZone: "{{when}} (Zeit in {{zone}})",
     skipped: "{{time}} Uhr gibt es an diesem Tag nicht, weil die Uhren vorgestellt werden.",
   },
   people: { choose: "Person wählen", search: "Nach Namen suchen", nobody: "Niemand heißt so." },

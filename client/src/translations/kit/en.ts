@@ -59,10 +59,12 @@ export const en = {
   },
   dates: {
     chooseDate: "Choose date",
-    chooseTime: "Choose time",
+    noDate: "Choose a date.",
+    noTime: "Enter a time such as 18:00.",
     date: "{{label}}: date",
     time: "{{label}}: time",
     zone: "Time in {{zone}}",
+    inZone: "{{when}} (time in {{zone}})",
     skipped: "{{time}} does not exist on that day, because the clocks go forward.",
   },
   people: { choose: "Choose a person", search: "Search by name", nobody: "Nobody has that name." },

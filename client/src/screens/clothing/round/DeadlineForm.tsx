@@ -6,7 +6,7 @@ import { showToast } from "../../../components/feedback/toast";
 import { DateTimeField } from "../../../components/fields/DateFields";
 import { SubmitButton } from "../../../components/fields/SubmitButton";
 import { Chip } from "../../../components/inputs/Chip";
-import { EVENING, today } from "../../../components/pickers/DatePickers";
+import { EVENING, today } from "../../../components/pickers/typedClock";
 import { Caption } from "../../../components/text/Typography";
 import { useSetDeadline, type Ordering } from "../../../hooks/clothing/useRound";
 import { useForm } from "../../../hooks/app/useForm";
