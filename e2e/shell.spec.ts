@@ -26,6 +26,7 @@ test("the app works by keyboard and with the back button", async ({ open, people
   await page.keyboard.press("Enter");
 
   await expect(shown(page, "Replace link")).toBeVisible();
+  await expect(focused(page)).toHaveRole("heading");
   await tabTo(page, "Replace link");
   await page.keyboard.press("Enter");
   const dialog = page.getByRole("dialog");
@@ -38,8 +39,12 @@ test("the app works by keyboard and with the back button", async ({ open, people
   await expect(dialog).toBeHidden();
   await expect(focused(page)).toHaveText("Replace link");
 
+  await page.keyboard.press("Enter");
+  await expect(dialog).toBeVisible();
   await page.goBack();
   await expect(page).toHaveURL("/app/more");
+  await expect(dialog).toBeHidden();
+  await expect(focused(page)).toHaveText("Invite classmates");
   await tap(page, "Class details");
   await fill(page, "School", "Lessing-Gymnasium");
   await page.goBack();
@@ -72,6 +77,25 @@ test("a sheet asks before it drops typed text", async ({ open, people }) => {
   await tap(page, "Close");
   await tap(page, "Discard");
   await expect(firstName).toBeHidden();
+});
+
+test("the back button closes a sheet before it leaves the screen", async ({ open, people }) => {
+  const { organiser } = await people.newClass([]);
+  const page = await open(organiser, "/app/more");
+  const firstName = page.getByRole("textbox", { name: "First name" });
+  await tap(page, "Settings");
+  await tap(page, /Olivia Organ/);
+  await firstName.fill("Liv");
+  await page.goBack();
+  await tap(page, "Keep editing");
+  await expect(firstName).toHaveValue("Liv");
+  await expect(page).toHaveURL("/app/settings");
+  await page.goBack();
+  await tap(page, "Discard");
+  await expect(firstName).toBeHidden();
+  await expect(page).toHaveURL("/app/settings");
+  await page.goBack();
+  await expect(page).toHaveURL("/app/more");
 });
 
 test("an invitation is shared, copied, replaced and pasted", async ({ open, people }) => {

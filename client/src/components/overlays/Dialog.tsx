@@ -45,12 +45,12 @@ export function Dialog({ title, onClose, footer, tall, children }: DialogProps) 
             ) : (
               <ScrollView
                 keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-4 px-5 pb-5 pt-1"
+                contentContainerClassName={`gap-4 px-5 pt-1 ${footer ? "pb-2" : "pb-5"}`}
               >
                 {children}
               </ScrollView>
             )}
-            {footer && <View className="gap-2 px-5 pb-5">{footer}</View>}
+            {footer && <View className="gap-2 px-5 pb-5 pt-3">{footer}</View>}
           </View>
         </View>
       </ThemeScope>

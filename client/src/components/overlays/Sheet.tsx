@@ -5,6 +5,9 @@ import { useKitText } from "../../translations/kit";
 import { Dialog, type DialogProps } from "./Dialog";
 import { UnsavedInSheet } from "./unsavedInSheet";
 
+/** Its action looks like any other `goBack`, such as the one after a save. */
+const isBrowserBack = () => globalThis.event?.type === "popstate";
+
 /**
  * A dialog that asks before it drops what was entered into a form's fields. Render it only while it
  * is open. On phones its content is outside the navigator, so hand it callbacks, not `useNavigation`.
@@ -16,10 +19,20 @@ export function Sheet({ onClose, children, ...props }: DialogProps) {
     if (unsaved.size === 0 || (await confirmDiscard(t))) onClose();
   }
 
-  // A browser's back button can change the tab beneath an open sheet.
+  // As on Android, a browser's back button closes only the sheet.
   const navigation = useContext(NavigationContext);
-  const onBlur = useEffectEvent(close);
-  useEffect(() => navigation?.addListener("blur", () => void onBlur()), [navigation]);
+  const onBack = useEffectEvent(close);
+  useEffect(
+    () =>
+      navigation?.addListener("beforeRemove", (event) => {
+        if (!isBrowserBack()) return;
+        event.preventDefault();
+        void onBack();
+      }),
+    [navigation],
+  );
+  // A change of the tab beneath cannot be held up.
+  useEffect(() => navigation?.addListener("blur", () => void onBack()), [navigation]);
 
   return (
     <Dialog {...props} onClose={close}>

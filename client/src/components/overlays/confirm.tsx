@@ -1,5 +1,6 @@
 import { useEffect, useState } from "react";
 import { Keyboard, Platform } from "react-native";
+import { navigationRef } from "../../routes/linking";
 import { useKitText } from "../../translations/kit";
 import { Button } from "../buttons/Button";
 import { Body } from "../text/Typography";
@@ -31,6 +32,16 @@ export function ConfirmHost() {
   useEffect(() => {
     show = setQuestion;
   }, []);
+  // A browser's back button can take away the screen that asked.
+  useEffect(() => {
+    if (!question || !navigationRef.isReady()) return;
+    const asker = navigationRef.getCurrentRoute()?.key;
+    return navigationRef.addListener("state", () => {
+      if (navigationRef.getCurrentRoute()?.key === asker) return;
+      setQuestion(undefined);
+      question.resolve(false);
+    });
+  }, [question]);
   if (!question) return null;
 
   const answer = (isConfirmed: boolean) => () => {

@@ -22,7 +22,7 @@ export function useLeaveGuard(hasUnsaved: () => boolean) {
   useEffect(
     () =>
       navigation?.addListener("beforeRemove", async (event) => {
-        if (!mustAsk()) return;
+        if (event.defaultPrevented || !mustAsk()) return;
         event.preventDefault();
         if (await confirmDiscard(t)) navigation.dispatch(event.data.action);
       }),
