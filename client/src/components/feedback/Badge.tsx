@@ -14,7 +14,7 @@ export function Badge({ label, mood = "info", icon }: Props) {
   const { surface, tone } = MOODS[mood];
   return (
     <View className="max-w-full flex-row">
-      <View className={`shrink flex-row items-center gap-1 rounded-full px-2.5 py-1 ${surface}`}>
+      <View className={`shrink flex-row items-center gap-1 rounded-2xl px-2.5 py-1 ${surface}`}>
         {icon && <Icon path={icon} size={16} tone={tone} />}
         <Caption tone={tone} className="shrink font-bold">
           {label}

@@ -14,7 +14,9 @@ export function Notice({ mood = "info", title, text, icon, children }: Props) {
       role={mood === "warn" ? "alert" : undefined}
       className={`flex-row gap-3 rounded-2xl p-3 ${surface}`}
     >
-      <Icon path={icon ?? usualIcon} tone={tone} />
+      <View className="h-[1.5rem] justify-center">
+        <Icon path={icon ?? usualIcon} tone={tone} />
+      </View>
       <View className="flex-1 gap-1">
         {!!title && <Label>{title}</Label>}
         {!!text && <Body>{text}</Body>}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { usePollsText } from "../../translations/polls";
 import { Decoration } from "../layout/Decoration";
 import { lazyComponent } from "../layout/lazyComponent";
+import { useTextScale } from "../layout/useTextScale";
 import { Body, Caption, Label } from "../text/Typography";
 
 const Bars = lazyComponent(() => import("./Bars"));
@@ -25,7 +26,8 @@ export function ResultChart({ places }: { places: readonly Place[] }) {
   const t = usePollsText();
   const [width, setWidth] = useState(0);
   const drawn = places.slice(0, LETTERS.length);
-  const isLettered = width > 0 && width / drawn.length < NARROWEST_NAME;
+  const textScale = useTextScale();
+  const isLettered = width > 0 && width / drawn.length < NARROWEST_NAME * textScale;
   const bars = drawn.map(({ rank, count }) => ({ count, leads: rank === 1 }));
   return (
     <View className="gap-3">
@@ -51,11 +53,13 @@ export function ResultChart({ places }: { places: readonly Place[] }) {
             className="flex-row gap-2"
           >
             <Label tone={rank === 1 ? "idea" : "muted"}>{rank}.</Label>
-            <Label className="flex-1">
-              {label}
-              {isLettered && index < drawn.length && <Caption> ({LETTERS[index]})</Caption>}
-            </Label>
-            <Body tone="muted">{t("results.votes", { count })}</Body>
+            <View className="flex-1 flex-row flex-wrap justify-between gap-x-2">
+              <Label className="max-w-full">
+                {label}
+                {isLettered && index < drawn.length && <Caption> ({LETTERS[index]})</Caption>}
+              </Label>
+              <Body tone="muted">{t("results.votes", { count })}</Body>
+            </View>
           </View>
         ))}
       </View>

@@ -11,7 +11,9 @@ import { Caption, Label } from "../text/Typography";
 
 const Fact = ({ icon, text }: { icon: string; text: string }) => (
   <View className="flex-row gap-2">
-    <Icon path={icon} size={18} tone="muted" />
+    <View className="h-[1.25rem] justify-center">
+      <Icon path={icon} size={18} tone="muted" />
+    </View>
     <Caption className="flex-1">{text}</Caption>
   </View>
 );

@@ -48,6 +48,7 @@ function MergeSheet({ pair, onMerged, onClose }: SheetProps) {
       onClose={onClose}
       footer={<Button label={t("merge.action")} busy={merging.isPending} onPress={merge} />}
     >
+      <Body>{t("merge.keepText")}</Body>
       <RowGroup>
         {pair.map((idea) => (
           <Toggle
@@ -61,7 +62,6 @@ function MergeSheet({ pair, onMerged, onClose }: SheetProps) {
           />
         ))}
       </RowGroup>
-      <Body tone="muted">{t("merge.keepText")}</Body>
       {merging.error && <Notice mood="warn" text={errorText(merging.error)} />}
     </Sheet>
   );

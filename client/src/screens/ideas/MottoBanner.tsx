@@ -46,7 +46,7 @@ export function MottoBanner() {
         </Card>
       )}
       {vote && <VoteLink vote={vote} />}
-      {!motto && vote?.status !== "open" && (
+      {!motto && !vote && (
         <Card flush surface="idea">
           <Row
             icon={mdiLightbulbOn}

@@ -23,22 +23,26 @@ function Content({ quote, onLike, onDelete }: Props) {
       <Icon path={mdiFormatQuoteOpen} tone="accent" />
       <View className="flex-1">
         <Title className="pr-2">{text}</Title>
-        <View className="flex-row items-center">
-          <Caption className="flex-1 py-2">{subject ? `${speaker} · ${subject}` : speaker}</Caption>
-          {onDelete && (
-            <IconButton
-              icon={mdiTrashCanOutline}
-              tone="muted"
-              label={t("deleteThis", { text })}
-              onPress={onDelete}
+        <View className="flex-row flex-wrap items-center justify-end">
+          <Caption className="grow basis-[7rem] py-2">
+            {subject ? `${speaker} · ${subject}` : speaker}
+          </Caption>
+          <View className="flex-row items-center">
+            {onDelete && (
+              <IconButton
+                icon={mdiTrashCanOutline}
+                tone="muted"
+                label={t("deleteThis", { text })}
+                onPress={onDelete}
+              />
+            )}
+            <LikeToggle
+              label={t("like", { text })}
+              liked={liked}
+              count={likeCount}
+              onToggle={onLike}
             />
-          )}
-          <LikeToggle
-            label={t("like", { text })}
-            liked={liked}
-            count={likeCount}
-            onToggle={onLike}
-          />
+          </View>
         </View>
       </View>
     </Card>

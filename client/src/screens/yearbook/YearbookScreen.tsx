@@ -6,6 +6,7 @@ import { Badge } from "../../components/feedback/Badge";
 import { Notice } from "../../components/feedback/Notice";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
 import { Screen } from "../../components/layout/Screen";
+import { useColumns } from "../../components/layout/useColumns";
 import { useErrorText } from "../../hooks/api/useErrorText";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import { refreshShown, useYearbookProgress } from "../../hooks/yearbook/useYearbook";
@@ -23,6 +24,7 @@ export default function YearbookScreen() {
   const navigation = useNavigation();
   const { isOrganiser } = useCurrentClass();
   const { data, error, refetch } = useYearbookProgress();
+  const isCramped = useColumns() === 1;
   const tiles = useTiles(data);
 
   return (
@@ -50,7 +52,7 @@ export default function YearbookScreen() {
           >
             {share !== undefined && <ProgressBar progress={share} label={title} tone="success" />}
             {!!toDo && (
-              <View className="absolute bottom-full right-3 -mb-3.5">
+              <View className={isCramped ? "" : "absolute -top-3.5 right-3"}>
                 <Badge mood="accent" label={toDo} />
               </View>
             )}

@@ -10,7 +10,7 @@ export const de: Translated<typeof en> = {
     imprint:
       "Der Betreiber dieses Servers hat kein Impressum hinterlegt. Frag die Person, die dich eingeladen hat, wer ihn betreibt.",
     privacy:
-      "Der Betreiber dieses Servers hat keine Datenschutzerklärung hinterlegt. Die Übersicht oben beschreibt die App und ersetzt sie nicht.",
+      "Der Betreiber dieses Servers hat keine Datenschutz\u00aderklärung hinterlegt. Die Übersicht oben beschreibt die App und ersetzt sie nicht.",
     support:
       "Der Betreiber dieses Servers hat keine Adresse für Hilfe angegeben. Frag dein Orga-Team.",
   },

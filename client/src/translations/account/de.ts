@@ -117,7 +117,7 @@ export const de: Translated<typeof en> = {
   deletion: {
     action: "Konto löschen",
     goesTitle: "Das wird gelöscht",
-    goes: "Dein Name und deine Adresse, dein Steckbrief, deine Fotos, Dateien, Kommentare und Likes sowie deine Bestellungen, auch wenn sie schon bei der Druckerei sind.",
+    goes: "Dein Name und deine E-Mail-Adresse, dein Steckbrief, deine Fotos, Dateien, Kommentare und Likes sowie deine Bestellungen, auch wenn sie schon bei der Druckerei sind.",
     staysTitle: "Das bleibt",
     stays:
       "Deine Zitate, Texte, Beiträge und Ideen, ohne deinen Namen, und deine anonym abgegebenen Stimmen.",

@@ -112,7 +112,7 @@ export const en = {
   deletion: {
     action: "Delete account",
     goesTitle: "What is deleted",
-    goes: "Your name and address, your profile, photos, files, comments and likes, and your clothing orders, even those already sent to the printer.",
+    goes: "Your name and e-mail address, your profile, photos, files, comments and likes, and your clothing orders, even those already sent to the printer.",
     staysTitle: "What stays",
     stays:
       "Your quotes, texts, posts and ideas, without your name, and the anonymous votes that you cast.",

@@ -19,7 +19,7 @@ export const de: Translated<typeof en> = {
   withdrawn: "Zurückgezogen",
   itemGone: "Dieser Artikel ist nicht mehr in der Kollektion",
   pieces: "{{pieces}}\u00a0bestellt",
-  minimum: "Mindestmenge: {{ordered}}\u00a0von\u00a0{{minimum}}",
+  minimum: "{{ordered}}\u00a0bestellt, {{minimum}}\u00a0nötig",
   minimumReached: "Mindestmenge erreicht",
   nudge: { title: "Bestell bis {{when}}", text: "Such dir deine Jahrgangskleidung aus" },
   invite: {
@@ -53,7 +53,7 @@ export const de: Translated<typeof en> = {
     guest: "{{name}} (Gast)",
   },
   round: {
-    closesIn: "Die Bestellung endet in",
+    closesIn: "Bestellschluss in",
     lastDay: "Letzter Tag zum Bestellen",
     lastHour: "Weniger als eine Stunde",
     days_one: "Tag",

@@ -16,7 +16,7 @@ export const en = {
   withdrawn: "Withdrawn",
   itemGone: "This item is no longer in the collection",
   pieces: "{{pieces}} ordered",
-  minimum: "Minimum: {{ordered}} of {{minimum}}",
+  minimum: "{{ordered}}\u00a0ordered, {{minimum}}\u00a0needed",
   minimumReached: "Minimum reached",
   nudge: { title: "Order by {{when}}", text: "Choose your class clothing" },
   invite: {

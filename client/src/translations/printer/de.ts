@@ -17,7 +17,7 @@ export const de: Translated<typeof en> = {
     noOrders: "Noch keine Bestellungen.",
     total: "Summe",
     each: "je {{price}}",
-    belowMinimum: "{{count}} unter Mindestmenge {{minimum}}",
+    belowMinimum: "{{count}} unter Mindestmenge\u00a0{{minimum}}",
     unavailable: "nicht lieferbar",
   },
   unavailable: {

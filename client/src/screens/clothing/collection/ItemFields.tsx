@@ -33,7 +33,7 @@ function GarmentField({ form, onGarmentChange }: Props) {
             role="radio"
             aria-checked={garment === chosen}
             onPress={() => choose(garment)}
-            className={`min-w-[84px] items-center gap-0.5 rounded-xl p-1 ${garment === chosen ? "bg-chosen" : "bg-card"}`}
+            className={`min-w-[5.25rem] items-center gap-0.5 rounded-xl p-1 ${garment === chosen ? "bg-chosen" : "bg-card"}`}
           >
             <Backdrop className="self-stretch rounded-lg py-0.5">
               <GarmentDrawing garment={garment} swatch={colours.at(-1)?.swatch} size={56} />

@@ -36,7 +36,7 @@ function BackPrintForm({ backPrintName }: Answer) {
     navigation.goBack();
   });
   return (
-    <>
+    <Screen footer={<SubmitButton form={form} label={kit("save")} onPress={save} />}>
       <Body>{t("backPrint.intro")}</Body>
       <ToggleField form={form} name="isPrinted" label={t("backPrint.print")} />
       {form.watch("isPrinted") && (
@@ -49,15 +49,10 @@ function BackPrintForm({ backPrintName }: Answer) {
           onSubmitEditing={save}
         />
       )}
-      <SubmitButton form={form} label={kit("save")} onPress={save} />
-    </>
+    </Screen>
   );
 }
 
 export default function BackPrintScreen() {
-  return (
-    <Screen>
-      <QueryView query={useAnswer()}>{(answer) => <BackPrintForm {...answer} />}</QueryView>
-    </Screen>
-  );
+  return <QueryView query={useAnswer()}>{(answer) => <BackPrintForm {...answer} />}</QueryView>;
 }

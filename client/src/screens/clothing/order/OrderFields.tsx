@@ -58,7 +58,12 @@ export function OrderFields({ item, form, isFrozen }: Props) {
         hint={unavailableIn(item.colourOptions)}
         choices={item.colourOptions.map((option) => ({
           ...choiceOf(option),
-          leading: <Swatch swatch={option.swatch} />,
+          // The ring keeps a dark colour visible on the chosen chip.
+          leading: (
+            <View className="-m-px rounded-full border border-raised">
+              <Swatch swatch={option.swatch} />
+            </View>
+          ),
         }))}
       />
       <ChoiceField
@@ -68,7 +73,7 @@ export function OrderFields({ item, form, isFrozen }: Props) {
         hint={[item.fitNote, unavailableIn(item.sizeOptions)].filter(Boolean).join("\n")}
         choices={item.sizeOptions.map(choiceOf)}
       />
-      <View className="flex-row items-end gap-6">
+      <View className="flex-row flex-wrap items-end gap-x-6 gap-y-3">
         <StepperField
           form={form}
           name="quantity"
@@ -76,7 +81,7 @@ export function OrderFields({ item, form, isFrozen }: Props) {
           min={isFrozen ? values.quantity : 1}
           max={isFrozen ? values.quantity : form.maxQuantity}
         />
-        <View className="flex-1 pb-1">
+        <View className="grow basis-[7.5rem] pb-1">
           <MinimumProgress item={item} track="card" />
         </View>
       </View>

@@ -5,6 +5,7 @@ import { secondsToMinutes } from "date-fns/secondsToMinutes";
 import { Text, View } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Icon } from "../../../components/icons/Icon";
+import { useColumns } from "../../../components/layout/useColumns";
 import { Caption, Label } from "../../../components/text/Typography";
 import { useServerNow } from "../../../hooks/api/useServerNow";
 import { useClothingText } from "../../../translations/clothing";
@@ -36,6 +37,7 @@ const TABULAR = { fontVariant: ["tabular-nums" as const] };
 export function Countdown({ deadline, onPress }: { deadline: string; onPress?: () => void }) {
   const t = useClothingText();
   const { when } = useFormats();
+  const isCramped = useColumns() === 1;
   const now = useServerNow();
   const seconds = Math.max(0, differenceInSeconds(deadline, now, { roundingMethod: "ceil" }));
   const hours = secondsToHours(seconds);
@@ -66,7 +68,7 @@ export function Countdown({ deadline, onPress }: { deadline: string; onPress?: (
         {shown.map(({ value, unit }, index) => (
           <View
             key={index}
-            className={`flex-1 flex-row flex-wrap items-baseline justify-center gap-x-1 rounded-xl px-1 py-2 ${look.box}`}
+            className={`flex-1 justify-center gap-x-1 rounded-xl px-1 py-2 ${look.box} ${isCramped ? "items-center" : "flex-row flex-wrap items-baseline"}`}
           >
             <Text className={`text-2xl font-extrabold ${look.figure}`} style={TABULAR}>
               {value}
