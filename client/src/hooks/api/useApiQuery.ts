@@ -5,7 +5,6 @@ import {
   useQuery,
   type InfiniteData,
   type QueryKey,
-  type UseQueryOptions,
 } from "@tanstack/react-query";
 import type { Endpoint, OutputOf, Sent } from "@yearbook/common/endpoints/endpoint";
 import { useContext, useEffect, useEffectEvent } from "react";
@@ -24,11 +23,18 @@ interface Options {
   persist?: boolean;
 }
 
+interface WholeOptions<Reply, Data> extends Options {
+  select?: (reply: Reply) => Data;
+  /** Fetches again after this long, while the screen is on top. */
+  pollMs?: number | ((reply: Reply | undefined) => number | false);
+}
+
 function useSharedOptions(
   endpoint: Endpoint,
   args: AnyArgs,
   shape: "whole" | "pages",
   { keepPrevious, persist = true }: Options,
+  isPolled = false,
 ) {
   // The key names the user and class, so it has to follow them.
   useSession();
@@ -36,11 +42,17 @@ function useSharedOptions(
 
   // Screens stay mounted under the one on top, so coming back mounts nothing.
   const navigation = useContext(NavigationContext);
-  const refetchIfStale = useEffectEvent(() => {
-    const filters = { queryKey, exact: true, stale: true, type: "active" } as const;
+  const refresh = useEffectEvent(() => {
+    // A fetch is also what starts the polling again.
+    const filters = {
+      queryKey,
+      exact: true,
+      type: "active",
+      ...(!isPolled && { stale: true }),
+    } as const;
     void queryClient.refetchQueries(filters, { cancelRefetch: false });
   });
-  useEffect(() => navigation?.addListener("focus", () => refetchIfStale()), [navigation]);
+  useEffect(() => navigation?.addListener("focus", () => refresh()), [navigation]);
 
   const shared = {
     queryKey: queryKey as QueryKey,
@@ -54,13 +66,17 @@ function useSharedOptions(
 export function useApiQuery<E extends Endpoint, Data = OutputOf<E>>(
   endpoint: E,
   args: CallArgs<E>,
-  options: Options &
-    Pick<UseQueryOptions<OutputOf<E>, Error, Data>, "select" | "refetchInterval"> = {},
+  { pollMs, ...options }: WholeOptions<OutputOf<E>, Data> = {},
 ) {
-  const [shared, filled] = useSharedOptions(endpoint, args as AnyArgs, "whole", options);
+  const [shared, filled] = useSharedOptions(endpoint, args as AnyArgs, "whole", options, !!pollMs);
+  const navigation = useContext(NavigationContext);
   return useQuery<OutputOf<E>, Error, Data>({
     ...options,
     ...shared,
+    // Asked, not followed with `useIsFocused`, which would redraw a screen as another covers it.
+    refetchInterval: ({ state }) =>
+      navigation?.isFocused() !== false &&
+      (typeof pollMs === "function" ? pollMs(state.data) : pollMs),
     queryFn: ({ signal }) => send(endpoint, filled, { signal }) as Promise<OutputOf<E>>,
   });
 }

@@ -1,6 +1,5 @@
 import { listHandOuts, tickHandOuts } from "@yearbook/common/endpoints/printer";
 import type { HandOut } from "@yearbook/common/schemas/printer";
-import { useIsFocused } from "@react-navigation/native";
 import { useMemo } from "react";
 import { useApiQuery } from "../api/useApiQuery";
 import { useWriteQueue } from "../api/useWriteQueue";
@@ -14,8 +13,7 @@ const keyOf = ({ id, version }: { id: string; version: number }) => `${id} ${ver
 
 /** Who gets what, with the ticks that are still on their way to the server already shown. */
 export function useHandOuts() {
-  const refetchInterval = useIsFocused() && REFRESH_MS;
-  const query = useApiQuery(listHandOuts, {}, { refetchInterval });
+  const query = useApiQuery(listHandOuts, {}, { pollMs: REFRESH_MS });
   const { enqueue, pending, discard } = useWriteQueue(tickHandOuts, {
     invalidates: [listHandOuts],
     key: ({ body }) => `hand-out ${body.orders.map(keyOf).join()}`,

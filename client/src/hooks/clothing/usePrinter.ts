@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { getRound } from "@yearbook/common/endpoints/clothing";
 import { createExport } from "@yearbook/common/endpoints/exports";
 import * as api from "@yearbook/common/endpoints/printer";
@@ -13,11 +12,7 @@ const REFRESH_MS = 20_000;
 
 /** Nearly every clothing screen changes it, so it is fetched on each return, however quick. */
 export const useOverview = (enabled = true) =>
-  useApiQuery(
-    api.getOverview,
-    {},
-    { enabled, staleTime: 0, refetchInterval: useIsFocused() && REFRESH_MS },
-  );
+  useApiQuery(api.getOverview, {}, { enabled, staleTime: 0, pollMs: REFRESH_MS });
 
 export const useSavePrinterDetails = () =>
   useApiMutation(api.updatePrinterDetails, {

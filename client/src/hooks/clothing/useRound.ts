@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import * as api from "@yearbook/common/endpoints/clothing";
 import { getRoster, sendReminder } from "@yearbook/common/endpoints/orders";
 import { DAY } from "@yearbook/common/rules/timeZones";
@@ -25,7 +24,7 @@ function orderingOf(round: Round | undefined): Ordering {
 
 /** Whether ordering is open by the server's clock. Renders again the moment the deadline passes. */
 export function useOrdering() {
-  const query = useApiQuery(api.getRound, {}, { refetchInterval: useIsFocused() && POLL_MS });
+  const query = useApiQuery(api.getRound, {}, { pollMs: POLL_MS });
   const clockOffset = useStore(clockOffsetStore);
   const [wakings, wake] = useReducer((count: number) => count + 1, 0);
   const ordering = orderingOf(query.data);

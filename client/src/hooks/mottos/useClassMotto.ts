@@ -3,19 +3,14 @@ import type { MottoVote } from "@yearbook/common/schemas/ideas";
 import type { ReplyCache } from "../../services/storage/replyCache";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
-import { useBallotRefresh } from "../yearbook/useBallotRefresh";
+import { ballotPollMs } from "../yearbook/ballotPollMs";
 
 /** The motto that the class decided on (`text` and `subline`), or null. */
 export const useClassMotto = () => useApiQuery(api.getMottoState, {}).data?.motto ?? null;
 
 /** The motto and the latest vote, kept fresh while that vote runs. */
 export function useMottoState() {
-  const nextRefresh = useBallotRefresh();
-  return useApiQuery(
-    api.getMottoState,
-    {},
-    { refetchInterval: ({ state }) => nextRefresh(state.data?.vote) },
-  );
+  return useApiQuery(api.getMottoState, {}, { pollMs: (motto) => ballotPollMs(motto?.vote) });
 }
 
 const invalidates = [api.getMottoState];

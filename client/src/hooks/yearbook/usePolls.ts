@@ -3,19 +3,14 @@ import type { Poll } from "@yearbook/common/schemas/polls";
 import type { ReplyCache } from "../../services/storage/replyCache";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
-import { useBallotRefresh } from "./useBallotRefresh";
+import { ballotPollMs } from "./ballotPollMs";
 
 export const usePolls = () => useApiQuery(api.listPolls, {});
 
 /** Taken from the list, so that it shows at once. Null if the list does not have it. */
 export function usePoll(id: string) {
-  const nextRefresh = useBallotRefresh();
   const select = (list?: { items: Poll[] }) => list?.items.find((poll) => poll.id === id) ?? null;
-  return useApiQuery(
-    api.listPolls,
-    {},
-    { select, refetchInterval: ({ state }) => nextRefresh(select(state.data)) },
-  );
+  return useApiQuery(api.listPolls, {}, { select, pollMs: (polls) => ballotPollMs(select(polls)) });
 }
 
 export const usePollResults = (id: string) => useApiQuery(api.getPollResults, { params: { id } });

@@ -2,14 +2,14 @@ import { mdiAccountPlusOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { Button } from "../../../components/buttons/Button";
 import { Notice } from "../../../components/feedback/Notice";
-import { useMembers } from "../../../hooks/account/useMembers";
+import { useYearbookProgress } from "../../../hooks/yearbook/useYearbook";
 import { useClothingText } from "../../../translations/clothing";
 
 /** For an organiser who has opened ordering to a class that nobody has joined yet. */
 export function InviteStep() {
   const t = useClothingText();
   const navigation = useNavigation();
-  if (useMembers().data?.items.length !== 1) return null;
+  if (useYearbookProgress().data?.members !== 1) return null;
   return (
     <Notice icon={mdiAccountPlusOutline} title={t("invite.title")} text={t("invite.text")}>
       <Button
