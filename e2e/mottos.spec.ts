@@ -121,3 +121,28 @@ test("the archive fits a small phone in German", async ({ people, open }) => {
   await expect(page.getByRole("button", { name: /planlos/ })).toBeInViewport({ ratio: 1 });
   await shot(page, "small-motto");
 });
+
+test("the list under an opened motto draws no more rows, and keeps its place", async ({
+  people,
+  open,
+}) => {
+  const { organiser } = await people.newClass([]);
+  const page = await open(organiser, "/app/mottos");
+  const rows = page.locator('[aria-label^="Save "]');
+  await expect(shown(page, "Motto of the day")).toBeVisible();
+  await page.mouse.move(200, 600);
+  await page.mouse.wheel(0, 3000);
+  await expect(shown(page, "Motto of the day")).not.toBeInViewport();
+  const inMiddle = () =>
+    page.evaluate(() => document.elementFromPoint(200, 500)?.closest("button")?.textContent);
+  await expect.poll(async () => (await page.mouse.wheel(0, 10), inMiddle())).toBeTruthy();
+
+  const opened = await inMiddle();
+  await page.mouse.click(200, 500);
+  await expect(shown(page, "Similar mottos")).toBeVisible();
+  await page.waitForLoadState("networkidle");
+  expect(await rows.count()).toBeGreaterThan(8);
+  expect(await rows.count()).toBeLessThan(40);
+  await tap(page, "Back");
+  await expect.poll(inMiddle).toBe(opened);
+});

@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
 import { useMemo, useState } from "react";
+import { Platform } from "react-native";
 import { Header } from "../components/layout/Header";
 import { HeaderAction } from "../components/layout/HeaderAction";
 import { OnceFocused } from "../components/layout/OnceFocused";
@@ -40,6 +41,8 @@ const STACK_OPTIONS: StackNavigationOptions = {
   headerMode: "screen",
   // Without it a browser gives lists no height, and they render every row.
   cardStyle: { flex: 1 },
+  // In a browser a detached list measures each row as nothing, and so draws all of them too.
+  detachPreviousScreen: Platform.OS !== "web",
   header: ({ options, navigation, back }) => (
     <Header title={options.title} onBack={back && navigation.goBack} action={<HeaderAction />} />
   ),
