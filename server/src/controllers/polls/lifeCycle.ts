@@ -72,6 +72,7 @@ export async function steerPoll(
 export async function discardPoll({ db }: Context, poll: PollRow): Promise<void> {
   await clearTimer(db, timerOf(poll));
   await deletePollRow(db, poll.id);
+  if (poll.status === "open") eraseTraces(db);
 }
 
 export async function closeOnTime(context: Context, { subjectId }: Timer): Promise<void> {
