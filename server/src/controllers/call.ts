@@ -46,9 +46,7 @@ export interface MemberContext extends UserContext {
 
 export interface Upload {
   name: string;
-  /** Refuses a file past the endpoint's limit. */
-  read(): Promise<Buffer>;
-  /** Like `read`, but only a few uploads at a time are in memory and being worked on. */
+  /** Refuses a file past the endpoint's limit. Only a few at a time are in memory and worked on. */
   use<Result>(work: (bytes: Buffer) => Promise<Result>): Promise<Result>;
   /** The hash of the request's Idempotency-Key, for the controller to recognise a repeat by. */
   key?: string;

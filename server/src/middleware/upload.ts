@@ -87,6 +87,6 @@ export async function openUpload(request: FastifyRequest, userId: string, maxByt
 
   const sentKey = request.headers["idempotency-key"];
   const key = sentKey ? digest(String(sentKey)) : undefined;
-  const file: Upload = { name: part.filename ?? "", key, use, read: () => use(async (all) => all) };
+  const file: Upload = { name: part.filename ?? "", key, use };
   return { fields, file, discardRest };
 }

@@ -25,7 +25,7 @@ export function optionKey(kind: OptionKind, name: string): string {
   );
 }
 
-export function findOption<Option extends { name: string }>(
+function findOption<Option extends { name: string }>(
   kind: OptionKind,
   options: readonly Option[],
   name: string,

@@ -56,7 +56,7 @@ function describePlan(plan: Plan, archive: readonly Motto[], language: Language)
 }
 
 export const importMottos: SlowController<typeof api.importMottos> = async (call) => {
-  const sheet = await readSpreadsheet(await call.file.read(), MOTTO_COLUMNS, "title");
+  const sheet = await call.file.use((bytes) => readSpreadsheet(bytes, MOTTO_COLUMNS, "title"));
   const { version, mottos } = await currentArchive(call);
   const plan = planImport(sheet, mottos);
   const { apply } = call.body;

@@ -15,7 +15,7 @@ export interface ClassName {
   label: string;
 }
 
-export const className = ({ label, school, year }: ClassName) => `${label}, ${school} (${year})`;
+const className = ({ label, school, year }: ClassName) => `${label}, ${school} (${year})`;
 
 const OPEN = { en: "Open the app:", de: "Zur App:" };
 

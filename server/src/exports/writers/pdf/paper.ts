@@ -46,7 +46,7 @@ export const PAGE = {
   across: { x: 42, width: 511 },
 };
 
-export const lineHeight = ({ size }: TextStyle): number => size * 1.36;
+const lineHeight = ({ size }: TextStyle): number => size * 1.36;
 
 const SPARE_ON_LEFT = { left: 0, center: 0.5, right: 1 };
 
