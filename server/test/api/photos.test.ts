@@ -1,3 +1,4 @@
+import { once } from "node:events";
 import { request } from "node:http";
 import { crc32 } from "node:zlib";
 import * as api from "@yearbook/common/endpoints/media";
@@ -192,31 +193,47 @@ test("members remove their own photos and albums, organisers any", async () => {
   expect(stored()).toEqual([]);
 });
 
+const { uploadsAtOncePerPerson } = MEDIA_LIMITS;
+const times = (length, one) => Array.from({ length }, one);
+const PATIENCE = { timeout: 20_000 };
+const field = (disposition) => `--cut\r\ncontent-disposition: form-data; ${disposition}\r\n\r\n`;
+
+function stallUpload({ url, token }, albumId: string, rest: string, onSent?) {
+  const headers = {
+    authorization: `Bearer ${token}`,
+    "content-type": "multipart/form-data; boundary=cut",
+  };
+  const sending = request(`${url}/photos`, { method: "POST", headers }).on("error", () => {});
+  const start = `${field('name="albumId"')}${albumId}\r\n${field('name="file"; filename="a"')}`;
+  sending.write(start + rest, () => onSent?.(sending));
+  return sending;
+}
+
 test("a whole batch can be sent at once", async () => {
   const { upload, photos } = await newAlbum();
-  await Promise.all(Array.from({ length: MEDIA_LIMITS.photosPerBatch }, () => upload(jpeg)));
+  await Promise.all(times(MEDIA_LIMITS.photosPerBatch, () => upload(jpeg)));
   expect(await photos()).toHaveLength(MEDIA_LIMITS.photosPerBatch);
 });
 
-test("stalled uploads count against their sender until their connections end", async () => {
+test.each([
+  ["within the file", "half"],
+  ["after the file", `whole\r\n${field('name="note"')}half`],
+])("uploads that stall %s count against their sender until they break off", async (_, rest) => {
   const { mia, ben, albumId, args } = await newAlbum();
-  const part = (disposition) => `--cut\r\ncontent-disposition: form-data; ${disposition}\r\n\r\n`;
-  const headers = {
-    authorization: `Bearer ${mia.token}`,
-    "content-type": "multipart/form-data; boundary=cut",
-  };
+  const send = async (by) => (await by.send(api.uploadPhoto, args(Buffer.from("no photo")))).status;
   // Enough for each process of a cluster.
-  const stalled = Array.from({ length: 4 * MEDIA_LIMITS.uploadsAtOncePerPerson }, () => {
-    const sending = request(`${mia.url}/photos`, { method: "POST", headers }).on("error", () => {});
-    sending.write(
-      `${part('name="albumId"')}${albumId}\r\n${part('name="file"; filename="a"')}half`,
-    );
-    return sending;
-  });
-  const send = (by) => by.send(api.uploadPhoto, args(jpeg));
-  const patience = { timeout: 10_000 };
-  await vi.waitFor(async () => expect((await send(mia)).status).toBe(429), patience);
-  expect((await send(ben)).status).toBe(201);
+  const stalled = times(4 * uploadsAtOncePerPerson, () => stallUpload(mia, albumId, rest));
+  await vi.waitFor(async () => expect(await send(mia)).toBe(429), PATIENCE);
+  expect(await send(ben)).toBe(415);
   for (const sending of stalled) sending.destroy();
-  await vi.waitFor(async () => expect((await send(mia)).status).toBe(201), patience);
+
+  const breakOffAtOnce = () =>
+    new Promise((done) => stallUpload(mia, albumId, rest, (sending) => done(sending.destroy())));
+  await Promise.all(times(uploadsAtOncePerPerson, breakOffAtOnce));
+  // Connections are accepted in order, so the answer on a new one shows that all have arrived.
+  (await once(stallUpload(ben, albumId, "x\r\n--cut--\r\n").end(), "response"))[0].resume();
+  await vi.waitFor(async () => {
+    const statuses = await Promise.all(times(uploadsAtOncePerPerson, () => send(mia)));
+    expect(new Set(statuses)).toEqual(new Set([415]));
+  }, PATIENCE);
 });
