@@ -6,6 +6,7 @@ import type { Language } from "@yearbook/common/schemas/basics";
 import type { Motto } from "@yearbook/common/schemas/mottos";
 import { MOTTO_COLUMNS, mottoCell, mottoTable } from "../../exports/mottoTable";
 import { CSV_TYPE, writeCsv } from "../../exports/writers/csv";
+import { XLSX_TYPE, tableSheet, writeXlsx } from "../../exports/writers/xlsx";
 import { planImport, type Plan } from "../../imports/mottoPlan";
 import { readSpreadsheet } from "../../imports/spreadsheet";
 import { archiveVersion } from "../../models/mottos";
@@ -20,9 +21,7 @@ export const exportMottos: SlowController<typeof api.exportMottos> = async (call
   if (query.format === "csv") {
     return { fileName, contentType: CSV_TYPE, body: writeCsv(table, language) };
   }
-  // The workbook library takes memory that most processes never need.
-  const { XLSX_TYPE, tableSheet, writeXlsx } = await import("../../exports/writers/xlsx");
-  const body = writeXlsx([tableSheet("Mottos", table)], language);
+  const body = await writeXlsx([tableSheet("Mottos", table)], language);
   return { fileName, contentType: XLSX_TYPE, body };
 };
 

@@ -17,7 +17,7 @@ export async function addPrinterFiles(root: Folder, job: PrintJob): Promise<void
   const { files } = WORDS[job.language];
   const orders = orderTable(job);
   root.addFile("orders.csv", writeCsv(orders, job.language));
-  root.addFile(files.workbook, writeWorkbook(job, orders));
+  root.addFile(files.workbook, await writeWorkbook(job, orders));
   root.addFile(files.sheet, await writePrinterSheet(job));
   root.addFile(files.handOut, await writeHandOutList(job));
   root.addFile(files.backPrint, writeBackPrintNames(job));

@@ -20,7 +20,7 @@ const gridRows = (grid: Grid, words: Words): SheetRow[] => [
   { cells: [words.value, { cents: grid.valueCents }] },
 ];
 
-export function writeWorkbook(job: PrintJob, orders: Table): Buffer {
+export function writeWorkbook(job: PrintJob, orders: Table): Promise<Buffer> {
   const words = WORDS[job.language];
   const totals: SheetRow[] = [
     { cells: [`${words.printOrder} · ${words.list(job.list.number)}`], look: "title" },

@@ -7,6 +7,8 @@ test("any text reads back as typed, also where it looks like markup or a formula
   const unit = fc.constantFrom("<r>", "</r>", "<t>", "&amp;", "]]>", '"', "=1", "3/4", "王");
   const texts = [...fc.sample(fc.string({ unit, minLength: 1, maxLength: 4 }), 500), "<r>a</r>"];
   const rows = texts.map((text) => [text]);
-  const [sheet] = await readWorkbook(writeXlsx([tableSheet("A", { columns: ["a"], rows })], "en"));
+  const [sheet] = await readWorkbook(
+    await writeXlsx([tableSheet("A", { columns: ["a"], rows })], "en"),
+  );
   expect(sheet.data.slice(1)).toEqual(rows);
 });
