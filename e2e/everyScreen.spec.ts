@@ -5,10 +5,10 @@ import { placeOrder } from "@yearbook/common/endpoints/orders";
 import type { Caller } from "../server/src/standIn/caller";
 import { DEMO_ACCOUNTS, fillDemoClass } from "../server/src/standIn/demoClass";
 import type { DemoCast } from "../server/src/standIn/demoClass/cast";
-import { SCREENS, addressOf, type Screen } from "./support/everyScreen";
+import { OWN_WORDS, SCREENS, addressOf, type Screen } from "./support/everyScreen";
 import { expect, seriousViolations, shot, shown, test } from "./support/fixtures";
 import { fromClient } from "./support/fromClient";
-import { LOOK, enlargeText, overflowing } from "./support/looks";
+import { LOOK, enlargeText, mangled, overflowing } from "./support/looks";
 import { startStandInWithApp } from "./support/standIn";
 
 const { en } = fromClient("translations/kit/en");
@@ -38,6 +38,7 @@ test.beforeAll(async () => {
 test.afterAll(() => demo.standIn.close());
 
 async function visit(page: Page, who: string, person: Caller | null, screens: Screen[]) {
+  await enlargeText(page);
   for (const screen of screens.filter(({ name }) => CHOSEN.test(name))) {
     const name = `${who}-${screen.name}`;
     const address = await addressOf(screen, person);
@@ -47,7 +48,6 @@ async function visit(page: Page, who: string, person: Caller | null, screens: Sc
     await page.goto(address, { waitUntil: "networkidle" });
     await expect.soft(page.getByRole("heading").first(), `${name} is drawn`).toBeVisible();
     await expect.soft(page.locator(SPINNERS), `${name} has loaded`).toHaveCount(0);
-    await enlargeText(page);
     await shot(page, name);
 
     const path = (url: string) => new URL(url, page.url()).pathname;
@@ -55,6 +55,7 @@ async function visit(page: Page, who: string, person: Caller | null, screens: Sc
     const failures = await shown(page, new RegExp(FAILURES.join("|"))).allTextContents();
     expect.soft(failures, `${name} shows no failure`).toEqual([]);
     expect.soft(await overflowing(page), `${name} fits the width`).toEqual([]);
+    expect.soft(await mangled(page, OWN_WORDS), `${name} keeps its words whole`).toEqual([]);
     expect.soft(await seriousViolations(page), `${name} passes axe`).toEqual([]);
   }
 }

@@ -1,3 +1,5 @@
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
 import { listItems } from "@yearbook/common/endpoints/clothing";
 import { PATH_PARAM, type Access } from "@yearbook/common/endpoints/endpoint";
 import { listThreads } from "@yearbook/common/endpoints/forum";
@@ -33,6 +35,18 @@ export const SCREENS: Screen[] = [
     access,
   })),
 ];
+
+const TRANSLATIONS = join(import.meta.dirname, "../../client/src/translations");
+const textsIn = (value: string | object): string[] =>
+  typeof value === "string" ? [value] : Object.values(value).flatMap(textsIn);
+
+/** Every word of the app's own texts and titles, in both languages. */
+export const OWN_WORDS = textsIn([
+  Object.values<{ title: object }>(STACK_SCREENS).map(({ title }) => title),
+  readdirSync(TRANSLATIONS, { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .flatMap(({ name }) => ["en", "de"].map((file) => fromClient(`translations/${name}/${file}`))),
+]).flatMap((text) => text.match(/\p{L}+/gu) ?? []);
 
 /** The screens that show nothing without a query. */
 const QUERIES: Record<string, string> = {
