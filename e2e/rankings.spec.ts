@@ -90,7 +90,8 @@ test("a class votes in secret, and only the latest picks count", async ({
   const database = new Sqlite(join(server.dataDir, "yearbook.sqlite"), { readonly: true });
   const rows = database.prepare("select * from votes where pollId = ?").all(poll!.id);
   database.close();
-  expect(rows).toHaveLength(4);
+  // Closing merges equal votes into one row.
+  expect(rows.map((row: any) => row.count).sort()).toEqual([1, 1, 2]);
   // The organiser voted, and was the only one whom nobody named.
   expect(JSON.stringify(rows)).not.toContain(organiser.userId);
 
