@@ -87,7 +87,7 @@ interface LanguageProps {
 export function LanguageChips({ counts, value, onChange }: LanguageProps) {
   const t = useMottosText();
   return (
-    <View role="group" aria-label={t("language")} className="flex-row gap-2">
+    <View role="group" aria-label={t("language")} className="max-w-full flex-row flex-wrap gap-2">
       {(["de", "en"] as const).map((language) => (
         <Chip
           key={language}

@@ -9,6 +9,7 @@ import { useLanguage } from "../../translations/i18n";
 import { useMottosText } from "../../translations/mottos";
 import { Touchable } from "../buttons/Touchable";
 import { Card } from "../cards/Card";
+import { useColumns } from "../layout/useColumns";
 import { Body, Caption, Title } from "../text/Typography";
 import { ThemeTile } from "./ThemeTile";
 
@@ -44,6 +45,7 @@ interface Props {
 export function MottoCard({ motto, found = [], onOpen, trailing, remark }: Props) {
   const t = useMottosText();
   const language = useLanguage();
+  const isCramped = useColumns() === 1;
   const { tagline, designIdea } = splitDescription(motto.description);
   const explanation = linesThatExplain(`${motto.title} ${tagline}`, designIdea, found).join(" ");
   const themes = motto.tags.map((tag) => tagLabel(tag, language));
@@ -51,7 +53,7 @@ export function MottoCard({ motto, found = [], onOpen, trailing, remark }: Props
   return (
     <Card flush className="flex-row items-start">
       <Touchable onPress={onOpen} className="flex-1 flex-row gap-3 rounded-2xl p-3">
-        <ThemeTile tags={motto.tags} />
+        {!isCramped && <ThemeTile tags={motto.tags} />}
         <View className="flex-1 gap-0.5">
           <Title>{marked(motto.title, found)}</Title>
           {!!tagline && <Body>{marked(tagline, found)}</Body>}

@@ -45,6 +45,7 @@ export function MottoPoster({ motto: { title, description, tags }, kicker }: Pro
       <Text
         role="heading"
         aria-level={2}
+        allowFontScaling={false}
         className="font-extrabold"
         style={[INK, titleSize(title, width)]}
       >

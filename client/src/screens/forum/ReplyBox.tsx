@@ -10,7 +10,7 @@ import { useForumText } from "../../translations/forum";
 const MOST_LINES = 4;
 const LETTERS_PER_LINE = 32;
 
-/** A browser does not grow a text area by itself. */
+/** Not every browser grows a text area by itself. */
 const linesFor = (text: string) =>
   Math.min(
     MOST_LINES,
