@@ -9,8 +9,6 @@ export const CLOTHING_LIMITS = {
   priceCents: 1_000_000,
   minimum: 10_000,
   piecesPerOrder: 10,
-  /** For one member or guest of a class. Cancelled orders count too. */
-  ordersPerPerson: 10_000,
   guestsPerClass: 200,
   backPrintLength: 40,
   /** A confirmation mail goes out this long after a person's last change. */

@@ -92,11 +92,6 @@ export const clothingRefusals = {
     en: "You have ordered something. Cancel that first.",
     de: "Du hast etwas bestellt. Storniere das zuerst.",
   },
-  too_many_orders: {
-    status: 409,
-    en: "One person can have at most {limit} orders, cancelled ones included. Change an earlier order instead.",
-    de: "Eine Person kann höchstens {limit} Bestellungen haben, stornierte mitgezählt. Ändere stattdessen eine frühere Bestellung.",
-  },
   too_many_guests: {
     status: 409,
     en: "A class can order for at most {limit} guests.",

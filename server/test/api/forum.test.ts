@@ -2,7 +2,6 @@ import { deleteMe } from "@yearbook/common/endpoints/accounts";
 import { removeMember } from "@yearbook/common/endpoints/classes";
 import * as api from "@yearbook/common/endpoints/forum";
 import { FORUM_LIMITS } from "@yearbook/common/limits/forum";
-import { HOUR } from "@yearbook/common/rules/timeZones";
 import { expect, test } from "vitest";
 import { startWorld } from "../world";
 
@@ -129,18 +128,4 @@ test("a removed member's posts keep their name; a deleted account's lose it", as
     { body: "Where?", authorId: null, authorName: null },
   ]);
   expect(await organiser.call(api.getThread, { params })).toMatchObject({ authorName: null });
-});
-
-test("a post past the hourly rate is refused, and goes through later with the same key", async () => {
-  const { mia, tom, params, reply } = await classWithThread();
-  const rest = FORUM_LIMITS.postsPerPersonPerHour - 1;
-  await Promise.all(Array.from({ length: rest }, () => reply(mia, "Again")));
-  const headers = { "idempotency-key": "queued" };
-  const refusal = { status: 429, code: "too_many_posts", details: { minutes: 60 } };
-  const late = { params, body: { body: "Late" }, headers };
-  expect(await mia.refusal(api.createPost, late)).toMatchObject(refusal);
-  expect(await mia.refusal(api.createThread, { body: { title: "More" } })).toMatchObject(refusal);
-  await reply(tom, "Hello");
-  await world.advance(HOUR);
-  expect((await mia.call(api.createPost, late)).body).toBe("Late");
 });

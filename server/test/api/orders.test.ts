@@ -2,7 +2,6 @@ import { deleteMe } from "@yearbook/common/endpoints/accounts";
 import { removeMember } from "@yearbook/common/endpoints/classes";
 import { closeRound, createItem } from "@yearbook/common/endpoints/clothing";
 import * as api from "@yearbook/common/endpoints/orders";
-import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { MINUTE } from "@yearbook/common/rules/timeZones";
 import { expect, test } from "vitest";
 import { HOODIE, one, openShop } from "../shop";
@@ -160,28 +159,4 @@ test("an order outlives the account of the organiser who entered it", async () =
   await order(organiser, { userId: students[1].userId });
   await organiser.call(deleteMe);
   expect((await students[1].call(api.listOrders)).items).toMatchObject([{ enteredByName: null }]);
-});
-
-test("a member or guest at the limit of orders can only change earlier ones", async () => {
-  const { organiser, students, classId, choice, order, totals } = await openShop(world);
-  const [lena, ben] = students;
-  const guest = { firstName: "Katrin", surname: "Albers" };
-  const first = await order(lena);
-  await order(organiser, { guest });
-  const nearlyFull = { ordinal: CLOTHING_LIMITS.ordersPerPerson - 1 };
-  await world.services.database.write((db) =>
-    db.updateTable("orders").set(nearlyFull).where("classId", "=", classId).execute(),
-  );
-  await lena.call(api.cancelOrder, one(await order(lena)));
-  await order(organiser, { guest });
-
-  const refusal = { status: 409, code: "too_many_orders" };
-  expect(await lena.refusal(api.placeOrder, { body: choice })).toMatchObject(refusal);
-  for (const owner of [{ guest }, { userId: lena.userId }]) {
-    const body = { ...choice, ...owner };
-    expect(await organiser.refusal(api.placeOrder, { body })).toMatchObject(refusal);
-  }
-  await order(ben);
-  await lena.call(api.updateOrder, patch(first, { quantity: 2 }));
-  expect(await totals()).toEqual(["5 M Navy"]);
 });

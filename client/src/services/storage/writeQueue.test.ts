@@ -63,7 +63,7 @@ test("a refused write stays with its text, and does not hold up the next", async
 
 test("a write refused for its rate waits, and is sent later", async () => {
   await queue({ text: "one too many" });
-  serve(NOTE, new Refusal("too_many_posts", { limit: 300, minutes: 5 }));
+  serve(NOTE, new Refusal("too_often", { minutes: 5 }));
   await reconnect();
   expect(writeQueueStore.get()).toMatchObject([{ status: "waiting" }]);
 

@@ -1,5 +1,4 @@
 import type * as api from "@yearbook/common/endpoints/orders";
-import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { requireOpen } from "@yearbook/common/rules/clothing/deadline";
 import { optionById, requireOption } from "@yearbook/common/rules/clothing/options";
@@ -11,7 +10,6 @@ import {
   lockedOrder,
   orderById,
   replaceOrder,
-  type NewOrder,
   type OrderRow,
 } from "../../models/clothing/orders";
 import { activeOrdersOf } from "../../views/activeOrders";
@@ -48,7 +46,7 @@ function checkChoice(item: Item, choice: Omit<OrderChoice, "itemId">, held: numb
 export const placeOrder: Controller<typeof api.placeOrder> = async (call) => {
   const { db, classId, body, now } = call;
   const { names, columns } = checkChoice(await itemOnOffer(call, body.itemId), body, 0);
-  const order: NewOrder = {
+  const order: OrderRow = {
     id: newId(),
     classId,
     ...(await ownerOfNewOrder(call, body)),
@@ -57,8 +55,7 @@ export const placeOrder: Controller<typeof api.placeOrder> = async (call) => {
     version: 1,
     updatedAt: now,
   };
-  const limit = CLOTHING_LIMITS.ordersPerPerson;
-  if ((await insertOrder(db, order)) > limit) throw new Refusal("too_many_orders", { limit });
+  await insertOrder(db, order);
   await confirmSoon(call, order.userId);
   return { ...order, ...names };
 };

@@ -1,7 +1,4 @@
 import type * as api from "@yearbook/common/endpoints/forum";
-import { FORUM_LIMITS } from "@yearbook/common/limits/forum";
-import { Refusal } from "@yearbook/common/refusals/refusal";
-import { HOUR } from "@yearbook/common/rules/timeZones";
 import { postSchema, type Post } from "@yearbook/common/schemas/forum";
 import { newId } from "../../adapters/secrets";
 import { reviseAnswer } from "../../models/answers";
@@ -15,7 +12,6 @@ import {
   type Controller,
   type MemberContext,
 } from "../call";
-import { spentUntil, waitDetails } from "../rates";
 
 const present = (row: PostRow, authorName: string | null): Post => ({
   authorName,
@@ -25,16 +21,6 @@ const present = (row: PostRow, authorName: string | null): Post => ({
 
 const shownPost = async ({ db, classId }: MemberContext, row: PostRow) =>
   present(row, await shownName(db, classId, row.authorId));
-
-export async function countPost(context: MemberContext): Promise<void> {
-  const limit = FORUM_LIMITS.postsPerPersonPerHour;
-  const until = await spentUntil(context, {
-    key: `posts ${context.userId}`,
-    limit,
-    windowMs: HOUR,
-  });
-  if (until) throw new Refusal("too_many_posts", { limit, ...waitDetails(context.now, until) });
-}
 
 export async function addPost(context: MemberContext, threadId: string, body: string) {
   const { db, classId, userId: authorId, now: createdAt } = context;
@@ -72,7 +58,6 @@ export const getPost: Controller<typeof api.getPost> = async (call) =>
 
 export const createPost: Controller<typeof api.createPost> = async (call) => {
   const thread = found(await threadById(call.db, call.params.id));
-  await countPost(call);
   return shownPost(call, await addPost(call, thread.id, call.body.body));
 };
 

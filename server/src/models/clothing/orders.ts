@@ -1,4 +1,3 @@
-import { sql } from "kysely";
 import { lock, type Db } from "../database/database";
 import { prepared } from "../database/prepared";
 import type { MemberKey } from "../members";
@@ -9,43 +8,27 @@ export type OrderRow = Tables["orders"];
 
 // Every write to orders lives here, because each must keep the counts in step.
 
-export type NewOrder = Omit<OrderRow, "ordinal">;
+const insertRow = prepared((db, order: OrderRow) =>
+  db.insertInto("orders").values({
+    id: order.id,
+    classId: order.classId,
+    userId: order.userId,
+    guestId: order.guestId,
+    enteredBy: order.enteredBy,
+    itemId: order.itemId,
+    sizeId: order.sizeId,
+    colourId: order.colourId,
+    quantity: order.quantity,
+    status: order.status,
+    orderedPriceCents: order.orderedPriceCents,
+    version: order.version,
+    updatedAt: order.updatedAt,
+  }),
+);
 
-const insertFor = (owner: "userId" | "guestId") =>
-  prepared((db, order: NewOrder) =>
-    db
-      .insertInto("orders")
-      .values({
-        id: order.id,
-        classId: order.classId,
-        userId: order.userId,
-        guestId: order.guestId,
-        enteredBy: order.enteredBy,
-        itemId: order.itemId,
-        sizeId: order.sizeId,
-        colourId: order.colourId,
-        quantity: order.quantity,
-        status: order.status,
-        orderedPriceCents: order.orderedPriceCents,
-        version: order.version,
-        updatedAt: order.updatedAt,
-        ordinal: db
-          .selectFrom("orders")
-          .select(sql<number>`coalesce(max(ordinal), 0) + 1`.as("next"))
-          .where(owner, "=", order[owner])
-          .where("classId", "=", order.classId),
-      })
-      .returning("ordinal"),
-  );
-
-const insertForMember = insertFor("userId");
-const insertForGuest = insertFor("guestId");
-
-/** Returns the order's ordinal. */
-export async function insertOrder(db: Db, order: NewOrder): Promise<number> {
-  const [row] = await (order.userId ? insertForMember : insertForGuest)(db, order);
+export async function insertOrder(db: Db, order: OrderRow): Promise<void> {
+  await insertRow(db, order);
   await addToCounts(db, [order]);
-  return row!.ordinal;
 }
 
 export const orderById = prepared((db, { id }: { id: string }) =>

@@ -14,7 +14,6 @@ import { createForum } from "./012_forum";
 import { createBroadcasts } from "./013_broadcasts";
 import { createSamples } from "./014_samples";
 import { addVoteCounts } from "./015_voteCounts";
-import { addOrderOrdinals } from "./016_orderOrdinals";
 
 /** In order. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -33,5 +32,4 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "013_broadcasts": createBroadcasts,
   "014_samples": createSamples,
   "015_voteCounts": addVoteCounts,
-  "016_orderOrdinals": addOrderOrdinals,
 };

@@ -53,11 +53,6 @@ export interface ClothingTables {
     quantity: number;
     status: Order["status"];
     orderedPriceCents: number;
-    /**
-     * One more than its owner's highest so far, which tells how many they have without counting.
-     * On PostgreSQL, orders placed in the same instant can share one.
-     */
-    ordinal: number;
     version: number;
     updatedAt: string;
   };
