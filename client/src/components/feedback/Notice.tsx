@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
-import { Icon } from "../icons/Icon";
+import { LineIcon } from "../icons/LineIcon";
 import { Body, Label } from "../text/Typography";
 import { MOODS, type Mood } from "./moods";
 
@@ -14,9 +14,7 @@ export function Notice({ mood = "info", title, text, icon, children }: Props) {
       role={mood === "warn" ? "alert" : undefined}
       className={`flex-row gap-3 rounded-2xl p-3 ${surface}`}
     >
-      <View className="h-[1.5rem] justify-center">
-        <Icon path={icon ?? usualIcon} tone={tone} />
-      </View>
+      <LineIcon beside="body" path={icon ?? usualIcon} tone={tone} />
       <View className="flex-1 gap-1">
         {!!title && <Label>{title}</Label>}
         {!!text && <Body>{text}</Body>}

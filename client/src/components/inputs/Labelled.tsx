@@ -2,7 +2,7 @@ import { mdiAlert } from "@mdi/js";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { useKitText } from "../../translations/kit";
-import { Icon } from "../icons/Icon";
+import { LineIcon } from "../icons/LineIcon";
 import { Caption, Label } from "../text/Typography";
 
 export interface LabelProps {
@@ -25,11 +25,7 @@ export function Labelled({ label, hideLabel, optional, hint, error, counter, chi
       {children}
       {!!(error || hint || counter) && (
         <View className="flex-row gap-1.5">
-          {!!error && (
-            <View className="h-[1.25rem] justify-center">
-              <Icon path={mdiAlert} size={18} tone="warn" />
-            </View>
-          )}
+          {!!error && <LineIcon beside="caption" path={mdiAlert} tone="warn" />}
           {error ? (
             <Caption key="error" role="alert" tone="warn" className="flex-1 font-bold">
               {error}

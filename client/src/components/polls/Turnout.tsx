@@ -6,14 +6,12 @@ import { useLanguage } from "../../translations/i18n";
 import { usePollsText } from "../../translations/polls";
 import { Card } from "../cards/Card";
 import { ProgressBar } from "../feedback/ProgressBar";
-import { Icon } from "../icons/Icon";
+import { LineIcon } from "../icons/LineIcon";
 import { Caption, Label } from "../text/Typography";
 
 const Fact = ({ icon, text }: { icon: string; text: string }) => (
   <View className="flex-row gap-2">
-    <View className="h-[1.25rem] justify-center">
-      <Icon path={icon} size={18} tone="muted" />
-    </View>
+    <LineIcon beside="caption" path={icon} tone="muted" />
     <Caption className="flex-1">{text}</Caption>
   </View>
 );
