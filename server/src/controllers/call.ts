@@ -60,7 +60,6 @@ export interface Download {
   contentType?: string;
   /** For pictures that a page shows; everything else is an attachment. */
   inline?: boolean;
-  cacheControl?: string;
 }
 
 type ContextOf<E extends Endpoint> = E["access"] extends "public"

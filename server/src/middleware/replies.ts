@@ -20,6 +20,5 @@ export function sendDownload(reply: FastifyReply, download: Download, mediaType:
   const type = download.inline ? "inline" : "attachment";
   reply.header("content-disposition", contentDisposition(download.fileName, { type }));
   if (download.size !== undefined) reply.header("content-length", download.size);
-  if (download.cacheControl) reply.header("cache-control", download.cacheControl);
   return reply.type(download.contentType ?? mediaType).send(download.body);
 }
