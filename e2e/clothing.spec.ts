@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import * as api from "@yearbook/common/endpoints/clothing";
 import * as orders from "@yearbook/common/endpoints/orders";
-import { DAY, HOUR } from "@yearbook/common/rules/timeZones";
+import { DAY, HOUR } from "@yearbook/common/rules/durations";
 import { expect, expectAccessible, fill, shot, shown, tap, test } from "./support/fixtures";
 
 const TAB = "/app/clothing";

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import { closeRound, createItem, setDeadline } from "@yearbook/common/endpoints/clothing";
 import { placeOrder } from "@yearbook/common/endpoints/orders";
 import { createPrinterSheet } from "@yearbook/common/endpoints/printer";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import { NEEDS_PDFTOTEXT, hasPdfToText, pdfText } from "../server/test/exportFiles";
 import {
   expect,

@@ -1,7 +1,7 @@
 import * as clothing from "@yearbook/common/endpoints/clothing";
 import { placeOrder, updateOrder } from "@yearbook/common/endpoints/orders";
 import { listHandOuts } from "@yearbook/common/endpoints/printer";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import { openZip } from "../server/test/exportFiles";
 import { downloadAfter } from "./support/downloads";
 import { expect, expectAccessible, fill, shot, shown, tap, test } from "./support/fixtures";

@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 import { ErrorBoundary } from "./components/feedback/ErrorBoundary";
 import { AppProviders } from "./provider/AppProviders";
 import { RootNavigator } from "./routes/RootNavigator";
-import { startCrashReports } from "./services/startup/crashReports";
+import { startCrashReports } from "./services/crashes/crashReports";
 import { startServices } from "./services/startup/startServices";
 
 startCrashReports();

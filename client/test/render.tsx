@@ -6,9 +6,9 @@ import type { Role, SchoolClass, User } from "@yearbook/common/schemas/accounts"
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { ComponentType } from "react";
 import { Text } from "react-native";
-import { HeaderAction } from "../src/components/layout/HeaderAction";
+import { HeaderAction } from "../src/routes/frame/HeaderAction";
 import { AppProviders } from "../src/provider/AppProviders";
-import { navigationRef } from "../src/routes/linking";
+import { navigationRef } from "../src/services/links/navigationRef";
 import { STACK_SCREENS } from "../src/routes/stackScreens";
 import { connectionStore } from "../src/services/api/connection";
 import { queryClient } from "../src/services/storage/queryClient";

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { createItem, setDeadline } from "@yearbook/common/endpoints/clothing";
 import { listOrders, orderTotals, placeOrder } from "@yearbook/common/endpoints/orders";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import type { Caller } from "../src/standIn/caller";
 import type { People } from "../src/standIn/people";
 import { HOODIE } from "./shop";

@@ -1,6 +1,6 @@
 import { createItem, setDeadline } from "@yearbook/common/endpoints/clothing";
 import { orderTotals, placeOrder } from "@yearbook/common/endpoints/orders";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import type { Caller } from "../src/standIn/caller";
 import type { World } from "./world";
 

@@ -1,4 +1,4 @@
-import { later } from "@yearbook/common/rules/timeZones";
+import { later } from "@yearbook/common/rules/durations";
 import { sql } from "kysely";
 import { afterAll } from "vitest";
 import { createLogger } from "../src/adapters/log";

@@ -1,8 +1,8 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import type { PropsWithChildren } from "react";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
-import { ToastHost } from "../components/feedback/toast";
-import { ConfirmHost } from "../components/overlays/confirm";
+import { ToastHost } from "../components/feedback/ToastHost";
+import { ConfirmHost } from "../components/overlays/ConfirmHost";
 import { queryClient } from "../services/storage/queryClient";
 import { DeviceFrame } from "./DeviceFrame";
 import { ThemeProvider } from "./ThemeProvider";

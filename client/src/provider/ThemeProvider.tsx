@@ -3,7 +3,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, type PropsWithChildren } from "react";
 import { Appearance, Platform, useColorScheme } from "react-native";
 import { PaperProvider } from "react-native-paper";
-import { useAppearance } from "../hooks/app/usePreferences";
+import { useAppearance } from "../hooks/device/usePreferences";
 import { THEMES } from "../theme/theme";
 import { ThemeScope } from "../theme/ThemeScope";
 

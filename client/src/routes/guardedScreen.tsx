@@ -3,7 +3,7 @@ import { refusalText } from "@yearbook/common/refusals/refusal";
 import type { ComponentType } from "react";
 import { EmptyState } from "../components/feedback/EmptyState";
 import { ErrorBoundary } from "../components/feedback/ErrorBoundary";
-import { lazyComponent } from "../components/layout/lazyComponent";
+import { lazyComponent } from "../components/chunks/lazyComponent";
 import { useSession } from "../hooks/account/useSession";
 import { useLanguage } from "../translations/i18n";
 import { useKitText } from "../translations/kit";

@@ -1,23 +1,21 @@
 import {
-  createNavigationContainerRef,
   getActionFromState,
   getStateFromPath,
   type LinkingOptions,
 } from "@react-navigation/native";
 import { useEffect } from "react";
-import { useStore } from "../hooks/app/useStore";
+import { useStore } from "../hooks/device/useStore";
 import {
   changeArrival,
   openedInvitationStore,
   wantedPathStore,
 } from "../services/links/incomingLinks";
+import { navigationRef } from "../services/links/navigationRef";
 import { chosenClassStore, userStore } from "../services/account/session";
 import { ENTRANCE_PATHS, TAB_PATHS } from "./homePaths";
 import type { StackScreen } from "./stackScreen";
 import { STACK_SCREENS } from "./stackScreens";
 import type { RootParams } from "./types";
-
-export const navigationRef = createNavigationContainerRef<RootParams>();
 
 const stackPaths = Object.entries<StackScreen>(STACK_SCREENS).map(([name, { path }]) => [
   name,

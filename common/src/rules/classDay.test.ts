@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { nextDayStart, onSameDay } from "./classDay";
-import { HOUR, later } from "./timeZones";
+import { HOUR, later } from "./durations";
 
 test.each([
   ["Europe/Berlin", "2027-03-28T10:00:00.000Z", "2027-03-28T22:00:00.000Z"],

@@ -1,4 +1,4 @@
-import { MINUTE } from "./timeZones";
+import { MINUTE } from "./durations";
 import { wallClockAt } from "./wallClock";
 
 export function onSameDay(one: string, other: string, timeZone: string): boolean {

@@ -1,9 +1,5 @@
 import type { Language } from "../schemas/basics";
 
-export const MINUTE = 60_000;
-export const HOUR = 60 * MINUTE;
-export const DAY = 24 * HOUR;
-
 export function isTimeZone(name: string): boolean {
   try {
     new Intl.DateTimeFormat("en", { timeZone: name });
@@ -54,6 +50,3 @@ export function formatInstant(
   formatters.set(key, formatter);
   return formatter.format(new Date(instant));
 }
-
-export const later = (instant: string, milliseconds: number): string =>
-  new Date(Date.parse(instant) + milliseconds).toISOString();

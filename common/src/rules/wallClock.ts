@@ -1,4 +1,5 @@
-import { DAY, formatInstant } from "./timeZones";
+import { DAY } from "./durations";
+import { formatInstant } from "./timeZones";
 
 /** What a clock on the wall shows. The month counts from 1. */
 export interface WallClock {

@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { createTransport } from "nodemailer";
-import { newId } from "./secrets";
+import { newId } from "./ids";
 
 export interface Mail {
   to: string;

@@ -1,9 +1,6 @@
 import { createHmac, hash, randomBytes, randomInt } from "node:crypto";
 import { CompactEncrypt, compactDecrypt } from "jose";
 
-/** Ids rise with time, so they keep insertion order and new rows land at the end of an index. */
-export { v7 as newId } from "uuid";
-
 export const randomToken = (bytes: number): string => randomBytes(bytes).toString("base64url");
 
 export const randomSignInCode = (): string => String(randomInt(1_000_000)).padStart(6, "0");

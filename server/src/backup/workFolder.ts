@@ -1,6 +1,6 @@
 import { mkdir, mkdtemp, readdir, rm, stat, utimes } from "node:fs/promises";
 import { join } from "node:path";
-import { MINUTE } from "@yearbook/common/rules/timeZones";
+import { MINUTE } from "@yearbook/common/rules/durations";
 import { dataPath } from "../config/dataFolder";
 import { errorCode } from "../config/startError";
 

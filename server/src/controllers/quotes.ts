@@ -2,7 +2,7 @@ import type * as api from "@yearbook/common/endpoints/quotes";
 import { QUOTE_LIMITS } from "@yearbook/common/limits/quotes";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sortLiked } from "@yearbook/common/rules/likes";
-import { newId } from "../adapters/secrets";
+import { newId } from "../adapters/ids";
 import { reviseAnswer } from "../models/answers";
 import { countRecords } from "../models/classes";
 import { deleteQuoteRow, insertQuote, quoteById, quoteLikes, quotesOf } from "../models/quotes";

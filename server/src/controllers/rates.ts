@@ -1,5 +1,5 @@
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { MINUTE, later } from "@yearbook/common/rules/timeZones";
+import { MINUTE, later } from "@yearbook/common/rules/durations";
 import { keyedDigest } from "../adapters/secrets";
 import { countDown, countUp } from "../models/rateCounts";
 import type { Context } from "./call";

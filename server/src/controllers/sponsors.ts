@@ -3,7 +3,7 @@ import { SPONSOR_LIMITS } from "@yearbook/common/limits/sponsors";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sponsorTotals } from "@yearbook/common/rules/sponsors";
 import { SPONSOR_DEFAULTS } from "@yearbook/common/schemas/sponsors";
-import { newId } from "../adapters/secrets";
+import { newId } from "../adapters/ids";
 import { eraseAnswersHolding } from "../models/answers";
 import { countRecords } from "../models/classes";
 import {

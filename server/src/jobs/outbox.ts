@@ -1,4 +1,4 @@
-import { MINUTE, later } from "@yearbook/common/rules/timeZones";
+import { MINUTE, later } from "@yearbook/common/rules/durations";
 import { unseal } from "../adapters/secrets";
 import { isBackupRunning } from "../backup/workFolder";
 import type { Dependencies } from "../dependencies";

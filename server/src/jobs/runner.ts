@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import { HOUR } from "@yearbook/common/rules/timeZones";
+import { HOUR } from "@yearbook/common/rules/durations";
 import type { Services } from "../controllers/call";
 import { OUTBOX_KINDS, deliverDue } from "./outbox";
 import { fireDue } from "./timers";

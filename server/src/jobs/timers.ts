@@ -1,4 +1,4 @@
-import { MINUTE, later } from "@yearbook/common/rules/timeZones";
+import { MINUTE, later } from "@yearbook/common/rules/durations";
 import type { Services } from "../controllers/call";
 import { lockClass } from "../models/classes";
 import { clearTimer, dueTimers, setTimer, type Timer } from "../models/timers";

@@ -1,6 +1,6 @@
 import type { Motto } from "@yearbook/common/schemas/mottos";
 import { sql } from "kysely";
-import { newId } from "../adapters/secrets";
+import { newId } from "../adapters/ids";
 import { inSlices, type Db } from "./database/database";
 import { prepared } from "./database/prepared";
 import type { Tables } from "./tables";

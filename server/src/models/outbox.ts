@@ -1,5 +1,5 @@
-import { DAY, later } from "@yearbook/common/rules/timeZones";
-import { newId } from "../adapters/secrets";
+import { DAY, later } from "@yearbook/common/rules/durations";
+import { newId } from "../adapters/ids";
 import type { Db } from "./database/database";
 import { insertMany } from "./database/insertMany";
 import type { Tables } from "./tables";

@@ -1,7 +1,7 @@
 import { deleteMe, signOut } from "@yearbook/common/endpoints/accounts";
 import * as api from "@yearbook/common/endpoints/broadcasts";
 import { removeMember } from "@yearbook/common/endpoints/classes";
-import { MINUTE } from "@yearbook/common/rules/timeZones";
+import { MINUTE } from "@yearbook/common/rules/durations";
 import { afterAll, beforeEach, expect, test } from "vitest";
 import { gatewayPusher } from "../../src/adapters/push/gateways";
 import { createLogger } from "../../src/adapters/log";

@@ -1,7 +1,7 @@
 import { setTimeout } from "node:timers/promises";
 import { createExport } from "@yearbook/common/endpoints/exports";
 import { placeOrder } from "@yearbook/common/endpoints/orders";
-import { later } from "@yearbook/common/rules/timeZones";
+import { later } from "@yearbook/common/rules/durations";
 import { expect, test } from "vitest";
 import { openZip } from "../exportFiles";
 import { hasPublicData, publicNames } from "../publicData";

@@ -13,7 +13,7 @@ import * as printer from "@yearbook/common/endpoints/printer";
 import * as profiles from "@yearbook/common/endpoints/profiles";
 import * as quotes from "@yearbook/common/endpoints/quotes";
 import * as samples from "@yearbook/common/endpoints/samples";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import { sql } from "kysely";
 import { expect, test, vi } from "vitest";
 import { isPostgres } from "../../src/models/database/database";

@@ -3,7 +3,7 @@ import { removeMember, updateMember } from "@yearbook/common/endpoints/classes";
 import { closeRound, reopenRound } from "@yearbook/common/endpoints/clothing";
 import { createExport, createExportLink } from "@yearbook/common/endpoints/exports";
 import { createAlbum, uploadPhoto } from "@yearbook/common/endpoints/media";
-import { MINUTE } from "@yearbook/common/rules/timeZones";
+import { MINUTE } from "@yearbook/common/rules/durations";
 import { EXPORT_KINDS } from "@yearbook/common/schemas/exports";
 import { expect, test } from "vitest";
 import { fillDemoClass } from "../../src/standIn/demoClass";

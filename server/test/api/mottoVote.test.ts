@@ -2,7 +2,7 @@ import * as api from "@yearbook/common/endpoints/classMotto";
 import { addIdea, deleteIdea, mergeIdea, updateIdea } from "@yearbook/common/endpoints/ideas";
 import { getPollResults, listPolls } from "@yearbook/common/endpoints/polls";
 import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
-import { HOUR } from "@yearbook/common/rules/timeZones";
+import { HOUR } from "@yearbook/common/rules/durations";
 import { expect, test } from "vitest";
 import { startWorld } from "../world";
 

@@ -2,7 +2,7 @@ import { deleteMe } from "@yearbook/common/endpoints/accounts";
 import { removeMember } from "@yearbook/common/endpoints/classes";
 import { closeRound, createItem } from "@yearbook/common/endpoints/clothing";
 import * as api from "@yearbook/common/endpoints/orders";
-import { MINUTE } from "@yearbook/common/rules/timeZones";
+import { MINUTE } from "@yearbook/common/rules/durations";
 import { expect, test } from "vitest";
 import { HOODIE, one, openShop } from "../shop";
 import { startWorld } from "../world";

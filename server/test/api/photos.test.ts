@@ -3,7 +3,7 @@ import { request } from "node:http";
 import { crc32 } from "node:zlib";
 import * as api from "@yearbook/common/endpoints/media";
 import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
-import { HOUR } from "@yearbook/common/rules/timeZones";
+import { HOUR } from "@yearbook/common/rules/durations";
 import sharp from "sharp";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { colourAt, plainPicture, somePhoto } from "../pictures";

@@ -1,7 +1,7 @@
 import { deleteMe } from "@yearbook/common/endpoints/accounts";
 import { removeMember } from "@yearbook/common/endpoints/classes";
 import * as api from "@yearbook/common/endpoints/polls";
-import { HOUR } from "@yearbook/common/rules/timeZones";
+import { HOUR } from "@yearbook/common/rules/durations";
 import { expect, test } from "vitest";
 import { exportRankings } from "../../src/exports/kinds/rankings";
 import { openPoll } from "../polls";

@@ -1,7 +1,7 @@
 import * as clothing from "@yearbook/common/endpoints/clothing";
 import * as orders from "@yearbook/common/endpoints/orders";
 import { getOverview, listHandOuts } from "@yearbook/common/endpoints/printer";
-import { HOUR } from "@yearbook/common/rules/timeZones";
+import { HOUR } from "@yearbook/common/rules/durations";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { exportOf, hasPdfToText, NEEDS_PDFTOTEXT } from "../exportFiles";

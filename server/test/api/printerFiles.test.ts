@@ -4,7 +4,7 @@ import { createExport } from "@yearbook/common/endpoints/exports";
 import { removeMember } from "@yearbook/common/endpoints/classes";
 import { cancelOrder, updateAnswer } from "@yearbook/common/endpoints/orders";
 import * as api from "@yearbook/common/endpoints/printer";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import { describe, expect, test } from "vitest";
 import { exportOf, hasPdfToText, NEEDS_PDFTOTEXT, pdfText } from "../exportFiles";
 import { one, openShop } from "../shop";

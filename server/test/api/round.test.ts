@@ -1,7 +1,7 @@
 import * as api from "@yearbook/common/endpoints/clothing";
 import * as orders from "@yearbook/common/endpoints/orders";
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
-import { DAY, HOUR, MINUTE, later } from "@yearbook/common/rules/timeZones";
+import { DAY, HOUR, MINUTE, later } from "@yearbook/common/rules/durations";
 import { expect, test } from "vitest";
 import { HOODIE, one, openShop } from "../shop";
 import { startWorld } from "../world";

@@ -2,7 +2,7 @@ import { createHmac } from "node:crypto";
 import { chooseMotto, openMottoVote, updateMottoVote } from "@yearbook/common/endpoints/classMotto";
 import { addIdea } from "@yearbook/common/endpoints/ideas";
 import { castBallot } from "@yearbook/common/endpoints/polls";
-import { HOUR } from "@yearbook/common/rules/timeZones";
+import { HOUR } from "@yearbook/common/rules/durations";
 import { sql } from "kysely";
 import { expect, test } from "vitest";
 import { createLogger } from "../../src/adapters/log";

@@ -1,6 +1,6 @@
 import * as api from "@yearbook/common/endpoints/accounts";
 import { ACCOUNT_LIMITS } from "@yearbook/common/limits/accounts";
-import { DAY, MINUTE } from "@yearbook/common/rules/timeZones";
+import { DAY, MINUTE } from "@yearbook/common/rules/durations";
 import { expect, test } from "vitest";
 import { startWorld } from "../world";
 

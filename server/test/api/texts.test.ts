@@ -1,7 +1,7 @@
 import { deleteMe } from "@yearbook/common/endpoints/accounts";
 import * as api from "@yearbook/common/endpoints/media";
 import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import { zipSync } from "fflate";
 import { expect, test } from "vitest";
 import { somePhoto } from "../pictures";

@@ -10,7 +10,7 @@ import {
 import { createQuote, likeQuote } from "@yearbook/common/endpoints/quotes";
 import { createSponsor } from "@yearbook/common/endpoints/sponsors";
 import { getYearbookProgress } from "@yearbook/common/endpoints/yearbook";
-import { HOUR } from "@yearbook/common/rules/timeZones";
+import { HOUR } from "@yearbook/common/rules/durations";
 import { unzipSync } from "fflate";
 import { expect, test } from "vitest";
 import { somePhoto } from "../pictures";

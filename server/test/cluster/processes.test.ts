@@ -4,7 +4,7 @@ import { closeRound, setDeadline } from "@yearbook/common/endpoints/clothing";
 import { getDocumentFile, uploadDocument } from "@yearbook/common/endpoints/media";
 import { ACCOUNT_LIMITS } from "@yearbook/common/limits/accounts";
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
-import { HOUR } from "@yearbook/common/rules/timeZones";
+import { HOUR } from "@yearbook/common/rules/durations";
 import { expect, onTestFinished, test } from "vitest";
 import { createLogger } from "../../src/adapters/log";
 import { openPostgres } from "../../src/models/database/postgres";

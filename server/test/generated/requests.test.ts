@@ -2,7 +2,7 @@
 import { closeRound } from "@yearbook/common/endpoints/clothing";
 import { createExport } from "@yearbook/common/endpoints/exports";
 import { getOpenApi } from "@yearbook/common/endpoints/service";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import { EXPORT_KINDS } from "@yearbook/common/schemas/exports";
 import { expect, test, vi } from "vitest";
 import { ROUTES } from "../../src/routes";

@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { Readable } from "node:stream";
 import { closeRound } from "@yearbook/common/endpoints/clothing";
 import { createExport } from "@yearbook/common/endpoints/exports";
-import { DAY, later } from "@yearbook/common/rules/timeZones";
+import { DAY, later } from "@yearbook/common/rules/durations";
 import { EXPORT_KINDS } from "@yearbook/common/schemas/exports";
 import Sqlite from "better-sqlite3";
 import { unzipSync } from "fflate";

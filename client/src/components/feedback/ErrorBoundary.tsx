@@ -1,6 +1,6 @@
 import { mdiAlertOutline } from "@mdi/js";
 import { Component, type PropsWithChildren } from "react";
-import { reportCrash } from "../../hooks/app/crashReports";
+import { reportCrash } from "../../hooks/device/crashReports";
 import { useKitText } from "../../translations/kit";
 import { EmptyState } from "./EmptyState";
 

@@ -4,7 +4,7 @@ import { DatePickerModal } from "react-native-paper-dates";
 import { z } from "zod";
 import { TIMEOUT, navigationRef, renderScreen, serve } from "../../../test/render";
 import { useApiMutation } from "../../hooks/api/useApiMutation";
-import { useForm } from "../../hooks/app/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { DateTimeField } from "./DateFields";
 import { EuroField } from "./NumberFields";
 import { SubmitButton } from "./SubmitButton";

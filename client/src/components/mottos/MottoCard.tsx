@@ -9,7 +9,7 @@ import { useLanguage } from "../../translations/i18n";
 import { useMottosText } from "../../translations/mottos";
 import { Touchable } from "../buttons/Touchable";
 import { Card } from "../cards/Card";
-import { useColumns } from "../layout/useColumns";
+import { useColumns } from "../../hooks/screen/useColumns";
 import { Body, Caption, Title } from "../text/Typography";
 import { ThemeTile } from "./ThemeTile";
 

@@ -1,6 +1,6 @@
 import { NavigationContext } from "@react-navigation/native";
 import { useContext, useEffect, useEffectEvent, useState } from "react";
-import { confirmDiscard } from "../../hooks/app/useLeaveGuard";
+import { confirmDiscard } from "../../hooks/forms/useLeaveGuard";
 import { useKitText } from "../../translations/kit";
 import { Dialog, type DialogProps } from "./Dialog";
 import { UnsavedInSheet } from "./unsavedInSheet";

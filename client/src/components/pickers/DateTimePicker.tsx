@@ -9,7 +9,7 @@ import { IconButton } from "../buttons/IconButton";
 import { Icon } from "../icons/Icon";
 import { Labelled } from "../inputs/Labelled";
 import { TextBox } from "../inputs/TextBox";
-import { useTextScale } from "../layout/useTextScale";
+import { useTextScale } from "../../hooks/screen/useTextScale";
 import type { DatePickerProps } from "./DatePicker";
 import { DayBox } from "./DayBox";
 import { EVENING, dayOf, readClock, timeOf, today, writeClock } from "./typedClock";

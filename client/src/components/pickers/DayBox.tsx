@@ -3,7 +3,7 @@ import { formatInstant } from "@yearbook/common/rules/timeZones";
 import { useState } from "react";
 import { useLanguage } from "../../translations/i18n";
 import { useKitText } from "../../translations/kit";
-import { lazyComponent } from "../layout/lazyComponent";
+import { lazyComponent } from "../chunks/lazyComponent";
 import { PickerButton } from "./PickerButton";
 
 const CalendarModal = lazyComponent(() => import("./CalendarModal"));

@@ -1,9 +1,9 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { usePollsText } from "../../translations/polls";
-import { Decoration } from "../layout/Decoration";
-import { lazyComponent } from "../layout/lazyComponent";
-import { useTextScale } from "../layout/useTextScale";
+import { Decoration } from "../accessibility/Decoration";
+import { lazyComponent } from "../chunks/lazyComponent";
+import { useTextScale } from "../../hooks/screen/useTextScale";
 import { Body, Caption, Label } from "../text/Typography";
 
 const Bars = lazyComponent(() => import("./Bars"));

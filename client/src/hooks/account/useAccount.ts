@@ -1,7 +1,7 @@
 import { useQueries } from "@tanstack/react-query";
 import { deleteMe, updateMe } from "@yearbook/common/endpoints/accounts";
 import { listMembers } from "@yearbook/common/endpoints/classes";
-import { confirm } from "../../components/overlays/confirm";
+import { confirm } from "../prompts/confirm";
 import { call } from "../../services/api/http";
 import { queryKeyOf } from "../../services/storage/replyCache";
 import { endSession, userStore } from "../../services/account/session";

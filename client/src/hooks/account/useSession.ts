@@ -2,7 +2,7 @@ import type { Access } from "@yearbook/common/endpoints/endpoint";
 import type { User } from "@yearbook/common/schemas/accounts";
 import { useMemo } from "react";
 import { chosenClassStore, pickClass, tokenStore, userStore } from "../../services/account/session";
-import { useStore } from "../app/useStore";
+import { useStore } from "../device/useStore";
 
 /** Who is signed in and in which class, if at all. Most screens want the two hooks below. */
 export function useSession() {

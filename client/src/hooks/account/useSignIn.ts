@@ -1,11 +1,11 @@
 import { requestCode, verifyCode } from "@yearbook/common/endpoints/accounts";
 import { getInvitation } from "@yearbook/common/endpoints/classes";
 import { isRefusalCode, refusalText } from "@yearbook/common/refusals/refusal";
-import { MINUTE } from "@yearbook/common/rules/timeZones";
+import { MINUTE } from "@yearbook/common/rules/durations";
 import { useState } from "react";
-import { showToast } from "../../components/feedback/toast";
+import { showToast } from "../prompts/toast";
 import { isRefusal } from "../../services/api/apiError";
-import { warmUpChunks } from "../../services/startup/chunks";
+import { warmUpChunks } from "../../services/chunks/chunks";
 import { call } from "../../services/api/http";
 import {
   arrivalStore,
@@ -17,8 +17,8 @@ import { serverNow } from "../../services/api/serverClock";
 import { beginSession, chosenClassStore, wasSignedOutStore } from "../../services/account/session";
 import { currentLanguage } from "../../translations/i18n";
 import { useApiQuery } from "../api/useApiQuery";
-import { useServiceInfo } from "../app/useServiceInfo";
-import { useStore } from "../app/useStore";
+import { useServiceInfo } from "../api/useServiceInfo";
+import { useStore } from "../device/useStore";
 
 export { inviteCodeIn } from "../../services/links/incomingLinks";
 

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 import type { Endpoint, OutputOf } from "@yearbook/common/endpoints/endpoint";
 import { useCallback, useRef } from "react";
-import { showToast } from "../../components/feedback/toast";
+import { showToast } from "../prompts/toast";
 import { isRefusal } from "../../services/api/apiError";
 import type { CallArgs } from "../../services/api/callArgs";
 import { call, type CallOptions } from "../../services/api/http";

@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import type { Endpoint } from "@yearbook/common/endpoints/endpoint";
-import { showToast } from "../../components/feedback/toast";
+import { showToast } from "../prompts/toast";
 import type { CallArgs } from "../../services/api/callArgs";
 import { callForFile } from "../../services/api/http";
 import { refreshPaths } from "../../services/storage/queryClient";

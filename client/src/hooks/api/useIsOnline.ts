@@ -1,4 +1,4 @@
 import { connectionStore } from "../../services/api/connection";
-import { useStore } from "../app/useStore";
+import { useStore } from "../device/useStore";
 
 export const useIsOnline = () => useStore(connectionStore) === "online";

@@ -1,6 +1,6 @@
 import { useEffect, useReducer } from "react";
 import { clockOffsetStore, serverNow } from "../../services/api/serverClock";
-import { useStore } from "../app/useStore";
+import { useStore } from "../device/useStore";
 
 export { serverNow };
 

@@ -10,7 +10,7 @@ import {
   type QueuedWrite,
 } from "../../services/storage/writeQueue";
 import { useCurrentClass, useMe } from "../account/useSession";
-import { useStore } from "../app/useStore";
+import { useStore } from "../device/useStore";
 
 export interface PendingWrite<E extends Endpoint> extends Pick<
   QueuedWrite,

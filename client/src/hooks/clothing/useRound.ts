@@ -1,13 +1,13 @@
 import * as api from "@yearbook/common/endpoints/clothing";
 import { getRoster, sendReminder } from "@yearbook/common/endpoints/orders";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import type { Round } from "@yearbook/common/schemas/clothing";
 import { useEffect, useReducer } from "react";
 import type { ReplyCache } from "../../services/storage/replyCache";
 import { clockOffsetStore, serverNow } from "../../services/api/serverClock";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
-import { useStore } from "../app/useStore";
+import { useStore } from "../device/useStore";
 
 /** How soon an open screen learns that an organiser has moved the deadline. */
 const POLL_MS = 20_000;

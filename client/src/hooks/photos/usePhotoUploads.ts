@@ -2,8 +2,8 @@ import { deletePhoto, getAlbum, listAlbums } from "@yearbook/common/endpoints/me
 import { getMyProfile, getProfile, listProfiles } from "@yearbook/common/endpoints/profiles";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { useEffect, useState } from "react";
-import { confirm } from "../../components/overlays/confirm";
-import { showToast } from "../../components/feedback/toast";
+import { confirm } from "../prompts/confirm";
+import { showToast } from "../prompts/toast";
 import { isRefusal } from "../../services/api/apiError";
 import {
   forgetPhotoUploads,
@@ -17,7 +17,7 @@ import { pickPhotos } from "../../services/photos/pickPhotos";
 import { useAlbumsText } from "../../translations/albums";
 import { useApiMutation } from "../api/useApiMutation";
 import { useCurrentClass } from "../account/useSession";
-import { useStore } from "../app/useStore";
+import { useStore } from "../device/useStore";
 
 export { isUnderWay, type PhotoUpload };
 

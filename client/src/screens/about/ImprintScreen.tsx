@@ -1,4 +1,4 @@
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { Body } from "../../components/text/Typography";
 import { useAboutText } from "../../translations/about";
 import { OperatorText } from "./OperatorText";

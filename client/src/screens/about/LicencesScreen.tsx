@@ -1,6 +1,6 @@
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { Body } from "../../components/text/Typography";
 import { useAboutText } from "../../translations/about";
 import libraries from "./licences.json";

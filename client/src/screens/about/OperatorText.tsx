@@ -2,7 +2,7 @@ import { Card } from "../../components/cards/Card";
 import { Notice } from "../../components/feedback/Notice";
 import { QueryView } from "../../components/feedback/QueryView";
 import { Body } from "../../components/text/Typography";
-import { useServiceInfo } from "../../hooks/app/useServiceInfo";
+import { useServiceInfo } from "../../hooks/api/useServiceInfo";
 import { useAboutText } from "../../translations/about";
 
 /** A legal text from the server's settings, or the plain word that there is none. */

@@ -9,7 +9,7 @@ import {
   mdiVote,
 } from "@mdi/js";
 import { Section } from "../../components/cards/Section";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { useAboutText } from "../../translations/about";
 import { OperatorText } from "./OperatorText";
 import { Topics } from "./Topics";

@@ -3,8 +3,8 @@ import type { z } from "zod";
 import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
-import { Screen } from "../../components/layout/Screen";
-import { useForm } from "../../hooks/app/useForm";
+import { Screen } from "../../components/screen/Screen";
+import { useForm } from "../../hooks/forms/useForm";
 import { serverNow } from "../../hooks/api/useServerNow";
 import { useAccountText } from "../../translations/account";
 

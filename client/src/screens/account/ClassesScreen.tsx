@@ -1,7 +1,7 @@
 import { RowGroup } from "../../components/cards/RowGroup";
-import { showToast } from "../../components/feedback/toast";
+import { showToast } from "../../hooks/prompts/toast";
 import { Toggle } from "../../components/inputs/Toggle";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { switchClass } from "../../hooks/account/useClasses";
 import { useMe, useSession } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";

@@ -2,12 +2,12 @@ import { signInRequestSchema } from "@yearbook/common/schemas/accounts";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Notice } from "../../components/feedback/Notice";
-import { showToast } from "../../components/feedback/toast";
+import { showToast } from "../../hooks/prompts/toast";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Caption } from "../../components/text/Typography";
 import { isRefusal, useErrorText } from "../../hooks/api/useErrorText";
-import { useForm } from "../../hooks/app/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import {
   forgetInvitation,
   sendCode,

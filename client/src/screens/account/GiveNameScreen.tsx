@@ -1,5 +1,5 @@
 import { Button } from "../../components/buttons/Button";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { useSignOut, useUpdateMe } from "../../hooks/account/useAccount";
 import { useMe } from "../../hooks/account/useSession";
 import { useAccountText } from "../../translations/account";

@@ -1,5 +1,5 @@
 import { View } from "react-native";
-import { Logo } from "../../components/icons/Logo";
+import { Logo } from "./Logo";
 import { Body, Display } from "../../components/text/Typography";
 
 /** The logo and a very large heading, above each step of getting in. */

@@ -1,10 +1,10 @@
 import { z } from "zod";
-import { showToast } from "../../components/feedback/toast";
+import { showToast } from "../../hooks/prompts/toast";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { useJoinClass } from "../../hooks/account/useClasses";
-import { useForm } from "../../hooks/app/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { inviteCodeIn } from "../../hooks/account/useSignIn";
 import type { ScreenProps } from "../../routes/types";
 import { useAccountText } from "../../translations/account";

@@ -8,7 +8,7 @@ import { Row } from "../../components/cards/Row";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Avatar } from "../../components/icons/Avatar";
 import { SearchBox } from "../../components/inputs/SearchBox";
-import { ListScreen } from "../../components/layout/ListScreen";
+import { ListScreen } from "../../components/screen/ListScreen";
 import { searchPeople } from "../../components/pickers/searchPeople";
 import { Caption } from "../../components/text/Typography";
 import { useMemberList } from "../../hooks/account/useClasses";

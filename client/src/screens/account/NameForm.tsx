@@ -2,7 +2,7 @@ import type { PersonName } from "@yearbook/common/rules/names";
 import { nameSchema } from "@yearbook/common/schemas/accounts";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
-import { useForm } from "../../hooks/app/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { useAccountText } from "../../translations/account";
 
 interface Props {

@@ -4,10 +4,10 @@ import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { Section } from "../../components/cards/Section";
-import { showToast } from "../../components/feedback/toast";
+import { showToast } from "../../hooks/prompts/toast";
 import { Avatar } from "../../components/icons/Avatar";
 import { ChoiceChips } from "../../components/inputs/ChoiceChips";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { Sheet } from "../../components/overlays/Sheet";
 import { useSignOut, useUpdateMe } from "../../hooks/account/useAccount";
 import {
@@ -15,7 +15,7 @@ import {
   chooseLanguage,
   useAppearance,
   useLanguageChoice,
-} from "../../hooks/app/usePreferences";
+} from "../../hooks/device/usePreferences";
 import { useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useAccountText } from "../../translations/account";

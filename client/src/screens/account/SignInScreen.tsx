@@ -1,4 +1,4 @@
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { usePendingSignIn } from "../../hooks/account/useSignIn";
 import { CodeStep } from "./CodeStep";
 import { EmailStep } from "./EmailStep";

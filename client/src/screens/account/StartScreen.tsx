@@ -1,4 +1,4 @@
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { useMe } from "../../hooks/account/useSession";
 import { useAccountText } from "../../translations/account";
 import { Greeting } from "./Greeting";

@@ -1,7 +1,7 @@
 import { mdiTrashCanOutline, mdiPencilOutline } from "@mdi/js";
 import { useState } from "react";
 import { IconButton } from "../../components/buttons/IconButton";
-import { confirm } from "../../components/overlays/confirm";
+import { confirm } from "../../hooks/prompts/confirm";
 import { useDeleteAlbum, useRenameAlbum } from "../../hooks/photos/useAlbums";
 import { useAlbumsText } from "../../translations/albums";
 import { AlbumNameSheet } from "./AlbumNameSheet";

@@ -2,7 +2,7 @@ import { albumInputSchema } from "@yearbook/common/schemas/media";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
-import { useForm } from "../../hooks/app/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { useAlbumsText } from "../../translations/albums";
 import { useKitText } from "../../translations/kit";
 

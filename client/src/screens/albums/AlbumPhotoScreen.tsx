@@ -10,7 +10,7 @@ import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
 import { Icon } from "../../components/icons/Icon";
-import { ScreenFrame } from "../../components/layout/ScreenFrame";
+import { ScreenFrame } from "../../components/screen/ScreenFrame";
 import { Photo } from "../../components/photos/Photo";
 import { Caption, Label } from "../../components/text/Typography";
 import { useAlbum } from "../../hooks/photos/useAlbums";

@@ -8,7 +8,7 @@ import { Button } from "../../components/buttons/Button";
 import { Touchable } from "../../components/buttons/Touchable";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { isShowable } from "../../components/feedback/QueryView";
-import { ListScreen } from "../../components/layout/ListScreen";
+import { ListScreen } from "../../components/screen/ListScreen";
 import { Photo, PhotoFrame } from "../../components/photos/Photo";
 import { UploadNotices } from "../../components/photos/UploadNotices";
 import { UploadProgress, UploadTile } from "../../components/photos/UploadTile";

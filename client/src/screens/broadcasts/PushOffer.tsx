@@ -2,7 +2,7 @@ import { mdiBellOffOutline, mdiBellRingOutline } from "@mdi/js";
 import { Linking, View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Notice } from "../../components/feedback/Notice";
-import { usePush } from "../../hooks/app/usePush";
+import { usePush } from "../../hooks/device/usePush";
 import { useBroadcastsText } from "../../translations/broadcasts";
 
 /** Says why before the system asks. With `once` it stays away after a no. */

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { LoadFailure, type Loadable } from "../../components/feedback/QueryView";
 import { Spinner } from "../../components/feedback/Spinner";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { useKitText } from "../../translations/kit";
 
 interface Props {

@@ -1,6 +1,6 @@
 import { mdiChevronRight } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
-import { DAY, MINUTE } from "@yearbook/common/rules/timeZones";
+import { DAY, MINUTE } from "@yearbook/common/rules/durations";
 import { View } from "react-native";
 import { Card } from "../../components/cards/Card";
 import { Icon } from "../../components/icons/Icon";

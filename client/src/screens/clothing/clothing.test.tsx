@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getRound, listItems } from "@yearbook/common/endpoints/clothing";
 import { getAnswer, listOrders, placeOrder } from "@yearbook/common/endpoints/orders";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import { ME, TIMEOUT, goOffline, renderScreen, serve } from "../../../test/render";
 import ClothingScreen from "./ClothingScreen";
 import { OrderNudge } from "./OrderNudge";

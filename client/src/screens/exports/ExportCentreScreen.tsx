@@ -4,7 +4,7 @@ import { useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { Toggle } from "../../components/inputs/Toggle";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { Body, Caption } from "../../components/text/Typography";
 import { useOrdering } from "../../hooks/clothing/useRound";
 import { useExportDownload } from "../../hooks/yearbook/useExportDownload";

@@ -1,7 +1,7 @@
 import { mdiTrashCanOutline } from "@mdi/js";
 import type { Thread } from "@yearbook/common/schemas/forum";
 import { IconButton } from "../../components/buttons/IconButton";
-import { confirm } from "../../components/overlays/confirm";
+import { confirm } from "../../hooks/prompts/confirm";
 import { useDeleteThread } from "../../hooks/messages/useForum";
 import { useForumText } from "../../translations/forum";
 

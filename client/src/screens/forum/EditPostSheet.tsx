@@ -3,9 +3,9 @@ import { postInputSchema, type Post } from "@yearbook/common/schemas/forum";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
-import { useForm } from "../../hooks/app/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { useEditPost } from "../../hooks/messages/useForum";
-import { confirmDiscard } from "../../hooks/app/useLeaveGuard";
+import { confirmDiscard } from "../../hooks/forms/useLeaveGuard";
 import { useForumText } from "../../translations/forum";
 import { useKitText } from "../../translations/kit";
 

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { ListScreen } from "../../components/layout/ListScreen";
+import { ListScreen } from "../../components/screen/ListScreen";
 import { usePostQueue, useThreadQueue, useThreads } from "../../hooks/messages/useForum";
 import { useMe } from "../../hooks/account/useSession";
 import { useForumText } from "../../translations/forum";

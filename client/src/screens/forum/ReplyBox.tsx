@@ -4,7 +4,7 @@ import { useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { TextField } from "../../components/fields/TextField";
-import { useForm } from "../../hooks/app/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { useForumText } from "../../translations/forum";
 
 const MOST_LINES = 4;

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
 import { Icon } from "../../components/icons/Icon";
-import { confirm } from "../../components/overlays/confirm";
+import { confirm } from "../../hooks/prompts/confirm";
 import { Body, Caption, Title } from "../../components/text/Typography";
 import { isRefusal, useErrorText } from "../../hooks/api/useErrorText";
 import { useIsOnline } from "../../hooks/api/useIsOnline";

@@ -1,4 +1,4 @@
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { Body, Display } from "../../components/text/Typography";
 import type { ScreenProps } from "../../routes/types";
 import { HoodiePreview } from "./HoodiePreview";

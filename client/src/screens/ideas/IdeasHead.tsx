@@ -10,7 +10,7 @@ import { Touchable } from "../../components/buttons/Touchable";
 import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
-import { MottoHeadline } from "../../components/ideas/MottoHeadline";
+import { MottoHeadline } from "./MottoHeadline";
 import { Sheet } from "../../components/overlays/Sheet";
 import { Body } from "../../components/text/Typography";
 import { useMottoState } from "../../hooks/mottos/useClassMotto";

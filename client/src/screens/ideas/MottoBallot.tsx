@@ -9,7 +9,7 @@ import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
 import { Notice } from "../../components/feedback/Notice";
 import { Toggle } from "../../components/inputs/Toggle";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { Turnout } from "../../components/polls/Turnout";
 import { Heading } from "../../components/text/Typography";
 import {

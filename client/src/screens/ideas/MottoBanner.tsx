@@ -5,7 +5,7 @@ import type { MottoVote } from "@yearbook/common/schemas/ideas";
 import { View } from "react-native";
 import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
-import { MottoHeadline } from "../../components/ideas/MottoHeadline";
+import { MottoHeadline } from "./MottoHeadline";
 import { useMottoState } from "../../hooks/mottos/useClassMotto";
 import { useIdeasText } from "../../translations/ideas";
 

@@ -1,7 +1,7 @@
 import { mdiLightbulbOn, mdiLightbulbOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { Touchable } from "../../components/buttons/Touchable";
-import { showToast } from "../../components/feedback/toast";
+import { showToast } from "../../hooks/prompts/toast";
 import { Icon } from "../../components/icons/Icon";
 import { Label } from "../../components/text/Typography";
 import { useAddIdea, useSavedIdea } from "../../hooks/mottos/useIdeas";

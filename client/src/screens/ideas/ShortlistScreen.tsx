@@ -6,7 +6,7 @@ import { Card } from "../../components/cards/Card";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Notice } from "../../components/feedback/Notice";
 import { Toggle } from "../../components/inputs/Toggle";
-import { ListScreen } from "../../components/layout/ListScreen";
+import { ListScreen } from "../../components/screen/ListScreen";
 import { Body } from "../../components/text/Typography";
 import { useMottoState, useOpenMottoVote } from "../../hooks/mottos/useClassMotto";
 import { useMarkIdea } from "../../hooks/mottos/useIdeas";

@@ -1,5 +1,5 @@
 import type { MottoVote } from "@yearbook/common/schemas/ideas";
-import { confirm } from "../../components/overlays/confirm";
+import { confirm } from "../../hooks/prompts/confirm";
 import { useDeleteMottoVote } from "../../hooks/mottos/useClassMotto";
 import { useIdeasText } from "../../translations/ideas";
 

@@ -1,7 +1,7 @@
 import { sameWords } from "@yearbook/common/rules/ideas";
 import type { Words } from "@yearbook/common/schemas/ideas";
-import { showToast } from "../../components/feedback/toast";
-import { confirm } from "../../components/overlays/confirm";
+import { showToast } from "../../hooks/prompts/toast";
+import { confirm } from "../../hooks/prompts/confirm";
 import { useClassMotto, useClearMotto, useDecideMotto } from "../../hooks/mottos/useClassMotto";
 import { useIdeasText } from "../../translations/ideas";
 

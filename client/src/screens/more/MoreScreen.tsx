@@ -1,6 +1,6 @@
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { useSession } from "../../hooks/account/useSession";
 import { useAccountText } from "../../translations/account";
 import { Version } from "../about/Version";

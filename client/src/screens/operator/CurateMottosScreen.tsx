@@ -7,7 +7,7 @@ import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Chip } from "../../components/inputs/Chip";
-import { ListScreen } from "../../components/layout/ListScreen";
+import { ListScreen } from "../../components/screen/ListScreen";
 import { MottoCard } from "../../components/mottos/MottoCard";
 import { QueryBox } from "../../components/mottos/QueryBox";
 import { Label } from "../../components/text/Typography";

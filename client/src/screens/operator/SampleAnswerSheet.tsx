@@ -4,12 +4,12 @@ import {
   sampleAnswerSchema,
   type SampleRequest,
 } from "@yearbook/common/schemas/samples";
-import { showToast } from "../../components/feedback/toast";
+import { showToast } from "../../hooks/prompts/toast";
 import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
-import { useForm } from "../../hooks/app/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { useAnswerSample } from "../../hooks/clothing/useSamples";
 import { useKitText } from "../../translations/kit";
 import { useSamplesText } from "../../translations/samples";

@@ -8,7 +8,7 @@ import { useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { ChoiceChips } from "../../components/inputs/ChoiceChips";
-import { ListScreen } from "../../components/layout/ListScreen";
+import { ListScreen } from "../../components/screen/ListScreen";
 import { SampleCard } from "../../components/samples/SampleCard";
 import { useAllSamples } from "../../hooks/clothing/useSamples";
 import { useSamplesText } from "../../translations/samples";

@@ -3,7 +3,7 @@ import type { BallotState } from "@yearbook/common/schemas/polls";
 import { useState, type PropsWithChildren } from "react";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
-import { confirm } from "../../components/overlays/confirm";
+import { confirm } from "../../hooks/prompts/confirm";
 import { useKitText } from "../../translations/kit";
 import { usePollsText } from "../../translations/polls";
 import { ClosingTimeSheet } from "./ClosingTimeSheet";

@@ -4,7 +4,7 @@ import { DateTimeField } from "../../components/fields/DateFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { Sheet } from "../../components/overlays/Sheet";
 import { Body } from "../../components/text/Typography";
-import { useForm } from "../../hooks/app/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import { usePollsText } from "../../translations/polls";
 

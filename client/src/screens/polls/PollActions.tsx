@@ -2,8 +2,8 @@ import { mdiDeleteOutline, mdiPencilOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import type { Poll } from "@yearbook/common/schemas/polls";
 import { IconButton } from "../../components/buttons/IconButton";
-import { showToast } from "../../components/feedback/toast";
-import { confirm } from "../../components/overlays/confirm";
+import { showToast } from "../../hooks/prompts/toast";
+import { confirm } from "../../hooks/prompts/confirm";
 import { useDeletePoll } from "../../hooks/yearbook/usePolls";
 import { usePollsText } from "../../translations/polls";
 

@@ -1,7 +1,7 @@
 import { topThree } from "@yearbook/common/rules/polls";
 import type { Poll } from "@yearbook/common/schemas/polls";
 import { Card } from "../../components/cards/Card";
-import { ListScreen } from "../../components/layout/ListScreen";
+import { ListScreen } from "../../components/screen/ListScreen";
 import { ResultChart } from "../../components/polls/ResultChart";
 import { Turnout } from "../../components/polls/Turnout";
 import { Body, Title } from "../../components/text/Typography";

@@ -5,7 +5,7 @@ import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
 import { Badge } from "../../components/feedback/Badge";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { ListScreen } from "../../components/layout/ListScreen";
+import { ListScreen } from "../../components/screen/ListScreen";
 import { Caption, Title } from "../../components/text/Typography";
 import { usePolls } from "../../hooks/yearbook/usePolls";
 import { useCurrentClass } from "../../hooks/account/useSession";

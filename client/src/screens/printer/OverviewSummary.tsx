@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Badge } from "../../components/feedback/Badge";
 import { Notice } from "../../components/feedback/Notice";
-import { ChangeLines } from "../../components/printer/ChangeLines";
+import { ChangeLines } from "./ChangeLines";
 import { Body, Caption, Display } from "../../components/text/Typography";
 import type { Ordering } from "../../hooks/clothing/useRound";
 import { useLanguage } from "../../translations/i18n";

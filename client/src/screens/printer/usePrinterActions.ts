@@ -1,7 +1,7 @@
 import { sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Overview } from "@yearbook/common/schemas/printer";
-import { showToast } from "../../components/feedback/toast";
-import { confirm } from "../../components/overlays/confirm";
+import { showToast } from "../../hooks/prompts/toast";
+import { confirm } from "../../hooks/prompts/confirm";
 import { SHARES_FILES } from "../../hooks/api/useDownload";
 import { useOrderExport, usePrinterSheet } from "../../hooks/clothing/usePrinter";
 import { usePrinterText } from "../../translations/printer";

@@ -3,7 +3,7 @@ import { commentInputSchema } from "@yearbook/common/schemas/profiles";
 import { Button } from "../../components/buttons/Button";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
-import { useForm } from "../../hooks/app/useForm";
+import { useForm } from "../../hooks/forms/useForm";
 import { useKitText } from "../../translations/kit";
 
 interface Props {

@@ -6,7 +6,7 @@ import { IconButton } from "../../components/buttons/IconButton";
 import { Card } from "../../components/cards/Card";
 import { Section } from "../../components/cards/Section";
 import { QueryView, type Loadable } from "../../components/feedback/QueryView";
-import { confirm } from "../../components/overlays/confirm";
+import { confirm } from "../../hooks/prompts/confirm";
 import { Body, Label } from "../../components/text/Typography";
 import {
   useCreateComment,

@@ -4,7 +4,7 @@ import { Button } from "../../components/buttons/Button";
 import { Notice } from "../../components/feedback/Notice";
 import { QueryView } from "../../components/feedback/QueryView";
 import { SubmitButton } from "../../components/fields/SubmitButton";
-import { Screen } from "../../components/layout/Screen";
+import { Screen } from "../../components/screen/Screen";
 import { Caption } from "../../components/text/Typography";
 import { useErrorText } from "../../hooks/api/useErrorText";
 import { useIsOnline } from "../../hooks/api/useIsOnline";

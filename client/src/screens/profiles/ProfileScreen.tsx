@@ -5,8 +5,8 @@ import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { isShowable, QueryView } from "../../components/feedback/QueryView";
-import { Screen } from "../../components/layout/Screen";
-import { confirm } from "../../components/overlays/confirm";
+import { Screen } from "../../components/screen/Screen";
+import { confirm } from "../../hooks/prompts/confirm";
 import { Photo, PhotoFrame } from "../../components/photos/Photo";
 import { Body, Caption } from "../../components/text/Typography";
 import {

@@ -13,8 +13,8 @@ import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
 import { useErrorText } from "../../hooks/api/useErrorText";
-import { useForm } from "../../hooks/app/useForm";
-import { confirmDiscard } from "../../hooks/app/useLeaveGuard";
+import { useForm } from "../../hooks/forms/useForm";
+import { confirmDiscard } from "../../hooks/forms/useLeaveGuard";
 import { useKitText } from "../../translations/kit";
 import { useProfilesText } from "../../translations/profiles";
 

@@ -5,8 +5,8 @@ import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
 import { z } from "zod";
 import { useErrorText } from "../../hooks/api/useErrorText";
-import { useForm } from "../../hooks/app/useForm";
-import { useLeaveGuard } from "../../hooks/app/useLeaveGuard";
+import { useForm } from "../../hooks/forms/useForm";
+import { useLeaveGuard } from "../../hooks/forms/useLeaveGuard";
 import type { OwnProfile } from "../../hooks/yearbook/useMyProfile";
 
 const TYPING_PAUSE_MS = 600;

@@ -1,8 +1,8 @@
 import { mdiPackageVariant } from "@mdi/js";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { ListScreen } from "../../components/layout/ListScreen";
-import { confirm } from "../../components/overlays/confirm";
+import { ListScreen } from "../../components/screen/ListScreen";
+import { confirm } from "../../hooks/prompts/confirm";
 import { SampleCard } from "../../components/samples/SampleCard";
 import { Body } from "../../components/text/Typography";
 import { useSamples, useWithdrawSample } from "../../hooks/clothing/useSamples";

@@ -10,8 +10,8 @@ import { ChoiceField, ToggleField } from "../../components/fields/ChoiceFields";
 import { EuroField } from "../../components/fields/NumberFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
-import { Screen } from "../../components/layout/Screen";
-import { useForm } from "../../hooks/app/useForm";
+import { Screen } from "../../components/screen/Screen";
+import { useForm } from "../../hooks/forms/useForm";
 import { useKitText } from "../../translations/kit";
 import { useSponsorsText } from "../../translations/sponsors";
 

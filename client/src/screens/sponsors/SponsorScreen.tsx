@@ -4,7 +4,7 @@ import { useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
-import { confirm } from "../../components/overlays/confirm";
+import { confirm } from "../../hooks/prompts/confirm";
 import { useChangeSponsor, useDeleteSponsor, useSponsors } from "../../hooks/yearbook/useSponsors";
 import type { ScreenProps } from "../../routes/types";
 import { useSponsorsText } from "../../translations/sponsors";

@@ -2,7 +2,7 @@ import { mdiStoreOutline, mdiPlus } from "@mdi/js";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { isShowable } from "../../components/feedback/QueryView";
-import { ListScreen } from "../../components/layout/ListScreen";
+import { ListScreen } from "../../components/screen/ListScreen";
 import { useSponsors } from "../../hooks/yearbook/useSponsors";
 import type { ScreenProps } from "../../routes/types";
 import { useSponsorsText } from "../../translations/sponsors";

@@ -3,7 +3,7 @@ import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { ListScreen } from "../../components/layout/ListScreen";
+import { ListScreen } from "../../components/screen/ListScreen";
 import { useTexts } from "../../hooks/yearbook/useTexts";
 import type { ScreenProps } from "../../routes/types";
 import { useTextsText } from "../../translations/texts";

@@ -5,7 +5,7 @@ import { Button } from "../../components/buttons/Button";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { useCollection } from "../../hooks/clothing/useCollection";
-import { hideSteps, useAreStepsHidden } from "../../hooks/app/usePreferences";
+import { hideSteps, useAreStepsHidden } from "../../hooks/device/usePreferences";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import { useYearbookText } from "../../translations/yearbook";
 

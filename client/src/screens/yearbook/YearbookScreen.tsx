@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
-import { Tile, TileGrid } from "../../components/cards/Tile";
+import { Tile, TileGrid } from "./Tile";
 import { Badge } from "../../components/feedback/Badge";
 import { Notice } from "../../components/feedback/Notice";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
-import { Screen } from "../../components/layout/Screen";
-import { useColumns } from "../../components/layout/useColumns";
+import { Screen } from "../../components/screen/Screen";
+import { useColumns } from "../../hooks/screen/useColumns";
 import { useErrorText } from "../../hooks/api/useErrorText";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import { refreshShown, useYearbookProgress } from "../../hooks/yearbook/useYearbook";

@@ -8,8 +8,8 @@ import { wipeDataOfLostAccess } from "../account/deviceData";
 import { watchDeviceNetwork } from "../api/deviceNetwork";
 import { call } from "../api/http";
 import { arrivalStore, watchIncomingLinks } from "../links/incomingLinks";
-import { keepAppOnDevice } from "./offlineApp";
-import { prefetchInvitation } from "./prefetchInvitation";
+import { keepAppOnDevice } from "../chunks/offlineApp";
+import { prefetchInvitation } from "../links/prefetchInvitation";
 import {
   appearanceStore,
   hiddenStepsStore,

@@ -1,5 +1,5 @@
 import { LANGUAGES, type Language } from "@yearbook/common/schemas/basics";
-import { deviceLanguages } from "../startup/deviceLanguages";
+import { deviceLanguages } from "../device/deviceLanguages";
 import { createSavedStore } from "./store";
 
 type AppearanceChoice = "system" | "light" | "dark";

@@ -1,6 +1,6 @@
 import type { Language } from "../../schemas/basics";
 import type { Motto } from "../../schemas/mottos";
-import { DAY } from "../timeZones";
+import { DAY } from "../durations";
 
 function scatter(text: string): number {
   let hash = 0x811c9dc5;

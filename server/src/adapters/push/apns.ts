@@ -1,5 +1,5 @@
 import apn from "@parse/node-apn";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import { GATEWAY_TIMEOUT, type Gateway } from "./pusher";
 import type { ApnsSettings } from "./settings";
 

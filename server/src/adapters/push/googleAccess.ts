@@ -1,5 +1,5 @@
 import { createPrivateKey } from "node:crypto";
-import { MINUTE } from "@yearbook/common/rules/timeZones";
+import { MINUTE } from "@yearbook/common/rules/durations";
 import { SignJWT } from "jose";
 import { z } from "zod";
 import { GATEWAY_TIMEOUT } from "./pusher";

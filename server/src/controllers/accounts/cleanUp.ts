@@ -1,5 +1,5 @@
 import { GENERAL_LIMITS } from "@yearbook/common/limits/general";
-import { DAY, later } from "@yearbook/common/rules/timeZones";
+import { DAY, later } from "@yearbook/common/rules/durations";
 import { deleteAnswersBefore } from "../../models/answers";
 import { deleteExpiredCounts } from "../../models/rateCounts";
 import { deleteExpiredCodes } from "../../models/signInCodes";

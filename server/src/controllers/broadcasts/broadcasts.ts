@@ -3,7 +3,7 @@ import { BROADCAST_LIMITS } from "@yearbook/common/limits/broadcasts";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { nextDayStart, onSameDay } from "@yearbook/common/rules/classDay";
 import { broadcastSchema } from "@yearbook/common/schemas/broadcasts";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { reviseAnswer } from "../../models/answers";
 import {
   broadcastById,

@@ -1,6 +1,6 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { variantOf } from "@yearbook/common/rules/printer/grids";
-import { MINUTE, later } from "@yearbook/common/rules/timeZones";
+import { MINUTE, later } from "@yearbook/common/rules/durations";
 import { confirmationMail, type OrderLine } from "../../data/mail/orders";
 import { postponeTimer, type Timer } from "../../models/timers";
 import { orderedPiecesOf } from "../../views/activeOrders";

@@ -4,7 +4,8 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { guessGarment } from "@yearbook/common/rules/clothing/garments";
 import { reviseOptions } from "@yearbook/common/rules/clothing/options";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
-import { newId, randomToken } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
+import { randomToken } from "../../adapters/secrets";
 import { countsOf } from "../../models/clothing/counts";
 import {
   deleteItemRow,

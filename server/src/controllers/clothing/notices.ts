@@ -1,5 +1,5 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
-import { HOUR } from "@yearbook/common/rules/timeZones";
+import { HOUR } from "@yearbook/common/rules/durations";
 import { furtherChangesMail } from "../../data/mail/round";
 import { setTimer, type Timer } from "../../models/timers";
 import type { Context } from "../call";

@@ -3,7 +3,7 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { requireOpen } from "@yearbook/common/rules/clothing/deadline";
 import { optionById, requireOption } from "@yearbook/common/rules/clothing/options";
 import type { OrderChoice } from "@yearbook/common/schemas/orders";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { offerOf, type Item } from "../../models/clothing/items";
 import {
   insertOrder,

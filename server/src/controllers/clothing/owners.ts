@@ -3,7 +3,7 @@ import type { placeOrder } from "@yearbook/common/endpoints/orders";
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { fullName, type PersonName } from "@yearbook/common/rules/names";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { guestsOf, insertGuest } from "../../models/clothing/guests";
 import type { OrderRow } from "../../models/clothing/orders";
 import { lock } from "../../models/database/database";

@@ -2,7 +2,7 @@ import type * as api from "@yearbook/common/endpoints/orders";
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { requireOpen } from "@yearbook/common/rules/clothing/deadline";
-import { HOUR, later } from "@yearbook/common/rules/timeZones";
+import { HOUR, later } from "@yearbook/common/rules/durations";
 import { reminderMail } from "../../data/mail/round";
 import { answerOf, rosterOf, saveAnswer } from "../../models/clothing/roster";
 import { roundOf, saveRemindedAt } from "../../models/clothing/rounds";

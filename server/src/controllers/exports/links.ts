@@ -3,7 +3,7 @@ import * as api from "@yearbook/common/endpoints/exports";
 import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sumOf } from "@yearbook/common/rules/printer/grids";
-import { later } from "@yearbook/common/rules/timeZones";
+import { later } from "@yearbook/common/rules/durations";
 import { digest, randomToken } from "../../adapters/secrets";
 import { lockClass } from "../../models/classes";
 import * as links from "../../models/exports/downloadLinks";

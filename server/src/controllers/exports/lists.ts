@@ -5,7 +5,7 @@ import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { changesBetween, listCountsOf } from "@yearbook/common/rules/printer/lists";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { PrinterList } from "@yearbook/common/schemas/printer";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import type { PrintJob } from "../../exports/printer/job";
 import { fingerprintOf, takeSnapshot } from "../../exports/printer/snapshot";
 import { roundOf } from "../../models/clothing/rounds";

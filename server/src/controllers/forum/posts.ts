@@ -1,6 +1,6 @@
 import type * as api from "@yearbook/common/endpoints/forum";
 import { postSchema, type Post } from "@yearbook/common/schemas/forum";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { reviseAnswer } from "../../models/answers";
 import { nameLookup, shownName } from "../../models/members";
 import { insertPost, postById, postPage, savePost, type PostRow } from "../../models/posts";

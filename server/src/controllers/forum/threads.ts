@@ -1,7 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/forum";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { threadSchema } from "@yearbook/common/schemas/forum";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { eraseAnswersHolding, reviseAnswer } from "../../models/answers";
 import { nameLookup, shownName } from "../../models/members";
 import { postersIn } from "../../models/posts";

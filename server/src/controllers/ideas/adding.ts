@@ -5,7 +5,7 @@ import { mottoWords, repeatedIdea } from "@yearbook/common/rules/ideas";
 import { sameTextKey } from "@yearbook/common/rules/mottos/fold";
 import { withYear } from "@yearbook/common/rules/mottos/year";
 import type { Words } from "@yearbook/common/schemas/ideas";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { classById } from "../../models/classes";
 import {
   ideaById,

@@ -1,5 +1,5 @@
 import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
-import { DAY } from "@yearbook/common/rules/timeZones";
+import { DAY } from "@yearbook/common/rules/durations";
 import type { MemberContext } from "../call";
 import { notify, type Notice } from "../notify";
 import { spend } from "../rates";

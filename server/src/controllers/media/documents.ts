@@ -2,10 +2,10 @@ import type * as api from "@yearbook/common/endpoints/media";
 import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { cleanLine } from "@yearbook/common/rules/text";
-import { HOUR, later } from "@yearbook/common/rules/timeZones";
+import { HOUR, later } from "@yearbook/common/rules/durations";
 import { DOCUMENT_FORMATS, type DocumentFormat } from "@yearbook/common/schemas/media";
 import { documentFormatOf } from "../../adapters/documents";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { lockClass } from "../../models/classes";
 import {
   classesWithUnusedDocuments,

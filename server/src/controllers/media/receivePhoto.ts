@@ -1,7 +1,7 @@
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { photoSizeSchema, type Photo } from "@yearbook/common/schemas/media";
 import { preparePhoto } from "../../adapters/images";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { insertPhoto, photoByUploadKey, type PhotoRow } from "../../models/photos";
 import type { MemberContext, Upload } from "../call";
 import { keyOfSize, storeProvisionally } from "./storage";

@@ -1,9 +1,9 @@
-import { HOUR, later } from "@yearbook/common/rules/timeZones";
+import { HOUR, later } from "@yearbook/common/rules/durations";
 import { photoSizeSchema, type PhotoSize } from "@yearbook/common/schemas/media";
 import { deleteDocuments, type DocumentScope } from "../../models/documents";
 import { enqueue, withdrawEntries } from "../../models/outbox";
 import { deletePhotos, type PhotoScope } from "../../models/photos";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import type { Context, Services } from "../call";
 
 export const keyOfSize = (storageKey: string, size: PhotoSize) =>

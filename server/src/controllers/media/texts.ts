@@ -1,7 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/media";
 import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { eraseAnswersHolding } from "../../models/answers";
 import { countRecords } from "../../models/classes";
 import { documentById } from "../../models/documents";

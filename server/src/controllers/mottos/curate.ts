@@ -3,7 +3,7 @@ import { MOTTO_LIMITS } from "@yearbook/common/limits/mottos";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { likelyLanguage } from "@yearbook/common/rules/mottos/language";
 import type { Motto, MottoFields } from "@yearbook/common/schemas/mottos";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import type { Db } from "../../models/database/database";
 import * as model from "../../models/mottos";
 import { found, type Controller } from "../call";

@@ -1,6 +1,7 @@
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { statusAt } from "@yearbook/common/rules/polls";
-import { keyedDigest, newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
+import { keyedDigest } from "../../adapters/secrets";
 import { StartError } from "../../config/startError";
 import { lockClass } from "../../models/classes";
 import { eraseTraces } from "../../models/database/database";

@@ -3,7 +3,7 @@ import { POLL_LIMITS } from "@yearbook/common/limits/polls";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { statusAt, withQuestionIds } from "@yearbook/common/rules/polls";
 import type { Poll } from "@yearbook/common/schemas/polls";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { countMembers } from "../../models/members";
 import { pollById, questionsOf, rankingPollsOf, type PollRow } from "../../models/polls";
 import { hasVotes } from "../../models/votes";

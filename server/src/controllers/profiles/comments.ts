@@ -1,7 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/profiles";
 import { PROFILE_LIMITS } from "@yearbook/common/limits/profiles";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { eraseAnswersHolding } from "../../models/answers";
 import {
   changeComment,

@@ -1,7 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/profiles";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { answerProblem, answersTo } from "@yearbook/common/rules/profileAnswers";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { eraseAnswersHolding } from "../../models/answers";
 import type { MemberKey } from "../../models/members";
 import { photosIn } from "../../models/photos";

@@ -1,6 +1,6 @@
 import type * as api from "@yearbook/common/endpoints/profiles";
 import { fieldProblem, reviseFields } from "@yearbook/common/rules/profileTemplate";
-import { newId } from "../../adapters/secrets";
+import { newId } from "../../adapters/ids";
 import { saveTemplate, templateOf } from "../../models/profileTemplates";
 import type { Controller } from "../call";
 

@@ -8,7 +8,7 @@ import { Card } from "../../../components/cards/Card";
 import { Row } from "../../../components/cards/Row";
 import { EmptyState } from "../../../components/feedback/EmptyState";
 import { Icon } from "../../../components/icons/Icon";
-import { ListScreen } from "../../../components/layout/ListScreen";
+import { ListScreen } from "../../../components/screen/ListScreen";
 import { useCollection, useReorderItems } from "../../../hooks/clothing/useCollection";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";

@@ -4,7 +4,7 @@ import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { Sheet } from "../../../components/overlays/Sheet";
-import { confirm } from "../../../components/overlays/confirm";
+import { confirm } from "../../../hooks/prompts/confirm";
 import { useDeleteItem, useUpdateItem } from "../../../hooks/clothing/useCollection";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";

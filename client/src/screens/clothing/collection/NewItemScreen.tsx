@@ -1,8 +1,8 @@
 import { SIZE_PRESETS } from "@yearbook/common/rules/clothing/sizes";
 import type { Garment } from "@yearbook/common/schemas/clothing";
-import { showToast } from "../../../components/feedback/toast";
+import { showToast } from "../../../hooks/prompts/toast";
 import { SubmitButton } from "../../../components/fields/SubmitButton";
-import { Screen } from "../../../components/layout/Screen";
+import { Screen } from "../../../components/screen/Screen";
 import { useCreateItem } from "../../../hooks/clothing/useCollection";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";

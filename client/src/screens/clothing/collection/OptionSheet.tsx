@@ -14,7 +14,7 @@ import { SubmitButton } from "../../../components/fields/SubmitButton";
 import { TextField } from "../../../components/fields/TextField";
 import { Labelled } from "../../../components/inputs/Labelled";
 import { Sheet } from "../../../components/overlays/Sheet";
-import { useForm } from "../../../hooks/app/useForm";
+import { useForm } from "../../../hooks/forms/useForm";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
 

@@ -1,7 +1,7 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { garmentSchema, newItemSchema, optionDraftSchema } from "@yearbook/common/schemas/clothing";
 import { z } from "zod";
-import { useForm } from "../../../hooks/app/useForm";
+import { useForm } from "../../../hooks/forms/useForm";
 import { useClothingText } from "../../../translations/clothing";
 
 const draftsSchema = z.array(optionDraftSchema).min(1).max(CLOTHING_LIMITS.optionsPerItem);

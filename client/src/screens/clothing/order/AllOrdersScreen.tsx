@@ -6,7 +6,7 @@ import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { EmptyState } from "../../../components/feedback/EmptyState";
 import { SearchBox } from "../../../components/inputs/SearchBox";
-import { ListScreen } from "../../../components/layout/ListScreen";
+import { ListScreen } from "../../../components/screen/ListScreen";
 import { Sheet } from "../../../components/overlays/Sheet";
 import { searchPeople } from "../../../components/pickers/searchPeople";
 import { useCollection } from "../../../hooks/clothing/useCollection";

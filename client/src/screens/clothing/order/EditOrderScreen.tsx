@@ -5,9 +5,9 @@ import type { NamedOrder } from "@yearbook/common/schemas/orders";
 import { useState } from "react";
 import { Button } from "../../../components/buttons/Button";
 import { Notice } from "../../../components/feedback/Notice";
-import { showToast } from "../../../components/feedback/toast";
-import { Screen } from "../../../components/layout/Screen";
-import { confirm } from "../../../components/overlays/confirm";
+import { showToast } from "../../../hooks/prompts/toast";
+import { Screen } from "../../../components/screen/Screen";
+import { confirm } from "../../../hooks/prompts/confirm";
 import { Heading } from "../../../components/text/Typography";
 import {
   useAllOrders,

@@ -1,7 +1,7 @@
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { Notice } from "../../../components/feedback/Notice";
-import { showToast } from "../../../components/feedback/toast";
-import { Screen } from "../../../components/layout/Screen";
+import { showToast } from "../../../hooks/prompts/toast";
+import { Screen } from "../../../components/screen/Screen";
 import { useMyOrders, usePlaceOrder } from "../../../hooks/clothing/useOrders";
 import { useCurrentClass } from "../../../hooks/account/useSession";
 import { useSureWrite } from "../../../hooks/api/useSureWrite";

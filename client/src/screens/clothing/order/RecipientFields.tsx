@@ -5,7 +5,7 @@ import { ChoiceField } from "../../../components/fields/ChoiceFields";
 import { TextField } from "../../../components/fields/TextField";
 import { useField } from "../../../components/fields/useField";
 import { PersonPicker } from "../../../components/pickers/PersonPicker";
-import { useForm } from "../../../hooks/app/useForm";
+import { useForm } from "../../../hooks/forms/useForm";
 import { useMembers } from "../../../hooks/account/useMembers";
 import { useMe } from "../../../hooks/account/useSession";
 import { useClothingText } from "../../../translations/clothing";

@@ -2,7 +2,7 @@ import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
 import { orderChoiceSchema, type Order } from "@yearbook/common/schemas/orders";
 import { z } from "zod";
-import { useForm } from "../../../hooks/app/useForm";
+import { useForm } from "../../../hooks/forms/useForm";
 import { useClothingText } from "../../../translations/clothing";
 
 const available = (options: ItemOption[]) => options.filter(({ unavailable }) => !unavailable);

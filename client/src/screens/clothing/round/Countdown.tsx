@@ -5,7 +5,7 @@ import { secondsToMinutes } from "date-fns/secondsToMinutes";
 import { Text, View } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Icon } from "../../../components/icons/Icon";
-import { useColumns } from "../../../components/layout/useColumns";
+import { useColumns } from "../../../hooks/screen/useColumns";
 import { Caption, Label } from "../../../components/text/Typography";
 import { useServerNow } from "../../../hooks/api/useServerNow";
 import { useClothingText } from "../../../translations/clothing";

@@ -3,8 +3,8 @@ import { Button } from "../../../components/buttons/Button";
 import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { QueryView } from "../../../components/feedback/QueryView";
-import { Screen } from "../../../components/layout/Screen";
-import { confirm } from "../../../components/overlays/confirm";
+import { Screen } from "../../../components/screen/Screen";
+import { confirm } from "../../../hooks/prompts/confirm";
 import {
   useCloseRound,
   useOrdering,

@@ -8,7 +8,7 @@ import { Backdrop } from "../../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { Icon } from "../../../components/icons/Icon";
-import { useColumns } from "../../../components/layout/useColumns";
+import { useColumns } from "../../../hooks/screen/useColumns";
 import { Body, Caption, Label, Title } from "../../../components/text/Typography";
 import { useClassMotto } from "../../../hooks/mottos/useClassMotto";
 import { useClothingText } from "../../../translations/clothing";

@@ -1,1 +1,0 @@
-export { reportCrash } from "../../services/startup/crashReports";

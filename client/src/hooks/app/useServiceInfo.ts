@@ -1,4 +1,0 @@
-import { getServiceInfo } from "@yearbook/common/endpoints/service";
-import { useApiQuery } from "../api/useApiQuery";
-
-export const useServiceInfo = () => useApiQuery(getServiceInfo, {});

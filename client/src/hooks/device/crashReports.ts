@@ -1,0 +1,1 @@
+export { reportCrash } from "../../services/crashes/crashReports";

@@ -1,0 +1,38 @@
+import { NavigationContext } from "@react-navigation/native";
+import { useContext, useEffect, useEffectEvent } from "react";
+import { Platform } from "react-native";
+import { confirm } from "../prompts/confirm";
+import { useKitText } from "../../translations/kit";
+
+export const confirmDiscard = (t: ReturnType<typeof useKitText>) =>
+  confirm({
+    title: t("leave.title"),
+    message: t("leave.message"),
+    action: t("leave.discard"),
+    cancel: t("leave.stay"),
+    destructive: true,
+  });
+
+/** Asks before the screen is left, or the page closed, while something is unsaved. */
+export function useLeaveGuard(hasUnsaved: () => boolean) {
+  const t = useKitText();
+  const navigation = useContext(NavigationContext);
+  const mustAsk = useEffectEvent(hasUnsaved);
+
+  useEffect(
+    () =>
+      navigation?.addListener("beforeRemove", async (event) => {
+        if (event.defaultPrevented || !mustAsk()) return;
+        event.preventDefault();
+        if (await confirmDiscard(t)) navigation.dispatch(event.data.action);
+      }),
+    [navigation, t],
+  );
+
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    const ask = (event: Event) => mustAsk() && event.preventDefault();
+    window.addEventListener("beforeunload", ask);
+    return () => window.removeEventListener("beforeunload", ask);
+  }, []);
+}
