@@ -1,0 +1,4 @@
+export default {
+  public: ["GET /downloads/:secret"],
+  organiser: ["POST /exports", "POST /exports/links"],
+};
