@@ -16,7 +16,6 @@ const leaveDevice = () => Promise.all([forgetCode(), discardWrites(() => true), 
 
 export const useUpdateMe = () =>
   useApiMutation(updateMe, {
-    invalidates: [listMembers],
     onSuccess: (user) => userStore.save(user),
   });
 

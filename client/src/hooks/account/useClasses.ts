@@ -1,4 +1,3 @@
-import { getMe } from "@yearbook/common/endpoints/accounts";
 import {
   acceptInvitation,
   createClass,
@@ -37,8 +36,5 @@ export function useMemberList() {
   return useApiQuery(listMembers, isOrganiser ? { query: { include: "removed" } } : {});
 }
 
-// One's own role may be what changed.
-const AFTER_MEMBER_CHANGE = { invalidates: [listMembers, getMe] };
-
-export const useUpdateMember = () => useApiMutation(updateMember, AFTER_MEMBER_CHANGE);
-export const useRemoveMember = () => useApiMutation(removeMember, AFTER_MEMBER_CHANGE);
+export const useUpdateMember = () => useApiMutation(updateMember);
+export const useRemoveMember = () => useApiMutation(removeMember);

@@ -6,15 +6,13 @@ import { isRefusal } from "../../services/api/apiError";
 import type { CallArgs } from "../../services/api/callArgs";
 import { call, type CallOptions } from "../../services/api/http";
 import { newKey } from "../../services/api/newKey";
-import { queryClient, refreshPaths } from "../../services/storage/queryClient";
+import { queryClient, refreshAfterWrite } from "../../services/storage/queryClient";
 import { ReplyCache } from "../../services/storage/replyCache";
 import { useErrorText } from "./useErrorText";
 
 type Args<E extends Endpoint> = CallArgs<E> & CallOptions;
 
 interface Options<E extends Endpoint> {
-  /** What to fetch again afterwards. Also after a failure, which often means a stale screen. */
-  invalidates?: readonly Endpoint[];
   /** Shows the change before the server has answered. It is taken back on failure. */
   optimistic?: (cache: ReplyCache, args: CallArgs<E>) => void;
   onSuccess?: (reply: OutputOf<E>, cache: ReplyCache, args: CallArgs<E>) => unknown;
@@ -61,8 +59,7 @@ export function useApiMutation<E extends Endpoint>(endpoint: E, options: Options
     onSettled() {
       // Fetching between quick taps would briefly take the later ones back.
       const moreFollow = options.optimistic && queryClient.isMutating({ mutationKey }) > 1;
-      const paths = options.invalidates?.map(({ path }) => path) ?? [];
-      void refreshPaths(paths, moreFollow ? "none" : undefined);
+      if (!moreFollow) void refreshAfterWrite();
     },
   });
 

@@ -14,7 +14,6 @@ type LikedList = Endpoint & { output: z.ZodType<{ items: (Likes & { id: string }
 export function useLike(endpoints: { like: LikeEndpoint; unlike: LikeEndpoint; list: LikedList }) {
   const { list } = endpoints;
   const showing = (liked: boolean) => ({
-    invalidates: [list],
     inOrder: true,
     optimistic: (cache: ReplyCache, { params }: { params: { id: string } }) =>
       cache.update(list, (reply) => ({

@@ -22,7 +22,6 @@ export interface PendingWrite<E extends Endpoint> extends Pick<
 }
 
 interface Options<E extends Endpoint> {
-  invalidates?: readonly Endpoint[];
   /** An unsent write with the same key is replaced, even one to another endpoint. */
   key?: (args: CallArgs<E>) => string;
   /** Joins the replaced write with the new one. Without it the new one wins. */
@@ -63,7 +62,6 @@ export function useWriteQueue<E extends Endpoint>(endpoint: E, options: Options<
         classId,
         args: withClass(endpoint, args as AnyArgs, classId),
         key: options.key?.(args),
-        invalidates: options.invalidates?.map((list) => list.path) ?? [],
       },
       options.merge as Parameters<typeof queueWrite>[1],
     );

@@ -1,5 +1,4 @@
 import * as api from "@yearbook/common/endpoints/clothing";
-import { listOrders } from "@yearbook/common/endpoints/orders";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import type { ReplyCache } from "../../services/storage/replyCache";
 import { useApiMutation } from "../api/useApiMutation";
@@ -11,7 +10,6 @@ const changeItems = (cache: ReplyCache, change: (items: ClothingItem[]) => Cloth
   cache.update(api.listItems, ({ items }) => ({ items: change(items) }));
 
 const showsSavedItem = {
-  invalidates: [api.listItems, listOrders],
   onSuccess: (saved: ClothingItem, cache: ReplyCache) =>
     changeItems(cache, (items) =>
       items.some(({ id }) => id === saved.id)
@@ -23,13 +21,11 @@ const showsSavedItem = {
 export const useCreateItem = () => useApiMutation(api.createItem, showsSavedItem);
 export const useUpdateItem = () => useApiMutation(api.updateItem, showsSavedItem);
 export const useSetAvailability = () => useApiMutation(api.setAvailability, showsSavedItem);
-export const useDeleteItem = () => useApiMutation(api.deleteItem, { invalidates: [api.listItems] });
-export const useMoveOrders = () =>
-  useApiMutation(api.moveOrders, { invalidates: [listOrders, api.getRound] });
+export const useDeleteItem = () => useApiMutation(api.deleteItem);
+export const useMoveOrders = () => useApiMutation(api.moveOrders);
 
 export const useReorderItems = () =>
   useApiMutation(api.reorderItems, {
-    invalidates: [api.listItems],
     optimistic: (cache, { body: { itemIds } }) =>
       changeItems(cache, (items) =>
         [...items].sort((a, b) => itemIds.indexOf(a.id) - itemIds.indexOf(b.id)),

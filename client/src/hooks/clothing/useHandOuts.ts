@@ -15,7 +15,6 @@ const keyOf = ({ id, version }: { id: string; version: number }) => `${id} ${ver
 export function useHandOuts() {
   const query = useApiQuery(listHandOuts, {}, { pollMs: REFRESH_MS });
   const { enqueue, pending, discard } = useWriteQueue(tickHandOuts, {
-    invalidates: [listHandOuts],
     key: ({ body }) => `hand-out ${body.orders.map(keyOf).join()}`,
   });
 

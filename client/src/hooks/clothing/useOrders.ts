@@ -1,4 +1,3 @@
-import { getRound, listItems } from "@yearbook/common/endpoints/clothing";
 import * as api from "@yearbook/common/endpoints/orders";
 import type { NamedOrder, Order } from "@yearbook/common/schemas/orders";
 import type { ReplyCache } from "../../services/storage/replyCache";
@@ -14,9 +13,6 @@ export const useMyOrders = () => useApiQuery(api.listOrders, MINE, { select: ite
 /** Everyone's for an organiser. */
 export const useAllOrders = (enabled = true) =>
   useApiQuery(api.listOrders, {}, { select: itemsOf, enabled });
-
-// A refusal often means that the round, the item or the order has changed.
-const invalidates = [api.listOrders, api.getAnswer, api.getRoster, listItems, getRound];
 
 const changeOrders = (
   cache: ReplyCache,
@@ -34,12 +30,11 @@ export function usePlaceOrder() {
     changeOrders(cache, (orders) => [...without(order.id, orders), named], MINE);
     cache.update(api.getAnswer, (answer) => ({ ...answer, state: "ordered" as const }));
   }
-  return useApiMutation(api.placeOrder, { invalidates, onSuccess: showAtOnce });
+  return useApiMutation(api.placeOrder, { onSuccess: showAtOnce });
 }
 
 export const useUpdateOrder = () =>
   useApiMutation(api.updateOrder, {
-    invalidates,
     onSuccess: (saved, cache) =>
       changeOrders(cache, (orders) =>
         orders.map((order) => (order.id === saved.id ? { ...order, ...saved } : order)),
@@ -48,7 +43,6 @@ export const useUpdateOrder = () =>
 
 export const useCancelOrder = () =>
   useApiMutation(api.cancelOrder, {
-    invalidates,
     onSuccess: (_reply, cache, { params }) =>
       changeOrders(cache, (orders) => without(params.id, orders)),
   });
@@ -57,6 +51,5 @@ export const useAnswer = () => useApiQuery(api.getAnswer, {});
 
 export const useUpdateAnswer = () =>
   useApiMutation(api.updateAnswer, {
-    invalidates: [api.getAnswer, api.getRoster, getRound],
     onSuccess: (answer, cache) => cache.update(api.getAnswer, () => answer),
   });

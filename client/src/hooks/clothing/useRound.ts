@@ -41,7 +41,6 @@ export function useOrdering() {
 }
 
 const showsSavedRound = {
-  invalidates: [api.getRound, api.listRoundChanges],
   onSuccess: (round: Round, cache: ReplyCache) => cache.update(api.getRound, () => round),
 };
 
@@ -51,5 +50,4 @@ export const useReopenRound = () => useApiMutation(api.reopenRound, showsSavedRo
 export const useRoundChanges = () => useApiQuery(api.listRoundChanges, {});
 
 export const useRoster = () => useApiQuery(getRoster, {});
-export const useSendReminder = () =>
-  useApiMutation(sendReminder, { invalidates: [getRoster, api.getRound] });
+export const useSendReminder = () => useApiMutation(sendReminder);

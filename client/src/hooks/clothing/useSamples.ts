@@ -2,12 +2,10 @@ import * as api from "@yearbook/common/endpoints/samples";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
 
-const invalidates = [api.listSamples, api.listAllSamples];
-
 export const useSamples = () => useApiQuery(api.listSamples, {});
-export const useRequestSample = () => useApiMutation(api.requestSample, { invalidates });
-export const useWithdrawSample = () => useApiMutation(api.withdrawSample, { invalidates });
+export const useRequestSample = () => useApiMutation(api.requestSample);
+export const useWithdrawSample = () => useApiMutation(api.withdrawSample);
 
 /** Other people's home addresses are not kept on the operator's device. */
 export const useAllSamples = () => useApiQuery(api.listAllSamples, {}, { persist: false });
-export const useAnswerSample = () => useApiMutation(api.answerSample, { invalidates });
+export const useAnswerSample = () => useApiMutation(api.answerSample);

@@ -3,9 +3,7 @@ import { olderPage } from "../api/olderPage";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiPages, useApiQuery } from "../api/useApiQuery";
 
-const invalidates = [api.listBroadcasts, api.getBroadcastReach];
-
 export const useBroadcasts = () => useApiPages(api.listBroadcasts, {}, olderPage);
 export const useBroadcastReach = () => useApiQuery(api.getBroadcastReach, {}, { persist: false });
-export const useSendBroadcast = () => useApiMutation(api.sendBroadcast, { invalidates });
-export const useDeleteBroadcast = () => useApiMutation(api.deleteBroadcast, { invalidates });
+export const useSendBroadcast = () => useApiMutation(api.sendBroadcast);
+export const useDeleteBroadcast = () => useApiMutation(api.deleteBroadcast);

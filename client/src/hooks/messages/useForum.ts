@@ -6,8 +6,6 @@ import { olderPage } from "../api/olderPage";
 import { useApiPages, useApiQuery } from "../api/useApiQuery";
 import { useWriteQueue } from "../api/useWriteQueue";
 
-const AFTER_POSTING = [api.listPosts, api.listThreads, api.getThread];
-
 export const useThreads = () => useApiPages(api.listThreads, {}, olderPage);
 export const usePosts = (id: string) => useApiPages(api.listPosts, { params: { id } }, olderPage);
 
@@ -18,13 +16,11 @@ export function useThread(id: string) {
   return data ?? listed?.pages.flatMap(({ items }) => items).find((thread) => thread.id === id);
 }
 
-export const useThreadQueue = () =>
-  useWriteQueue(api.createThread, { invalidates: [api.listThreads] });
-export const usePostQueue = () => useWriteQueue(api.createPost, { invalidates: AFTER_POSTING });
+export const useThreadQueue = () => useWriteQueue(api.createThread);
+export const usePostQueue = () => useWriteQueue(api.createPost);
 
 export const useDeleteThread = () =>
   useApiMutation(api.deleteThread, {
-    invalidates: [api.listThreads],
     onSuccess: (_, cache, { params }) =>
       cache.update(api.listThreads, (page) => ({
         ...page,
@@ -40,12 +36,10 @@ const changePost = (cache: ReplyCache, id: string, change: Partial<Post>) =>
 
 export const useEditPost = () =>
   useApiMutation(api.updatePost, {
-    invalidates: [api.listPosts],
     onSuccess: (post, cache) => changePost(cache, post.id, post),
   });
 
 export const useDeletePost = () =>
   useApiMutation(api.deletePost, {
-    invalidates: AFTER_POSTING,
     optimistic: (cache, { params }) => changePost(cache, params.id, { deleted: true, body: "" }),
   });

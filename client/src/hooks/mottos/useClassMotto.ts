@@ -13,23 +13,20 @@ export function useMottoState() {
   return useApiQuery(api.getMottoState, {}, { pollMs: (motto) => ballotPollMs(motto?.vote) });
 }
 
-const invalidates = [api.getMottoState];
-
 const showVote = (vote: MottoVote, cache: ReplyCache) =>
   cache.update(api.getMottoState, (state) => ({ ...state, vote }));
-const changesVote = { invalidates, onSuccess: showVote };
+const changesVote = { onSuccess: showVote };
 
 export const useOpenMottoVote = () => useApiMutation(api.openMottoVote, changesVote);
 export const useOpenRunOff = () => useApiMutation(api.openRunOff, changesVote);
 export const useUpdateMottoVote = () => useApiMutation(api.updateMottoVote, changesVote);
-export const useDeleteMottoVote = () => useApiMutation(api.deleteMottoVote, { invalidates });
+export const useDeleteMottoVote = () => useApiMutation(api.deleteMottoVote);
 
 export const useMottoChoice = (id: string) =>
   useApiQuery(api.getMottoChoice, { params: { id } }, { persist: false });
 
 export const useChooseMotto = () =>
   useApiMutation(api.chooseMotto, {
-    invalidates: [...invalidates, api.getMottoChoice],
     onSuccess(vote, cache, { params, body }) {
       showVote(vote, cache);
       cache.update(api.getMottoChoice, () => body, { params });
@@ -38,8 +35,7 @@ export const useChooseMotto = () =>
 
 export const useDecideMotto = () =>
   useApiMutation(api.decideMotto, {
-    invalidates,
     onSuccess: (motto, cache) => cache.update(api.getMottoState, (state) => ({ ...state, motto })),
   });
 
-export const useClearMotto = () => useApiMutation(api.clearMotto, { invalidates });
+export const useClearMotto = () => useApiMutation(api.clearMotto);

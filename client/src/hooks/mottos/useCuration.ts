@@ -3,11 +3,9 @@ import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
 import { useDownload } from "../api/useDownload";
 
-const invalidates = [api.getArchive];
-
-export const useCreateMotto = () => useApiMutation(api.createMotto, { invalidates });
-export const useUpdateMotto = () => useApiMutation(api.updateMotto, { invalidates });
-export const useRemoveMotto = () => useApiMutation(api.removeMotto, { invalidates });
+export const useCreateMotto = () => useApiMutation(api.createMotto);
+export const useUpdateMotto = () => useApiMutation(api.updateMotto);
+export const useRemoveMotto = () => useApiMutation(api.removeMotto);
 
 const byMotto = ({ items }: { items: { mottoId: string; classes: number }[] }) =>
   new Map(items.map(({ mottoId, classes }) => [mottoId, classes]));

@@ -5,8 +5,6 @@ import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
 import { useLike } from "../api/useLike";
 
-const invalidates = [api.listIdeas];
-
 const changeList = (cache: ReplyCache, change: (ideas: Idea[]) => Idea[]) =>
   cache.update(api.listIdeas, ({ items }) => ({ items: change(items) }));
 
@@ -35,15 +33,13 @@ export function useSavedIdea(mottoId: string) {
     .data;
 }
 
-export const useAddIdea = () => useApiMutation(api.addIdea, { invalidates, onSuccess: showSaved });
+export const useAddIdea = () => useApiMutation(api.addIdea, { onSuccess: showSaved });
 
-export const useRewordIdea = () =>
-  useApiMutation(api.updateIdea, { invalidates, onSuccess: showSaved });
+export const useRewordIdea = () => useApiMutation(api.updateIdea, { onSuccess: showSaved });
 
 /** Hides or shortlists. */
 export const useMarkIdea = () =>
   useApiMutation(api.updateIdea, {
-    invalidates,
     inOrder: true,
     optimistic: (cache, { params, body }) =>
       changeList(cache, (ideas) =>
@@ -53,13 +49,11 @@ export const useMarkIdea = () =>
 
 export const useDeleteIdea = () =>
   useApiMutation(api.deleteIdea, {
-    invalidates,
     onSuccess: (_, cache, { params }) => changeList(cache, (ideas) => without(ideas, params.id)),
   });
 
 export const useMergeIdea = () =>
   useApiMutation(api.mergeIdea, {
-    invalidates,
     onSuccess(kept, cache, { params }) {
       changeList(cache, (ideas) => without(ideas, params.id));
       showSaved(kept, cache);

@@ -1,7 +1,7 @@
-import { getArchive, importMottos } from "@yearbook/common/endpoints/mottos";
+import { importMottos } from "@yearbook/common/endpoints/mottos";
 import type { ImportPreview } from "@yearbook/common/schemas/mottos";
 import { useState } from "react";
-import { refreshPaths } from "../../services/storage/queryClient";
+import { refreshAfterWrite } from "../../services/storage/queryClient";
 import { useUpload, type PickedFile } from "../api/useUpload";
 
 // Systems disagree about the media type of CSV, and the server judges by content anyway.
@@ -44,7 +44,7 @@ export function useMottoImport() {
       setState({ file, error });
       return false;
     } finally {
-      void refreshPaths([getArchive.path]);
+      void refreshAfterWrite();
     }
   }
 

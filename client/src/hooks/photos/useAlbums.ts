@@ -1,5 +1,5 @@
 import * as api from "@yearbook/common/endpoints/media";
-import { refreshPaths } from "../../services/storage/queryClient";
+import { refreshAfterWrite } from "../../services/storage/queryClient";
 import { ReplyCache } from "../../services/storage/replyCache";
 import { upload } from "../../services/files/upload";
 import { useApiMutation } from "../api/useApiMutation";
@@ -13,22 +13,18 @@ export const useAlbum = (id: string) => useApiQuery(api.getAlbum, { params: { id
 
 export const useCreateAlbum = () =>
   useApiMutation(api.createAlbum, {
-    invalidates: [api.listAlbums],
     onSuccess: (album, cache) =>
       cache.set(api.getAlbum, { params: { id: album.id } }, { ...album, photos: [] }),
   });
 
-export const useRenameAlbum = () =>
-  useApiMutation(api.renameAlbum, { invalidates: [api.listAlbums, api.getAlbum] });
+export const useRenameAlbum = () => useApiMutation(api.renameAlbum);
 
-export const useDeleteAlbum = () =>
-  useApiMutation(api.deleteAlbum, { invalidates: [api.listAlbums] });
+export const useDeleteAlbum = () => useApiMutation(api.deleteAlbum);
 
 export function useAlbumUploads(albumId: string) {
   const uploaderName = useMe().displayName;
   return usePhotoUploads(albumId, async (file, options) => {
     const photo = await upload(api.uploadPhoto, file, { ...options, body: { albumId } });
-    // Fetching the whole album after each of fifty photos would slow the others down.
     new ReplyCache().update(
       api.getAlbum,
       (album) => {
@@ -39,7 +35,7 @@ export function useAlbumUploads(albumId: string) {
       },
       { params: { id: albumId } },
     );
-    void refreshPaths([api.listAlbums.path]);
+    void refreshAfterWrite();
     return photo;
   });
 }

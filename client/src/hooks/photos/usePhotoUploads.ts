@@ -1,5 +1,4 @@
-import { deletePhoto, getAlbum, listAlbums } from "@yearbook/common/endpoints/media";
-import { getMyProfile, getProfile, listProfiles } from "@yearbook/common/endpoints/profiles";
+import { deletePhoto } from "@yearbook/common/endpoints/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { useEffect, useState } from "react";
 import { confirm } from "../prompts/confirm";
@@ -68,9 +67,7 @@ export type PhotoUploads = ReturnType<typeof usePhotoUploads>;
 /** Asks first. Resolves to whether the photo is gone. */
 export function useDeletePhoto() {
   const t = useAlbumsText();
-  const { run } = useApiMutation(deletePhoto, {
-    invalidates: [listAlbums, getAlbum, getMyProfile, getProfile, listProfiles],
-  });
+  const { run } = useApiMutation(deletePhoto);
   return async (id: string) => {
     const question = t("deletePhoto", { returnObjects: true });
     return (await confirm({ ...question, destructive: true })) && run({ params: { id } });

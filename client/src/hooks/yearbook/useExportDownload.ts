@@ -1,12 +1,10 @@
 import { useMutation } from "@tanstack/react-query";
-import { getRound } from "@yearbook/common/endpoints/clothing";
 import { createExportLink } from "@yearbook/common/endpoints/exports";
-import { getOverview } from "@yearbook/common/endpoints/printer";
 import type { ExportKind } from "@yearbook/common/schemas/exports";
 import { useEffect, useRef, useState } from "react";
 import { ApiError } from "../../services/api/apiError";
 import { call } from "../../services/api/http";
-import { refreshPaths } from "../../services/storage/queryClient";
+import { refreshAfterWrite } from "../../services/storage/queryClient";
 import { saveLink } from "../../services/files/saveFile";
 import { SERVER_URL } from "../../services/api/serverUrl";
 
@@ -28,7 +26,7 @@ export function useExportDownload() {
           setProgress({ bytes, total: Math.max(bytes, link.approximateBytes) }),
       });
     },
-    onSettled: () => void refreshPaths([getOverview.path, getRound.path]),
+    onSettled: () => void refreshAfterWrite(),
   });
 
   function cancel() {

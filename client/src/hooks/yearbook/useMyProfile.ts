@@ -1,7 +1,7 @@
 import * as api from "@yearbook/common/endpoints/profiles";
 import type { Answers } from "@yearbook/common/schemas/profiles";
 import { useMemo } from "react";
-import { refreshPaths } from "../../services/storage/queryClient";
+import { refreshAfterWrite } from "../../services/storage/queryClient";
 import { ReplyCache } from "../../services/storage/replyCache";
 import { upload } from "../../services/files/upload";
 import { useApiQuery } from "../api/useApiQuery";
@@ -9,13 +9,10 @@ import { usePhotoUploads } from "../photos/usePhotoUploads";
 import { useCurrentClass } from "../account/useSession";
 import { useWriteQueue } from "../api/useWriteQueue";
 
-const SHOWN_IN = [api.getMyProfile, api.listProfiles, api.getProfile];
-
 /** One's own profile, with the changes that the server does not have yet laid over it. */
 export function useMyProfile() {
   const query = useApiQuery(api.getMyProfile, {});
   const { pending, enqueue, discard } = useWriteQueue(api.saveMyProfile, {
-    invalidates: SHOWN_IN,
     key: () => "profile",
     merge: (older, newer) => ({
       ...newer,
@@ -56,7 +53,7 @@ export function useProfileUploads() {
       (profile) => ({ ...profile, photoIds: [...new Set([...profile.photoIds, photo.id])].sort() }),
       { params: { classId } },
     );
-    void refreshPaths(SHOWN_IN.map(({ path }) => path));
+    void refreshAfterWrite();
     return photo;
   });
 }

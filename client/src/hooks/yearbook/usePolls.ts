@@ -18,8 +18,6 @@ export const usePollResults = (id: string) => useApiQuery(api.getPollResults, { 
 export const useBallot = (id: string) =>
   useApiQuery(api.getBallot, { params: { id } }, { persist: false });
 
-const invalidates = [api.listPolls];
-
 const showPoll = (saved: Poll, cache: ReplyCache) =>
   cache.update(api.listPolls, ({ items }) => ({
     items: items.some(({ id }) => id === saved.id)
@@ -27,15 +25,12 @@ const showPoll = (saved: Poll, cache: ReplyCache) =>
       : [saved, ...items],
   }));
 
-export const useCreatePoll = () =>
-  useApiMutation(api.createPoll, { invalidates, onSuccess: showPoll });
-export const useUpdatePoll = () =>
-  useApiMutation(api.updatePoll, { invalidates, onSuccess: showPoll });
-export const useDeletePoll = () => useApiMutation(api.deletePoll, { invalidates });
+export const useCreatePoll = () => useApiMutation(api.createPoll, { onSuccess: showPoll });
+export const useUpdatePoll = () => useApiMutation(api.updatePoll, { onSuccess: showPoll });
+export const useDeletePoll = () => useApiMutation(api.deletePoll);
 
 export const useCastBallot = () =>
   useApiMutation(api.castBallot, {
-    invalidates: [...invalidates, api.getBallot],
     onSuccess(poll, cache, { params, body }) {
       showPoll(poll, cache);
       cache.update(api.getBallot, () => body, { params });

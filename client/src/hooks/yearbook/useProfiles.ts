@@ -8,7 +8,6 @@ export const useTemplate = () => useApiQuery(api.getTemplate, {});
 
 export const useSetTemplate = () =>
   useApiMutation(api.setTemplate, {
-    invalidates: [api.getMyProfile, api.getProfile],
     onSuccess: (template, cache) => cache.set(api.getTemplate, {}, template),
   });
 
@@ -16,15 +15,11 @@ export const useProfiles = () => useApiQuery(api.listProfiles, {});
 
 export const useProfile = (id: string) => useApiQuery(api.getProfile, { params: { id } });
 
-export const useDeleteProfile = () =>
-  useApiMutation(api.deleteProfile, { invalidates: [api.listProfiles, api.getMyProfile] });
+export const useDeleteProfile = () => useApiMutation(api.deleteProfile);
 
 export const useComments = (id: string) => useApiQuery(api.listComments, { params: { id } });
 
-const COMMENT_LISTS = [api.listComments, api.listProfiles];
-
 const SAVING_COMMENT = {
-  invalidates: COMMENT_LISTS,
   onSuccess: (saved: ProfileComment, cache: ReplyCache) =>
     cache.update(
       api.listComments,
@@ -43,7 +38,6 @@ export const useUpdateComment = () => useApiMutation(api.updateComment, SAVING_C
 
 export const useDeleteComment = () =>
   useApiMutation(api.deleteComment, {
-    invalidates: COMMENT_LISTS,
     optimistic: (cache, { params }) =>
       cache.update(api.listComments, ({ items }) => ({
         items: items.filter(({ id }) => id !== params.id),

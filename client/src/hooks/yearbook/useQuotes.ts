@@ -3,13 +3,10 @@ import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
 import { useLike } from "../api/useLike";
 
-const invalidates = [api.listQuotes];
-
 export const useQuotes = () => useApiQuery(api.listQuotes, {});
 
 export const useAddQuote = () =>
   useApiMutation(api.createQuote, {
-    invalidates,
     onSuccess: (quote, cache) =>
       cache.update(api.listQuotes, ({ items }) => ({
         items: [quote, ...items.filter(({ id }) => id !== quote.id)],
@@ -18,7 +15,6 @@ export const useAddQuote = () =>
 
 export const useDeleteQuote = () =>
   useApiMutation(api.deleteQuote, {
-    invalidates,
     optimistic: (cache, { params }) =>
       cache.update(api.listQuotes, ({ items }) => ({
         items: items.filter(({ id }) => id !== params.id),

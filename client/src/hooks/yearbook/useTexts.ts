@@ -7,7 +7,6 @@ import { useDownload } from "../api/useDownload";
 import { useUpload } from "../api/useUpload";
 
 const SAVING = {
-  invalidates: [api.listTexts],
   onSuccess: (text: TextEntry, cache: ReplyCache) =>
     cache.set(api.getText, { params: { id: text.id } }, text),
 };
@@ -20,7 +19,7 @@ export const useCreateText = () => useApiMutation(api.createText, SAVING);
 
 export const useUpdateText = () => useApiMutation(api.updateText, SAVING);
 
-export const useDeleteText = () => useApiMutation(api.deleteText, { invalidates: [api.listTexts] });
+export const useDeleteText = () => useApiMutation(api.deleteText);
 
 export const useDocumentUpload = () =>
   useUpload(api.uploadDocument, Object.values(DOCUMENT_FORMATS));

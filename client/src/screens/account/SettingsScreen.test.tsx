@@ -10,7 +10,7 @@ test("signing out warns of unsent work, and then wipes it", async () => {
   goOffline();
   await renderScreen(Settings);
   const write = { method: "POST", path: "/posts", args: {} } as const;
-  await act(() => queueWrite({ ...write, invalidates: [], userId: ME.id, classId: CLASS.id }));
+  await act(() => queueWrite({ ...write, userId: ME.id, classId: CLASS.id }));
   const signOut = () => screen.getAllByRole("button", { name: "Sign out" }).at(-1);
 
   fireEvent.press(await screen.findByRole("button", { name: "Sign out" }));

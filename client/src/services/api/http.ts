@@ -5,7 +5,7 @@ import { currentLanguage } from "../../translations/i18n";
 import { ApiError, isRefusal, type RefusalReply } from "./apiError";
 import { withClass, type AnyArgs, type CallArgs } from "./callArgs";
 import { connectionStore, noteReachability } from "./connection";
-import { refreshPaths } from "../storage/queryClient";
+import { queryClient } from "../storage/queryClient";
 import { receivedFile, refusalBody, type ReceivedFile } from "../files/receivedFile";
 import { noteServerTime } from "./serverClock";
 import { SERVER_URL } from "./serverUrl";
@@ -97,7 +97,8 @@ export async function send(
       wasSignedOutStore.set(true);
       void endSession();
     }
-    if (isRefusal(error, "not_a_member", "organisers_only")) void refreshPaths([getMe.path]);
+    if (isRefusal(error, "not_a_member", "organisers_only"))
+      void queryClient.invalidateQueries({ queryKey: [getMe.path] });
     throw error;
   }
 }

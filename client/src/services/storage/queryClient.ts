@@ -38,9 +38,5 @@ queryClient.getQueryCache().subscribe((event) => {
   if (isManual && event.query.options.persister) void persister.persistQuery(event.query);
 });
 
-/** Fetches again what is on screen from these endpoint paths, and marks the rest as stale. */
-export async function refreshPaths(paths: readonly string[], refetchType?: "none") {
-  await Promise.all(
-    paths.map((path) => queryClient.invalidateQueries({ queryKey: [path], refetchType })),
-  );
-}
+/** What every settled write calls. Resolves once the screens show what the server has now. */
+export const refreshAfterWrite = () => queryClient.invalidateQueries();

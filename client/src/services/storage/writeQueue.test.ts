@@ -9,10 +9,7 @@ import { queueWrite, sendQueuedWrites, writeQueueStore } from "./writeQueue";
 const NOTE = { method: "POST", path: "/notes", summary: "", access: "member" } as const;
 
 const queue = (body: object, key?: string, merge?: any) =>
-  queueWrite(
-    { ...NOTE, userId: ME.id, classId: CLASS.id, args: { body }, invalidates: [], key },
-    merge,
-  );
+  queueWrite({ ...NOTE, userId: ME.id, classId: CLASS.id, args: { body }, key }, merge);
 
 async function reconnect() {
   goOnline();

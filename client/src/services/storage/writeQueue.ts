@@ -3,7 +3,7 @@ import { isRefusal, type RefusalReply } from "../api/apiError";
 import type { AnyArgs } from "../api/callArgs";
 import { send } from "../api/http";
 import { newKey } from "../api/newKey";
-import { refreshPaths } from "./queryClient";
+import { refreshAfterWrite } from "./queryClient";
 import { serverNow } from "../api/serverClock";
 import { userStore } from "../account/session";
 import { createSavedStore } from "./store";
@@ -16,8 +16,6 @@ export interface QueuedWrite extends Pick<Endpoint, "method" | "path"> {
   args: AnyArgs;
   /** A later write with the same key takes this one's place. */
   key?: string;
-  /** The paths to fetch again once it is saved. */
-  invalidates: string[];
   createdAt: string;
   /** `saved` lasts until the lists have been fetched again, so nothing blinks. */
   status: "waiting" | "saved" | "refused";
@@ -100,7 +98,7 @@ export async function sendQueuedWrites() {
   }
   const saved = writeQueueStore.get().filter(({ status }) => status === "saved");
   if (saved.length === 0) return;
-  await refreshPaths([...new Set(saved.flatMap((write) => write.invalidates))]);
+  await refreshAfterWrite();
   const savedIds = new Set(saved.map((write) => write.id));
   await discardWrites((write) => savedIds.has(write.id));
 }
