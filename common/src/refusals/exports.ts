@@ -11,4 +11,9 @@ export const exportsRefusals = {
     en: "This download link was already used or has expired. Please start the export again.",
     de: "Dieser Download-Link wurde schon benutzt oder ist abgelaufen. Bitte starte den Export neu.",
   },
+  tick_changed: {
+    status: 409,
+    en: "Someone else has ticked this in the meantime, so the tick stays.",
+    de: "Jemand anderes hat das inzwischen abgehakt, deshalb bleibt der Haken.",
+  },
 } satisfies RefusalCatalogue;

@@ -84,15 +84,24 @@ export const handOutSchema = z.object({
       colour: z.string(),
       quantity: z.int(),
       handedOut: z.boolean(),
+      /** Set where it is handed out. */
+      tickId: z.string().optional(),
     }),
   ),
 });
 export type HandOut = z.infer<typeof handOutSchema>;
 
 export const ticksSchema = z.object({
-  /** A tick holds for the version that was seen: an order changed later is to hand out again. */
   orders: z
-    .array(z.object({ id: idSchema, version: z.int32().min(1) }))
+    .array(
+      z.object({
+        id: idSchema,
+        /** A tick holds for the version that was seen: one changed later is to hand out again. */
+        version: z.int32().min(1),
+        /** Names a new tick. In an undo it names the tick that was seen, and spares any other. */
+        tickId: idSchema.optional(),
+      }),
+    )
     .min(1)
     .max(LIMITS.ticksAtOnce),
   handedOut: z.boolean(),

@@ -125,10 +125,33 @@ test("a tick changes no order or list, and holds only for the order as it was se
 
   await tick(true);
   await reopenedFor(() => students[0].call(updateOrder, { ...one(placed), body: { size: "L" } }));
-  await tick(true);
+  const stale = { orders: [{ id: placed.id, version: placed.version }], handedOut: true };
+  expect((await organiser.refusal(api.tickHandOuts, { body: stale })).code).toBe("order_changed");
   expect((await shown()).handedOut).toBe(false);
   await tick(true, (await shown()).version);
   expect((await shown()).handedOut).toBe(true);
+});
+
+test("an undo takes back only the tick that it saw", async () => {
+  const { organiser, placed } = await afterFirstList();
+  const args = (handedOut: boolean, tickId: string) => ({
+    body: { orders: [{ id: placed.id, version: placed.version, tickId }], handedOut },
+  });
+  const shown = async () => (await organiser.call(api.listHandOuts)).items[0].orders[0];
+
+  await organiser.call(api.tickHandOuts, args(true, "mine"));
+  await organiser.call(api.tickHandOuts, args(false, "mine"));
+  expect((await shown()).handedOut).toBe(false);
+
+  await organiser.call(api.tickHandOuts, args(true, "first"));
+  await organiser.call(api.tickHandOuts, args(true, "second"));
+  for (const seen of ["mine", "first", "second"]) {
+    expect((await organiser.refusal(api.tickHandOuts, args(false, seen))).code).toBe(
+      "tick_changed",
+    );
+  }
+  await organiser.call(api.tickHandOuts, args(false, (await shown()).tickId!));
+  expect((await shown()).handedOut).toBe(false);
 });
 
 test("another class's order cannot be ticked", async () => {

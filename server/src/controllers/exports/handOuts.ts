@@ -1,12 +1,14 @@
 import type * as api from "@yearbook/common/endpoints/printer";
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import { newId } from "../../adapters/ids";
 import { parcelsOf } from "../../exports/printer/snapshot";
+import { lock } from "../../models/database/database";
 import * as handOuts from "../../models/exports/handOuts";
 import { activeOrdersOf } from "../../views/activeOrders";
 import type { Controller } from "../call";
 
 export const listHandOuts: Controller<typeof api.listHandOuts> = async ({ db, classId }) => {
-  const given = await handOuts.handedOutVersions(db, classId);
+  const tickIds = await handOuts.tickIdsOf(db, classId);
   const items = parcelsOf(await activeOrdersOf(db, classId)).map(({ owner, orders, sumCents }) => ({
     sumCents,
     ...owner,
@@ -17,21 +19,36 @@ export const listHandOuts: Controller<typeof api.listHandOuts> = async ({ db, cl
       size: size.name,
       colour: colour.name,
       quantity,
-      handedOut: given.get(id) === version,
+      handedOut: tickIds.has(id),
+      tickId: tickIds.get(id),
     })),
   }));
   return { items };
 };
 
 export const tickHandOuts: Controller<typeof api.tickHandOuts> = async ({ db, classId, body }) => {
-  const seen = new Map(body.orders.map(({ id, version }) => [id, version]));
-  const orders = await handOuts.ordersAmong(db, classId, [...seen.keys()]);
-  if (orders.length < seen.size) throw new Refusal("not_found");
-  if (!body.handedOut) return handOuts.deleteHandOuts(db, [...seen.keys()]);
-  // A tick that was queued offline may be about an order that has changed since.
-  const unchanged = orders.filter(({ id, version }) => seen.get(id) === version);
+  // Of two ticks at once, the second has to see the first.
+  await lock(db, `hand-outs ${classId}`);
+  const asked = new Map(body.orders.map((order) => [order.id, order]));
+  const orders = await handOuts.ordersAmong(db, classId, [...asked.keys()]);
+  if (orders.length < asked.size) throw new Refusal("not_found");
+  const isAnothersTick = ({ id, tickId }: (typeof orders)[number]) =>
+    tickId !== null && tickId !== (asked.get(id)?.tickId ?? tickId);
+
+  if (!body.handedOut) {
+    if (orders.some(isAnothersTick)) throw new Refusal("tick_changed");
+    return handOuts.deleteHandOuts(db, [...asked.keys()]);
+  }
+  if (orders.some(({ id, version }) => asked.get(id)?.version !== version)) {
+    throw new Refusal("order_changed");
+  }
   await handOuts.saveHandOuts(
     db,
-    unchanged.map(({ id, version }) => ({ orderId: id, version })),
+    orders.map((order) => ({
+      orderId: order.id,
+      version: order.version,
+      // What two people have ticked gets an id that neither knows, so that one's undo leaves it.
+      tickId: isAnothersTick(order) ? newId() : (asked.get(order.id)?.tickId ?? newId()),
+    })),
   );
 };

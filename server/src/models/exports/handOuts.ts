@@ -1,22 +1,26 @@
 import { inSlices, type Db } from "../database/database";
 import type { Tables } from "../tables";
 
-/** The version that was handed out, by order id. */
-export async function handedOutVersions(db: Db, classId: string): Promise<Map<string, number>> {
+/** The ticks that hold for an order as it is now, by order id. */
+export async function tickIdsOf(db: Db, classId: string): Promise<Map<string, string>> {
   const rows = await db
     .selectFrom("handOuts")
     .innerJoin("orders", "orders.id", "handOuts.orderId")
-    .select(["orderId", "handOuts.version"])
+    .select(["orderId", "tickId"])
     .where("classId", "=", classId)
+    .whereRef("handOuts.version", "=", "orders.version")
     .execute();
-  return new Map(rows.map(({ orderId, version }) => [orderId, version]));
+  return new Map(rows.map(({ orderId, tickId }) => [orderId, tickId]));
 }
 
-/** Those of these orders that belong to the class. */
+/** Those of these orders that belong to the class, each with the tick that holds for it. */
 export const ordersAmong = (db: Db, classId: string, ids: string[]) =>
   db
     .selectFrom("orders")
-    .select(["id", "version"])
+    .leftJoin("handOuts", (join) =>
+      join.onRef("orderId", "=", "id").onRef("handOuts.version", "=", "orders.version"),
+    )
+    .select(["id", "orders.version", "tickId"])
     .where("id", "in", ids)
     .where("classId", "=", classId)
     .execute();
@@ -27,7 +31,10 @@ export const saveHandOuts = (db: Db, rows: Tables["handOuts"][]) =>
       .insertInto("handOuts")
       .values(slice)
       .onConflict((conflict) =>
-        conflict.column("orderId").doUpdateSet(({ ref }) => ({ version: ref("excluded.version") })),
+        conflict.column("orderId").doUpdateSet(({ ref }) => ({
+          version: ref("excluded.version"),
+          tickId: ref("excluded.tickId"),
+        })),
       )
       .execute(),
   );

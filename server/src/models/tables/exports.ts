@@ -23,6 +23,8 @@ export interface ExportsTables {
     orderId: string;
     /** The version of the order that was handed out. */
     version: number;
+    /** Tells this tick from an earlier or later one of the same order. */
+    tickId: string;
   };
   downloadLinks: {
     /** The hash of the link's secret. */
