@@ -1,7 +1,7 @@
 import { classPagePath, type AppPage } from "@yearbook/common/rules/links";
 import { framed, type Wordings } from "../data/mail/frame";
 import { classById } from "../models/classes";
-import { enqueue, type OutboxEntry } from "../models/outbox";
+import { deleteEntriesOnTopic, enqueue, type OutboxEntry } from "../models/outbox";
 import { recipientRows } from "../models/recipients";
 import type { Context } from "./call";
 
@@ -14,11 +14,15 @@ export interface Notice {
   /** A function gives each person their own words. */
   wordings: Wordings | ((userId: string) => Wordings);
   mailOnly?: boolean;
+  /** Takes the place of the class's notices on this topic that still wait for these recipients. */
+  topic?: string;
+  /** The broadcast whose card counts these mails. */
+  broadcastId?: string;
 }
 
 /** Queues a mail for each recipient and a push for each of their devices. Returns how many people. */
 export async function notify({ services, db, now }: Context, notice: Notice): Promise<number> {
-  const { classId, to, wordings } = notice;
+  const { classId, to, wordings, topic = null, broadcastId = null } = notice;
   if (to.length === 0) return 0;
   const rows = await recipientRows(db, classId, typeof to === "string" ? undefined : to);
   const schoolClass = await classById(db, classId);
@@ -33,18 +37,14 @@ export async function notify({ services, db, now }: Context, notice: Notice): Pr
     const own = typeof wordings === "function" ? wordings(userId) : wordings;
     const { subject, body } = own[language];
     const mail = { subject, text: framed(body, language, link, schoolClass) };
-    mails.set(userId, {
-      kind: "mail",
-      userId,
-      classId,
-      target: email,
-      payload: JSON.stringify(mail),
-    });
+    const about = { userId, classId, topic, broadcastId };
+    mails.set(userId, { kind: "mail", ...about, target: email, payload: JSON.stringify(mail) });
     if (pushToken && platform && pushPlatforms.includes(platform)) {
       const payload = JSON.stringify({ platform, title: subject, body, path });
-      pushes.push({ kind: "push", userId, classId, target: pushToken, payload });
+      pushes.push({ kind: "push", ...about, target: pushToken, payload });
     }
   }
+  if (topic) await deleteEntriesOnTopic(db, classId, topic, [...mails.keys()]);
   await enqueue(db, now, [...mails.values(), ...pushes]);
   return mails.size;
 }

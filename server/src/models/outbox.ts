@@ -1,6 +1,6 @@
 import { DAY, later } from "@yearbook/common/rules/durations";
 import { newId } from "../adapters/ids";
-import type { Db } from "./database/database";
+import { inSlices, type Db } from "./database/database";
 import { insertMany } from "./database/insertMany";
 import type { Tables } from "./tables";
 
@@ -9,15 +9,35 @@ export type OutboxEntry = Pick<OutboxRow, "kind" | "target"> & Partial<OutboxRow
 
 const KEEP_TRYING = 7 * DAY;
 
+const BLANK = {
+  userId: null,
+  classId: null,
+  topic: null,
+  broadcastId: null,
+  payload: "",
+  attempts: 0,
+  refusals: 0,
+};
+
 /** Queues work that leaves the database, in the transaction that calls for it. */
 export function enqueue(db: Db, now: string, entries: readonly OutboxEntry[]): Promise<void> {
-  const defaults = { payload: "", attempts: 0, dueAt: now, expiresAt: later(now, KEEP_TRYING) };
+  const times = { dueAt: now, expiresAt: later(now, KEEP_TRYING) };
   return insertMany(
     db,
     "outbox",
-    entries.map((entry) => ({ id: newId(), userId: null, classId: null, ...defaults, ...entry })),
+    entries.map((entry) => ({ id: newId(), ...BLANK, ...times, ...entry })),
   );
 }
+
+export const deleteEntriesOnTopic = (db: Db, classId: string, topic: string, userIds: string[]) =>
+  inSlices(userIds, (slice) =>
+    db
+      .deleteFrom("outbox")
+      .where("classId", "=", classId)
+      .where("topic", "=", topic)
+      .where("userId", "in", slice)
+      .execute(),
+  );
 
 export const dueEntries = (db: Db, kind: OutboxRow["kind"], now: string, limit: number) =>
   db

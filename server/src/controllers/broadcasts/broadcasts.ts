@@ -44,7 +44,7 @@ export const sendBroadcast: Controller<typeof api.sendBroadcast> = async (call) 
   const wordings = { en: words, de: words };
   const recipients = await notify(call, { classId, to: "everyone", page: "broadcasts", wordings });
   const broadcast = { id: newId(), classId, senderId, ...words, sentAt: now, recipients };
-  await insertBroadcast(db, { ...broadcast, deleted: 0 });
+  await insertBroadcast(db, { ...broadcast, mailsFailed: 0, dayEndsAt: null, deleted: 0 });
   return { ...broadcast, senderName: await shownName(db, classId, senderId) };
 };
 

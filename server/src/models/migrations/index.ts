@@ -14,6 +14,7 @@ import { createForum } from "./012_forum";
 import { createBroadcasts } from "./013_broadcasts";
 import { createSamples } from "./014_samples";
 import { addVoteCounts } from "./015_voteCounts";
+import { addMailQueue } from "./018_mail";
 import { addTickIds } from "./029_tickIds";
 
 /** In order. A released migration never changes; add a new one. */
@@ -33,5 +34,6 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "013_broadcasts": createBroadcasts,
   "014_samples": createSamples,
   "015_voteCounts": addVoteCounts,
+  "018_mail": addMailQueue,
   "029_tickIds": addTickIds,
 };

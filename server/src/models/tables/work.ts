@@ -8,7 +8,12 @@ export interface WorkTables {
     /** The address, push token or file key. */
     target: string;
     payload: string;
+    /** A newer entry for the same class, person and topic takes this one's place. */
+    topic: string | null;
+    broadcastId: string | null;
     attempts: number;
+    /** How often the mail server refused it without saying whose fault that is. */
+    refusals: number;
     dueAt: string;
     expiresAt: string;
   };
