@@ -30,7 +30,7 @@ export const getClass = endpoint({
 export const updateClass = endpoint({
   method: "PATCH",
   path: "/classes/:classId",
-  summary: "Correct the school, year, label or time zone",
+  summary: "Correct the school, year, label, time zone, currency or years at school",
   access: "organiser",
   body: newClassSchema.partial(),
   output: classSchema,

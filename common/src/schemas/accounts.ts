@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { ACCOUNT_LIMITS } from "../limits/accounts";
+import { CURRENCIES } from "../rules/money";
 import { cleanLine } from "../rules/text";
 import { isTimeZone } from "../rules/timeZones";
 import { idSchema, instantSchema, languageSchema, line } from "./basics";
@@ -32,11 +33,20 @@ export const nameSchema = z.object({
 export const roleSchema = z.enum(["member", "organiser"]);
 export type Role = z.infer<typeof roleSchema>;
 
+const currencySchema = z.enum(CURRENCIES);
+
+/** How long the class has been at school when it leaves. Null if it has not said. */
+const schoolYearsSchema = z.literal([10, 12, 13]).nullable();
+export type SchoolYears = z.infer<typeof schoolYearsSchema>;
+
 export const newClassSchema = z.object({
   school: line(ACCOUNT_LIMITS.schoolLength),
   year: z.int().min(2000).max(2100),
   label: line(ACCOUNT_LIMITS.classLabelLength),
   timeZone: line(64).refine(isTimeZone, "must be a time zone such as Europe/Berlin").optional(),
+  /** Changing it converts no amount. */
+  currency: currencySchema.optional(),
+  schoolYears: schoolYearsSchema.optional(),
 });
 
 export const invitationSchema = z.object({
@@ -49,6 +59,8 @@ export const invitationSchema = z.object({
 export const classSchema = invitationSchema.extend({
   id: z.string(),
   timeZone: z.string(),
+  currency: currencySchema,
+  schoolYears: schoolYearsSchema,
   inviteCode: z.string(),
   inviteUrl: z.string(),
   createdAt: instantSchema,

@@ -12,6 +12,7 @@ import type { Timer } from "../models/timers";
 export interface Hooks {
   /** After the migrations. May throw a StartError. */
   onStart?(context: Context): Promise<void>;
+  onClassCreated?(context: Context, classId: string): Promise<void>;
   onMemberRemoved?(context: Context, member: MemberKey): Promise<void>;
   /** Once for each class the person ever joined, before their rows go by cascade. */
   onAccountDeleted?(context: Context, member: MemberKey): Promise<void>;

@@ -1,7 +1,9 @@
+import type { Currency } from "@yearbook/common/rules/money";
 import type { Language } from "@yearbook/common/schemas/basics";
 
 export interface Money {
   cents: number;
+  currency: Currency;
 }
 
 /** A string always stays text, whatever it looks like. A flag reads "yes" or "no". */

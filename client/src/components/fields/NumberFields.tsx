@@ -1,6 +1,7 @@
-import { parseEuros } from "@yearbook/common/rules/money";
+import { CURRENCY_SIGNS, parseMoney } from "@yearbook/common/rules/money";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
+import { useCurrency } from "../../hooks/account/useMoney";
 import { useLanguage } from "../../translations/i18n";
 import { useKitText } from "../../translations/kit";
 import { TextBox, type TextBoxProps } from "../inputs/TextBox";
@@ -34,24 +35,26 @@ function useNumberText<Values extends FieldValues, Output>(
 }
 
 /** Its value is whole cents. */
-export function EuroField<Values extends FieldValues, Output>({
+export function MoneyField<Values extends FieldValues, Output>({
   form,
   name,
   ...box
 }: Props<Values, Output>) {
   const t = useKitText();
+  const currency = useCurrency();
   const separator = useLanguage() === "de" ? "," : ".";
   const field = useNumberText(
     { form, name },
-    (text) => parseEuros(text) ?? NaN,
+    (text) => parseMoney(text, currency) ?? NaN,
     (cents) => (cents / 100).toFixed(2).replace(".", separator),
   );
   // The general sentences would speak of cents.
   const error =
-    field.error && t(parseEuros(field.value) === null ? "form.amount" : "form.amountRange");
+    field.error &&
+    t(parseMoney(field.value, currency) === null ? "form.amount" : "form.amountRange");
   const sign = (
     <Label tone="muted" className="pr-3">
-      €
+      {CURRENCY_SIGNS[currency]}
     </Label>
   );
   return <TextBox inputMode="decimal" trailing={sign} {...field} error={error} {...box} />;

@@ -6,7 +6,7 @@ import { TIMEOUT, navigationRef, renderScreen, serve } from "../../../test/rende
 import { useApiMutation } from "../../hooks/api/useApiMutation";
 import { useForm } from "../../hooks/forms/useForm";
 import { DateTimeField } from "./DateFields";
-import { EuroField } from "./NumberFields";
+import { MoneyField } from "./NumberFields";
 import { SubmitButton } from "./SubmitButton";
 import { TextField } from "./TextField";
 
@@ -25,7 +25,7 @@ function Form() {
   return (
     <>
       <TextField form={form} name="name" label="Name" />
-      <EuroField form={form} name="priceCents" label="Price" />
+      <MoneyField form={form} name="priceCents" label="Price" />
       <DateTimeField form={form} name="deadline" label="Deadline" timeZone="Europe/Berlin" />
       <SubmitButton
         form={form}

@@ -1,6 +1,6 @@
-import { formatEuros } from "@yearbook/common/rules/money";
 import { formatInstant } from "@yearbook/common/rules/timeZones";
 import type { Order } from "@yearbook/common/schemas/orders";
+import { useMoney } from "../../hooks/account/useMoney";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import { useLanguage } from "../../translations/i18n";
 
@@ -9,7 +9,7 @@ export function useFormats() {
   const language = useLanguage();
   const { timeZone } = useCurrentClass();
   return {
-    euros: (cents: number) => formatEuros(cents, language),
+    money: useMoney(),
     when: (instant: string, style?: Parameters<typeof formatInstant>[3]) =>
       formatInstant(instant, timeZone, language, style),
   };

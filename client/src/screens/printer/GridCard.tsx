@@ -1,9 +1,8 @@
 import { mdiAlert } from "@mdi/js";
-import { formatEuros } from "@yearbook/common/rules/money";
 import type { Grid } from "@yearbook/common/schemas/printer";
 import { memo } from "react";
 import { View } from "react-native";
-import { useLanguage } from "../../translations/i18n";
+import { useMoney } from "../../hooks/account/useMoney";
 import { usePrinterText } from "../../translations/printer";
 import { Card } from "../../components/cards/Card";
 import { Backdrop } from "../../components/clothing/Backdrop";
@@ -14,10 +13,10 @@ import { QuantityGrid } from "./QuantityGrid";
 
 export const GridCard = memo(function GridCard({ grid }: { grid: Grid }) {
   const t = usePrinterText();
-  const language = useLanguage();
+  const money = useMoney();
   const { minimum, shortfall, unavailablePieces } = grid;
   const [favourite] = [...grid.rows].sort((a, b) => b.total - a.total);
-  const price = t("overview.each", { price: formatEuros(grid.priceCents, language) });
+  const price = t("overview.each", { price: money(grid.priceCents) });
   const warnings = [
     minimum && shortfall > 0 && t("overview.belowMinimum", { count: shortfall, minimum }),
     unavailablePieces > 0 && t("unavailable.title", { count: unavailablePieces }),
@@ -39,7 +38,7 @@ export const GridCard = memo(function GridCard({ grid }: { grid: Grid }) {
             <Caption className="shrink">
               {[price, grid.articleNumber].filter(Boolean).join(" · ")}
             </Caption>
-            <Caption>{formatEuros(grid.valueCents, language)}</Caption>
+            <Caption>{money(grid.valueCents)}</Caption>
           </View>
         </View>
       </View>

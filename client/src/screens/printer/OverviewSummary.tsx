@@ -1,15 +1,14 @@
 import { mdiCheck, mdiClockOutline, mdiHistory, mdiLockOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
-import { formatEuros } from "@yearbook/common/rules/money";
 import type { Overview } from "@yearbook/common/schemas/printer";
 import { View } from "react-native";
+import { useMoney } from "../../hooks/account/useMoney";
 import { Button } from "../../components/buttons/Button";
 import { Badge } from "../../components/feedback/Badge";
 import { Notice } from "../../components/feedback/Notice";
 import { ChangeLines } from "./ChangeLines";
 import { Body, Caption, Display } from "../../components/text/Typography";
 import type { Ordering } from "../../hooks/clothing/useRound";
-import { useLanguage } from "../../translations/i18n";
 import { usePrinterText } from "../../translations/printer";
 import { unavailablePieces } from "./usePrinterActions";
 
@@ -21,7 +20,7 @@ interface Props {
 /** The totals, and whatever an organiser must know before sending anything to the printer. */
 export function OverviewSummary({ overview, phase }: Props) {
   const t = usePrinterText();
-  const value = formatEuros(overview.valueCents, useLanguage());
+  const value = useMoney()(overview.valueCents);
   const [newest] = overview.lists;
   const changes = overview.changesSinceLastList;
   const lacking = unavailablePieces(overview);

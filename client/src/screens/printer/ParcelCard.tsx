@@ -1,10 +1,9 @@
 import { mdiCheckboxBlankOutline, mdiCheckboxMarked } from "@mdi/js";
-import { formatEuros } from "@yearbook/common/rules/money";
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { variantName } from "@yearbook/common/rules/printer/lists";
 import type { HandOut } from "@yearbook/common/schemas/printer";
 import { Text, View } from "react-native";
-import { useLanguage } from "../../translations/i18n";
+import { useMoney } from "../../hooks/account/useMoney";
 import { usePrinterText } from "../../translations/printer";
 import { Touchable } from "../../components/buttons/Touchable";
 import { Icon } from "../../components/icons/Icon";
@@ -23,7 +22,7 @@ interface Props {
 /** What one person gets. The whole card is the tick box. */
 export function ParcelCard({ person, isDone, onToggle }: Props) {
   const t = usePrinterText();
-  const language = useLanguage();
+  const money = useMoney();
   return (
     <Touchable
       role="checkbox"
@@ -55,7 +54,7 @@ export function ParcelCard({ person, isDone, onToggle }: Props) {
           size={32}
           tone={isDone ? "success" : "muted"}
         />
-        <Caption>{formatEuros(person.sumCents, language)}</Caption>
+        <Caption>{money(person.sumCents)}</Caption>
       </View>
     </Touchable>
   );

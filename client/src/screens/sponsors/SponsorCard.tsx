@@ -1,23 +1,22 @@
 import { mdiBookOutline, mdiCheck, mdiClockOutline } from "@mdi/js";
-import { formatEuros } from "@yearbook/common/rules/money";
 import type { Sponsor } from "@yearbook/common/schemas/sponsors";
 import { View } from "react-native";
+import { useMoney } from "../../hooks/account/useMoney";
 import { Card } from "../../components/cards/Card";
 import { Badge } from "../../components/feedback/Badge";
 import { Caption, Title } from "../../components/text/Typography";
-import { useLanguage } from "../../translations/i18n";
 import { useSponsorsText } from "../../translations/sponsors";
 
 export function SponsorCard({ sponsor, onPress }: { sponsor: Sponsor; onPress: () => unknown }) {
   const t = useSponsorsText();
-  const language = useLanguage();
+  const money = useMoney();
   const details = [t(`adSizes.${sponsor.adSize}`), sponsor.contact].filter(Boolean);
   return (
     <Card onPress={onPress}>
       <View>
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Title className="max-w-full">{sponsor.name}</Title>
-          <Title>{formatEuros(sponsor.amountCents, language)}</Title>
+          <Title>{money(sponsor.amountCents)}</Title>
         </View>
         <Caption>{details.join(" · ")}</Caption>
       </View>

@@ -7,7 +7,7 @@ import {
 } from "@yearbook/common/schemas/sponsors";
 import type { PropsWithChildren } from "react";
 import { ChoiceField, ToggleField } from "../../components/fields/ChoiceFields";
-import { EuroField } from "../../components/fields/NumberFields";
+import { MoneyField } from "../../components/fields/NumberFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/screen/Screen";
@@ -29,7 +29,7 @@ export function SponsorForm({ sponsor, onSave, children }: Props) {
     <Screen footer={<SubmitButton form={form} label={kit("save")} onPress={form.submit(onSave)} />}>
       <TextField form={form} name="name" label={t("name")} autoCapitalize="words" />
       <TextField form={form} name="contact" label={t("contact")} optional autoCapitalize="words" />
-      <EuroField form={form} name="amountCents" label={t("amount")} />
+      <MoneyField form={form} name="amountCents" label={t("amount")} />
       <ChoiceField form={form} name="adSize" label={t("adSize")} choices={adSizes} />
       <ToggleField form={form} name="paid" label={t("paid")} />
       <ToggleField form={form} name="wantsCopy" label={t("wantsCopy")} />

@@ -1,23 +1,22 @@
 import { mdiBookOutline, mdiStoreOutline } from "@mdi/js";
-import { formatEuros } from "@yearbook/common/rules/money";
 import type { SponsorTotals } from "@yearbook/common/schemas/sponsors";
 import { View } from "react-native";
+import { useMoney } from "../../hooks/account/useMoney";
 import { Card } from "../../components/cards/Card";
 import { Badge } from "../../components/feedback/Badge";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
 import { Caption, Display, Label } from "../../components/text/Typography";
-import { useLanguage } from "../../translations/i18n";
 import { useSponsorsText } from "../../translations/sponsors";
 
 export function SponsorSummary({ count, totalCents, paidCents, copies }: SponsorTotals) {
   const t = useSponsorsText();
-  const language = useLanguage();
-  const paid = t("paidPart", { amount: formatEuros(paidCents, language) });
+  const money = useMoney();
+  const paid = t("paidPart", { amount: money(paidCents) });
   return (
     <Card surface="raised">
       <View>
         <Caption>{t("raised")}</Caption>
-        <Display>{formatEuros(totalCents, language)}</Display>
+        <Display>{money(totalCents)}</Display>
       </View>
       <ProgressBar progress={paidCents / totalCents} label={paid} tone="success" track="card" />
       <Label tone="success">{paid}</Label>

@@ -6,10 +6,9 @@ import {
   mdiPodium,
   mdiTextBox,
 } from "@mdi/js";
-import { formatEuros } from "@yearbook/common/rules/money";
 import type { YearbookProgress } from "@yearbook/common/schemas/yearbook";
+import { useMoney } from "../../hooks/account/useMoney";
 import { useCurrentClass } from "../../hooks/account/useSession";
-import { useLanguage } from "../../translations/i18n";
 import { useYearbookText } from "../../translations/yearbook";
 
 const TILES = [
@@ -44,7 +43,7 @@ function rankingsStatus(t: Texts, { rankings }: YearbookProgress, isOrganiser: b
 /** The tiles that this person sees. They open their screens also before the counts have loaded. */
 export function useTiles(progress: YearbookProgress | undefined) {
   const t = useYearbookText();
-  const language = useLanguage();
+  const money = useMoney();
   const { isOrganiser } = useCurrentClass();
 
   function statusOf(name: (typeof TILES)[number]["name"], progress: YearbookProgress): Status {
@@ -75,7 +74,7 @@ export function useTiles(progress: YearbookProgress | undefined) {
       }
       case "sponsors": {
         if (!sponsors?.count) return { detail: t("sponsors.first") };
-        const amount = formatEuros(sponsors.totalCents, language);
+        const amount = money(sponsors.totalCents);
         return { detail: t("sponsors.count", { amount, count: sponsors.count }) };
       }
     }

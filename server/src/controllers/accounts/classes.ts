@@ -9,7 +9,7 @@ import { classById, classesOf, insertClass, saveClass, type ClassRow } from "../
 import { insertMembership, type MemberKey } from "../../models/members";
 import type { Context, Controller, MemberContext } from "../call";
 
-const DEFAULT_TIME_ZONE = "Europe/Berlin";
+const DEFAULTS = { timeZone: "Europe/Berlin", currency: "EUR", schoolYears: null } as const;
 
 const newInviteCode = () => randomToken(15);
 
@@ -28,10 +28,16 @@ export async function addMember({ db, now }: Context, member: MemberKey, role: R
 }
 
 export const createClass: Controller<typeof api.createClass> = async (call) => {
-  const { timeZone = DEFAULT_TIME_ZONE, ...names } = call.body;
-  const row = { id: newId(), ...names, timeZone, inviteCode: newInviteCode(), createdAt: call.now };
+  const row = {
+    id: newId(),
+    ...DEFAULTS,
+    ...call.body,
+    inviteCode: newInviteCode(),
+    createdAt: call.now,
+  };
   await insertClass(call.db, row);
   await addMember(call, { classId: row.id, userId: call.userId }, "organiser");
+  for (const hooks of call.services.hooks) await hooks.onClassCreated?.(call, row.id);
   return describeClass(call, row, "organiser");
 };
 

@@ -1,4 +1,4 @@
-import { formatEuros } from "@yearbook/common/rules/money";
+import { formatMoney } from "@yearbook/common/rules/money";
 import { sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { Wordings } from "./frame";
@@ -12,7 +12,7 @@ export interface OrderLine {
 }
 
 function listLines(lines: OrderLine[], language: Language, sumLabel: string): string {
-  const euros = (cents: number) => formatEuros(cents, language);
+  const euros = (cents: number) => formatMoney(cents, "EUR", language);
   const sum = sumOf(lines, (line) => line.quantity * line.priceCents);
   const rows = lines.map(
     ({ what, quantity, priceCents }) => `${quantity} × ${what}: ${euros(quantity * priceCents)}`,
@@ -51,8 +51,12 @@ export function itemChangeMail(
   const de = renames.map(({ from, to }) => `„${from}“ heißt jetzt „${to}“.`);
   if (price) {
     const { from, to } = price;
-    en.unshift(`${item} now costs ${formatEuros(to, "en")} instead of ${formatEuros(from, "en")}.`);
-    de.unshift(`${item} kostet jetzt ${formatEuros(to, "de")} statt ${formatEuros(from, "de")}.`);
+    en.unshift(
+      `${item} now costs ${formatMoney(to, "EUR", "en")} instead of ${formatMoney(from, "EUR", "en")}.`,
+    );
+    de.unshift(
+      `${item} kostet jetzt ${formatMoney(to, "EUR", "de")} statt ${formatMoney(from, "EUR", "de")}.`,
+    );
   }
   return {
     en: {

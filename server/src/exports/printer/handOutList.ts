@@ -1,4 +1,4 @@
-import { formatEuros } from "@yearbook/common/rules/money";
+import { formatMoney } from "@yearbook/common/rules/money";
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { variantName } from "@yearbook/common/rules/printer/lists";
@@ -77,10 +77,11 @@ async function drawParcel(paper: Paper, { owner, orders }: Parcel, sum: string, 
 export async function writeHandOutList(job: PrintJob): Promise<Buffer> {
   const { parcels, language } = job;
   const words = WORDS[language];
+  const money = (cents: number) => formatMoney(cents, job.schoolClass.currency, language);
   const { paper, finish } = startPaper(job, words.handOutList);
   drawHeader(paper, words);
   for (const parcel of parcels) {
-    await drawParcel(paper, parcel, formatEuros(parcel.sumCents, language), words);
+    await drawParcel(paper, parcel, money(parcel.sumCents), words);
   }
 
   await paper.makeRoom(24);
@@ -89,7 +90,7 @@ export async function writeHandOutList(job: PrintJob): Promise<Buffer> {
   paper.write(words.total, { ...COLUMNS.surname, y }, BOLD);
   paper.write(words.people(parcels.length), { ...COLUMNS.firstName, y }, BOLD);
   paper.write(words.pieces(job.pieces), { ...COLUMNS.orders, y }, BOLD);
-  const value = formatEuros(job.valueCents, language);
+  const value = money(job.valueCents);
   paper.write(
     value,
     { ...COLUMNS.sum, x: COLUMNS.sum.x - 60, width: COLUMNS.sum.width + 60, y },

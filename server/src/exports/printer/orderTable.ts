@@ -1,3 +1,4 @@
+import { CURRENCY_SIGNS } from "@yearbook/common/rules/money";
 import type { ActiveOrder } from "../../views/activeOrders";
 import type { Table } from "../table";
 import type { PrintJob } from "./job";
@@ -15,12 +16,14 @@ const remarksOn = ({ owner, size, colour, enteredByName }: ActiveOrder, words: W
     .join(" · ");
 
 /** One row per active order, by surname. */
-export function orderTable({ parcels, language }: PrintJob): Table {
+export function orderTable({ parcels, language, schoolClass }: PrintJob): Table {
   const words = WORDS[language];
+  const { currency } = schoolClass;
+  const sign = CURRENCY_SIGNS[currency];
   return {
     columns: [
       ...[words.surname, words.firstName, words.item, words.size, words.colour, words.quantity],
-      ...[words.unitPrice, words.amount, words.articleNumber, words.remarks],
+      ...[words.unitPrice(sign), words.amount(sign), words.articleNumber, words.remarks],
     ],
     rows: parcels.flatMap(({ owner, orders }) =>
       orders.map((order) => [
@@ -30,8 +33,8 @@ export function orderTable({ parcels, language }: PrintJob): Table {
         order.size.name,
         order.colour.name,
         order.quantity,
-        { cents: order.item.priceCents },
-        { cents: valueOf(order) },
+        { cents: order.item.priceCents, currency },
+        { cents: valueOf(order), currency },
         order.item.articleNumber,
         remarksOn(order, words),
       ]),

@@ -1,3 +1,4 @@
+import type { Currency } from "@yearbook/common/rules/money";
 import type { Grid } from "@yearbook/common/schemas/printer";
 import type { Table } from "../table";
 import { tableSheet, writeXlsx, type SheetRow } from "../writers/xlsx";
@@ -8,7 +9,7 @@ import { WORDS, type Words } from "./words";
 const GAP: SheetRow = { cells: [] };
 const note = (text: string): SheetRow => ({ cells: [text], look: "note" });
 
-const gridRows = (grid: Grid, words: Words): SheetRow[] => [
+const gridRows = (grid: Grid, currency: Currency, words: Words): SheetRow[] => [
   GAP,
   { cells: [grid.name], look: "title" },
   ...[...itemFacts(grid, words), ...itemWarnings(grid, words)].map(note),
@@ -17,17 +18,18 @@ const gridRows = (grid: Grid, words: Words): SheetRow[] => [
     cells: [starred(colour), ...quantities, total],
   })),
   { cells: [words.total, ...grid.sizeTotals, grid.pieces], look: "total" },
-  { cells: [words.value, { cents: grid.valueCents }] },
+  { cells: [words.value, { cents: grid.valueCents, currency }] },
 ];
 
 export function writeWorkbook(job: PrintJob, orders: Table): Promise<Buffer> {
   const words = WORDS[job.language];
+  const { currency } = job.schoolClass;
   const totals: SheetRow[] = [
     { cells: [`${words.printOrder} · ${words.list(job.list.number)}`], look: "title" },
     note(`${job.schoolClass.school} · ${classTitle(job.schoolClass)}`),
     { cells: [words.quantity, job.pieces] },
-    { cells: [words.value, { cents: job.valueCents }] },
-    ...orderedGrids(job).flatMap((grid) => gridRows(grid, words)),
+    { cells: [words.value, { cents: job.valueCents, currency }] },
+    ...orderedGrids(job).flatMap((grid) => gridRows(grid, currency, words)),
   ];
   const backPrints: Table = {
     columns: [words.printedName, words.surname, words.firstName],

@@ -1,3 +1,4 @@
+import { CURRENCY_SIGNS } from "@yearbook/common/rules/money";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { CellObject } from "write-excel-file/node";
 import { flagWord, type Cell, type Table } from "../table";
@@ -30,7 +31,10 @@ const LOOKS = {
   total: { fontWeight: "bold", topBorderStyle: "thin" },
 } satisfies Record<string, CellObject>;
 
-const EURO_FORMATS = { en: "[$€]#,##0.00", de: "#,##0.00 [$€]" };
+const MONEY_FORMATS = {
+  en: (sign: string) => `[$${sign}]#,##0.00`,
+  de: (sign: string) => `#,##0.00 [$${sign}]`,
+};
 const COLUMN_WIDTH = { least: 7, most: 50 };
 
 export const tableSheet = (name: string, { columns, rows }: Table): Sheet => ({
@@ -42,7 +46,8 @@ function typed(cell: Cell, language: Language): CellObject {
   if (cell === null || cell === "") return {};
   if (typeof cell === "number") return { type: Number, value: cell };
   if (typeof cell === "object") {
-    return { type: Number, value: cell.cents / 100, format: EURO_FORMATS[language] };
+    const format = MONEY_FORMATS[language](CURRENCY_SIGNS[cell.currency]);
+    return { type: Number, value: cell.cents / 100, format };
   }
   const text = typeof cell === "boolean" ? flagWord(cell, language) : cell;
   // A workbook reads "_x0041_" as the letter A.

@@ -16,6 +16,7 @@ import { createSamples } from "./014_samples";
 import { addVoteCounts } from "./015_voteCounts";
 import { addMailQueue } from "./018_mail";
 import { addTickIds } from "./029_tickIds";
+import { addQuote } from "./022_quote";
 
 /** In order. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -36,4 +37,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "015_voteCounts": addVoteCounts,
   "018_mail": addMailQueue,
   "029_tickIds": addTickIds,
+  "022_quote": addQuote,
 };

@@ -1,4 +1,5 @@
-import type { Role } from "@yearbook/common/schemas/accounts";
+import type { Currency } from "@yearbook/common/rules/money";
+import type { Role, SchoolYears } from "@yearbook/common/schemas/accounts";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { PushPlatform } from "@yearbook/common/schemas/broadcasts";
 
@@ -32,6 +33,8 @@ export interface AccountsTables {
     year: number;
     label: string;
     timeZone: string;
+    currency: Currency;
+    schoolYears: SchoolYears;
     inviteCode: string;
     createdAt: string;
   };

@@ -18,7 +18,7 @@ import { ItemActions } from "./ItemActions";
 
 export default function CollectionScreen({ navigation }: ScreenProps<"Collection">) {
   const t = useClothingText();
-  const { euros } = useFormats();
+  const { money } = useFormats();
   const collection = useCollection();
   const reorder = useReorderItems();
   const [openItem, setOpenItem] = useState<ClothingItem>();
@@ -32,7 +32,7 @@ export default function CollectionScreen({ navigation }: ScreenProps<"Collection
 
   function renderItem(item: ClothingItem, index: number) {
     const { name, priceCents, orderedQuantity: pieces, withdrawn } = item;
-    const facts = [withdrawn && t("withdrawn"), euros(priceCents), t("pieces", { pieces })];
+    const facts = [withdrawn && t("withdrawn"), money(priceCents), t("pieces", { pieces })];
     return (
       <Card flush className="flex-row items-center pr-1">
         <View className="flex-1">

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Touchable } from "../../../components/buttons/Touchable";
 import { Backdrop } from "../../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
-import { EuroField, WholeNumberField } from "../../../components/fields/NumberFields";
+import { MoneyField, WholeNumberField } from "../../../components/fields/NumberFields";
 import { TextField } from "../../../components/fields/TextField";
 import { Labelled } from "../../../components/inputs/Labelled";
 import { Caption, Heading } from "../../../components/text/Typography";
@@ -59,7 +59,7 @@ export function ItemFields({ form, onGarmentChange }: Props) {
           <TextField form={form} name="name" label={t("item.name")} />
         </View>
         <View className="w-32">
-          <EuroField form={form} name="priceCents" label={t("item.price")} />
+          <MoneyField form={form} name="priceCents" label={t("item.price")} />
         </View>
       </View>
       <ColoursField form={form} />

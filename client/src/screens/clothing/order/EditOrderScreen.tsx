@@ -31,7 +31,7 @@ import { useOrderForm } from "./useOrderForm";
 function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
   const t = useClothingText();
   const navigation = useNavigation();
-  const { euros } = useFormats();
+  const { money } = useFormats();
   const ownerName = useOwnerName();
   const isMine = useMe().id === order.userId;
   const isOpen = useOrdering().phase === "open";
@@ -76,7 +76,7 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
   const warning = version > knownVersion && (
     <Notice mood="warn" title={t("order.changedElsewhere")} text={t("order.changedTo", { line })} />
   );
-  const label = t("order.save", { sum: euros(form.sumCents) });
+  const label = t("order.save", { sum: money(form.sumCents) });
   return (
     <Screen
       title={item.name}

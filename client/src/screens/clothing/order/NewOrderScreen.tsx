@@ -18,7 +18,7 @@ type Props = ScreenProps<"NewOrder">;
 
 function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
   const t = useClothingText();
-  const { euros } = useFormats();
+  const { money } = useFormats();
   const { isOrganiser } = useCurrentClass();
   const form = useOrderForm(item);
   const recipientForm = useRecipientForm((isOrganiser && route.params.whom) || "me");
@@ -48,7 +48,7 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
     (recipientForm.getFieldState("userId", recipientForm.formState).invalid
       ? t("order.chooseMember")
       : undefined);
-  const label = t("order.place", { sum: euros(form.sumCents) });
+  const label = t("order.place", { sum: money(form.sumCents) });
   return (
     <Screen
       title={item.name}

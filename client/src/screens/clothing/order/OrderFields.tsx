@@ -21,7 +21,7 @@ interface Props {
 
 export function OrderFields({ item, form, isFrozen }: Props) {
   const t = useClothingText();
-  const { euros } = useFormats();
+  const { money } = useFormats();
   const motto = useClassMotto();
   const values = form.watch();
   const colour = colourToShow(item, values.colour);
@@ -48,7 +48,7 @@ export function OrderFields({ item, form, isFrozen }: Props) {
           label={t("order.drawing", { item: item.name, colour: colour?.name ?? "" })}
         />
         <View className="absolute right-2 top-2 rounded-xl bg-canvas px-2.5 py-1">
-          <Label>{euros(item.priceCents)}</Label>
+          <Label>{money(item.priceCents)}</Label>
         </View>
       </Backdrop>
       <ChoiceField

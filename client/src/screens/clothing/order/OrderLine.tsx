@@ -36,12 +36,12 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
   const { order, item, canChange, showOwner } = props;
   const t = useClothingText();
   const navigation = useNavigation();
-  const { euros } = useFormats();
+  const { money } = useFormats();
   const ownerName = useOwnerName();
   const unavailable = [...item.sizeOptions, ...item.colourOptions].find(
     (option) => option.unavailable && [order.sizeId, order.colourId].includes(option.id),
   );
-  const prices = { from: euros(order.orderedPriceCents), to: euros(item.priceCents) };
+  const prices = { from: money(order.orderedPriceCents), to: money(item.priceCents) };
 
   const content = (
     <>
@@ -53,7 +53,7 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
             <Body className="shrink">
               {describeOrder(order, showOwner ? item.name : undefined)}
             </Body>
-            {!showOwner && <Label>{euros(order.quantity * item.priceCents)}</Label>}
+            {!showOwner && <Label>{money(order.quantity * item.priceCents)}</Label>}
           </View>
           {order.enteredByName !== null && (
             <Caption>{t("line.enteredBy", { name: order.enteredByName })}</Caption>

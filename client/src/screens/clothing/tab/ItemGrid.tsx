@@ -28,7 +28,7 @@ interface CardProps {
 function ItemCard({ item, motto, isWide, isOpen }: CardProps) {
   const t = useClothingText();
   const navigation = useNavigation();
-  const price = useFormats().euros(item.priceCents);
+  const price = useFormats().money(item.priceCents);
   const drawingSize = Math.min(200, useWindowDimensions().width / 2 - 44);
   const colours = item.colourOptions.filter(({ unavailable }) => !unavailable);
   return (

@@ -22,7 +22,7 @@ export function MyOrders({ query, items, canChange }: Props) {
   const t = useClothingText();
   const kit = useKitText();
   const errorText = useErrorText();
-  const { euros } = useFormats();
+  const { money } = useFormats();
   // Showing nothing would read as "you have not ordered".
   if (!query.data && query.error) {
     return (
@@ -43,7 +43,7 @@ export function MyOrders({ query, items, canChange }: Props) {
       <Row
         label={t("tab.total")}
         detail={t("tab.noPayment")}
-        trailing={<Title>{euros(sum)}</Title>}
+        trailing={<Title>{money(sum)}</Title>}
       />
     </RowGroup>
   );
