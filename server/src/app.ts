@@ -43,7 +43,7 @@ export async function buildApp(dependencies: Dependencies, webRoot?: string) {
   app.setNotFoundHandler((_request, reply) => sendRefusal(reply, new Refusal("not_found")));
   addHeaders(app, services);
   await app.register(multipart);
-  for (const route of ROUTES) serveRoute(app, services, route);
+  for (const route of ROUTES) serveRoute(app, services, route, ROUTES);
   serveAppLinks(app, settings);
   if (webRoot) await app.register((scope) => serveWebApp(scope, webRoot));
   return { app, services };

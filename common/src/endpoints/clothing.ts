@@ -59,7 +59,7 @@ export const reorderItems = endpoint({
   summary: "Put the items in this order; those not named follow",
   access: "organiser",
   body: z.object({ itemIds: z.array(idSchema).max(CLOTHING_LIMITS.itemsPerClass) }),
-  output: listOf(itemSchema),
+  output: listItems.output,
 });
 
 export const setAvailability = endpoint({

@@ -42,6 +42,16 @@ export const generalRefusals = {
     en: "This Idempotency-Key was already used for a different request.",
     de: "Dieser Idempotency-Key wurde schon für eine andere Anfrage benutzt.",
   },
+  request_withdrawn: {
+    status: 409,
+    en: "This request came too late and was not carried out. Send it anew.",
+    de: "Diese Anfrage kam zu spät an und wurde nicht ausgeführt. Schick sie noch einmal.",
+  },
+  already_done: {
+    status: 409,
+    en: "This was already done.",
+    de: "Das ist schon erledigt.",
+  },
   too_large: {
     status: 413,
     en: "This is too large. The limit is {limit}.",

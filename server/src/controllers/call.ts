@@ -49,8 +49,6 @@ export interface Upload {
   name: string;
   /** Refuses a file past the endpoint's limit. Only a few at a time are in memory and worked on. */
   use<Result>(work: (bytes: Buffer) => Promise<Result>): Promise<Result>;
-  /** The hash of the request's Idempotency-Key, for the controller to recognise a repeat by. */
-  key?: string;
 }
 
 export interface Download {
@@ -79,7 +77,10 @@ export type Call<E extends Endpoint> = ContextOf<E> & {
   networkAddress: string;
 };
 
-/** For work too slow for a transaction. `db` only reads; `write` checks access again. */
+/**
+ * For work too slow for a transaction. `db` only reads; `write` checks access again. An upload
+ * writes once, and that write gives its reply, so that an Idempotency-Key can stand for both.
+ */
 export type SlowCall<E extends Endpoint> = Call<E> & {
   write<Result>(work: (call: Call<E>) => Promise<Result>): Promise<Result>;
   file: E["upload"] extends object ? Upload : undefined;

@@ -3,7 +3,6 @@ import { QUOTE_LIMITS } from "@yearbook/common/limits/quotes";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sortLiked } from "@yearbook/common/rules/likes";
 import { newId } from "../adapters/ids";
-import { reviseAnswer } from "../models/answers";
 import { countRecords } from "../models/classes";
 import { deleteQuoteRow, insertQuote, quoteById, quoteLikes, quotesOf } from "../models/quotes";
 import { found, requireAuthorOrOrganiser, type Controller } from "./call";
@@ -41,8 +40,6 @@ export const deleteQuote: Controller<typeof api.deleteQuote> = async (call) => {
   const quote = found(await quoteById(call.db, call.params.id));
   requireAuthorOrOrganiser(call, quote.authorId);
   await deleteQuoteRow(call.db, quote.id);
-  const emptied = { ...quote, text: "", speaker: "", subject: null, ...NO_LIKES };
-  await reviseAnswer(call.db, quote.authorId, emptied);
 };
 
 export const setQuoteLike =

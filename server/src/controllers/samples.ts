@@ -6,7 +6,6 @@ import { DAY } from "@yearbook/common/rules/durations";
 import type { SampleRequest } from "@yearbook/common/schemas/samples";
 import { newId } from "../adapters/ids";
 import { sampleAnswered, sampleRequested } from "../data/mail/samples";
-import { eraseAnswersHolding } from "../models/answers";
 import { lockClass } from "../models/classes";
 import type { Db } from "../models/database/database";
 import { enqueue } from "../models/outbox";
@@ -60,10 +59,9 @@ export const getSample: Controller<typeof api.getSample> = ({ db, params }) =>
   sampleById(db, params.id);
 
 export const withdrawSample: Controller<typeof api.withdrawSample> = async ({ db, params }) => {
-  const { id, classId, status } = await sampleById(db, params.id);
+  const { id, status } = await sampleById(db, params.id);
   if (status !== "requested") throw new Refusal("sample_already_answered");
   await deleteSample(db, id);
-  await eraseAnswersHolding(db, classId, id);
 };
 
 export const listAllSamples: Controller<typeof api.listAllSamples> = async ({ db }) => ({

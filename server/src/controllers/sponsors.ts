@@ -4,7 +4,6 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sponsorTotals } from "@yearbook/common/rules/sponsors";
 import { SPONSOR_DEFAULTS } from "@yearbook/common/schemas/sponsors";
 import { newId } from "../adapters/ids";
-import { eraseAnswersHolding } from "../models/answers";
 import { countRecords } from "../models/classes";
 import {
   deleteSponsorRow,
@@ -42,5 +41,4 @@ export const updateSponsor: Controller<typeof api.updateSponsor> = async ({ db, 
 
 export const deleteSponsor: Controller<typeof api.deleteSponsor> = async (call) => {
   await deleteSponsorRow(call.db, call.params.id);
-  await eraseAnswersHolding(call.db, call.classId, call.params.id);
 };

@@ -1,27 +1,78 @@
 import { GENERAL_LIMITS } from "@yearbook/common/limits/general";
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import type { FastifyRequest } from "fastify";
 import { digest } from "../adapters/secrets";
-import { found, type MemberContext } from "../controllers/call";
-import { answerFor, insertAnswer } from "../models/answers";
-import { lock } from "../models/database/database";
+import { found } from "../controllers/call";
+import { claimKey } from "../controllers/requests";
+import { handledRequest, saveOutcome } from "../models/handledRequests";
+import type { Route } from "../routes/route";
+import { rereadOf, type Reread } from "./reread";
 
-/** Runs `answer` for the first request with this key, and repeats its reply for later ones. */
-export async function answerOnce(
-  { db, userId, classId, now }: MemberContext,
-  key: string,
-  request: unknown,
-  answer: () => Promise<string>,
-): Promise<string> {
-  if (key.length > GENERAL_LIMITS.idempotencyKeyLength) {
-    const cause = `Idempotency-Key: at most ${GENERAL_LIMITS.idempotencyKeyLength} characters`;
-    throw new Refusal("invalid_input", { cause });
+type WriteCall = Parameters<Reread>[0] & { body: unknown };
+type Outcome = { id?: string } & Record<string, unknown>;
+
+const isCountOrFlag = (value: unknown) => typeof value === "number" || typeof value === "boolean";
+
+/**
+ * Makes a route act once for each Idempotency-Key. No reply is stored, only the id of its record,
+ * which a repeat reads again. So whatever is erased, or edited away, has no second copy.
+ */
+export function idempotency(route: Route, routes: readonly Route[]) {
+  const { endpoint, keeps = [] } = route;
+  const reread = rereadOf(route, routes);
+
+  function hashesOf(request: FastifyRequest, { classId, body }: WriteCall) {
+    const key = request.headers["idempotency-key"];
+    if (typeof key !== "string" || !key) return undefined;
+    if (endpoint.access === "public" || endpoint.access === "operator") return undefined;
+    if (key.length > GENERAL_LIMITS.idempotencyKeyLength) {
+      const cause = `Idempotency-Key: at most ${GENERAL_LIMITS.idempotencyKeyLength} characters`;
+      throw new Refusal("invalid_input", { cause });
+    }
+    const asked = endpoint.upload
+      ? [endpoint.path, classId, body]
+      : [endpoint.method, request.url, body];
+    return { keyHash: digest(key), requestHash: digest(JSON.stringify(asked)) };
   }
-  await lock(db, `answer ${userId} ${key}`);
-  const requestHash = digest(JSON.stringify(request));
-  const [first] = await answerFor(db, { userId, key });
-  if (first && first.requestHash !== requestHash) throw new Refusal("idempotency_key_reused");
-  if (first) return found(first.reply);
-  const reply = await answer();
-  await insertAnswer(db, { userId, key, classId, requestHash, reply, createdAt: now });
-  return reply;
+
+  function outcomeOf(reply: Record<string, unknown>): string {
+    const kept = reread ? keeps : Object.keys(reply).filter((name) => isCountOrFlag(reply[name]));
+    return JSON.stringify(reply, ["id", ...kept]);
+  }
+
+  async function replyFrom(outcome: Outcome, request: FastifyRequest, call: WriteCall) {
+    if (!reread) {
+      if (!endpoint.output?.safeParse(outcome).success) throw new Refusal("already_done");
+      return outcome;
+    }
+    const record = await reread(call, outcome.id ?? undefined, request.headers.authorization);
+    const kept = Object.entries(outcome).filter(([name]) => keeps.includes(name));
+    return { ...(found(record) as object), ...Object.fromEntries(kept) };
+  }
+
+  /** The reply to a request whose key was used before. */
+  async function repeat(request: FastifyRequest, call: WriteCall) {
+    const hashes = hashesOf(request, call);
+    const first = hashes && (await handledRequest(call.db, { userId: call.userId, ...hashes }));
+    if (!first) return undefined;
+    if (!first.requestHash) throw new Refusal("request_withdrawn");
+    if (first.requestHash !== hashes.requestHash) throw new Refusal("idempotency_key_reused");
+    return endpoint.output && replyFrom(JSON.parse(found(first.outcome)) as Outcome, request, call);
+  }
+
+  /** Runs in the write's transaction, so a refusal frees the key again. */
+  async function once(request: FastifyRequest, call: WriteCall, act: () => Promise<unknown>) {
+    const hashes = hashesOf(request, call);
+    if (!hashes) return act();
+    const { keyHash, requestHash } = hashes;
+    if (!(await claimKey(call, keyHash, requestHash))) return repeat(request, call);
+    const reply = await act();
+    if (endpoint.output) {
+      const outcome = outcomeOf(reply as Outcome);
+      await saveOutcome(call.db, { userId: call.userId, keyHash, outcome });
+    }
+    return reply;
+  }
+
+  return { once, repeat };
 }

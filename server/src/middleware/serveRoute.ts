@@ -1,20 +1,22 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
-import type { Download, Services, MemberContext } from "../controllers/call";
+import type { Download, Services } from "../controllers/call";
 import type { Db } from "../models/database/database";
 import type { Route } from "../routes/route";
-import { assertGuarded, authenticate, authorise, type Claim } from "./access";
-import { answerOnce } from "./idempotency";
+import { assertGuarded, authenticate, authorise, type Caller, type Claim } from "./access";
+import { idempotency } from "./idempotency";
 import { sendDownload, sendJson } from "./replies";
 import { openUpload } from "./upload";
 import { preferredLanguage, validate } from "./validation";
 
 /** Wires one route: access, then validation, then its controller, then the reply's schema. */
-export function serveRoute(app: FastifyInstance, services: Services, route: Route): void {
+export function serveRoute(app: FastifyInstance, services: Services, route: Route, routes: readonly Route[]): void {
   assertGuarded(route);
   const { endpoint } = route;
   const { database } = services;
   const controller = route.controller as (call: object) => Promise<unknown>;
+
+  const { once, repeat } = idempotency(route, routes);
 
   // Parsing drops every field that the schema does not name, so no stored column leaks.
   const output = endpoint.output && z.compile(endpoint.output);
@@ -28,7 +30,7 @@ export function serveRoute(app: FastifyInstance, services: Services, route: Rout
       now: services.clock(),
       language: preferredLanguage(request.headers["accept-language"]),
       networkAddress: request.ip,
-      ...caller,
+      ...(caller as Required<Caller>),
       ...validate(endpoint, claim),
     };
   }
@@ -42,10 +44,14 @@ export function serveRoute(app: FastifyInstance, services: Services, route: Rout
     const upload = endpoint.upload && (await startUpload(request, endpoint.upload.maxBytes));
     if (upload) claim.body = upload.fields;
     const write = (work: (call: object) => Promise<unknown>) =>
-      database.write(async (db) => work(await admit(request, claim, db, true)));
+      database.write(async (db) => {
+        const call = await admit(request, claim, db, true);
+        return upload ? once(request, call, () => work(call)) : work(call);
+      });
     try {
       const call = await admit(request, claim, database.read, false);
-      return await controller({ ...call, write, file: upload?.file });
+      const repeated = upload && (await repeat(request, call));
+      return repeated ?? (await controller({ ...call, write, file: upload?.file }));
     } finally {
       upload?.discardRest();
     }
@@ -54,12 +60,7 @@ export function serveRoute(app: FastifyInstance, services: Services, route: Rout
   const runWrite = (request: FastifyRequest, claim: Claim) =>
     database.write(async (db) => {
       const call = await admit(request, claim, db, true);
-      const answer = async () => encode(await controller(call));
-      const key = request.headers["idempotency-key"];
-      // Only calls about a class are remembered: the others may end the account itself.
-      if (typeof key !== "string" || !key || !call.classId) return answer();
-      const asked = [endpoint.method, request.url, call.body];
-      return answerOnce(call as MemberContext, key, asked, answer);
+      return encode(await once(request, call, () => controller(call)));
     });
 
   async function handler(request: FastifyRequest, reply: FastifyReply) {

@@ -5,7 +5,7 @@ import type { Multipart, MultipartFile } from "@fastify/multipart";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sizeInWords } from "@yearbook/common/rules/fileSizes";
 import type { FastifyRequest } from "fastify";
-import { digest, randomToken } from "../adapters/secrets";
+import { randomToken } from "../adapters/secrets";
 import type { Upload } from "../controllers/call";
 import { inUploadQueue } from "./uploadQueue";
 
@@ -85,8 +85,6 @@ export async function openUpload(request: FastifyRequest, userId: string, maxByt
       }
     });
 
-  const sentKey = request.headers["idempotency-key"];
-  const key = sentKey ? digest(String(sentKey)) : undefined;
-  const file: Upload = { name: part.filename ?? "", key, use };
+  const file: Upload = { name: part.filename ?? "", use };
   return { fields, file, discardRest };
 }

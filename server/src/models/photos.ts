@@ -13,14 +13,6 @@ export const photoById = prepared((db, { id }: { id: string }) =>
   db.selectFrom("photos").selectAll().where("id", "=", id),
 );
 
-export const photoByUploadKey = (db: Db, uploaderId: string, uploadKey: string) =>
-  db
-    .selectFrom("photos")
-    .selectAll()
-    .where("uploaderId", "=", uploaderId)
-    .where("uploadKey", "=", uploadKey)
-    .executeTakeFirst();
-
 /** In the order of uploading. */
 export const photosIn = (db: Db, scope: PhotoScope) =>
   db

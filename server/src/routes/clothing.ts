@@ -12,7 +12,12 @@ import { orderTotals } from "../controllers/clothing/totals";
 import { route, type Feature } from "./route";
 
 const ITEM = { record: "clothingItems" } as const;
-const ORDER = { record: "orders", lock: "shared" } as const;
+/** A repeated order gets its first reply, whatever became of the order since. */
+const keeps = [
+  ...["itemId", "size", "colour", "sizeId", "colourId", "quantity", "status"],
+  ...["orderedPriceCents", "version", "updatedAt"],
+];
+const ORDER = { record: "orders", lock: "shared", keeps } as const;
 
 export const clothingFeature: Feature = {
   routes: [
@@ -30,7 +35,7 @@ export const clothingFeature: Feature = {
     route(api.reopenRound, round.reopenRound),
     route(api.listRoundChanges, round.listRoundChanges),
     route(orderApi.listOrders, orders.listOrders),
-    route(orderApi.placeOrder, orders.placeOrder, { lock: "shared" }),
+    route(orderApi.placeOrder, orders.placeOrder, { lock: "shared", keeps }),
     route(orderApi.getOrder, orders.getOrder, ORDER),
     route(orderApi.updateOrder, orders.updateOrder, ORDER),
     route(orderApi.cancelOrder, orders.cancelOrder, ORDER),

@@ -3,7 +3,7 @@ import * as api from "@yearbook/common/endpoints/ideas";
 import { addIdea } from "../controllers/ideas/adding";
 import * as changing from "../controllers/ideas/changing";
 import * as motto from "../controllers/ideas/classMotto";
-import { getIdea, listIdeas, setLike } from "../controllers/ideas/listing";
+import { getIdea, listIdeas, rereadIdea, setLike } from "../controllers/ideas/listing";
 import * as voting from "../controllers/ideas/mottoVote";
 import { route, slowRoute, type Feature } from "./route";
 
@@ -13,7 +13,7 @@ const vote = { record: "mottoVotes" } as const;
 export const ideasFeature: Feature = {
   routes: [
     route(api.listIdeas, listIdeas),
-    route(api.addIdea, addIdea),
+    route(api.addIdea, addIdea, { reread: rereadIdea, keeps: ["isNew"] }),
     route(api.getIdea, getIdea, idea),
     route(api.updateIdea, changing.updateIdea, idea),
     route(api.deleteIdea, changing.deleteIdea, idea),

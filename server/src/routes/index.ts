@@ -1,4 +1,6 @@
+import { settleRequest as settleRequestApi } from "@yearbook/common/endpoints/requests";
 import * as api from "@yearbook/common/endpoints/service";
+import { settleRequest } from "../controllers/requests";
 import { getHealth, getServiceInfo } from "../controllers/service";
 import { accountsFeature } from "./accounts";
 import { broadcastsFeature } from "./broadcasts";
@@ -15,7 +17,7 @@ import { samplesFeature } from "./samples";
 import { sponsorsFeature } from "./sponsors";
 import { yearbookFeature } from "./yearbook";
 import { describeApi } from "./openApi";
-import { route, type Feature, type Route } from "./route";
+import { route, slowRoute, type Feature, type Route } from "./route";
 
 export const FEATURES: Feature[] = [
   accountsFeature,
@@ -41,5 +43,7 @@ export const ROUTES: Route[] = [
   route(api.getHealth, getHealth),
   route(api.getServiceInfo, getServiceInfo),
   route(api.getOpenApi, getOpenApi),
+  // Slow, so that the key which this request itself may carry is not remembered.
+  slowRoute(settleRequestApi, settleRequest),
   ...FEATURES.flatMap((feature) => feature.routes),
 ];

@@ -17,7 +17,7 @@ export const mediaFeature: Feature = {
     route(api.getPhoto, photos.getPhoto, { record: "photos" }),
     slowRoute(api.getPhotoFile, photos.getPhotoFile, { record: "photos" }),
     route(api.deletePhoto, photos.deletePhoto, { record: "photos" }),
-    slowRoute(api.uploadDocument, documents.uploadDocument),
+    slowRoute(api.uploadDocument, documents.uploadDocument, { reread: documents.rereadDocument }),
     slowRoute(api.getDocumentFile, documents.getDocumentFile, { record: "files" }),
     route(api.listTexts, texts.listTexts),
     route(api.createText, texts.createText),

@@ -21,5 +21,4 @@ export const profilesFeature: Feature = {
     route(api.updateComment, comments.updateComment, { record: "comments" }),
     route(api.deleteComment, comments.deleteComment, { record: "comments" }),
   ],
-  onAccountDeleted: myProfile.forgetProfile,
 };

@@ -1,5 +1,6 @@
 import type { Endpoint } from "@yearbook/common/endpoints/endpoint";
 import type { Controller, Hooks, SlowController } from "../controllers/call";
+import type { Reread } from "../middleware/reread";
 import type { ClassRecordTable } from "../models/classes";
 import type { LockMode } from "../models/database/database";
 
@@ -10,6 +11,10 @@ export interface RouteOptions {
   recordField?: string;
   /** "shared" lets these writes run side by side on PostgreSQL, but beside no other write. */
   lock?: LockMode;
+  /** Reads the reply anew for a repeated Idempotency-Key, where no GET route gives its schema. */
+  reread?: Reread;
+  /** Fields of the first reply that a repeat gets unchanged. Never a person's words or id. */
+  keeps?: readonly string[];
 }
 
 export interface Route extends RouteOptions {

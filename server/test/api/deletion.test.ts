@@ -8,7 +8,7 @@ import * as forum from "@yearbook/common/endpoints/forum";
 import * as ideas from "@yearbook/common/endpoints/ideas";
 import * as media from "@yearbook/common/endpoints/media";
 import * as orders from "@yearbook/common/endpoints/orders";
-import { getPollResults, updatePoll } from "@yearbook/common/endpoints/polls";
+import { createPoll, deletePoll, getPollResults, updatePoll } from "@yearbook/common/endpoints/polls";
 import * as printer from "@yearbook/common/endpoints/printer";
 import * as profiles from "@yearbook/common/endpoints/profiles";
 import * as quotes from "@yearbook/common/endpoints/quotes";
@@ -24,7 +24,7 @@ import { openPoll } from "../polls";
 import { HOODIE, one } from "../shop";
 import { startWorld } from "../world";
 
-// As in the app, every write carries a key, and so leaves a stored reply.
+// As in the app, every write carries a key, which the server remembers.
 const { send } = Caller.prototype;
 vi.spyOn(Caller.prototype, "send").mockImplementation(function (this: Caller, endpoint, args) {
   const headers = { "idempotency-key": randomUUID(), ...args?.headers };
@@ -131,7 +131,7 @@ test("a deleted account leaves no identity field, file or queued mail in any tab
   expect(tablesHolding(after, leaver.email)).toEqual([]);
   // A classmate's vote stays, for an id that leads nowhere.
   expect(tablesHolding(after, leaver.userId)).toEqual(["votes"]);
-  expect(tablesHolding(after, "Quirin").sort()).toEqual(["answers", "posts", "quotes"]);
+  expect(tablesHolding(after, "Quirin").sort()).toEqual(["posts", "quotes"]);
 
   world.mails.length = world.pushes.length = 0;
   await world.runJobs();
@@ -149,7 +149,7 @@ test("a deleted account leaves no identity field, file or queued mail in any tab
   ]);
 });
 
-test("what is deleted leaves the stored replies, and a late repeat does not bring it back", async () => {
+test("what is deleted is stored nowhere, and a late repeat does not bring it back", async () => {
   const profile = (await organiser.call(profiles.listProfiles)).items.find(
     ({ userId }) => userId !== organiser.userId,
   )!;
@@ -159,6 +159,11 @@ test("what is deleted leaves the stored replies, and a late repeat does not brin
     [media.createText, media.deleteText, { title: "Art", kind: "ownPage", body: word }],
     [ideas.addIdea, ideas.deleteIdea, { text: word }],
     [samples.requestSample, samples.withdrawSample, { line: "eco", address: word }],
+    [media.createAlbum, media.deleteAlbum, { name: word }],
+    [createPoll, deletePoll, { title: word, questions: [{ text: word }] }],
+    [clothing.createItem, clothing.deleteItem, { ...HOODIE, name: word }],
+    [quotes.createQuote, quotes.deleteQuote, { text: word, speaker: "X" }],
+    [forum.createThread, forum.deleteThread, { title: word, body: word }],
   ];
   for (const [create, remove, body] of cases) {
     const request = { ...one(profile), body, headers: { "idempotency-key": create.path } };
@@ -183,6 +188,7 @@ test("a class goes whole with its last member, though removed ones keep their ac
       .filter((table) => dump[table].length > 0)
       .sort(),
   ).toEqual([
+    "handledRequests",
     "migrations",
     "mottoVersion",
     "mottos",

@@ -98,7 +98,7 @@ test("words that were taken back are stored nowhere, and a late repeat brings no
   const headers = { "idempotency-key": "more" };
   await tom.call(api.createPost, { ...thread, body: { body: "rude-post" }, headers });
   await organiser.call(api.deleteThread, thread);
-  await tom.call(api.createThread, start);
+  expect((await tom.refusal(api.createThread, start)).status).toBe(404);
   expect(await storedAnywhere("rude-")).toBe(false);
 });
 

@@ -33,7 +33,7 @@ test("the author or an organiser deletes a quote, and its words are stored nowhe
   const rude = { body: { text: "rude-words", speaker: "X" }, headers: { "idempotency-key": "k" } };
   const { id } = await tom.call(api.createQuote, rude);
   await organiser.call(api.deleteQuote, { params: { id } });
-  await tom.call(api.createQuote, rude);
+  expect((await tom.refusal(api.createQuote, rude)).status).toBe(404);
   expect(await order()).toEqual(["Newer"]);
   expect(JSON.stringify(await world.dump())).not.toContain("rude-words");
 });

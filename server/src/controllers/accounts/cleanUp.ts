@@ -1,6 +1,6 @@
 import { GENERAL_LIMITS } from "@yearbook/common/limits/general";
 import { DAY, later } from "@yearbook/common/rules/durations";
-import { deleteAnswersBefore } from "../../models/answers";
+import { deleteRequestsBefore } from "../../models/handledRequests";
 import { deleteExpiredCounts } from "../../models/rateCounts";
 import { deleteExpiredCodes } from "../../models/signInCodes";
 import type { Context } from "../call";
@@ -8,5 +8,5 @@ import type { Context } from "../call";
 export async function forgetExpired({ db, now }: Context): Promise<void> {
   await deleteExpiredCodes(db, now);
   await deleteExpiredCounts(db, now);
-  await deleteAnswersBefore(db, later(now, -GENERAL_LIMITS.idempotencyKeyDays * DAY));
+  await deleteRequestsBefore(db, later(now, -GENERAL_LIMITS.idempotencyKeyDays * DAY));
 }

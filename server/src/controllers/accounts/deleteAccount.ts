@@ -1,6 +1,5 @@
 import type * as api from "@yearbook/common/endpoints/accounts";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { deleteAnswersOf, eraseAnswersHolding } from "../../models/answers";
 import { deleteClass, lockClass } from "../../models/classes";
 import { eraseTraces, lock } from "../../models/database/database";
 import {
@@ -19,13 +18,10 @@ async function leaveForGood(context: Context, member: MemberKey, successorId?: s
   const { classId, userId } = member;
   await lockClass(db, classId);
   for (const hooks of services.hooks) await hooks.onAccountDeleted?.(context, member);
-  // Replies that classmates got about a person may carry that person's name.
-  await eraseAnswersHolding(db, classId, userId);
 
   const others = (await activeMembersOf(db, classId)).filter((other) => other.userId !== userId);
   if (others.length === 0) {
     for (const hooks of services.hooks) await hooks.onClassDeleted?.(context, classId);
-    await deleteAnswersOf(db, classId);
     await deleteClass(db, classId);
   } else if (!others.some((other) => other.role === "organiser")) {
     const heir = successorId ? others.find((other) => other.userId === successorId) : others[0];

@@ -2,9 +2,7 @@ import type * as api from "@yearbook/common/endpoints/broadcasts";
 import { BROADCAST_LIMITS } from "@yearbook/common/limits/broadcasts";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { nextDayStart, onSameDay } from "@yearbook/common/rules/classDay";
-import { broadcastSchema } from "@yearbook/common/schemas/broadcasts";
 import { newId } from "../../adapters/ids";
-import { reviseAnswer } from "../../models/answers";
 import {
   broadcastById,
   broadcastPage,
@@ -73,6 +71,5 @@ export const getBroadcastReach: Controller<typeof api.getBroadcastReach> = async
 };
 
 export const deleteBroadcast: Controller<typeof api.deleteBroadcast> = async ({ db, params }) => {
-  const emptied = found(await emptyBroadcast(db, params.id));
-  await reviseAnswer(db, emptied.senderId, broadcastSchema.parse({ ...emptied, senderName: null }));
+  found(await emptyBroadcast(db, params.id));
 };

@@ -3,7 +3,6 @@ import { changesBetween, listCountsOf } from "@yearbook/common/rules/printer/lis
 import { downloadName } from "../../exports/downloadName";
 import { fingerprintOf, takeSnapshot } from "../../exports/printer/snapshot";
 import { WORDS } from "../../exports/printer/words";
-import { eraseAnswersHolding } from "../../models/answers";
 import * as details from "../../models/exports/printerDetails";
 import type { MemberKey } from "../../models/members";
 import type { Context, Controller, SlowController } from "../call";
@@ -39,9 +38,7 @@ export const updatePrinterDetails: Controller<typeof api.updatePrinterDetails> =
 };
 
 export async function forgetContact({ db }: Context, member: MemberKey): Promise<void> {
-  const cleared = await details.clearContactBy(db, member);
-  // Other organisers got the contact back with each change of theirs to the details.
-  if (cleared.length > 0) await eraseAnswersHolding(db, member.classId, '"deliveryDate":');
+  await details.clearContactBy(db, member);
 }
 
 export const createPrinterSheet: SlowController<typeof api.createPrinterSheet> = async (call) => {

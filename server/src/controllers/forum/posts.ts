@@ -1,7 +1,6 @@
 import type * as api from "@yearbook/common/endpoints/forum";
-import { postSchema, type Post } from "@yearbook/common/schemas/forum";
+import type { Post } from "@yearbook/common/schemas/forum";
 import { newId } from "../../adapters/ids";
-import { reviseAnswer } from "../../models/answers";
 import { nameLookup, shownName } from "../../models/members";
 import { insertPost, postById, postPage, savePost, type PostRow } from "../../models/posts";
 import { markThreadActive, threadById } from "../../models/threads";
@@ -42,9 +41,7 @@ export async function addPost(context: MemberContext, threadId: string, body: st
 async function revise(context: MemberContext, post: PostRow, change: Partial<PostRow>) {
   const revised = { ...post, ...change };
   await savePost(context.db, revised);
-  const shown = postSchema.parse(await shownPost(context, revised));
-  await reviseAnswer(context.db, post.authorId, shown);
-  return shown;
+  return shownPost(context, revised);
 }
 
 export const listPosts: Controller<typeof api.listPosts> = async (call) => {

@@ -1,8 +1,6 @@
 import type * as api from "@yearbook/common/endpoints/forum";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { threadSchema } from "@yearbook/common/schemas/forum";
 import { newId } from "../../adapters/ids";
-import { eraseAnswersHolding, reviseAnswer } from "../../models/answers";
 import { nameLookup, shownName } from "../../models/members";
 import { postersIn } from "../../models/posts";
 import { deleteThreadRow, insertThread, threadById, threadPage } from "../../models/threads";
@@ -34,13 +32,11 @@ export const createThread: Controller<typeof api.createThread> = async (call) =>
 };
 
 export const deleteThread: Controller<typeof api.deleteThread> = async (call) => {
-  const { db, classId, userId, role, params } = call;
-  const thread = await shownThread(call, params.id);
+  const { db, userId, role, params } = call;
+  const thread = found(await threadById(db, params.id));
   requireAuthorOrOrganiser(call, thread.authorId);
   if (role !== "organiser" && (await postersIn(db, thread.id)).some((id) => id !== userId)) {
     throw new Refusal("thread_has_replies");
   }
   await deleteThreadRow(db, thread.id);
-  await eraseAnswersHolding(db, classId, `"threadId":"${thread.id}"`);
-  await reviseAnswer(db, thread.authorId, threadSchema.parse({ ...thread, title: "" }));
 };

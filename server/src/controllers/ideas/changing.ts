@@ -4,7 +4,6 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { inOneLine, repeatedIdea, sameWords } from "@yearbook/common/rules/ideas";
 import { sameTextKey } from "@yearbook/common/rules/mottos/fold";
 import type { Words } from "@yearbook/common/schemas/ideas";
-import { eraseAnswersHolding } from "../../models/answers";
 import {
   deleteIdeaRow,
   forgetMergedInto,
@@ -83,7 +82,6 @@ export const deleteIdea: Controller<typeof api.deleteIdea> = async (call) => {
   requireAuthorOrOrganiser(call, idea.authorId);
   await requireOutsideVote(call, idea);
   await deleteIdeaRow(call.db, idea.id);
-  await eraseAnswersHolding(call.db, call.classId, idea.id);
 };
 
 export const mergeIdea: Controller<typeof api.mergeIdea> = async (call) => {

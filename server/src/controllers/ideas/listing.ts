@@ -39,6 +39,9 @@ export async function presentIdea({ db, classId, userId }: MemberContext, row: I
 export const getIdea: Controller<typeof api.getIdea> = async (call) =>
   presentIdea(call, await visibleIdea(call));
 
+export const rereadIdea = async (call: MemberContext, id = "") =>
+  presentIdea(call, await visibleIdea({ ...call, params: { id } }));
+
 export const listIdeas: Controller<typeof api.listIdeas> = async (call) => {
   const { db, classId, query } = call;
   const rows = await ideasOf(db, call);

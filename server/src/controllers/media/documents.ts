@@ -44,13 +44,15 @@ export const uploadDocument: SlowController<typeof api.uploadDocument> = async (
   }));
   const name = documentName(call.body.name ?? file.name, facts.format);
   const document = { id, classId, uploaderId: userId, storageKey, name, ...facts };
-  await call.write(async (context) => {
+  return call.write(async (context) => {
     await requireRoom(context);
     await insertDocument(context.db, { ...document, createdAt: context.now });
     await keep(context);
+    return document;
   });
-  return document;
 };
+
+export const rereadDocument = async ({ db }: Context, id = "") => documentById(db, id);
 
 export const getDocumentFile: Controller<typeof api.getDocumentFile> = async (call) => {
   const document = found(await documentById(call.db, call.params.id));

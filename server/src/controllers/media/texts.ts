@@ -2,7 +2,6 @@ import type * as api from "@yearbook/common/endpoints/media";
 import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { newId } from "../../adapters/ids";
-import { eraseAnswersHolding } from "../../models/answers";
 import { countRecords } from "../../models/classes";
 import { documentById } from "../../models/documents";
 import { nameLookup, shownName } from "../../models/members";
@@ -68,6 +67,5 @@ export const deleteText: Controller<typeof api.deleteText> = async (call) => {
   const { id, authorId, fileId } = found(await textById(call.db, call.params.id));
   requireAuthorOrOrganiser(call, authorId);
   await deleteTextRow(call.db, id);
-  await eraseAnswersHolding(call.db, call.classId, id);
   if (fileId) await eraseDocuments(call, { id: fileId });
 };

@@ -2,7 +2,6 @@ import type * as api from "@yearbook/common/endpoints/profiles";
 import { PROFILE_LIMITS } from "@yearbook/common/limits/profiles";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { newId } from "../../adapters/ids";
-import { eraseAnswersHolding } from "../../models/answers";
 import {
   changeComment,
   commentsWhere,
@@ -62,5 +61,4 @@ export const deleteComment: Controller<typeof api.deleteComment> = async (call) 
   const { id, authorId } = await commentById(call, call.params.id);
   requireAuthorOrOrganiser(call, authorId);
   await deleteCommentRow(call.db, id);
-  await eraseAnswersHolding(call.db, call.classId, id);
 };

@@ -1,6 +1,5 @@
 import type * as api from "@yearbook/common/endpoints/profiles";
 import { answersTo } from "@yearbook/common/rules/profileAnswers";
-import { eraseAnswersHolding } from "../../models/answers";
 import { activeMembersOf, shownName } from "../../models/members";
 import { photosIn } from "../../models/photos";
 import { deleteProfileRow, profileCardsOf, type ProfileRow } from "../../models/profiles";
@@ -36,5 +35,4 @@ export const deleteProfile: Controller<typeof api.deleteProfile> = async (call) 
   requireAuthorOrOrganiser(call, userId);
   await erasePhotos(call, { profileId: id });
   await deleteProfileRow(call.db, id);
-  await eraseAnswersHolding(call.db, call.classId, id);
 };

@@ -2,12 +2,10 @@ import type * as api from "@yearbook/common/endpoints/profiles";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { answerProblem, answersTo } from "@yearbook/common/rules/profileAnswers";
 import { newId } from "../../adapters/ids";
-import { eraseAnswersHolding } from "../../models/answers";
-import type { MemberKey } from "../../models/members";
 import { photosIn } from "../../models/photos";
 import { profileWhere, saveProfile, type ProfileRow } from "../../models/profiles";
 import { templateOf } from "../../models/profileTemplates";
-import type { Context, Controller, MemberContext, SlowController } from "../call";
+import type { Controller, MemberContext, SlowController } from "../call";
 import { receivePhoto } from "../media/receivePhoto";
 import { shownProfile } from "./gallery";
 
@@ -65,9 +63,3 @@ export const uploadProfilePhoto: SlowController<typeof api.uploadProfilePhoto> =
       return profile.id;
     },
   });
-
-/** The profile goes by cascade with its comments, which their authors' stored replies repeat. */
-export async function forgetProfile({ db }: Context, member: MemberKey): Promise<void> {
-  const profile = await profileWhere(db, member);
-  if (profile) await eraseAnswersHolding(db, member.classId, profile.id);
-}

@@ -14,6 +14,7 @@ import { createForum } from "./012_forum";
 import { createBroadcasts } from "./013_broadcasts";
 import { createSamples } from "./014_samples";
 import { addVoteCounts } from "./015_voteCounts";
+import { createHandledRequests } from "./016_handledRequests";
 import { addMailQueue } from "./018_mail";
 import { addTickIds } from "./029_tickIds";
 import { addQuote } from "./022_quote";
@@ -35,6 +36,7 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "013_broadcasts": createBroadcasts,
   "014_samples": createSamples,
   "015_voteCounts": addVoteCounts,
+  "016_handledRequests": createHandledRequests,
   "018_mail": addMailQueue,
   "029_tickIds": addTickIds,
   "022_quote": addQuote,

@@ -15,8 +15,6 @@ export interface MediaTables {
     albumId: string | null;
     profileId: string | null;
     uploaderId: string;
-    /** The hash of the upload's Idempotency-Key. */
-    uploadKey: string | null;
     format: PhotoFormat;
     width: number;
     height: number;

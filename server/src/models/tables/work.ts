@@ -19,14 +19,14 @@ export interface WorkTables {
   };
   timers: { classId: string; kind: string; subjectId: string; dueAt: string };
   rateCounts: { id: string; count: number; resetsAt: string };
-  /** The first reply to each Idempotency-Key. */
-  answers: {
+  /** The Idempotency-Keys that were used. It holds nobody's words. */
+  handledRequests: {
     userId: string;
-    key: string;
-    classId: string;
-    requestHash: string;
-    /** Null once what it told of was deleted. */
-    reply: string | null;
+    keyHash: string;
+    /** Null for a key that was withdrawn before its request arrived. */
+    requestHash: string | null;
+    /** JSON: the id of the reply's record, and the fields that its route keeps. */
+    outcome: string | null;
     createdAt: string;
   };
 }

@@ -1,0 +1,53 @@
+import { z } from "zod";
+import type { MemberContext } from "../controllers/call";
+import type { Route } from "../routes/route";
+import { authorise, type Claim } from "./access";
+import { validate } from "./validation";
+
+export type Reread = (
+  call: MemberContext & { params: Claim["params"] },
+  id: string | undefined,
+  authorization: string | undefined,
+) => Promise<unknown>;
+
+type Part = { id?: string; userId?: string };
+
+function holds(part: z.core.$ZodType, wanted: z.ZodType): boolean {
+  const isWrapped = part instanceof z.ZodNullable || part instanceof z.ZodArray;
+  return part === wanted || (isWrapped && part.unwrap() === wanted);
+}
+
+function fieldHolding({ endpoint: { output } }: Route, wanted: z.ZodType) {
+  const fields = output instanceof z.ZodObject ? Object.entries(output.shape) : [];
+  return fields.find(([, part]) => holds(part, wanted))?.[0];
+}
+
+/**
+ * Reads what a write replied with, as it is now. It asks the GET route that gives the same schema,
+ * whole or as a field or list of a class's page, so a repeat shows only what its sender may read.
+ */
+export function rereadOf(write: Route, routes: readonly Route[]): Reread | undefined {
+  const { output } = write.endpoint;
+  if (write.reread || !output) return write.reread;
+  const reads = routes.filter(
+    ({ endpoint }) => endpoint.method === "GET" && endpoint.access !== "operator",
+  );
+  const whole = reads.find(({ endpoint }) => endpoint.output === output);
+  const read = whole ?? reads.find((each) => !each.record && fieldHolding(each, output));
+  if (!read) return undefined;
+  const field = whole ? undefined : fieldHolding(read, output);
+
+  return async (call, id, authorization) => {
+    // A write that is about no class yet has made or joined the one that it replied with.
+    const classId = call.classId ?? id;
+    const params = { ...call.params, ...(classId && { classId }), ...(id && { id }) };
+    const claim = { authorization, params, query: { classId }, body: undefined };
+    const caller = await authorise(call.services, call.db, read, claim, false);
+    const asked = { ...call, ...caller, ...validate(read.endpoint, claim) };
+    const reply = await read.controller(asked as never);
+    if (!field) return reply;
+    const parts = [(reply as Record<string, unknown>)[field]].flat() as (Part | null)[];
+    // A member has no id of their own, and is named by the path.
+    return parts.find((part) => (id ? part?.id === id : part?.userId === call.params.userId));
+  };
+}
