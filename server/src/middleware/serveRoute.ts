@@ -10,7 +10,12 @@ import { openUpload } from "./upload";
 import { preferredLanguage, validate } from "./validation";
 
 /** Wires one route: access, then validation, then its controller, then the reply's schema. */
-export function serveRoute(app: FastifyInstance, services: Services, route: Route, routes: readonly Route[]): void {
+export function serveRoute(
+  app: FastifyInstance,
+  services: Services,
+  route: Route,
+  routes: readonly Route[],
+): void {
   assertGuarded(route);
   const { endpoint } = route;
   const { database } = services;

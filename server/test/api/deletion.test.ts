@@ -8,7 +8,12 @@ import * as forum from "@yearbook/common/endpoints/forum";
 import * as ideas from "@yearbook/common/endpoints/ideas";
 import * as media from "@yearbook/common/endpoints/media";
 import * as orders from "@yearbook/common/endpoints/orders";
-import { createPoll, deletePoll, getPollResults, updatePoll } from "@yearbook/common/endpoints/polls";
+import {
+  createPoll,
+  deletePoll,
+  getPollResults,
+  updatePoll,
+} from "@yearbook/common/endpoints/polls";
 import * as printer from "@yearbook/common/endpoints/printer";
 import * as profiles from "@yearbook/common/endpoints/profiles";
 import * as quotes from "@yearbook/common/endpoints/quotes";

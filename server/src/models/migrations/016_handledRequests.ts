@@ -59,7 +59,13 @@ async function copyUploadKeys(db: Db): Promise<void> {
         : ["/classes/:classId/profile/photos", classId, null];
       const requestHash = digest(JSON.stringify(asked));
       const outcome = JSON.stringify({ id });
-      return { userId: uploaderId, keyHash: uploadKey, requestHash, outcome, createdAt: madeAt(id) };
+      return {
+        userId: uploaderId,
+        keyHash: uploadKey,
+        requestHash,
+        outcome,
+        createdAt: madeAt(id),
+      };
     });
     await db
       .insertInto("handledRequests")
