@@ -2,7 +2,7 @@ import { defineConfig } from "vitest/config";
 
 const shared = { setupFiles: ["common/test/seed.ts"], testTimeout: 120_000, hookTimeout: 120_000 };
 const API_TESTS = "server/test/api/**/*.test.ts";
-const ON_EACH_DATABASE = [API_TESTS, "server/test/generated/*.test.ts"];
+const ON_EACH_DATABASE = [API_TESTS, "server/test/{generated,releases}/*.test.ts"];
 
 export default defineConfig({
   test: {
@@ -11,11 +11,7 @@ export default defineConfig({
         test: {
           ...shared,
           name: "unit",
-          include: [
-            "{common,server}/src/**/*.test.ts",
-            "scripts/*.test.ts",
-            "server/test/releases/*.test.ts",
-          ],
+          include: ["{common,server}/src/**/*.test.ts", "scripts/*.test.ts"],
         },
       },
       { test: { ...shared, name: "sqlite", include: ON_EACH_DATABASE } },

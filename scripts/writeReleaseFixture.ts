@@ -2,16 +2,12 @@
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
-import { listMembers } from "@yearbook/common/endpoints/classes";
-import { listItems } from "@yearbook/common/endpoints/clothing";
-import { listIdeas } from "@yearbook/common/endpoints/ideas";
-import { listOrders, orderTotals } from "@yearbook/common/endpoints/orders";
-import { fillPath } from "@yearbook/common/endpoints/endpoint";
 import Sqlite from "better-sqlite3";
 import { version } from "../package.json";
 import { openSqlite } from "../server/src/models/database/sqlite";
 import { fillDemoClass } from "../server/src/standIn/demoClass";
 import { startStandIn } from "../server/src/standIn/standIn";
+import { everyRead } from "../server/test/everyRead";
 
 const TARGET = join(import.meta.dirname, "../server/test/releases", version);
 const SECRET = "the secret of a made-up class";
@@ -42,11 +38,18 @@ const file = join(folder, "yearbook.sqlite");
 const standIn = await startStandIn({ database: openSqlite(file), secret: SECRET });
 const { organiser, classId } = await fillDemoClass(standIn);
 await standIn.runJobs();
+const now = standIn.now();
+// The test asks with the clock stopped at this instant.
+standIn.services.clock = () => now;
 const replies: Record<string, unknown> = {};
-for (const endpoint of [listMembers, listItems, listOrders, orderTotals, listIdeas]) {
-  replies[fillPath(endpoint.path, { classId })] = await organiser.call(endpoint);
+const headers = { authorization: `Bearer ${organiser.token}` };
+for (const { path } of await everyRead(standIn.services.database.read, classId)) {
+  // A later release brings its own archive.
+  if (path.startsWith("/mottos")) continue;
+  const reply = await fetch(standIn.url + path, { headers });
+  if (reply.ok) replies[path] = await reply.json();
 }
-const facts = { secret: SECRET, now: standIn.now(), classId, token: organiser.token, replies };
+const facts = { secret: SECRET, now, classId, token: organiser.token, replies };
 await standIn.close();
 
 writeFileSync(`${TARGET}.sql`, asSql(file));

@@ -6,7 +6,7 @@ import { lock, type Database } from "./database";
  * Applies the missing migrations, all or none. Kysely's own migrator runs SQLite's outside a
  * transaction, where a crash would leave half a schema.
  */
-export function migrate(database: Database): Promise<void> {
+export function migrate(database: Database, migrations = MIGRATIONS): Promise<void> {
   return database.write(async (db) => {
     await lock(db, "migrations");
     await db.schema
@@ -16,10 +16,10 @@ export function migrate(database: Database): Promise<void> {
       .execute();
     const rows = await db.selectFrom("migrations").select("name").execute();
     const applied = new Set(rows.map(({ name }) => name));
-    if ([...applied].some((name) => !(name in MIGRATIONS))) {
+    if ([...applied].some((name) => !(name in migrations))) {
       throw new StartError("The database is from a newer Yearbook Planner; install that version.");
     }
-    for (const [name, up] of Object.entries(MIGRATIONS)) {
+    for (const [name, up] of Object.entries(migrations)) {
       if (applied.has(name)) continue;
       await up(db);
       await db.insertInto("migrations").values({ name }).execute();
