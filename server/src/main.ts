@@ -6,7 +6,7 @@ const HELP = `Usage: yearbook-planner [COMMAND]
 
   serve          Serve the API and the web app (the default)
   backup FILE    Copy the database and the uploads into FILE, also while serving
-  restore FILE   Bring a backup back into a DATA_DIR that holds no data
+  restore FILE   Bring a backup into an empty DATA_DIR, or into PostgreSQL and S3
   close-votes    If the secret is lost: end the votes that were opened under it
   help           Show this text
   version        Show the version

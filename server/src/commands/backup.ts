@@ -1,37 +1,31 @@
 import { existsSync, statSync } from "node:fs";
-import { readdir, rename, rm } from "node:fs/promises";
-import { dirname, join, relative, resolve, sep } from "node:path";
+import { rename } from "node:fs/promises";
+import { dirname, resolve } from "node:path";
 import { syncFolder } from "../adapters/files/syncFolder";
-import { writeArchive, type Source } from "../backup/archive";
-import { unlessGone, withWorkFolder } from "../backup/workFolder";
+import { writeArchive } from "../backup/archive";
+import { uploadsIn } from "../backup/uploads";
+import { withWorkFolder } from "../backup/workFolder";
 import { DATA_NAMES, dataPath } from "../config/dataFolder";
 import { readStorageSettings } from "../config/settings";
 import { StartError, attempt } from "../config/startError";
 import { copySqlite } from "../models/database/sqliteFile";
 
-async function uploadsIn(dataDir: string): Promise<Source[]> {
-  const listing = readdir(dataPath(dataDir, "files"), { recursive: true, withFileTypes: true });
-  return ((await unlessGone(listing)) ?? [])
-    .filter((entry) => entry.isFile() && !entry.name.endsWith(".part"))
-    .map((entry) => join(entry.parentPath, entry.name))
-    .map((path) => ({ path, name: relative(dataDir, path).replaceAll(sep, "/") }));
-}
-
 /** An upload is stored before its row and deleted after it, so the database is copied first. */
-async function writeBackup(dataDir: string, file: string): Promise<number> {
+function writeBackup(dataDir: string, file: string): Promise<number> {
   const draft = `${file}.${process.pid}.part`;
-  try {
-    const count = await withWorkFolder(dataDir, async (folder) => {
-      const database = { name: DATA_NAMES.database, path: dataPath(folder, "database") };
-      copySqlite(dataPath(dataDir, "database"), database.path);
-      return writeArchive(draft, [database, ...(await uploadsIn(dataDir))]);
-    });
+  async function write(folder: string) {
+    const database = { name: DATA_NAMES.database, path: dataPath(folder, "database") };
+    copySqlite(dataPath(dataDir, "database"), database.path);
+    const uploads = (await uploadsIn(dataDir)).map(({ key, path }) => ({
+      name: `${DATA_NAMES.files}/${key}`,
+      path,
+    }));
+    const count = await writeArchive(draft, [database, ...uploads]);
     await rename(draft, file);
     await syncFolder(dirname(file));
     return count - 1;
-  } finally {
-    await rm(draft, { force: true });
   }
+  return withWorkFolder(dataDir, write, draft);
 }
 
 export async function backUp(name: string): Promise<void> {

@@ -1,13 +1,15 @@
+import { statfsSync } from "node:fs";
 import type { Logger } from "../adapters/log";
 import { dataPath } from "../config/dataFolder";
 import type { StorageSettings } from "../config/settings";
-import { StartError, attempt } from "../config/startError";
+import { StartError, attempt, errorCode } from "../config/startError";
 import type { Database } from "../models/database/database";
 import { migrate } from "../models/database/migrate";
 import { openPostgres } from "../models/database/postgres";
 import { openSqlite } from "../models/database/sqlite";
 
 const NOT_BUILT = /bindings file|NODE_MODULE_VERSION/;
+const NEXT_TO_NO_ROOM = 1024 * 1024;
 
 function openSqliteFile(file: string): Database {
   try {
@@ -21,6 +23,12 @@ function openSqliteFile(file: string): Database {
   }
 }
 
+/** SQLite reports a full disk under several codes, most of which could also mean damage. */
+function isDiskFull(error: unknown, folder: string): boolean {
+  const { bavail, bsize } = statfsSync(folder);
+  return errorCode(error) === "SQLITE_FULL" || bavail * bsize < NEXT_TO_NO_ROOM;
+}
+
 /** Opens the database that the settings name, and brings it up to date. */
 export function openDatabase({ databaseUrl, dataDir }: StorageSettings, log: Logger) {
   const file = dataPath(dataDir, "database");
@@ -28,8 +36,13 @@ export function openDatabase({ databaseUrl, dataDir }: StorageSettings, log: Log
     ? ["use PostgreSQL", "check DATABASE_URL and that the server runs"]
     : [`open ${file}`, "check the file and its folder, or restore a backup"];
   return attempt(what, advice, async () => {
-    const database = databaseUrl ? openPostgres(databaseUrl, log) : openSqliteFile(file);
-    await migrate(database);
-    return database;
+    try {
+      const database = databaseUrl ? openPostgres(databaseUrl, log) : openSqliteFile(file);
+      await migrate(database);
+      return database;
+    } catch (error) {
+      if (databaseUrl || !isDiskFull(error, dataDir)) throw error;
+      throw new StartError(`The disk is full; make room in ${dataDir} and start again.`);
+    }
   });
 }

@@ -1,23 +1,27 @@
-import { existsSync, readdirSync } from "node:fs";
-import { rename, rm, stat } from "node:fs/promises";
+import { existsSync } from "node:fs";
+import { stat } from "node:fs/promises";
 import { resolve } from "node:path";
-import { syncFolder } from "../adapters/files/syncFolder";
+import { createLogger } from "../adapters/log";
 import { readArchive } from "../backup/archive";
+import {
+  allIntoFolder,
+  folderHoldsData,
+  rowsIntoPostgres,
+  uploadsIntoStore,
+} from "../backup/destinations";
 import { withWorkFolder } from "../backup/workFolder";
 import { DATA_NAMES, dataPath, ensureDataFolder } from "../config/dataFolder";
-import { readStorageSettings } from "../config/settings";
+import { readStorageSettings, type StorageSettings } from "../config/settings";
 import { StartError, attempt, errorCode } from "../config/startError";
+import type { Database } from "../models/database/database";
 import { isSoundSqlite } from "../models/database/sqliteFile";
+import { holdsPeople } from "../models/database/transfer";
+import { openDatabase } from "./openDatabase";
+import { openStore } from "./openStore";
 
 // No part of a path starts with a dot, so none can lead out of the folder.
 const BACKUP_ENTRY = new RegExp(`^(${DATA_NAMES.database}|${DATA_NAMES.files}(/[\\w-][\\w.-]*)+)$`);
 const DISK_FAULT = /^E[A-Z]+$/;
-
-function holdsData(dataDir: string): boolean {
-  const [database, files] = [dataPath(dataDir, "database"), dataPath(dataDir, "files")];
-  if (existsSync(database) || existsSync(`${database}-wal`)) return true;
-  return existsSync(files) && readdirSync(files).length > 0;
-}
 
 async function unpack(file: string, folder: string): Promise<number> {
   try {
@@ -31,38 +35,43 @@ async function unpack(file: string, folder: string): Promise<number> {
   );
 }
 
-async function moveIn(folder: string, dataDir: string): Promise<void> {
-  if (holdsData(dataDir)) throw new Error("a server started on this folder meanwhile");
-  if (existsSync(dataPath(folder, "files"))) {
-    await rm(dataPath(dataDir, "files"), { recursive: true, force: true });
-    await rename(dataPath(folder, "files"), dataPath(dataDir, "files"));
+/** The database goes in last, so that one in place means a complete restore. */
+async function bringIn(file: string, settings: StorageSettings, postgres?: Database) {
+  const { dataDir, bucket } = settings;
+  if (postgres && (await holdsPeople(postgres.read))) {
+    throw new StartError("The database holds data already; set DATABASE_URL to an empty one.");
   }
-  // Last, so that a database in place means a complete restore.
-  await rename(dataPath(folder, "database"), dataPath(dataDir, "database"));
-  await syncFolder(dataDir);
+  if (!postgres && folderHoldsData(dataDir)) {
+    throw new StartError(`${dataDir} holds data already; set DATA_DIR to an empty folder.`);
+  }
+  await ensureDataFolder(dataDir);
+  const store = (postgres ?? bucket) && (await openStore(settings));
+  return attempt(`restore ${file}`, "mend that and run the command again", () =>
+    withWorkFolder(dataDir, async (folder) => {
+      console.log(`Unpacking and checking ${file} …`);
+      const uploads = await unpack(file, folder);
+      if (store) await uploadsIntoStore(folder, store);
+      await (postgres
+        ? rowsIntoPostgres(folder, postgres)
+        : allIntoFolder(folder, dataDir, !store));
+      return uploads;
+    }),
+  );
 }
 
 export async function restore(name: string): Promise<void> {
   const file = resolve(name);
-  const { dataDir, databaseUrl, secret } = readStorageSettings(process.env);
-  if (databaseUrl) {
-    throw new StartError("DATABASE_URL is set: use pg_restore, as docs/backups.md shows.");
-  }
-  if (holdsData(dataDir)) {
-    throw new StartError(`${dataDir} holds data already; set DATA_DIR to an empty folder.`);
-  }
+  const settings = readStorageSettings(process.env);
+  const { dataDir, databaseUrl, bucket, secret } = settings;
   await attempt(`read ${file}`, "nothing was restored", () => stat(file));
-  await ensureDataFolder(dataDir);
-  const uploads = await attempt(`restore ${file}`, "nothing was restored", () =>
-    withWorkFolder(dataDir, async (folder) => {
-      const count = await unpack(file, folder);
-      await moveIn(folder, dataDir);
-      return count;
-    }),
+  const postgres = databaseUrl ? await openDatabase(settings, createLogger("error")) : undefined;
+  const uploads = await bringIn(file, settings, postgres).finally(postgres?.close);
+  console.log(
+    `Restored the database into ${postgres ? "PostgreSQL" : dataDir}, ` +
+      `and ${uploads} stored files into ${bucket ? "the object store" : dataDir}.`,
   );
-  console.log(`Restored the database and ${uploads} stored files into ${dataDir}.`);
   const secretFile = dataPath(dataDir, "secret");
   if (!secret && !existsSync(secretFile)) {
-    console.log(`A backup holds no secret: if you kept the old one, copy it to ${secretFile}.`);
+    console.log(`A backup holds no secret: give the old one as SERVER_SECRET or in ${secretFile}.`);
   }
 }

@@ -3,7 +3,9 @@ import type { AddressInfo, Socket } from "node:net";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { CONNECTION_LIMITS as LIMITS } from "@yearbook/common/limits/connections";
+import { HOUR } from "@yearbook/common/rules/durations";
 import { buildApp } from "../app";
+import { removeAbandonedWork } from "../backup/workFolder";
 import { localUrl } from "../config/settings";
 import { attempt } from "../config/startError";
 import { startJobs } from "../jobs/runner";
@@ -45,6 +47,12 @@ export async function serve(programFolder: string): Promise<void> {
   const address = localUrl(host, (app.server.address() as AddressInfo).port);
   if (!process.env.PUBLIC_URL?.trim()) settings.publicUrl = new URL(address).origin;
   const stopJobs = startJobs(services);
+  const clearAbandonedWork = () =>
+    removeAbandonedWork(settings.dataDir).catch((err: unknown) =>
+      log.warn({ err }, "could not remove what a killed backup left"),
+    );
+  await clearAbandonedWork();
+  setInterval(clearAbandonedWork, HOUR);
   const stopping = toldToStop();
   console.log(`Yearbook Planner is running at ${address}`);
   if (!settings.smtpUrl) console.log("SMTP_URL is not set, so sign-in codes will show here.");

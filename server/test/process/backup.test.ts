@@ -1,5 +1,15 @@
+import { spawn } from "node:child_process";
 import { randomBytes } from "node:crypto";
-import { existsSync, mkdirSync, readFileSync, readdirSync, writeFileSync } from "node:fs";
+import { once } from "node:events";
+import {
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  readdirSync,
+  truncateSync,
+  utimesSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
 import { gunzipSync } from "node:zlib";
 import * as media from "@yearbook/common/endpoints/media";
@@ -13,7 +23,7 @@ import { expect, test } from "vitest";
 import { writeArchive } from "../../src/backup/archive";
 import { withWorkFolder } from "../../src/backup/workFolder";
 import type { Caller } from "../../src/standIn/caller";
-import { runCommand, type RealServer } from "../realServer";
+import { BUILT_SERVER, runCommand, type RealServer } from "../realServer";
 import { PATIENT, scratchFolder, scratchProcess, scratchServer } from "../scratch";
 import { openRealShop } from "../realShop";
 
@@ -85,6 +95,32 @@ test("a deleted upload stays on disk for as long as a backup runs", async () => 
   await scratchProcess(server.settings);
   await expect.poll(uploads, PATIENT).toEqual([]);
 });
+
+test.each(["SIGINT", "SIGTERM", "SIGKILL"] as const)(
+  "a backup stopped by %s leaves no copy of the data",
+  async (signal) => {
+    const server = await scratchServer();
+    // Takes no room, and far longer to read than the test takes to stop the backup.
+    const huge = join(server.dataDir, "files", "huge");
+    mkdirSync(join(server.dataDir, "files"), { recursive: true });
+    writeFileSync(huge, "");
+    truncateSync(huge, 4 * 2 ** 30);
+    const [target, work] = [scratchFolder(), join(server.dataDir, "backup-work")];
+    const words = [BUILT_SERVER, "backup", join(target, "backup.tar.gz")];
+    const backup = spawn(process.execPath, words, { env: server.settings });
+    await expect.poll(() => readdirSync(target), { ...PATIENT, interval: 5 }).toHaveLength(1);
+    backup.kill(signal);
+    expect((await once(backup, "close"))[1]).toBe(signal);
+
+    if (signal === "SIGKILL") {
+      const [left] = readdirSync(work);
+      utimesSync(join(work, left!), new Date(0), new Date(0));
+      await server.stop();
+      await scratchProcess(server.settings);
+    }
+    expect([...readdirSync(target), ...readdirSync(work)]).toEqual([]);
+  },
+);
 
 test("with a poll open, a restored server needs the old secret or the poll closed", async () => {
   const server = await scratchServer();

@@ -65,6 +65,17 @@ test("a full disk gives a clear refusal, and service resumes when there is room"
   expect(String(readdirSync(disk, { recursive: true }))).not.toContain(".part");
 });
 
+test("a start on a full disk says so", async ({ skip }) => {
+  skip(!canMount, "needs Linux with unprivileged mount namespaces");
+  const DATA_DIR = scratchFolder();
+  const fillThenRun = ["sh", "-c", 'cat /dev/zero >"$DATA_DIR/ballast" 2>&-; exec "$@"', "sh"];
+  const command = onSmallDisk(DATA_DIR, ...fillThenRun, process.execPath, BUILT_SERVER);
+  for (const secret of [{}, { SERVER_SECRET: "s".repeat(40) }]) {
+    const start = scratchProcess({ DATA_DIR, ...secret }, command);
+    await expect(start).rejects.toThrow(/disk is full(?!.*backup)/);
+  }
+});
+
 test("while PostgreSQL restarts the reply is 503, and service resumes", async ({ skip }) => {
   skip(!process.env.TEST_DATABASE_URL, "runs with the other PostgreSQL tests");
   const postgres = await startOwnPostgres();
