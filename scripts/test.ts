@@ -1,17 +1,12 @@
 // Runs every test that this machine can run, and says which it cannot. In CI nothing may be skipped.
-import { spawnSync } from "node:child_process";
+import { execSync, spawnSync } from "node:child_process";
+import { availableParallelism } from "node:os";
+import concurrently, { type CloseEvent } from "concurrently";
 import { WEED } from "../server/test/cluster/tools/seaweed";
 import { hasPublicData } from "../server/test/publicData";
 
 const inCi = Boolean(process.env.CI);
-const failed: string[] = [];
 const skipped: string[] = [];
-
-function run(name: string, command: string): void {
-  console.log(`\n=== ${name}`);
-  const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
-  if (spawnSync(command, { shell: true, stdio: "inherit", env }).status !== 0) failed.push(name);
-}
 
 function has(present: unknown, whatIsSkipped: string): boolean {
   if (!present) skipped.push(whatIsSkipped);
@@ -32,13 +27,27 @@ const cluster = has(
 if (!hasPublicData)
   console.log("Skipping the tests on public sample files: ../shared/data is absent.");
 
-run("Build", "npm run build");
-run("Rules and API on SQLite", "npx vitest run --project unit --project sqlite");
-if (postgres) run("API on PostgreSQL", "npx vitest run --project postgres");
-run("The server as a process", "npx vitest run --project process");
-if (cluster) run("Three processes, PostgreSQL and S3", "npx vitest run --project cluster");
-run("App components, iOS and Android", "npm test --workspace client");
-if (chromium) run("The app in Chromium", "npx playwright test --config e2e");
+Object.assign(process.env, { EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" });
+execSync("npm run build", { stdio: "inherit" });
+
+// The longest first. Much of each is waiting, so they run side by side.
+const stages = [
+  { name: "Chromium", command: chromium && "npx playwright test --config e2e" },
+  { name: "App, iOS and Android", command: "npm test --workspace client -- --maxWorkers 2" },
+  { name: "Three processes and S3", command: cluster && "npx vitest run --project cluster" },
+  { name: "The server as a process", command: "npx vitest run --project process" },
+  { name: "API on PostgreSQL", command: postgres && "npx vitest run --project postgres" },
+  { name: "Rules, API on SQLite", command: "npx vitest run --project unit --project sqlite" },
+].flatMap(({ name, command }) => (command ? [{ name, command }] : []));
+const maxProcesses = Math.ceil(availableParallelism() / 2);
+const { result } = concurrently(stages, {
+  maxProcesses,
+  group: true,
+  timings: true,
+  prefix: "none",
+});
+const ended = await result.catch((events: CloseEvent[]) => events);
+const failed = ended.filter(({ exitCode }) => exitCode !== 0).map(({ command }) => command.name);
 
 console.log();
 for (const what of skipped) console.log(`${inCi ? "MISSING" : "Skipped"}: ${what}`);
