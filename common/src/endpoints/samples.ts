@@ -1,3 +1,4 @@
+import { z } from "zod";
 import { listOf } from "../schemas/basics";
 import { newSampleSchema, sampleAnswerSchema, sampleSchema } from "../schemas/samples";
 import { endpoint } from "./endpoint";
@@ -7,7 +8,10 @@ export const listSamples = endpoint({
   path: "/classes/:classId/samples",
   summary: "The class's sample requests, newest first",
   access: "organiser",
-  output: listOf(sampleSchema),
+  output: listOf(sampleSchema).extend({
+    /** False on a server with no operator, which takes no requests. */
+    handled: z.boolean(),
+  }),
 });
 
 export const requestSample = endpoint({
@@ -31,7 +35,7 @@ export const getSample = endpoint({
 export const withdrawSample = endpoint({
   method: "DELETE",
   path: "/samples/:id",
-  summary: "Withdraw a request that has not been answered",
+  summary: "Withdraw a request, or delete an answered one, with its address",
   access: "organiser",
 });
 

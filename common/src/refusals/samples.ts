@@ -6,9 +6,9 @@ export const samplesRefusals = {
     en: "Your class is already waiting for this package.",
     de: "Euer Jahrgang wartet schon auf dieses Paket.",
   },
-  sample_already_answered: {
+  samples_not_handled: {
     status: 409,
-    en: "This request has been answered, so it cannot be withdrawn.",
-    de: "Diese Anfrage wurde schon beantwortet und lässt sich nicht mehr zurückziehen.",
+    en: "Nobody handles sample packages on this server.",
+    de: "Auf diesem Server kümmert sich niemand um Musterpakete.",
   },
 } satisfies RefusalCatalogue;

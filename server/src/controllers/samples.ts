@@ -16,6 +16,8 @@ import { spend } from "./rates";
 
 const sampleById = async (db: Db, id: string) => found((await sampleRequests(db, { id }))[0]);
 
+const handlesSamples = ({ services }: Context) => services.settings.operatorEmails.length > 0;
+
 function tellOperators({ services: { settings }, db, now }: Context, request: SampleRequest) {
   const link = settings.publicUrl + APP_PAGES.sampleRequests;
   const payload = JSON.stringify(sampleRequested(request, link));
@@ -28,12 +30,14 @@ function tellOperators({ services: { settings }, db, now }: Context, request: Sa
   return enqueue(db, now, mails);
 }
 
-export const listSamples: Controller<typeof api.listSamples> = async ({ db, classId }) => ({
-  items: await sampleRequests(db, { classId }),
+export const listSamples: Controller<typeof api.listSamples> = async (call) => ({
+  items: await sampleRequests(call.db, { classId: call.classId }),
+  handled: handlesSamples(call),
 });
 
 export const requestSample: Controller<typeof api.requestSample> = async (call) => {
   const { db, classId, userId: requesterId, body, now: createdAt } = call;
+  if (!handlesSamples(call)) throw new Refusal("samples_not_handled");
   const earlier = await sampleRequests(db, { classId });
   if (earlier.some(({ line, status }) => line === body.line && status === "requested")) {
     throw new Refusal("sample_already_requested");
@@ -59,8 +63,7 @@ export const getSample: Controller<typeof api.getSample> = ({ db, params }) =>
   sampleById(db, params.id);
 
 export const withdrawSample: Controller<typeof api.withdrawSample> = async ({ db, params }) => {
-  const { id, status } = await sampleById(db, params.id);
-  if (status !== "requested") throw new Refusal("sample_already_answered");
+  const { id } = await sampleById(db, params.id);
   await deleteSample(db, id);
 };
 

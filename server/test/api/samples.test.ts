@@ -2,10 +2,12 @@ import { deleteMe } from "@yearbook/common/endpoints/accounts";
 import { removeMember, updateMember } from "@yearbook/common/endpoints/classes";
 import * as api from "@yearbook/common/endpoints/samples";
 import { expect, test } from "vitest";
+import { readSettings } from "../../src/config/settings";
 import { OPERATOR_EMAIL } from "../../src/standIn/standIn";
 import { startWorld } from "../world";
 
 const world = await startWorld();
+const withoutOperator = await startWorld({ settings: readSettings({}) });
 const operator = await world.people.signIn({ email: OPERATOR_EMAIL });
 
 async function requested(address = "Lindenweg 12\n04329 Leipzig") {
@@ -43,12 +45,11 @@ test("the operator hears of a request, and the requester of each answer, once", 
   ]);
 });
 
-test("a class waits for a line once, and can withdraw only until it is answered", async () => {
-  const { organiser, body, params, answer } = await requested();
+test("a class waits for a line once, and asks ten times a day at most", async () => {
+  const { organiser, body, answer } = await requested();
   const twice = await organiser.refusal(api.requestSample, { body });
   expect(twice).toMatchObject({ status: 409, code: "sample_already_requested" });
   await answer({ status: "rejected" });
-  expect((await organiser.refusal(api.withdrawSample, { params })).status).toBe(409);
 
   for (let count = 1; count < 10; count++) {
     const { id } = await organiser.call(api.requestSample, { body });
@@ -71,4 +72,19 @@ test("the address goes with its requester's account", async () => {
   await answer({ status: "shipped" });
   await requester.call(deleteMe);
   expect(JSON.stringify(await world.dump())).not.toContain("Geheimgasse");
+});
+
+test("an organiser deletes a shipped request, and its address with it", async () => {
+  const { organiser, params, answer } = await requested("Versteckweg 2");
+  await answer({ status: "shipped", note: "Paket 0034" });
+  expect(await answer({ status: "rejected" })).toMatchObject({ note: "" });
+  await organiser.call(api.withdrawSample, { params });
+  expect(JSON.stringify(await world.dump())).not.toContain("Versteckweg");
+});
+
+test("a server with no operator says so, and takes no address", async () => {
+  const { organiser } = await withoutOperator.people.newClass([]);
+  const body = { line: "eco", address: "Lindenweg 12" } as const;
+  expect((await organiser.refusal(api.requestSample, { body })).code).toBe("samples_not_handled");
+  expect(await organiser.call(api.listSamples)).toEqual({ items: [], handled: false });
 });

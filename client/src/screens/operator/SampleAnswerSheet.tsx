@@ -4,6 +4,7 @@ import {
   sampleAnswerSchema,
   type SampleRequest,
 } from "@yearbook/common/schemas/samples";
+import { useEffect } from "react";
 import { showToast } from "../../hooks/prompts/toast";
 import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
@@ -23,10 +24,15 @@ export function SampleAnswerSheet({ request: { id, school, status, note }, onClo
   const t = useSamplesText();
   const kit = useKitText();
   const answer = useAnswerSample();
-  const form = useForm(sampleAnswerSchema, {
-    status: status === "requested" ? "shipped" : status,
-    note,
-  });
+  const isAnswered = status !== "requested";
+  const form = useForm(sampleAnswerSchema, { status: isAnswered ? status : "shipped", note });
+  // A tracking number belongs to "shipped", and a reason to "rejected".
+  const { watch, getFieldState, resetField } = form;
+  const chosen = watch("status");
+  useEffect(() => {
+    if (!isAnswered || getFieldState("note").isDirty) return;
+    resetField("note", { defaultValue: chosen === status ? note : "" });
+  }, [chosen, isAnswered, status, note, getFieldState, resetField]);
   const save = form.submit(async (body) => {
     await answer.mutateAsync({ params: { id }, body });
     showToast(kit("saved"));

@@ -20,3 +20,10 @@ test("needs a package that is not awaited already, and keeps the address when se
   expect(sent.map(({ body }) => body)).toEqual([{ line: "budget", address }]);
   expect(screen.getByLabelText("Delivery address")).toHaveDisplayValue(address);
 });
+
+test("takes no address where nobody handles samples", async () => {
+  serve(listSamples, { items: [], handled: false });
+  await renderScreen(RequestSampleScreen, { role: "organiser" });
+  await screen.findByText("No sample packages here");
+  expect(screen.queryByLabelText("Delivery address")).toBeNull();
+});

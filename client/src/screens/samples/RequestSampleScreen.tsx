@@ -13,10 +13,11 @@ import { useForm } from "../../hooks/forms/useForm";
 import { useRequestSample, useSamples } from "../../hooks/clothing/useSamples";
 import type { ScreenProps } from "../../routes/types";
 import { useSamplesText } from "../../translations/samples";
+import { NotHandled } from "./NotHandled";
 
 export default function RequestSampleScreen({ navigation }: ScreenProps<"RequestSample">) {
   const t = useSamplesText();
-  const earlier = useSamples().data?.items ?? [];
+  const { items: earlier = [], handled } = useSamples().data ?? {};
   const request = useRequestSample();
   const form = useForm(newSampleSchema, { address: "" });
   const chosen = useField({ form, name: "line" });
@@ -29,6 +30,12 @@ export default function RequestSampleScreen({ navigation }: ScreenProps<"Request
     navigation.popTo("Samples");
   });
 
+  if (handled === false)
+    return (
+      <Screen>
+        <NotHandled />
+      </Screen>
+    );
   return (
     <Screen footer={<SubmitButton form={form} label={t("send")} onPress={send} />}>
       <Labelled label={t("line")} error={chosen.error}>

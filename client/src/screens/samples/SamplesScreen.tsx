@@ -1,4 +1,5 @@
 import { mdiPackageVariant } from "@mdi/js";
+import type { SampleRequest } from "@yearbook/common/schemas/samples";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { ListScreen } from "../../components/screen/ListScreen";
@@ -9,6 +10,9 @@ import { useSamples, useWithdrawSample } from "../../hooks/clothing/useSamples";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useSamplesText } from "../../translations/samples";
+import { NotHandled } from "./NotHandled";
+
+const removalOf = ({ status }: SampleRequest) => (status === "requested" ? "withdraw" : "delete");
 
 export default function SamplesScreen({ navigation }: ScreenProps<"Samples">) {
   const t = useSamplesText();
@@ -16,12 +20,14 @@ export default function SamplesScreen({ navigation }: ScreenProps<"Samples">) {
   const samples = useSamples();
   const withdrawal = useWithdrawSample();
   const hasRequests = !!samples.data?.items.length;
+  const isHandled = samples.data?.handled !== false;
   const ask = { label: t("request"), onPress: () => navigation.navigate("RequestSample") };
 
-  async function withdraw(id: string) {
-    const question = { title: t("withdrawTitle"), message: t("withdrawMessage") };
-    if (await confirm({ ...question, action: t("withdraw"), destructive: true })) {
-      await withdrawal.run({ params: { id } });
+  async function remove(request: SampleRequest) {
+    const verb = removalOf(request);
+    const question = { title: t(`${verb}Title`), message: t(`${verb}Message`), action: t(verb) };
+    if (await confirm({ ...question, destructive: true })) {
+      await withdrawal.run({ params: { id: request.id } });
     }
   }
 
@@ -30,28 +36,30 @@ export default function SamplesScreen({ navigation }: ScreenProps<"Samples">) {
       query={samples}
       items={samples.data?.items}
       keyOf={({ id }) => id}
-      header={hasRequests && <Body tone="muted">{t("intro")}</Body>}
+      header={hasRequests && <Body tone="muted">{t(isHandled ? "intro" : "notHandled")}</Body>}
       renderItem={(request) => (
         <SampleCard request={request} timeZone={timeZone}>
-          {request.status === "requested" && (
-            <Button
-              compact
-              variant="destructive"
-              label={t("withdraw")}
-              onPress={() => withdraw(request.id)}
-            />
-          )}
+          <Button
+            compact
+            variant="destructive"
+            label={t(removalOf(request))}
+            onPress={() => remove(request)}
+          />
         </SampleCard>
       )}
       empty={
-        <EmptyState
-          icon={mdiPackageVariant}
-          title={t("emptyTitle")}
-          text={t("intro")}
-          action={ask}
-        />
+        isHandled ? (
+          <EmptyState
+            icon={mdiPackageVariant}
+            title={t("emptyTitle")}
+            text={t("intro")}
+            action={ask}
+          />
+        ) : (
+          <NotHandled />
+        )
       }
-      footer={hasRequests && <Button {...ask} />}
+      footer={hasRequests && isHandled && <Button {...ask} />}
     />
   );
 }

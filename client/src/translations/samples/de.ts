@@ -24,6 +24,12 @@ export const de: Translated<typeof en> = {
   withdraw: "Anfrage zurückziehen",
   withdrawTitle: "Anfrage zurückziehen?",
   withdrawMessage: "Das Paket wird nicht verschickt, und die Adresse wird gelöscht.",
+  deleteTitle: "Anfrage löschen?",
+  deleteMessage: "Adresse und Hinweis werden gelöscht, auch beim Betreiber.",
+  delete: "Anfrage löschen",
+  notHandledTitle: "Hier gibt es keine Muster",
+  notHandled:
+    "Auf diesem Server kümmert sich niemand darum. Fragt eure Druckerei: Die meisten verschicken Muster.",
   operator: {
     show: "Anfragen zeigen",
     empty: "Hier gibt es keine Anfragen",

@@ -21,6 +21,11 @@ export const en = {
   withdraw: "Withdraw request",
   withdrawTitle: "Withdraw this request?",
   withdrawMessage: "The package will not be sent, and the address is deleted.",
+  deleteTitle: "Delete this request?",
+  deleteMessage: "Its address and note are deleted, also for the operator.",
+  delete: "Delete request",
+  notHandledTitle: "No sample packages here",
+  notHandled: "Nobody handles them on this server. Ask your print shop: most send samples.",
   operator: {
     show: "Show requests",
     empty: "No requests here",
