@@ -59,16 +59,30 @@ export default defineConfig(
     folders("routes", "controllers", "middleware", "jobs"),
     "Controllers call this layer, not the other way round.",
   ),
-  forbid(["client/src/screens/**"], [...folders("services"), "axios"], "Screens use hooks."),
+  // routes → screens → components → hooks → services
+  forbid(
+    ["client/src/screens/**"],
+    [...folders("routes", "provider", "services"), "axios"],
+    "Screens use components and hooks.",
+  ),
   forbid(
     ["client/src/components/**"],
-    [...folders("screens", "services"), "axios", "@tanstack/*"],
-    "Components never fetch.",
+    [...folders("routes", "provider", "screens", "services"), "axios", "@tanstack/*"],
+    "Components use hooks, and never fetch.",
   ),
-  forbid(["client/src/hooks/**"], folders("screens"), "Screens use hooks."),
+  forbid(
+    ["client/src/hooks/**"],
+    folders("routes", "provider", "screens", "components"),
+    "Hooks use services, and draw nothing.",
+  ),
   forbid(
     ["client/src/services/**"],
-    folders("screens", "hooks", "components"),
-    "Hooks use services.",
+    folders("routes", "provider", "screens", "components", "hooks"),
+    "Hooks use services, not the other way round.",
+  ),
+  forbid(
+    ["client/src/{theme,translations}/**"],
+    folders("routes", "provider", "screens", "components", "hooks"),
+    "Every layer uses the theme and the texts.",
   ),
 );

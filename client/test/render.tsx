@@ -7,6 +7,8 @@ import type { Language } from "@yearbook/common/schemas/basics";
 import type { ComponentType } from "react";
 import { Text } from "react-native";
 import { HeaderAction } from "../src/routes/frame/HeaderAction";
+import { frontScreenRouter } from "../src/routes/frontScreenRouter";
+import { ScreenTable } from "../src/hooks/screen/useScreenLink";
 import { AppProviders } from "../src/provider/AppProviders";
 import { navigationRef } from "../src/services/links/navigationRef";
 import { STACK_SCREENS } from "../src/routes/stackScreens";
@@ -83,7 +85,11 @@ export async function renderScreen(Screen: ComponentType<any>, options: Options 
   return render(
     <AppProviders>
       <NavigationContainer ref={navigationRef} initialState={{ index: 1, routes }}>
-        <Stack.Navigator screenOptions={{ animation: "none", headerRight: () => <HeaderAction /> }}>
+        <Stack.Navigator
+          UNSTABLE_router={frontScreenRouter}
+          layout={({ children }) => <ScreenTable value={STACK_SCREENS}>{children}</ScreenTable>}
+          screenOptions={{ animation: "none", headerRight: () => <HeaderAction /> }}
+        >
           {["Tabs", ...Object.keys(STACK_SCREENS)].map((name) => (
             <Stack.Screen key={name} name={name} component={Elsewhere} />
           ))}

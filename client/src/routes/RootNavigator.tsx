@@ -8,10 +8,12 @@ import { OnceFocused } from "./frame/OnceFocused";
 import { ReachableWhenFocused } from "./frame/ReachableWhenFocused";
 import { useFreshUser } from "../hooks/account/useFreshUser";
 import { useSession } from "../hooks/account/useSession";
+import { ScreenTable } from "../hooks/screen/useScreenLink";
 import SignInScreen from "../screens/account/SignInScreen";
 import { useAppTheme } from "../theme/theme";
 import { useLanguage } from "../translations/i18n";
 import { useKitText } from "../translations/kit";
+import { frontScreenRouter } from "./frontScreenRouter";
 import { guardedScreen } from "./guardedScreen";
 import { navigationRef } from "../services/links/navigationRef";
 import { linkingFrom, useIncomingLinks } from "./linking";
@@ -71,6 +73,8 @@ export function RootNavigator() {
       }}
     >
       <Stack.Navigator
+        UNSTABLE_router={frontScreenRouter}
+        layout={({ children }) => <ScreenTable value={STACK_SCREENS}>{children}</ScreenTable>}
         screenOptions={STACK_OPTIONS}
         screenLayout={({ children }) => (
           <OnceFocused>

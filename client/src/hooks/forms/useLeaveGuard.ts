@@ -24,7 +24,9 @@ export function useLeaveGuard(hasUnsaved: () => boolean) {
       navigation?.addListener("beforeRemove", async (event) => {
         if (event.defaultPrevented || !mustAsk()) return;
         event.preventDefault();
-        if (await confirmDiscard(t)) navigation.dispatch(event.data.action);
+        // The step stays that of whoever took it, also where this screen lies beneath another.
+        const step = { source: undefined, ...event.data.action };
+        if (await confirmDiscard(t)) navigation.dispatch(step);
       }),
     [navigation, t],
   );

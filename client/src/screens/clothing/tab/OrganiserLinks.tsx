@@ -7,12 +7,10 @@ import {
   mdiPackageVariant,
   mdiTable,
 } from "@mdi/js";
-import { useNavigation } from "@react-navigation/native";
 import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
-import { STACK_SCREENS } from "../../../routes/stackScreens";
+import { useScreenLink } from "../../../hooks/screen/useScreenLink";
 import { useClothingText } from "../../../translations/clothing";
-import { useLanguage } from "../../../translations/i18n";
 
 const LINKS = [
   { screen: "Collection", icon: mdiHanger },
@@ -27,18 +25,12 @@ const SAMPLES = { screen: "Samples", icon: mdiGift } as const;
 
 export function OrganiserLinks({ hasItems }: { hasItems: boolean }) {
   const t = useClothingText();
-  const language = useLanguage();
-  const navigation = useNavigation();
+  const linkTo = useScreenLink();
 
   return (
     <RowGroup title={t("tab.organising")}>
       {[...(hasItems ? LINKS : []), SAMPLES].map(({ screen, icon }) => (
-        <Row
-          key={screen}
-          icon={icon}
-          label={STACK_SCREENS[screen].title[language]}
-          onPress={() => navigation.navigate(screen)}
-        />
+        <Row key={screen} icon={icon} label={linkTo(screen).label} onPress={linkTo(screen).open} />
       ))}
     </RowGroup>
   );
