@@ -2,9 +2,11 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import type { PropsWithChildren } from "react";
 import { SafeAreaProvider, initialWindowMetrics } from "react-native-safe-area-context";
 import { ToastHost } from "../components/feedback/ToastHost";
+import { BehindOverlays } from "../components/overlays/BehindOverlays";
 import { ConfirmHost } from "../components/overlays/ConfirmHost";
 import { queryClient } from "../services/storage/queryClient";
 import { DeviceFrame } from "./DeviceFrame";
+import { TapWatcher } from "./TapWatcher";
 import { ThemeProvider } from "./ThemeProvider";
 
 export function AppProviders({ children }: PropsWithChildren) {
@@ -12,11 +14,13 @@ export function AppProviders({ children }: PropsWithChildren) {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <QueryClientProvider client={queryClient}>
         <DeviceFrame>
-          <ThemeProvider>
-            {children}
-            <ConfirmHost />
-            <ToastHost />
-          </ThemeProvider>
+          <TapWatcher>
+            <ThemeProvider>
+              <BehindOverlays>{children}</BehindOverlays>
+              <ConfirmHost />
+              <ToastHost />
+            </ThemeProvider>
+          </TapWatcher>
         </DeviceFrame>
       </QueryClientProvider>
     </SafeAreaProvider>

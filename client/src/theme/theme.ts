@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, type Theme } from "@react-navigation/native";
 // Paper's Babel plugin does not know its MD3 themes: importing one would bundle all of Paper.
 import { DefaultTheme as paper, useTheme } from "react-native-paper";
 import colourClasses from "./colourClasses.json";
+import { FONTS } from "./fonts";
 import palette from "./palette.json";
 
 type Scheme = "light" | "dark";
@@ -28,7 +29,8 @@ function buildTheme(scheme: Scheme) {
       notification: roles.buttonFill,
     },
   };
-  return { ...paper, dark, colors: { ...paper.colors, ...roles }, colours, navigation };
+  const fonts = { ...paper.fonts, ...FONTS };
+  return { ...paper, dark, fonts, colors: { ...paper.colors, ...roles }, colours, navigation };
 }
 
 export const THEMES = { light: buildTheme("light"), dark: buildTheme("dark") };

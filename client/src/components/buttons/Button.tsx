@@ -1,5 +1,5 @@
-import { ActivityIndicator } from "react-native";
 import { useColours } from "../../theme/theme";
+import { Wheel } from "../feedback/Wheel";
 import { Icon } from "../icons/Icon";
 import { Label } from "../text/Typography";
 import { Touchable } from "./Touchable";
@@ -44,7 +44,7 @@ export function Button(props: ButtonProps) {
       className={`flex-row items-center justify-center gap-2 rounded-xl border-2 ${size} ${box} ${disabled && !isFilled ? "opacity-40" : "opacity-100"} ${className ?? ""}`}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={colours[tone]} />
+        <Wheel aria-hidden size={20} colour={colours[tone]} />
       ) : (
         icon && <Icon path={icon} size={20} tone={tone} />
       )}

@@ -1,18 +1,22 @@
 import type { PropsWithChildren } from "react";
-import { View } from "react-native";
+import { Surface } from "react-native-paper";
+import { useColours } from "../../theme/theme";
+import { withClassName } from "../../theme/withClassName";
 import { Touchable } from "../buttons/Touchable";
 
-const SURFACES = {
-  card: "bg-card",
-  raised: "bg-raised",
-  idea: "bg-idea-soft",
-  accent: "bg-accent-soft",
-  success: "bg-success-soft",
-  warn: "bg-warn-soft",
-};
+const Ground = withClassName(Surface);
+
+const GROUNDS = {
+  card: "card",
+  raised: "raised",
+  idea: "idea-soft",
+  accent: "accent-soft",
+  success: "success-soft",
+  warn: "warn-soft",
+} as const;
 
 type Props = PropsWithChildren<{
-  surface?: keyof typeof SURFACES;
+  surface?: keyof typeof GROUNDS;
   /** Makes the whole card a button. It must then hold no other button. */
   onPress?: () => unknown;
   "aria-label"?: string;
@@ -22,11 +26,25 @@ type Props = PropsWithChildren<{
   testID?: string;
 }>;
 
-export function Card({ surface = "card", onPress, flush, className = "", ...props }: Props) {
-  const classes = `rounded-2xl shadow-sm ${SURFACES[surface]} ${flush ? "" : "gap-2 p-4"} ${className}`;
+export function Card({
+  surface = "card",
+  onPress,
+  flush,
+  className = "",
+  children,
+  ...props
+}: Props) {
+  const look = {
+    className: `rounded-2xl shadow-sm ${flush ? "" : "gap-2 p-4"} ${className}`,
+    style: { backgroundColor: useColours()[GROUNDS[surface]] },
+  };
   return onPress ? (
-    <Touchable onPress={onPress} className={classes} {...props} />
+    <Touchable onPress={onPress} {...look} {...props}>
+      {children}
+    </Touchable>
   ) : (
-    <View className={classes} {...props} />
+    <Ground mode="flat" {...look} {...props}>
+      {children}
+    </Ground>
   );
 }

@@ -1,7 +1,8 @@
 import { mdiChevronRight } from "@mdi/js";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { Touchable } from "../buttons/Touchable";
+import { StyleSheet, View } from "react-native";
+import { List } from "react-native-paper";
+import { RIPPLE } from "../buttons/Touchable";
 import { Icon } from "../icons/Icon";
 import { Caption, Label, type Tone } from "../text/Typography";
 
@@ -17,24 +18,51 @@ interface Props {
   onPress?: () => unknown;
 }
 
-const LAYOUT = "min-h-14 flex-row items-center gap-3 rounded-2xl px-4 py-2";
+const styles = StyleSheet.create({
+  item: { borderRadius: 16, paddingVertical: 0, paddingRight: 0 },
+  line: {
+    minHeight: 56,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    marginVertical: 0,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  texts: { flex: 1, flexBasis: 0, paddingLeft: 0 },
+});
 
 export function Row({ label, detail, icon, leading, trailing, tone, onPress }: Props) {
-  const content = (
+  const start = icon ? <Icon path={icon} tone={tone} /> : leading;
+  const texts = (
     <>
-      {icon ? <Icon path={icon} tone={tone} /> : leading}
-      <View className="flex-1">
-        <Label tone={tone}>{label}</Label>
-        {!!detail && <Caption>{detail}</Caption>}
-      </View>
-      {trailing === undefined && onPress ? <Icon path={mdiChevronRight} tone="muted" /> : trailing}
+      <Label tone={tone}>{label}</Label>
+      {!!detail && <Caption>{detail}</Caption>}
     </>
   );
-  return onPress ? (
-    <Touchable onPress={onPress} className={LAYOUT}>
-      {content}
-    </Touchable>
-  ) : (
-    <View className={LAYOUT}>{content}</View>
+  // Paper's item counts as disabled without `onPress`, and so would a button inside it.
+  if (!onPress) {
+    return (
+      <View style={styles.line}>
+        {start}
+        <View style={styles.texts}>{texts}</View>
+        {trailing}
+      </View>
+    );
+  }
+  return (
+    <List.Item
+      role="button"
+      onPress={() => void onPress()}
+      left={() => start}
+      title={() => texts}
+      right={() =>
+        trailing === undefined ? <Icon path={mdiChevronRight} tone="muted" /> : trailing
+      }
+      style={styles.item}
+      containerStyle={styles.line}
+      contentStyle={styles.texts}
+      {...RIPPLE}
+    />
   );
 }

@@ -1,5 +1,12 @@
+import { mdiCheckboxBlankOutline, mdiCheckboxMarked } from "@mdi/js";
+import { CALENDAR_ICONS } from "./calendarIcons";
 import { Icon } from "./Icon";
-import { NAMED_ICONS } from "./namedIcons";
+
+const NAMED_ICONS: Record<string, string> = {
+  ...CALENDAR_ICONS,
+  "checkbox-blank-outline": mdiCheckboxBlankOutline,
+  "checkbox-marked": mdiCheckboxMarked,
+};
 
 interface Props {
   name: string;

@@ -1,9 +1,15 @@
-import { useState, type ReactNode, type Ref } from "react";
+import type { ComponentProps, ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
+import { TextInput as PaperTextInput } from "react-native-paper";
 import { useColours } from "../../theme/theme";
 import { Labelled, type LabelProps } from "./Labelled";
 
-export interface TextBoxProps extends LabelProps, Omit<TextInputProps, "maxLength"> {
+type InputProps = Pick<
+  ComponentProps<typeof PaperTextInput>,
+  Exclude<keyof TextInputProps, "style">
+>;
+
+export interface TextBoxProps extends LabelProps, Omit<InputProps, "maxLength"> {
   /** Shows a counter. Longer text is not cut off: the form's check refuses it. */
   limit?: number;
   /** The lines that a multiline box shows. */
@@ -17,6 +23,10 @@ export interface TextBoxProps extends LabelProps, Omit<TextInputProps, "maxLengt
 
 const LINE_HEIGHT = 24;
 
+/** Paper would animate a floating label with each letter, though ours stands above the box. */
+const STILL = { roundness: 12, animation: { scale: 0 } };
+
+/** The outline of a `TextBox`, for what looks like one. */
 export function inputBorder(isFocused: boolean, isInvalid: boolean) {
   if (isInvalid) return "border-2 border-warn";
   return isFocused ? "border-2 border-fill" : "border border-line p-px";
@@ -35,37 +45,41 @@ export function TextBox(props: TextBoxProps) {
     lines = 4,
     leading,
     trailing,
+    placeholder,
     ...input
   } = props;
-  const [isFocused, setFocused] = useState(false);
   const colours = useColours();
   const counter = limit === undefined ? undefined : { used: input.value?.length ?? 0, limit };
   return (
     <Labelled {...{ label, hideLabel, optional, hint, error, counter }}>
-      <View
-        className={`flex-row items-center rounded-xl bg-card ${inputBorder(isFocused, invalid)}`}
-      >
-        {!!leading && <View className="pl-3">{leading}</View>}
-        <TextInput
-          aria-label={label}
-          aria-invalid={invalid}
-          placeholderTextColor={colours.muted}
-          cursorColor={colours.fill}
-          textAlignVertical={input.multiline ? "top" : "center"}
-          className="min-w-0 flex-1 px-3 py-2.5 text-[1rem] text-ink web:max-h-[40vh] web:text-ellipsis web:outline-none web:[field-sizing:content] web:placeholder:text-muted"
-          {...input}
-          style={{ minHeight: (input.multiline ? lines : 1) * LINE_HEIGHT + 20 }}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-        />
-        {trailing}
-      </View>
+      <PaperTextInput
+        dense
+        mode="outlined"
+        theme={STILL}
+        error={invalid}
+        activeOutlineColor={colours.fill}
+        maxFontSizeMultiplier={0}
+        style={{ backgroundColor: colours.card }}
+        {...input}
+        // Paper gives its own input a fixed height, which large text outgrows.
+        render={(native) => (
+          <View className="flex-row items-center p-0.5">
+            {!!leading && <View className="pl-3">{leading}</View>}
+            <TextInput
+              {...native}
+              aria-label={label}
+              aria-invalid={invalid}
+              placeholder={placeholder}
+              placeholderTextColor={colours.muted}
+              onLayout={undefined}
+              textAlignVertical={input.multiline ? "top" : "center"}
+              className="min-w-0 flex-1 px-3 py-2.5 text-[1rem] text-ink web:max-h-[40vh] web:text-ellipsis web:outline-none web:[field-sizing:content] web:placeholder:text-muted"
+              style={{ minHeight: (input.multiline ? lines : 1) * LINE_HEIGHT + 20 }}
+            />
+            {trailing}
+          </View>
+        )}
+      />
     </Labelled>
   );
 }

@@ -1,26 +1,15 @@
-import {
-  mdiCheckboxBlankOutline,
-  mdiCheckboxMarked,
-  mdiRadioboxBlank,
-  mdiRadioboxMarked,
-} from "@mdi/js";
 import { View } from "react-native";
 import { Touchable } from "../buttons/Touchable";
-import { Icon } from "../icons/Icon";
 import { Caption, Label } from "../text/Typography";
 import { SwitchMark } from "./SwitchMark";
-
-const MARKS = {
-  checkbox: { on: mdiCheckboxMarked, off: mdiCheckboxBlankOutline },
-  radio: { on: mdiRadioboxMarked, off: mdiRadioboxBlank },
-};
+import { TickMark } from "./TickMark";
 
 export interface ToggleProps {
   label: string;
   detail?: string;
   value: boolean;
   onChange: (value: boolean) => unknown;
-  kind?: "switch" | keyof typeof MARKS;
+  kind?: "switch" | "checkbox" | "radio";
   /** Padded like a `Row`, for use in a `RowGroup` or a flush `Card`. */
   inset?: boolean;
   disabled?: boolean;
@@ -50,15 +39,7 @@ export function Toggle({
       </View>
       {/* Only the mark fades, because the detail may say why the line is disabled. */}
       <View className={disabled ? "opacity-30" : "opacity-100"}>
-        {kind === "switch" ? (
-          <SwitchMark value={value} />
-        ) : (
-          <Icon
-            path={MARKS[kind][value ? "on" : "off"]}
-            size={28}
-            tone={value ? "accent" : "muted"}
-          />
-        )}
+        {kind === "switch" ? <SwitchMark value={value} /> : <TickMark kind={kind} value={value} />}
       </View>
     </Touchable>
   );

@@ -1,7 +1,8 @@
 import { mdiClose } from "@mdi/js";
-import type { PropsWithChildren, ReactNode } from "react";
+import { useLayoutEffect, type PropsWithChildren, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ignoreSecondTap } from "../../hooks/screen/secondTap";
 import { ThemeScope } from "../../theme/ThemeScope";
 import { useKitText } from "../../translations/kit";
 import { IconButton } from "../buttons/IconButton";
@@ -20,6 +21,10 @@ export type DialogProps = PropsWithChildren<{
 export function Dialog({ title, onClose, footer, tall, children }: DialogProps) {
   const t = useKitText();
   const insets = useSafeAreaInsets();
+  useLayoutEffect(() => {
+    ignoreSecondTap();
+    return ignoreSecondTap;
+  }, []);
   return (
     <Overlay label={title} onClose={onClose}>
       <ThemeScope>
@@ -28,7 +33,7 @@ export function Dialog({ title, onClose, footer, tall, children }: DialogProps) 
           style={{ paddingTop: insets.top + 24 }}
         >
           <View
-            className="absolute inset-0 bg-black/60"
+            className="absolute inset-0"
             onStartShouldSetResponder={() => true}
             onResponderRelease={onClose}
           />

@@ -1,25 +1,31 @@
-import { useEffect, useEffectEvent, type PropsWithChildren } from "react";
-import { BackHandler, StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
+import type { PropsWithChildren } from "react";
+import { StyleSheet, View } from "react-native";
+import { Modal, Portal } from "react-native-paper";
+import { useIsOverlayCovered } from "../../hooks/prompts/openOverlays";
+import { useKitText } from "../../translations/kit";
 
 export type OverlayProps = PropsWithChildren<{ label: string; onClose: () => void }>;
 
-/** Paper's portal rather than a native modal, because iOS shows only one of those at a time. */
-export function Overlay({ onClose, children }: OverlayProps) {
-  // The newest listener is asked first, so one that is added again would pass a dialog above it.
-  const close = useEffectEvent(onClose);
-  useEffect(() => {
-    const listener = BackHandler.addEventListener("hardwareBackPress", () => {
-      close();
-      return true;
-    });
-    return () => listener.remove();
-  }, []);
+/** A sheet reaches the window's edges, and keeps clear of the system's bars by itself. */
+const NO_INSETS = { marginTop: 0, marginBottom: 0 };
+const FULL_HEIGHT = { height: "100%" } as const;
 
+/** Paper's modal rather than a native one, because iOS shows only one of those at a time. */
+export function Overlay({ onClose, children }: OverlayProps) {
+  const t = useKitText();
+  const isCovered = useIsOverlayCovered();
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
-        {children}
+      <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>
+        <Modal
+          visible
+          onDismiss={onClose}
+          overlayAccessibilityLabel={t("closeDialog")}
+          style={NO_INSETS}
+          contentContainerStyle={FULL_HEIGHT}
+        >
+          {children}
+        </Modal>
       </View>
     </Portal>
   );

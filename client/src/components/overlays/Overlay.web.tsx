@@ -1,11 +1,17 @@
-import { Modal } from "react-native";
+import { Modal, View } from "react-native";
+import { useAppTheme } from "../../theme/theme";
 import type { OverlayProps } from "./Overlay";
+import { TapShield } from "./TapShield";
 
 /** react-native-web's modal traps the focus and closes on Escape, which Paper's does not. */
 export function Overlay({ label, onClose, children }: OverlayProps) {
+  const { backdrop } = useAppTheme().colors;
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
-      {children}
+      <View className="flex-1" style={{ backgroundColor: backdrop }}>
+        {children}
+      </View>
+      <TapShield />
     </Modal>
   );
 }

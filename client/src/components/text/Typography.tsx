@@ -1,34 +1,38 @@
-import { Text, type TextProps } from "react-native";
+import type { TextProps } from "react-native";
+import { customText } from "react-native-paper";
+import type { FONTS } from "../../theme/fonts";
+import { useColours, type ColourName } from "../../theme/theme";
+import { withClassName } from "../../theme/withClassName";
 
-// Tailwind finds only class names that are written out.
-const TONES = {
-  ink: "text-ink",
-  muted: "text-muted",
-  accent: "text-accent",
-  idea: "text-idea",
-  success: "text-success",
-  warn: "text-warn",
-  "on-fill": "text-on-fill",
-  "on-chosen": "text-on-chosen",
-  "on-inverse": "text-on-inverse",
-};
-export type Tone = keyof typeof TONES;
+type Variant = keyof typeof FONTS;
+
+const PaperText = withClassName(customText<Variant>());
+
+export type Tone = Extract<
+  ColourName,
+  "ink" | "muted" | "accent" | "idea" | "success" | "warn" | `on-${string}`
+>;
 
 type Props = TextProps & { tone?: Tone };
 
-function textStyle(classes: string, usualTone: Tone = "ink", headingLevel?: number) {
+function textStyle(variant: Variant, usualTone: Tone = "ink", headingLevel?: number) {
   const heading = headingLevel && { role: "heading" as const, "aria-level": headingLevel };
-  return function StyledText({ tone = usualTone, className = "", ...props }: Props) {
-    return <Text {...heading} className={`${classes} ${TONES[tone]} ${className}`} {...props} />;
+  return function StyledText({ tone = usualTone, style, children, ...props }: Props) {
+    const colour = { color: useColours()[tone] };
+    return (
+      <PaperText variant={variant} style={style ? [colour, style] : colour} {...heading} {...props}>
+        {children}
+      </PaperText>
+    );
   };
 }
 
 /** Very large: above a form, or a figure that the screen is about. */
-export const Display = textStyle("text-3xl font-extrabold", "ink", 2);
+export const Display = textStyle("display", "ink", 2);
 /** Above a group of cards. */
-export const Heading = textStyle("text-xl font-bold", "ink", 2);
+export const Heading = textStyle("heading", "ink", 2);
 /** A card's first line. */
-export const Title = textStyle("text-lg font-bold leading-6");
-export const Label = textStyle("text-base font-bold");
-export const Body = textStyle("text-base");
-export const Caption = textStyle("text-sm", "muted");
+export const Title = textStyle("title");
+export const Label = textStyle("label");
+export const Body = textStyle("body");
+export const Caption = textStyle("caption", "muted");

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useKitText } from "../../translations/kit";
 import { IconButton } from "../../components/buttons/IconButton";
 import { OfflineBanner } from "../../components/feedback/OfflineBanner";
+import { allowSecondTap } from "../../hooks/screen/secondTap";
 import { useScreenFocus } from "../../hooks/screen/useScreenFocus";
 import { useTextScale } from "../../hooks/screen/useTextScale";
 
@@ -26,6 +27,10 @@ export function Header({ title, onBack, action }: Props) {
   // The header never scrolls away, so its title grows only as far as the window leaves room.
   const scale = Math.min(useTextScale(), width / NARROW, 1.5);
   const fontSize = Math.round((onBack ? 20 : 30) * scale);
+  function goBack() {
+    allowSecondTap();
+    onBack?.();
+  }
   return (
     <View
       className={`bg-canvas ${isFocused ? "" : "web:invisible"}`}
@@ -33,7 +38,7 @@ export function Header({ title, onBack, action }: Props) {
     >
       {!!title && (
         <View className="min-h-14 w-full max-w-2xl flex-row items-center gap-1 self-center px-2 py-1">
-          {onBack && <IconButton icon={mdiArrowLeft} label={t("back")} onPress={onBack} />}
+          {onBack && <IconButton icon={mdiArrowLeft} label={t("back")} onPress={goBack} />}
           <Text
             ref={titleRef}
             role="heading"

@@ -1,8 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
-import type { PropsWithChildren } from "react";
+import { useLayoutEffect, type PropsWithChildren } from "react";
 import { View } from "react-native";
+import { ignoreSecondTap } from "../../hooks/screen/secondTap";
 
 /** In a browser, covered screens stay in the page, where the keyboard would still reach them. */
 export function ReachableWhenFocused({ children }: PropsWithChildren) {
-  return <View className={`flex-1 ${useIsFocused() ? "" : "web:invisible"}`}>{children}</View>;
+  const isFocused = useIsFocused();
+  useLayoutEffect(() => {
+    if (isFocused) ignoreSecondTap();
+  }, [isFocused]);
+  return <View className={`flex-1 ${isFocused ? "" : "web:invisible"}`}>{children}</View>;
 }

@@ -52,7 +52,8 @@ export default function YearbookScreen() {
           >
             {share !== undefined && <ProgressBar progress={share} label={title} tone="success" />}
             {!!toDo && (
-              <View className={isCramped ? "" : "absolute -top-3.5 right-3"}>
+              // A phone clips whatever reaches over a tile's edge, along with the ripple.
+              <View className={isCramped ? "" : "absolute right-3 top-3 web:-top-3.5"}>
                 <Badge mood="accent" label={toDo} />
               </View>
             )}

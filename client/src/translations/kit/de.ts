@@ -8,6 +8,7 @@ export const de: Translated<typeof en> = {
   cancel: "Abbrechen",
   clear: "Leeren",
   close: "Schließen",
+  closeDialog: "Dialog schließen",
   delete: "Löschen",
   done: "Fertig",
   edit: "Bearbeiten",

@@ -5,6 +5,7 @@ export const en = {
   cancel: "Cancel",
   clear: "Clear",
   close: "Close",
+  closeDialog: "Close dialog",
   delete: "Delete",
   done: "Done",
   edit: "Edit",

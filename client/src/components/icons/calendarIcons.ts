@@ -9,7 +9,7 @@ import {
 } from "@mdi/js";
 
 /** The icons that the calendar asks Paper for by name. */
-export const NAMED_ICONS: Record<string, string> = {
+export const CALENDAR_ICONS: Record<string, string> = {
   "calendar-blank": mdiCalendarBlank,
   "chevron-left": mdiChevronLeft,
   "chevron-right": mdiChevronRight,

@@ -1,0 +1,2 @@
+/** A browser brings its own calendar. */
+export const CALENDAR_ICONS: Record<string, string> = {};

@@ -1,2 +1,0 @@
-/** A browser brings its own calendar. */
-export const NAMED_ICONS: Record<string, string> = {};

@@ -1,0 +1,18 @@
+import { useEffect, useId } from "react";
+import { createStore } from "../../services/storage/store";
+import { useStore } from "../device/useStore";
+
+/** Their ids, from the lowest to the one in front. */
+const openOverlays = createStore<string[]>([]);
+
+export const useFrontOverlay = () => useStore(openOverlays).at(-1);
+
+/** Counts the caller as open, and says whether a later overlay lies over it. */
+export function useIsOverlayCovered() {
+  const id = useId();
+  useEffect(() => {
+    openOverlays.set([...openOverlays.get(), id]);
+    return () => openOverlays.set(openOverlays.get().filter((other) => other !== id));
+  }, [id]);
+  return useFrontOverlay() !== id;
+}
