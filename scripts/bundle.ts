@@ -1,4 +1,5 @@
 import { rmSync } from "node:fs";
+import { parse } from "node:path";
 import { build } from "esbuild";
 import manifest from "../package.json";
 
@@ -6,7 +7,7 @@ import manifest from "../package.json";
 export async function bundle(entry: string, outdir: string): Promise<void> {
   rmSync(outdir, { recursive: true, force: true });
   await build({
-    entryPoints: [entry],
+    entryPoints: { [parse(entry).name]: entry, poolThread: "server/src/workers/runTask.ts" },
     outdir,
     bundle: true,
     splitting: true,

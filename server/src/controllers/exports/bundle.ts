@@ -5,9 +5,9 @@ import { downloadName } from "../../exports/downloadName";
 import { Folder } from "../../exports/folder";
 import { EXPORTERS } from "../../exports/kinds";
 import { WORDS } from "../../exports/printer/words";
-import { writeCsv } from "../../exports/writers/csv";
 import { writeZip } from "../../exports/writers/zip";
 import { classById } from "../../models/classes";
+import { withWorker, type RunTask } from "../../workers/pool";
 import type { Download, Services, SlowController } from "../call";
 import { issueList, type ExportCall } from "./lists";
 
@@ -51,21 +51,21 @@ export async function gatherBundle(call: ExportCall, kinds: readonly ExportKind[
   return { ...content, job, fileName: downloadName(subject, job.schoolClass, ".zip") };
 }
 
-export async function streamBundle(
+type Bundle = Awaited<ReturnType<typeof gatherBundle>>;
+
+async function streamBundle(
   { files, log }: Services,
-  bundle: Awaited<ReturnType<typeof gatherBundle>>,
+  run: RunTask,
+  bundle: Bundle,
 ): Promise<Download> {
   const { language, job, schoolClass } = bundle;
   const words = BUNDLE_WORDS[language];
   const root = new Folder();
-  for (const { kind, table } of bundle.tables)
-    root.addFile(`${kind}.csv`, writeCsv(table, language));
-  if (job) {
-    // The PDF library and its fonts take memory that most processes never need.
-    const { addPrinterFiles } = await import("../../exports/printer/files");
-    await addPrinterFiles(root, job);
+  for (const { kind, table } of bundle.tables) {
+    root.addFile(`${kind}.csv`, await run("writeCsv", table, language));
   }
-  const body = writeZip([...root.entries, ...bundle.uploads], {
+  const printed = job ? await run("printerFiles", job) : [];
+  const body = writeZip([...root.entries, ...printed, ...bundle.uploads], {
     files,
     date: wallClockAt(bundle.now, schoolClass.timeZone),
     reportMissing(missing) {
@@ -77,5 +77,10 @@ export async function streamBundle(
   return { fileName: bundle.fileName, body };
 }
 
-export const createExport: SlowController<typeof api.createExport> = async (call) =>
-  streamBundle(call.services, await call.write((locked) => gatherBundle(locked, call.body.kinds)));
+export const exportBundle = (services: Services, classId: string, gather: () => Promise<Bundle>) =>
+  withWorker(classId, async (run) => streamBundle(services, run, await gather()));
+
+export const createExport: SlowController<typeof api.createExport> = (call) =>
+  exportBundle(call.services, call.classId, () =>
+    call.write((locked) => gatherBundle(locked, call.body.kinds)),
+  );

@@ -10,7 +10,7 @@ import * as links from "../../models/exports/downloadLinks";
 import { membershipOf } from "../../models/members";
 import { sessionById } from "../../models/sessions";
 import type { Context, SlowController } from "../call";
-import { gatherBundle, gatherContent, streamBundle } from "./bundle";
+import { exportBundle, gatherBundle, gatherContent } from "./bundle";
 import { requireClosed } from "./lists";
 
 const KINDS_WITH_UPLOADS = ["profiles", "texts", "albums"];
@@ -46,16 +46,17 @@ export const followDownloadLink: SlowController<typeof api.followDownloadLink> =
   if (!link || link.expiresAt <= call.now) throw new Refusal("download_link_spent");
 
   const { classId, language } = link;
-  const bundle = await call.write(async ({ db }) => {
-    await lockClass(db, classId);
-    const [session] = await sessionById(db, { id: link.sessionId });
-    if (!session) throw new Refusal("not_signed_in");
-    const [membership] = await membershipOf(db, { classId, userId: session.userId });
-    if (!membership || membership.removed) throw new Refusal("not_a_member");
-    if (membership.role !== "organiser") throw new Refusal("organisers_only");
-    return gatherBundle({ services, db, now: services.clock(), classId, language }, link.kinds);
-  });
-  return streamBundle(services, bundle);
+  const gather = () =>
+    call.write(async ({ db }) => {
+      await lockClass(db, classId);
+      const [session] = await sessionById(db, { id: link.sessionId });
+      if (!session) throw new Refusal("not_signed_in");
+      const [membership] = await membershipOf(db, { classId, userId: session.userId });
+      if (!membership || membership.removed) throw new Refusal("not_a_member");
+      if (membership.role !== "organiser") throw new Refusal("organisers_only");
+      return gatherBundle({ services, db, now: services.clock(), classId, language }, link.kinds);
+    });
+  return exportBundle(services, classId, gather);
 };
 
 export async function forgetExpiredLinks({ db, now }: Context): Promise<void> {

@@ -5,6 +5,7 @@ import { fingerprintOf, takeSnapshot } from "../../exports/printer/snapshot";
 import { WORDS } from "../../exports/printer/words";
 import * as details from "../../models/exports/printerDetails";
 import type { MemberKey } from "../../models/members";
+import { withWorker } from "../../workers/pool";
 import type { Context, Controller, SlowController } from "../call";
 import { describeLists, issueList, recentLists } from "./lists";
 
@@ -41,13 +42,13 @@ export async function forgetContact({ db }: Context, member: MemberKey): Promise
   await details.clearContactBy(db, member);
 }
 
-export const createPrinterSheet: SlowController<typeof api.createPrinterSheet> = async (call) => {
-  const job = await call.write(issueList);
-  const { writePrinterSheet } = await import("../../exports/printer/printerSheet");
-  const words = WORDS[job.language];
-  const subject = `${words.printOrder} ${words.list(job.list.number)}`;
-  return {
-    fileName: downloadName(subject, job.schoolClass, ".pdf"),
-    body: await writePrinterSheet(job),
-  };
-};
+export const createPrinterSheet: SlowController<typeof api.createPrinterSheet> = (call) =>
+  withWorker(call.classId, async (run) => {
+    const job = await call.write(issueList);
+    const words = WORDS[job.language];
+    const subject = `${words.printOrder} ${words.list(job.list.number)}`;
+    return {
+      fileName: downloadName(subject, job.schoolClass, ".pdf"),
+      body: await run("printerSheet", job),
+    };
+  });

@@ -1,4 +1,4 @@
-import type { Folder } from "../folder";
+import { Folder, type ZipEntry } from "../folder";
 import { writeCsv } from "../writers/csv";
 import { writeHandOutList } from "./handOutList";
 import type { PrintJob } from "./job";
@@ -13,7 +13,8 @@ const BYTE_ORDER_MARK = "\ufeff";
 const writeBackPrintNames = ({ backPrints }: PrintJob) =>
   Buffer.from(BYTE_ORDER_MARK + backPrints.map(({ name }) => `${name}\r\n`).join(""));
 
-export async function addPrinterFiles(root: Folder, job: PrintJob): Promise<void> {
+export async function printerFiles(job: PrintJob): Promise<ZipEntry[]> {
+  const root = new Folder();
   const { files } = WORDS[job.language];
   const orders = orderTable(job);
   root.addFile("orders.csv", writeCsv(orders, job.language));
@@ -21,4 +22,5 @@ export async function addPrinterFiles(root: Folder, job: PrintJob): Promise<void
   root.addFile(files.sheet, await writePrinterSheet(job));
   root.addFile(files.handOut, await writeHandOutList(job));
   root.addFile(files.backPrint, writeBackPrintNames(job));
+  return root.entries;
 }

@@ -1,0 +1,52 @@
+import { deserialize, serialize } from "node:v8";
+import { WORKER_LIMITS } from "@yearbook/common/limits/workers";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { Piscina } from "piscina";
+import { takingTurns } from "../adapters/turns";
+import type { TaskOutcome } from "./runTask";
+import type { Task, TaskName } from "./tasks";
+
+export type RunTask = <Name extends TaskName>(
+  name: Name,
+  ...args: Parameters<Task<Name>>
+) => Promise<Awaited<ReturnType<Task<Name>>>>;
+
+const pool = new Piscina<Uint8Array, Uint8Array>({
+  filename: new URL("./poolThread.js", import.meta.url).href,
+  minThreads: 0,
+  maxThreads: WORKER_LIMITS.threads,
+  // An idle thread gives its fonts and its heap back.
+  idleTimeout: 30_000,
+  resourceLimits: {
+    maxOldGenerationSizeMb: WORKER_LIMITS.threadHeapBytes / 2 ** 20,
+    maxYoungGenerationSizeMb: 16,
+  },
+});
+
+const busy = () => new Refusal("files_busy", { retryAfterSeconds: 10 });
+
+const turns = takingTurns({
+  running: { each: 1, all: WORKER_LIMITS.threads },
+  admitted: { each: WORKER_LIMITS.requestsPerClass, all: WORKER_LIMITS.requestsPerProcess },
+  refusal: busy,
+});
+
+const run: RunTask = async (name, ...args) => {
+  const signal = AbortSignal.timeout(WORKER_LIMITS.taskSeconds * 1000);
+  const message = await pool
+    .run(serialize([name, args]), { signal })
+    .catch((error: NodeJS.ErrnoException) => {
+      const isTooMuch = signal.aborted || error.code === "ERR_WORKER_OUT_OF_MEMORY";
+      throw isTooMuch ? new Refusal("file_too_demanding") : error;
+    });
+  const { result, refusal } = deserialize(message) as TaskOutcome;
+  if (refusal) throw new Refusal(refusal.code, refusal.details);
+  return result as never;
+};
+
+/**
+ * Waits for a worker thread, or refuses at once if too many wait. `owner`, as a rule a class, holds
+ * one thread at most. Read a task's data inside `work`, so that waiting requests hold none.
+ */
+export const withWorker = <Result>(owner: string, work: (run: RunTask) => Promise<Result>) =>
+  turns(owner, (inTurn) => inTurn(() => work(run)));

@@ -1,0 +1,14 @@
+/**
+ * What a worker thread can do. Each task is loaded when first needed, takes and gives plain data
+ * (Buffers, Maps and Dates too, but no functions or class instances), and may throw a Refusal.
+ */
+export const TASKS = {
+  printerFiles: async () => (await import("../exports/printer/files")).printerFiles,
+  printerSheet: async () => (await import("../exports/printer/printerSheet")).writePrinterSheet,
+  readSpreadsheet: async () => (await import("../imports/spreadsheet")).readSpreadsheet,
+  writeCsv: async () => (await import("../exports/writers/csv")).writeCsv,
+  writeXlsx: async () => (await import("../exports/writers/xlsx")).writeXlsx,
+};
+
+export type TaskName = keyof typeof TASKS;
+export type Task<Name extends TaskName> = Awaited<ReturnType<(typeof TASKS)[Name]>>;
