@@ -3,9 +3,11 @@ import { setImmediate } from "node:timers/promises";
 import { sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Language } from "@yearbook/common/schemas/basics";
 import PDFDocument from "pdfkit";
-import { mainFont, type Weight } from "./fonts";
-import { runsOf, type Run } from "./runs";
-import { wrapLines } from "./wrap";
+import { mainFont, NOTO_SANS } from "../../../typesetting/fonts";
+import { featuresFor, runsOf, type Run } from "../../../typesetting/runs";
+import { wrapLines } from "../../../typesetting/wrap";
+
+type Weight = keyof typeof NOTO_SANS;
 
 export const INK = {
   black: "#16181D",
@@ -53,6 +55,9 @@ const SPARE_ON_LEFT = { left: 0, center: 0.5, right: 1 };
 // These scripts draw letters in another order than they are typed.
 const REORDERED = /[\p{Script=Devanagari}\p{Script=Bengali}\p{Script=Tamil}\p{Script=Khmer}]/u;
 
+/** PDFKit hands the features to fontkit, which takes more than PDFKit's type definitions say. */
+const optionsFor = (run: Run) => ({ features: featuresFor(run) }) as PDFKit.Mixins.TextOptions;
+
 /** Pages that are filled from top to bottom, with text in any script. */
 export class Paper {
   /** Where the next thing goes on the current page. */
@@ -94,10 +99,10 @@ export class Paper {
   private measure(text: string, weight: Weight = "regular"): Line {
     let line = this.measured[weight].get(text);
     if (!line) {
-      const runs = runsOf(text, weight).map((run) => ({
+      const runs = runsOf(text, NOTO_SANS[weight]).map((run) => ({
         text: run.text,
         font: run.font,
-        ems: this.select(run, 1).widthOfString(run.text),
+        ems: this.select(run, 1).widthOfString(run.text, optionsFor(run)),
         reordered: REORDERED.test(run.text),
       }));
       line = { runs, ems: sumOf(runs, ({ ems }) => ems) };
@@ -130,9 +135,10 @@ export class Paper {
       for (const run of runs) {
         if (run.reordered) this.pdf.markContent("Span", { actual: run.text });
         // Only the main font has a bold face; the others are thickened with an outline.
-        const stroke = weight === "bold" && run.font !== mainFont("bold");
+        const stroke = weight === "bold" && run.font !== mainFont(NOTO_SANS.bold);
         if (stroke) this.strokeWith(colour, size / 40);
         this.select(run, size).text(run.text, x, baseline, {
+          ...optionsFor(run),
           lineBreak: false,
           baseline: "alphabetic",
           fill: true,
