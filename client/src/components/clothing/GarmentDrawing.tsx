@@ -1,10 +1,10 @@
+import { UNDYED, clothPaints, clothStops, inkOn } from "@yearbook/common/rules/prints/clothPaints";
+import { GARMENT_SHAPES } from "@yearbook/common/rules/prints/garmentShapes";
 import type { Garment } from "@yearbook/common/schemas/clothing";
 import { Fragment, memo, useId } from "react";
 import { Platform, View } from "react-native";
 import Svg, { Defs, Ellipse, G, LinearGradient, Path, Stop, Text } from "react-native-svg";
-import { UNDYED, clothPaints, clothStops, inkOn } from "./clothPaints";
-import { LINE_HEIGHT, fitMotto } from "./fitMotto";
-import { GARMENT_SHAPES, type PrintArea } from "./garmentShapes";
+import { LINE_HEIGHT, MOTTO_AREAS, fitMotto, type PrintArea } from "./fitMotto";
 
 interface Props {
   garment: Garment;
@@ -47,7 +47,7 @@ export const GarmentDrawing = memo(function GarmentDrawing(props: Props) {
   // In a browser all drawings share one space of ids.
   const gradientId = `cloth${useId().replace(/\W/g, "")}`;
   const paints = clothPaints(cloth, `url(#${gradientId})`);
-  const { layers, print } = GARMENT_SHAPES[garment];
+  const layers = GARMENT_SHAPES[garment].front;
   const side = size === "fill" ? "100%" : size;
   return (
     <View
@@ -73,7 +73,7 @@ export const GarmentDrawing = memo(function GarmentDrawing(props: Props) {
             </Fragment>
           ))}
         </G>
-        {!!motto && <Print motto={motto} area={print} ink={inkOn(cloth)} />}
+        {!!motto && <Print motto={motto} area={MOTTO_AREAS[garment]} ink={inkOn(cloth)} />}
       </Svg>
     </View>
   );

@@ -2,7 +2,7 @@ import { mdiCheck } from "@mdi/js";
 import { View } from "react-native";
 import { Touchable } from "../buttons/Touchable";
 import { Icon } from "../icons/Icon";
-import { inkOn } from "./clothPaints";
+import { inkOn } from "@yearbook/common/rules/prints/clothPaints";
 
 interface Props {
   swatch: string;

@@ -1,4 +1,25 @@
-import type { PrintArea } from "./garmentShapes";
+import type { Garment } from "@yearbook/common/schemas/clothing";
+
+/** Where a motto goes: the centre and size of a box. */
+export interface PrintArea {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+const CHEST = { x: 100, y: 88, width: 70, height: 44 };
+const LEFT_CHEST = { x: 123, y: 98, width: 34, height: 24 };
+
+export const MOTTO_AREAS: Record<Garment, PrintArea> = {
+  hoodie: { ...CHEST, y: 105, height: 36 },
+  zipHoodie: LEFT_CHEST,
+  sweatshirt: { ...CHEST, y: 98 },
+  tShirt: CHEST,
+  polo: { ...LEFT_CHEST, x: 125, y: 74, width: 30 },
+  bag: { x: 100, y: 128, width: 82, height: 56 },
+  other: { x: 100, y: 116, width: 86, height: 56 },
+};
 
 const MAX_LINES = 6;
 const MAX_FONT_SIZE = 16;

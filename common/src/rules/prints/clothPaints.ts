@@ -1,4 +1,11 @@
-import type { PathProps } from "react-native-svg";
+/** How a path is painted, in SVG's words. */
+export interface PathPaint {
+  fill: string;
+  opacity?: number;
+  stroke?: string;
+  strokeWidth?: number;
+  strokeDasharray?: string;
+}
 
 /** For a colour whose shade nobody has picked. */
 export const UNDYED = "#c9ccd3";
@@ -11,11 +18,11 @@ function tint(hex: string, share: number): string {
   const mixed = channels(hex).map((value) =>
     Math.round(value + (target - value) * Math.abs(share)),
   );
-  return `rgb(${mixed.join(",")})`;
+  return `#${mixed.map((value) => value.toString(16).padStart(2, "0")).join("")}`;
 }
 
 /** Whether white stands out better on it than black, by WCAG's luminance. */
-function isDark(hex: string): boolean {
+export function isDark(hex: string): boolean {
   const [red = 0, green = 0, blue = 0] = channels(hex).map((value) => (value / 255) ** 2.2);
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue < 0.18;
 }
@@ -53,7 +60,7 @@ export function clothPaints(hex: string, gradient: string) {
     cord: { fill: "none", stroke: tint(hex, dark ? 0.8 : -0.3), strokeWidth: 1.8 },
     zip: { fill: "none", stroke: "#9a9ea8", strokeWidth: 2.2 },
     metal: { fill: "#e3e5ea", stroke: "#767a84", strokeWidth: 0.5 },
-  } satisfies Record<string, PathProps>;
+  } satisfies Record<string, PathPaint>;
 }
 
 export type Paint = keyof ReturnType<typeof clothPaints>;

@@ -1,16 +1,12 @@
-import type { Garment } from "@yearbook/common/schemas/clothing";
+import type { Garment } from "../../schemas/clothing";
 import type { Paint } from "./clothPaints";
 
-/** A path on a 200 × 200 board. A `pair` is drawn on the left and mirrored to the right. */
-type Layer = [paint: Paint, path: string, pair?: "pair"];
+export const BOARD = 200;
+export const SIDES = ["front", "back"] as const;
+export type Side = (typeof SIDES)[number];
 
-/** Where a motto goes: the centre and size of a box. */
-export interface PrintArea {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+/** A path on the 200 × 200 board. A `pair` is drawn on the left and mirrored to the right. */
+export type Layer = [paint: Paint, path: string, pair?: "pair"];
 
 const ribs = (from: number, to: number, top: number, length: number, lean = 0) =>
   Array.from(
@@ -68,12 +64,41 @@ const SHORT_SLEEVES: Layer[] = [
   ["shade", "M122 146q6 18 5 36l-4 .5q3-18-1-36.5z"],
 ];
 
-const CHEST = { x: 100, y: 88, width: 70, height: 44 };
-const LEFT_CHEST = { x: 123, y: 98, width: 34, height: 24 };
+const HOODED_BACK: Layer[] = [
+  ...LONG_SLEEVES,
+  ...SWEAT_BODY,
+  ["shade", "M67 44c6 13 21 19 33 22 12-3 27-9 33-22z"],
+  ["cloth", "M68 44C62 32 72 10 100 10s38 22 32 34c-6 10-21 15-32 18-11-3-26-8-32-18z"],
+  ["seam", "M100 10v52"],
+  ["stitch", "M98 11v49", "pair"],
+  ["shade", "M70 42q10 9 22 11-13 1-22-11z", "pair"],
+  ["shine", "M90 13c-12 4-19 15-20 26 3-11 9-20 20-26z"],
+];
 
-export const GARMENT_SHAPES: Record<Garment, { layers: Layer[]; print: PrintArea }> = {
+const POLO_BODY: Layer[] = [
+  ...SHORT_SLEEVES,
+  ["rib", "M14 82q13 12 30 16l3.5-5q-17-4-30.5-16z", "pair"],
+];
+
+const BAG: Layer[] = [
+  ["rib", "M76 72C74 34 84 14 102 14s28 22 26 58h-7c2-32-5-51-19-51S81 40 83 72z"],
+  ["inside", "M46 70q54-9 108 0l-54 8z"],
+  ["cloth", "M46 70q54 5 108 0c0 38 1 76 4 112q-58 8-116 0c3-36 4-74 4-112z"],
+  ["stitch", "M46 80q54 5 108 0"],
+  ["panel", "M70 86C67 36 78 9 99 9s33 27 31 77h-8c2-44-6-69-23-69S76 42 78 86z"],
+  ["stitch", "M71 75l6 9M77 75l-6 9", "pair"],
+  ["shade", "M43 181q8-10 20-16-8 9-12 17zM72 88q-3 20-11 36 4-18 8-36z", "pair"],
+];
+
+const FOLDED: Layer[] = [
+  ["rib", "M42 148h116v24q0 9-9 9H51q-9 0-9-9z"],
+  ["cloth", "M56 30h88q14 0 15 14l2 116q0 11-11 11H50q-11 0-11-11l2-116q1-14 15-14z"],
+  ["shade", "M50 32q-4 66-2 139h-2q-7-2-7-11l2-116q1-9 9-12z", "pair"],
+];
+
+export const GARMENT_SHAPES: Record<Garment, Record<Side, Layer[]>> = {
   hoodie: {
-    layers: [
+    front: [
       ...LONG_SLEEVES,
       ...SWEAT_BODY,
       ["shade", "M78 128c-1 11-5 19-12 24l2 2 12-4z", "pair"],
@@ -81,10 +106,10 @@ export const GARMENT_SHAPES: Record<Garment, { layers: Layer[]; print: PrintArea
       ["stitch", "M100 130.5H81.5c-1 11-5 18-11.5 23", "pair"],
       ...HOOD,
     ],
-    print: { ...CHEST, y: 105, height: 36 },
+    back: HOODED_BACK,
   },
   zipHoodie: {
-    layers: [
+    front: [
       ...LONG_SLEEVES,
       ...SWEAT_BODY,
       ["panel", "M79 128h18v39.5q-14 0-28-1.5l-2-14c7-5 11-13 12-24z", "pair"],
@@ -94,31 +119,39 @@ export const GARMENT_SHAPES: Record<Garment, { layers: Layer[]; print: PrintArea
       ["zip", "M100 62v122"],
       ["metal", "M97.8 64h4.4l.6 11q-2.8 2-5.6 0z"],
     ],
-    print: LEFT_CHEST,
+    back: HOODED_BACK,
   },
   sweatshirt: {
-    layers: [
+    front: [
       ...LONG_SLEEVES,
       ...SWEAT_BODY,
       ["rib", "M79 38l4-5q17 4 34 0l4 5c-2 13-11 18-21 18s-19-5-21-18z"],
       ["inside", "M85 38q15 3 30 0c-2 8-8 12-15 12s-13-4-15-12z"],
       ["stitch", "M76.5 40c2 13 12 19 23.5 19M93 58l7 9", "pair"],
     ],
-    print: { ...CHEST, y: 98 },
+    back: [
+      ...LONG_SLEEVES,
+      ...SWEAT_BODY,
+      ["rib", "M79 38l4-5q17 4 34 0l4 5q-21 9-42 0z"],
+      ["stitch", "M77 40q23 10 46 0"],
+    ],
   },
   tShirt: {
-    layers: [
+    front: [
       ...SHORT_SLEEVES,
       ["rib", "M78 26l4-3q18 5 36 0l4 3c-2 14-11 20-22 20s-20-6-22-20z"],
       ["inside", "M83.5 27.5q16.5 4 33 0C114 37 108 41.5 100 41.5S86 37 83.5 27.5z"],
       ["stitch", "M75.5 27.5c2 14 12 21 24.5 21", "pair"],
     ],
-    print: CHEST,
+    back: [
+      ...SHORT_SLEEVES,
+      ["rib", "M78 26l4-3q18 5 36 0l4 3q-22 10-44 0z"],
+      ["stitch", "M76 27.5q24 11 48 0"],
+    ],
   },
   polo: {
-    layers: [
-      ...SHORT_SLEEVES,
-      ["rib", "M14 82q13 12 30 16l3.5-5q-17-4-30.5-16z", "pair"],
+    front: [
+      ...POLO_BODY,
       ["rib", "M80 24l4-7q16 3 32 0l4 7-20 20z"],
       ["inside", "M86 24q14 3 28 0l-14 19z"],
       ["panel", "M95 42h10v36H95z"],
@@ -127,32 +160,22 @@ export const GARMENT_SHAPES: Record<Garment, { layers: Layer[]; print: PrintArea
       ["panel", "M84 17c0 11 7 19 16 25L84 52c-5-8-8-17-8-25z", "pair"],
       ["metal", "M98 53a2 2 0 104 0 2 2 0 10-4 0zM98 66a2 2 0 104 0 2 2 0 10-4 0z"],
     ],
-    print: { ...LEFT_CHEST, x: 125, y: 74, width: 30 },
+    back: [...POLO_BODY, ["panel", "M77 27l7-10q16 3 32 0l7 10q-23 9-46 0z"]],
   },
   bag: {
-    layers: [
-      ["rib", "M76 72C74 34 84 14 102 14s28 22 26 58h-7c2-32-5-51-19-51S81 40 83 72z"],
-      ["inside", "M46 70q54-9 108 0l-54 8z"],
-      ["cloth", "M46 70q54 5 108 0c0 38 1 76 4 112q-58 8-116 0c3-36 4-74 4-112z"],
-      ["stitch", "M46 80q54 5 108 0"],
-      ["panel", "M70 86C67 36 78 9 99 9s33 27 31 77h-8c2-44-6-69-23-69S76 42 78 86z"],
-      ["stitch", "M71 75l6 9M77 75l-6 9", "pair"],
-      ["shade", "M43 181q8-10 20-16-8 9-12 17zM72 88q-3 20-11 36 4-18 8-36z", "pair"],
-    ],
-    print: { x: 100, y: 128, width: 82, height: 56 },
+    front: BAG,
+    back: BAG,
   },
   // A folded piece with a tag stands for anything else.
   other: {
-    layers: [
-      ["rib", "M42 148h116v24q0 9-9 9H51q-9 0-9-9z"],
-      ["cloth", "M56 30h88q14 0 15 14l2 116q0 11-11 11H50q-11 0-11-11l2-116q1-14 15-14z"],
-      ["shade", "M50 32q-4 66-2 139h-2q-7-2-7-11l2-116q1-9 9-12z", "pair"],
+    front: [
+      ...FOLDED,
       ["rib", "M74 30l4-4q22 5 44 0l4 4c-2 16-13 24-26 24s-24-8-26-24z"],
       ["inside", "M81 32q19 4 38 0c-3 10-10 15-19 15s-16-5-19-15z"],
       ["stitch", "M71 31c2 17 14 26 29 26", "pair"],
       ["seam", "M119 46q14 2 20 14"],
       ["metal", "M136 58l7-2 6 4 5 17-14 4-5-17z"],
     ],
-    print: { x: 100, y: 116, width: 86, height: 56 },
+    back: FOLDED,
   },
 };
