@@ -1,0 +1,36 @@
+import { z } from "zod";
+
+export const LETTERING_STYLES = [
+  "college",
+  "block",
+  "script",
+  "retro",
+  "marker",
+  "badge",
+  "classic",
+  "arcade",
+] as const;
+export const letteringStyle = z.enum(LETTERING_STYLES);
+export type LetteringStyle = z.infer<typeof letteringStyle>;
+
+export const NAMES_LAYOUTS = ["year", "block"] as const;
+export const namesLayout = z.enum(NAMES_LAYOUTS);
+export type NamesLayout = z.infer<typeof namesLayout>;
+
+/** The name's place in the list, then x, y, width and height. */
+const nameBox = z.tuple([z.int(), z.int(), z.int(), z.int(), z.int()]);
+export type NameBox = z.infer<typeof nameBox>;
+
+/** A print in one colour, as outlines. Lengths are in hundredths of a millimetre. */
+export const artwork = z.object({
+  width: z.int(),
+  height: z.int(),
+  /** SVG path data that starts at the pen's place. */
+  shapes: z.array(z.string()),
+  /** Three numbers for each thing drawn: its place in `shapes`, x and y. */
+  places: z.array(z.int()),
+  /** One for each time that a name appears. */
+  names: z.array(nameBox),
+  smallestPt: z.number(),
+});
+export type Artwork = z.infer<typeof artwork>;
