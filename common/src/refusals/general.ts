@@ -52,6 +52,11 @@ export const generalRefusals = {
     en: "This was already done.",
     de: "Das ist schon erledigt.",
   },
+  changed_meanwhile: {
+    status: 409,
+    en: "Someone else has just changed this. Please look at it again.",
+    de: "Jemand anderes hat das gerade geändert. Bitte sieh es dir noch einmal an.",
+  },
   too_large: {
     status: 413,
     en: "This is too large. The limit is {limit}.",

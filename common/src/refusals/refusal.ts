@@ -32,7 +32,7 @@ export const REFUSALS = {
 };
 
 export type RefusalCode = keyof typeof REFUSALS;
-export type RefusalDetails = Record<string, string | number>;
+export type RefusalDetails = Record<string, string | number | object>;
 
 export const isRefusalCode = (code: string): code is RefusalCode => Object.hasOwn(REFUSALS, code);
 

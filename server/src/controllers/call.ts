@@ -4,6 +4,7 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import type { Role } from "@yearbook/common/schemas/accounts";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { Dependencies } from "../dependencies";
+import type { Audience } from "../models/changes";
 import type { Db } from "../models/database/database";
 import type { MemberKey } from "../models/members";
 import type { Timer } from "../models/timers";
@@ -22,6 +23,11 @@ export interface Hooks {
   onCleanUp?(context: Context): Promise<void>;
   /** By timer kind. A due timer runs exactly once, holding its class's lock. */
   timers?: Record<string, (context: Context, timer: Timer) => Promise<void>>;
+  /** By timer kind: whose open screens learn that it ran, where that is not the whole class. */
+  timersTell?: Record<string, Audience>;
+  /** State that the change feed reads directly, at every request, because no mark may tell of it. */
+  watch?(context: UserContext): Promise<unknown>;
+  watchClass?(context: MemberContext): Promise<unknown>;
 }
 
 export interface Services extends Dependencies {

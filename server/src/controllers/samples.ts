@@ -71,9 +71,11 @@ export const listAllSamples: Controller<typeof api.listAllSamples> = async ({ db
   items: await sampleRequests(db),
 });
 
+export const rereadSample = ({ db }: Context, id = "") => sampleById(db, id);
+
 export const answerSample: Controller<typeof api.answerSample> = async (call) => {
   const { db, params, body } = call;
-  await lockClass(db, (await sampleById(db, params.id)).classId);
+  await lockClass(db, (await sampleById(db, params.id)).classId, "organisers");
   // It may have been withdrawn while this waited for the lock.
   const before = await sampleById(db, params.id);
   const { status = before.status, note = status === before.status ? before.note : "" } = body;

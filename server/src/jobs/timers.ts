@@ -10,7 +10,8 @@ async function fire(services: Services, timer: Timer): Promise<void> {
   try {
     // Clearing and acting share a transaction: that makes it exactly once across processes.
     await database.write(async (db) => {
-      await lockClass(db, timer.classId);
+      const tells = hooks.map(({ timersTell }) => timersTell?.[timer.kind]).find(Boolean);
+      await lockClass(db, timer.classId, tells);
       if (!(await clearTimer(db, timer))) return;
       for (const { timers } of hooks) {
         await timers?.[timer.kind]?.({ services, db, now: clock() }, timer);

@@ -2,7 +2,7 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { idSchema } from "@yearbook/common/schemas/basics";
 import { digest } from "../adapters/secrets";
 import type { MemberContext, Services } from "../controllers/call";
-import { classIdOfRecord, classesOf, lockClass } from "../models/classes";
+import { classIdOfRecord, classesOf, holdClass } from "../models/classes";
 import { lock, type Db } from "../models/database/database";
 import { membershipOf } from "../models/members";
 import { sessionById } from "../models/sessions";
@@ -83,7 +83,7 @@ export async function authorise(
   }
 
   const classId = await classIdMeant(db, route, claim, userId);
-  if (writes) await lockClass(db, classId, route.lock);
+  if (writes) await holdClass(db, classId, route.lock);
   const [membership] = await membershipOf(db, { classId, userId });
   if (!membership || membership.removed) throw new Refusal("not_a_member");
   if (access !== "member" && membership.role !== "organiser") throw new Refusal("organisers_only");

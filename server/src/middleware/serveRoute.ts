@@ -4,8 +4,10 @@ import type { Download, Services } from "../controllers/call";
 import type { Db } from "../models/database/database";
 import type { Route } from "../routes/route";
 import { assertGuarded, authenticate, authorise, type Caller, type Claim } from "./access";
+import { recorded } from "./changes";
 import { idempotency } from "./idempotency";
 import { sendDownload, sendJson } from "./replies";
+import { seenCheck } from "./seen";
 import { openUpload } from "./upload";
 import { preferredLanguage, validate } from "./validation";
 
@@ -22,6 +24,7 @@ export function serveRoute(
   const controller = route.controller as (call: object) => Promise<unknown>;
 
   const { once, repeat } = idempotency(route, routes);
+  const requireAsSeen = seenCheck(route, routes);
 
   // Parsing drops every field that the schema does not name, so no stored column leaks.
   const output = endpoint.output && z.compile(endpoint.output);
@@ -51,7 +54,8 @@ export function serveRoute(
     const write = (work: (call: object) => Promise<unknown>) =>
       database.write(async (db) => {
         const call = await admit(request, claim, db, true);
-        return upload ? once(request, call, () => work(call)) : work(call);
+        const act = () => recorded(route, call, () => work(call));
+        return upload ? once(request, call, act) : act();
       });
     try {
       const call = await admit(request, claim, database.read, false);
@@ -65,7 +69,11 @@ export function serveRoute(
   const runWrite = (request: FastifyRequest, claim: Claim) =>
     database.write(async (db) => {
       const call = await admit(request, claim, db, true);
-      return encode(await once(request, call, () => controller(call)));
+      async function act() {
+        await requireAsSeen(call, claim);
+        return recorded(route, call, () => controller(call));
+      }
+      return encode(await once(request, call, act));
     });
 
   async function handler(request: FastifyRequest, reply: FastifyReply) {

@@ -1,11 +1,19 @@
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import { noteChange, type Audience } from "./changes";
 import { lock, type Db, type LockMode } from "./database/database";
 import type { Tables } from "./tables";
 
 export type ClassRow = Tables["classes"];
 
 /** Every write to a class holds this, so its checks stay true until it commits. */
-export const lockClass = (db: Db, id: string, mode?: LockMode) => lock(db, `class ${id}`, mode);
+export const holdClass = (db: Db, id: string, mode?: LockMode) => lock(db, `class ${id}`, mode);
+
+/** For a write from outside the class's own routes: holds the class, and tells its open screens. */
+export async function lockClass(db: Db, classId: string, tells: Audience = "class") {
+  await holdClass(db, classId);
+  const exists = await db.selectFrom("classes").select("id").where("id", "=", classId).execute();
+  if (exists.length > 0) await noteChange(db, tells, { classId });
+}
 
 export const classById = (db: Db, id: string) =>
   db

@@ -121,3 +121,17 @@ export const turnouts = async (db: Db, pollIds: readonly string[], userId: strin
         .where("pollId", "in", pollIds)
         .groupBy("pollId")
         .execute();
+
+export const openTurnouts = prepared((db, { classId }: { classId: string }) =>
+  db
+    .selectFrom("polls")
+    .select(({ selectFrom }) =>
+      selectFrom("voterReceipts")
+        .select(({ fn }) => fn.countAll<number>().as("voters"))
+        .whereRef("pollId", "=", "polls.id")
+        .as("voters"),
+    )
+    .where("classId", "=", classId)
+    .where("status", "=", "open")
+    .orderBy("id"),
+);

@@ -15,7 +15,9 @@ export const accountsFeature: Feature = {
     slowRoute(accounts.verifyCode, signIn.verifyCode),
     route(accounts.signOut, signIn.signOut),
     route(accounts.getMe, me.getMe),
-    route(accounts.updateMe, me.updateMe),
+    route(accounts.updateMe, me.updateMe, {
+      tells: ({ body }) => (body.firstName || body.surname ? "class" : "writer"),
+    }),
     route(accounts.deleteMe, deleteMe),
     route(api.createClass, classes.createClass),
     route(api.getClass, classes.getClass),

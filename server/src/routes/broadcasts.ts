@@ -11,6 +11,6 @@ export const broadcastsFeature: Feature = {
     route(api.getBroadcast, broadcasts.getBroadcast, { record: "broadcasts" }),
     route(api.deleteBroadcast, broadcasts.deleteBroadcast, { record: "broadcasts" }),
     route(api.getPushSupport, pushTokens.getPushSupport),
-    route(api.registerPushToken, pushTokens.registerPushToken),
+    route(api.registerPushToken, pushTokens.registerPushToken, { tells: "nobody" }),
   ],
 };

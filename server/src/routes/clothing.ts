@@ -9,6 +9,7 @@ import * as orders from "../controllers/clothing/orders";
 import * as roster from "../controllers/clothing/roster";
 import * as round from "../controllers/clothing/round";
 import { orderTotals } from "../controllers/clothing/totals";
+import { watchOrders } from "../controllers/clothing/watching";
 import { route, type Feature } from "./route";
 
 const ITEM = { record: "clothingItems" } as const;
@@ -17,7 +18,7 @@ const keeps = [
   ...["itemId", "size", "colour", "sizeId", "colourId", "quantity", "status"],
   ...["orderedPriceCents", "version", "updatedAt"],
 ];
-const ORDER = { record: "orders", lock: "shared", keeps } as const;
+const ORDER = { record: "orders", lock: "shared", tells: "organisers", keeps } as const;
 
 export const clothingFeature: Feature = {
   routes: [
@@ -35,18 +36,20 @@ export const clothingFeature: Feature = {
     route(api.reopenRound, round.reopenRound),
     route(api.listRoundChanges, round.listRoundChanges),
     route(orderApi.listOrders, orders.listOrders),
-    route(orderApi.placeOrder, orders.placeOrder, { lock: "shared", keeps }),
+    route(orderApi.placeOrder, orders.placeOrder, { lock: "shared", tells: "organisers", keeps }),
     route(orderApi.getOrder, orders.getOrder, ORDER),
     route(orderApi.updateOrder, orders.updateOrder, ORDER),
     route(orderApi.cancelOrder, orders.cancelOrder, ORDER),
     route(orderApi.orderTotals, orderTotals),
     route(orderApi.getAnswer, roster.getAnswer),
-    route(orderApi.updateAnswer, roster.updateAnswer),
+    route(orderApi.updateAnswer, roster.updateAnswer, { tells: "organisers" }),
     route(orderApi.getRoster, roster.getRoster),
-    route(orderApi.sendReminder, roster.sendReminder),
+    route(orderApi.sendReminder, roster.sendReminder, { tells: "organisers" }),
   ],
   onMemberRemoved: cancelOpenOrders,
   onAccountDeleted: eraseOrders,
+  watchClass: watchOrders,
+  timersTell: { [CONFIRMATION_TIMER]: "nobody" },
   timers: {
     [CONFIRMATION_TIMER]: sendConfirmation,
     [round.CLOSING_TIMER]: round.tellOfClosing,

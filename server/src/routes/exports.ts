@@ -8,14 +8,14 @@ import { route, slowRoute, type Feature } from "./route";
 
 export const exportsFeature: Feature = {
   routes: [
-    slowRoute(api.createExport, createExport),
-    slowRoute(api.createExportLink, links.createExportLink),
+    slowRoute(api.createExport, createExport, { tells: "organisers" }),
+    slowRoute(api.createExportLink, links.createExportLink, { tells: "nobody" }),
     slowRoute(api.followDownloadLink, links.followDownloadLink),
     route(printerApi.getOverview, printer.getOverview),
-    route(printerApi.updatePrinterDetails, printer.updatePrinterDetails),
-    slowRoute(printerApi.createPrinterSheet, printer.createPrinterSheet),
+    route(printerApi.updatePrinterDetails, printer.updatePrinterDetails, { tells: "organisers" }),
+    slowRoute(printerApi.createPrinterSheet, printer.createPrinterSheet, { tells: "organisers" }),
     route(printerApi.listHandOuts, handOuts.listHandOuts),
-    route(printerApi.tickHandOuts, handOuts.tickHandOuts),
+    route(printerApi.tickHandOuts, handOuts.tickHandOuts, { tells: "organisers" }),
   ],
   onAccountDeleted: printer.forgetContact,
   onCleanUp: links.forgetExpiredLinks,

@@ -28,6 +28,10 @@ export const ideasFeature: Feature = {
     route(mottoApi.updateMottoVote, voting.updateMottoVote, vote),
     route(mottoApi.deleteMottoVote, voting.deleteMottoVote, vote),
     route(mottoApi.getMottoChoice, voting.getMottoChoice, vote),
-    slowRoute(mottoApi.chooseMotto, voting.chooseMotto, { ...vote, lock: "shared" }),
+    slowRoute(mottoApi.chooseMotto, voting.chooseMotto, {
+      ...vote,
+      lock: "shared",
+      tells: "nobody",
+    }),
   ],
 };

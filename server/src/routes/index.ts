@@ -1,5 +1,7 @@
+import { getChanges as getChangesApi } from "@yearbook/common/endpoints/changes";
 import { settleRequest as settleRequestApi } from "@yearbook/common/endpoints/requests";
 import * as api from "@yearbook/common/endpoints/service";
+import { getChanges } from "../controllers/changes";
 import { settleRequest } from "../controllers/requests";
 import { getHealth, getServiceInfo } from "../controllers/service";
 import { accountsFeature } from "./accounts";
@@ -37,13 +39,14 @@ export const FEATURES: Feature[] = [
 ];
 
 let description: ReturnType<typeof describeApi> | undefined;
-const getOpenApi = async () => (description ??= describeApi(ROUTES.map((each) => each.endpoint)));
+const getOpenApi = async () => (description ??= describeApi(ROUTES));
 
 export const ROUTES: Route[] = [
   route(api.getHealth, getHealth),
   route(api.getServiceInfo, getServiceInfo),
   route(api.getOpenApi, getOpenApi),
   // Slow, so that the key which this request itself may carry is not remembered.
-  slowRoute(settleRequestApi, settleRequest),
+  slowRoute(settleRequestApi, settleRequest, { tells: "nobody" }),
+  route(getChangesApi, getChanges),
   ...FEATURES.flatMap((feature) => feature.routes),
 ];

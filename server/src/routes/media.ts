@@ -16,8 +16,11 @@ export const mediaFeature: Feature = {
     slowRoute(api.uploadPhoto, albums.uploadPhoto, { record: "albums", recordField: "albumId" }),
     route(api.getPhoto, photos.getPhoto, { record: "photos" }),
     slowRoute(api.getPhotoFile, photos.getPhotoFile, { record: "photos" }),
-    route(api.deletePhoto, photos.deletePhoto, { record: "photos" }),
-    slowRoute(api.uploadDocument, documents.uploadDocument, { reread: documents.rereadDocument }),
+    route(api.deletePhoto, photos.deletePhoto, { record: "photos", tells: photos.photoAudience }),
+    slowRoute(api.uploadDocument, documents.uploadDocument, {
+      reread: documents.rereadDocument,
+      tells: "nobody",
+    }),
     slowRoute(api.getDocumentFile, documents.getDocumentFile, { record: "files" }),
     route(api.listTexts, texts.listTexts),
     route(api.createText, texts.createText),

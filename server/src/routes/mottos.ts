@@ -11,11 +11,12 @@ export const mottosFeature: Feature = {
     route(api.getArchive, browse.getArchive),
     route(api.getMotto, browse.getMotto),
     route(api.createMotto, curate.createMotto),
-    route(api.updateMotto, curate.updateMotto),
+    route(api.updateMotto, curate.updateMotto, { reread: curate.storedMotto }),
     route(api.removeMotto, curate.removeMotto),
     route(api.listMottoSaves, curate.listMottoSaves),
     slowRoute(api.exportMottos, transfer.exportMottos),
     slowRoute(api.importMottos, transfer.importMottos),
   ],
+  watch: browse.watchArchive,
   onStart: ({ db }) => addShippedMottos(db),
 };

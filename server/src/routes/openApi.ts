@@ -1,6 +1,8 @@
 import { PATH_PARAM, type Endpoint } from "@yearbook/common/endpoints/endpoint";
 import { z } from "zod";
 import manifest from "../../../package.json" with { type: "json" };
+import { editedRecordOf, seenSchema } from "../middleware/seen";
+import type { Route } from "./route";
 
 const BINARY = { type: "string", format: "binary" };
 
@@ -31,8 +33,9 @@ function parameters({ path, query, method, access }: Endpoint) {
   ];
 }
 
-function requestBody({ body, upload }: Endpoint) {
+function requestBody({ body, upload }: Endpoint, takesSeen: boolean) {
   const schema = body && jsonSchema(body, "input");
+  if (schema?.properties && takesSeen) schema.properties.seen = jsonSchema(seenSchema, "input");
   if (upload) {
     const properties = { ...schema?.properties, file: BINARY };
     const form = { type: "object", properties, required: [...(schema?.required ?? []), "file"] };
@@ -52,19 +55,20 @@ function success({ output, download, creates }: Endpoint) {
 const refusalSchema = z.object({
   code: z.string(),
   message: z.string(),
-  details: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+  details: z.record(z.string(), z.unknown()).optional(),
 });
 
-export function describeApi(endpoints: readonly Endpoint[]) {
+export function describeApi(routes: readonly Route[]) {
   const paths: Record<string, Record<string, object>> = {};
-  for (const endpoint of endpoints) {
+  for (const route of routes) {
+    const { endpoint } = route;
     const operations = (paths[endpoint.path.replace(PATH_PARAM, "{$1}")] ??= {});
     operations[endpoint.method.toLowerCase()] = {
       summary: endpoint.summary,
       "x-access": endpoint.access,
       security: endpoint.access === "public" ? [] : [{ token: [] }],
       parameters: parameters(endpoint),
-      requestBody: requestBody(endpoint),
+      requestBody: requestBody(endpoint, !!editedRecordOf(route, routes)),
       responses: { ...success(endpoint), default: { $ref: "#/components/responses/refusal" } },
     };
   }

@@ -1,17 +1,23 @@
 import type { Endpoint } from "@yearbook/common/endpoints/endpoint";
-import type { Controller, Hooks, SlowController } from "../controllers/call";
+import type { Call, Controller, Hooks, SlowController } from "../controllers/call";
 import type { Reread } from "../middleware/reread";
+import type { Audience } from "../models/changes";
 import type { ClassRecordTable } from "../models/classes";
 import type { LockMode } from "../models/database/database";
 
-export interface RouteOptions {
+export interface RouteOptions<In = never> {
   /** The table of the record that `:id` names. That record decides which class is meant. */
   record?: ClassRecordTable;
   /** The body field that names the record, where the path does not. */
   recordField?: string;
   /** "shared" lets these writes run side by side on PostgreSQL, but beside no other write. */
   lock?: LockMode;
-  /** Reads the reply anew for a repeated Idempotency-Key, where no GET route gives its schema. */
+  /**
+   * Whose open screens learn of the write, where that is not the whole class (or, outside a class,
+   * the writer or the operators). A function is asked before and after, and both answers count.
+   */
+  tells?: Audience | readonly Audience[] | ((call: In) => Audience | Promise<Audience>);
+  /** Reads the reply anew for a repeated Idempotency-Key or `seen`, where no GET route gives it. */
   reread?: Reread;
   /** Fields of the first reply that a repeat gets unchanged. Never a person's words or id. */
   keeps?: readonly string[];
@@ -27,14 +33,14 @@ export interface Route extends RouteOptions {
 export const route = <E extends Endpoint>(
   endpoint: E,
   controller: Controller<E>,
-  options?: RouteOptions,
+  options?: RouteOptions<Call<E>>,
 ): Route => ({ endpoint, controller, slow: false, ...options });
 
 /** For uploads, downloads and other controllers that open their own transactions. */
 export const slowRoute = <E extends Endpoint>(
   endpoint: E,
   controller: SlowController<E>,
-  options?: RouteOptions,
+  options?: RouteOptions<Call<E>>,
 ): Route => ({ endpoint, controller, slow: true, ...options });
 
 export interface Feature extends Hooks {

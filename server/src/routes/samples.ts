@@ -5,10 +5,13 @@ import { route, type Feature } from "./route";
 export const samplesFeature: Feature = {
   routes: [
     route(api.listSamples, samples.listSamples),
-    route(api.requestSample, samples.requestSample),
+    route(api.requestSample, samples.requestSample, { tells: ["organisers", "operators"] }),
     route(api.getSample, samples.getSample, { record: "sampleRequests" }),
-    route(api.withdrawSample, samples.withdrawSample, { record: "sampleRequests" }),
+    route(api.withdrawSample, samples.withdrawSample, {
+      record: "sampleRequests",
+      tells: ["organisers", "operators"],
+    }),
     route(api.listAllSamples, samples.listAllSamples),
-    route(api.answerSample, samples.answerSample),
+    route(api.answerSample, samples.answerSample, { reread: samples.rereadSample }),
   ],
 };

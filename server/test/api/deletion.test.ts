@@ -193,6 +193,7 @@ test("a class goes whole with its last member, though removed ones keep their ac
       .filter((table) => dump[table].length > 0)
       .sort(),
   ).toEqual([
+    "changes",
     "handledRequests",
     "migrations",
     "mottoVersion",

@@ -48,7 +48,7 @@ export const followDownloadLink: SlowController<typeof api.followDownloadLink> =
   const { classId, language } = link;
   const gather = () =>
     call.write(async ({ db }) => {
-      await lockClass(db, classId);
+      await lockClass(db, classId, "organisers");
       const [session] = await sessionById(db, { id: link.sessionId });
       if (!session) throw new Refusal("not_signed_in");
       const [membership] = await membershipOf(db, { classId, userId: session.userId });

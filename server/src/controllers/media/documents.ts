@@ -70,7 +70,7 @@ export async function eraseUnusedDocuments(context: Context): Promise<void> {
   const before = later(now, -MEDIA_LIMITS.unusedDocumentHours * HOUR);
   for (const { classId } of await classesWithUnusedDocuments(db, before)) {
     // A text may be taking one of them up at this moment.
-    await lockClass(db, classId);
+    await lockClass(db, classId, "nobody");
     const unused = await deleteUnusedDocuments(db, classId, before);
     await removeFiles(context, unused);
   }

@@ -2,8 +2,8 @@ import type * as api from "@yearbook/common/endpoints/media";
 import { PHOTO_FORMATS } from "@yearbook/common/schemas/media";
 import { photoById } from "../../models/photos";
 import { found, requireAuthorOrOrganiser } from "../call";
-import type { Controller, MemberContext } from "../call";
-import { visibleProfile } from "../profiles/visibility";
+import type { Call, Controller, MemberContext } from "../call";
+import { profileAudience, visibleProfile } from "../profiles/visibility";
 import { erasePhotos, keyOfSize } from "./storage";
 
 async function visiblePhoto(context: MemberContext, id: string) {
@@ -35,3 +35,9 @@ export const deletePhoto: Controller<typeof api.deletePhoto> = async (call) => {
   requireAuthorOrOrganiser(call, uploaderId);
   await erasePhotos(call, { id });
 };
+
+export async function photoAudience(call: Call<typeof api.deletePhoto>) {
+  const [photo] = await photoById(call.db, call.params);
+  if (!photo) return "writer";
+  return photo.profileId ? profileAudience(call, { id: photo.profileId }) : "class";
+}

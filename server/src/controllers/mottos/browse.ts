@@ -2,7 +2,7 @@ import type * as api from "@yearbook/common/endpoints/mottos";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { filterHits } from "@yearbook/common/rules/mottos/filter";
 import { comingGraduationYear, withYear } from "@yearbook/common/rules/mottos/year";
-import { classYearsOf, mottoById } from "../../models/mottos";
+import { archiveVersion, classYearsOf, mottoById } from "../../models/mottos";
 import { found, type Controller, type UserContext } from "../call";
 import { currentArchive } from "./currentArchive";
 
@@ -33,3 +33,5 @@ export const getMotto: Controller<typeof api.getMotto> = async (call) => {
   const motto = found(await mottoById(call.db, call.params.id));
   return withYear(motto, await readersYear(call, call.query.classId));
 };
+
+export const watchArchive = ({ db }: UserContext) => archiveVersion(db);

@@ -6,7 +6,7 @@ import type { Motto, MottoFields } from "@yearbook/common/schemas/mottos";
 import { newId } from "../../adapters/ids";
 import type { Db } from "../../models/database/database";
 import * as model from "../../models/mottos";
-import { found, type Controller } from "../call";
+import { found, type Context, type Controller } from "../call";
 
 export function newMotto(fields: Partial<MottoFields> & { title: string }): Motto {
   const { title, description = "", tags = [], trademark = false } = fields;
@@ -30,6 +30,9 @@ export const createMotto: Controller<typeof api.createMotto> = async ({ db, body
   await saveWithinLimits(db, [motto]);
   return motto;
 };
+
+/** With its `{year}`, unlike the one that readers get. */
+export const storedMotto = ({ db }: Context, id = "") => model.mottoById(db, id);
 
 export const updateMotto: Controller<typeof api.updateMotto> = async ({ db, params, body }) => {
   const motto = { ...found(await model.mottoById(db, params.id)), ...body };

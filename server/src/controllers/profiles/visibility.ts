@@ -1,7 +1,7 @@
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { membershipOf } from "../../models/members";
 import { profileWhere, type ProfileRow } from "../../models/profiles";
-import { found, type MemberContext } from "../call";
+import { found, type Context, type MemberContext } from "../call";
 
 /** A draft is its owner's alone, even from organisers. A removed member's profile is nobody's. */
 export async function visibleProfile(context: MemberContext, id: string): Promise<ProfileRow> {
@@ -10,4 +10,8 @@ export async function visibleProfile(context: MemberContext, id: string): Promis
   const [owner] = await membershipOf(context.db, profile);
   if (profile.status !== "submitted" || owner?.removed !== 0) throw new Refusal("not_found");
   return profile;
+}
+
+export async function profileAudience({ db }: Context, which: Parameters<typeof profileWhere>[1]) {
+  return (await profileWhere(db, which))?.status === "submitted" ? "class" : "writer";
 }

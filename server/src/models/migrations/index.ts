@@ -15,6 +15,7 @@ import { createBroadcasts } from "./013_broadcasts";
 import { createSamples } from "./014_samples";
 import { addVoteCounts } from "./015_voteCounts";
 import { createHandledRequests } from "./016_handledRequests";
+import { createChanges } from "./017_changes";
 import { addMailQueue } from "./018_mail";
 import { addTickIds } from "./029_tickIds";
 import { addQuote } from "./022_quote";
@@ -37,6 +38,7 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "014_samples": createSamples,
   "015_voteCounts": addVoteCounts,
   "016_handledRequests": createHandledRequests,
+  "017_changes": createChanges,
   "018_mail": addMailQueue,
   "029_tickIds": addTickIds,
   "022_quote": addQuote,

@@ -18,6 +18,14 @@ export interface WorkTables {
     expiresAt: string;
   };
   timers: { classId: string; kind: string; subjectId: string; dueAt: string };
+  /** What the change feed is made of. A write gives its row a new mark. */
+  changes: {
+    id: string;
+    classId: string | null;
+    userId: string | null;
+    audience: string;
+    mark: number;
+  };
   rateCounts: { id: string; count: number; resetsAt: string };
   /** The Idempotency-Keys that were used. It holds nobody's words. */
   handledRequests: {

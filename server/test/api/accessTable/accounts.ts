@@ -10,6 +10,7 @@ export default {
   user: [
     "POST /auth/sign-out",
     "GET /me",
+    "GET /changes",
     "PATCH /me",
     "DELETE /me",
     "POST /classes",
