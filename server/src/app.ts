@@ -45,6 +45,6 @@ export async function buildApp(dependencies: Dependencies, webRoot?: string) {
   await app.register(multipart);
   for (const route of ROUTES) serveRoute(app, services, route, ROUTES);
   serveAppLinks(app, settings);
-  if (webRoot) await app.register((scope) => serveWebApp(scope, webRoot));
+  if (webRoot) await app.register((scope) => serveWebApp(scope, services, webRoot));
   return { app, services };
 }

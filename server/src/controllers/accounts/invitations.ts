@@ -7,8 +7,12 @@ import { countMembers, membershipOf } from "../../models/members";
 import type { Context, Controller } from "../call";
 import { addMember, describeClass } from "./classes";
 
+/** Takes whatever an address holds. PostgreSQL would refuse to compare some of that. */
+export const findInvitedClass = async (db: Db, inviteCode: string) =>
+  /^[\w-]+$/.test(inviteCode) ? classByInviteCode(db, inviteCode) : undefined;
+
 export async function invitedClass(db: Db, inviteCode: string) {
-  const row = await classByInviteCode(db, inviteCode);
+  const row = await findInvitedClass(db, inviteCode);
   if (!row) throw new Refusal("unknown_invitation");
   return row;
 }
