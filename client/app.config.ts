@@ -9,6 +9,18 @@ const { APP_ID = "org.example.yearbookplanner", APP_SCHEME = "yearbookplanner" }
 const serverUrl = process.env.EXPO_PUBLIC_API_URL;
 const linkHosts = serverUrl?.startsWith("https:") ? [new URL(serverUrl).hostname] : [];
 
+/** The stores want a higher number with each upload. Version 1.2.3 makes 1020300. */
+const versionNumber = version.split(".").reduce((sum, part) => sum * 100 + parseInt(part), 0) * 100;
+const buildNumber = Number(process.env.BUILD_NUMBER || versionNumber);
+if (!Number.isInteger(buildNumber) || buildNumber < 1) {
+  throw new Error("BUILD_NUMBER must be a whole number above 0.");
+}
+
+const PHOTO_PROMPT = {
+  en: "Choose photos for your profile and your class's albums.",
+  de: "Wähle Fotos für deinen Steckbrief und die Alben deines Jahrgangs aus.",
+};
+
 const config: ExpoConfig = {
   name: "Yearbook Planner",
   slug: "yearbook-planner",
@@ -17,13 +29,20 @@ const config: ExpoConfig = {
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   backgroundColor: palette.light.background,
+  locales: {
+    en: { ios: { NSPhotoLibraryUsageDescription: PHOTO_PROMPT.en } },
+    de: { ios: { NSPhotoLibraryUsageDescription: PHOTO_PROMPT.de } },
+  },
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
+    appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptiveIcon.png",
       monochromeImage: "./assets/adaptiveIcon.png",
@@ -49,6 +68,8 @@ const config: ExpoConfig = {
   },
   web: { bundler: "metro", output: "single", favicon: "./assets/roundedIcon.png" },
   plugins: [
+    // Built with Xcode 27, an app without a scene manifest ends at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-splash-screen",
       {
@@ -59,12 +80,19 @@ const config: ExpoConfig = {
       },
     ],
     ["expo-localization", { supportedLocales: ["en", "de"] }],
-    ["expo-notifications", { defaultChannel: "notices", color: palette.light.buttonFill }],
+    [
+      "expo-notifications",
+      {
+        defaultChannel: "notices",
+        color: palette.light.buttonFill,
+        icon: "./assets/notificationIcon.png",
+      },
+    ],
     ["expo-secure-store", { faceIDPermission: false }],
     [
       "expo-image-picker",
       {
-        photosPermission: "Choose photos for your profile and your class's albums.",
+        photosPermission: PHOTO_PROMPT.en,
         cameraPermission: false,
         microphonePermission: false,
       },

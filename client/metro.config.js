@@ -1,6 +1,7 @@
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const { withNativeWind } = require("nativewind/metro");
+const requireServerUrl = require("./tooling/requireServerUrl");
 
 const config = getDefaultConfig(__dirname);
 
@@ -11,6 +12,7 @@ const ICON_FONTS = /^(@expo\/vector-icons|react-native-vector-icons)\b/;
 const UNUSED_ZOD = /\/(locales\/index|from-json-schema|serialize|deserialize|compile)\.js$/;
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  if (!context.dev && (platform === "ios" || platform === "android")) requireServerUrl();
   if (name === PAPER_ICONS) {
     const filePath = path.join(__dirname, "src/components/icons/PaperIcon.tsx");
     return { type: "sourceFile", filePath };

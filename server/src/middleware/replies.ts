@@ -19,6 +19,8 @@ export function sendJson(reply: FastifyReply, json: string) {
 export function sendDownload(reply: FastifyReply, download: Download, mediaType: string) {
   const type = download.inline ? "inline" : "attachment";
   reply.header("content-disposition", contentDisposition(download.fileName, { type }));
+  // nginx would spool a large file and then stop reading, which looks like a client that has gone.
+  reply.header("x-accel-buffering", "no");
   if (download.size !== undefined) reply.header("content-length", download.size);
   return reply.type(download.contentType ?? mediaType).send(download.body);
 }

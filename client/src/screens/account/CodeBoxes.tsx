@@ -10,6 +10,9 @@ export const CODE_LENGTH = 6;
 const codeIn = (text: string) =>
   /\b\d{6}\b/.exec(text)?.[0] ?? text.replace(/\D/g, "").slice(0, CODE_LENGTH);
 
+/** Not wholly transparent, which Android takes for no colour and draws in black. */
+const UNSEEN_TEXT = { color: "#00000001" };
+
 interface Props extends LabelProps {
   value: string;
   onChange: (code: string) => void;
@@ -46,7 +49,8 @@ export function CodeBoxes({ value, onChange, onSubmit, ...labels }: Props) {
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           // iOS passes no touches to a view that is wholly transparent.
-          className="absolute inset-0 text-[16px] text-transparent web:opacity-0"
+          className="absolute inset-0 text-[16px] web:opacity-0"
+          style={UNSEEN_TEXT}
         />
       </View>
     </Labelled>

@@ -9,30 +9,28 @@ import AlbumScreen from "./AlbumScreen";
 jest.mock("expo-image-picker", () => ({
   ...jest.requireActual("expo-image-picker"),
   launchImageLibraryAsync: jest.fn(),
-  requestMediaLibraryPermissionsAsync: jest.fn(),
+  getMediaLibraryPermissionsAsync: async () => ({ status: "denied" }),
 }));
 
 const launch = jest.mocked(picker.launchImageLibraryAsync);
 
-async function addPhotos(count: number, granted: boolean) {
+async function addPhotos(count: number, opens: boolean) {
   const assets = Array.from({ length: count }, (_, index) => ({
     uri: `file:///cache/${index}.jpg`,
     fileName: `${index}.jpg`,
   }));
   launch.mockReset().mockResolvedValue({ assets } as any);
-  jest.mocked(picker.requestMediaLibraryPermissionsAsync).mockResolvedValue({ granted } as any);
+  if (!opens) launch.mockRejectedValue(new Error("No access"));
   serve(getAlbum, { id: "album-1", name: "Trip", createdBy: null, photos: [] });
   await renderScreen(AlbumScreen, { params: { id: "album-1" } });
   fireEvent.press(await screen.findByRole("button", { name: "Add photos" }));
 }
 
-test("denied access links to the settings on iOS; Android's picker needs none", async () => {
+test("a picker that fails for denied access links to the settings", async () => {
   await addPhotos(0, false);
-  if (Platform.OS === "android") return waitFor(() => expect(launch).toHaveBeenCalled());
   const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue();
   fireEvent.press(await screen.findByRole("button", { name: "Open settings" }));
   expect(openSettings).toHaveBeenCalled();
-  expect(launch).not.toHaveBeenCalled();
 });
 
 test("photos are asked for as JPEG, sent three at a time, and retried alone", async () => {

@@ -12,13 +12,13 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 async function startExport() {
   jest.mocked(shareAsync).mockClear();
   const transfer: any = {};
-  jest.spyOn(File, "downloadFileAsync").mockImplementation(
-    (url, file, options) =>
+  jest.spyOn(File, "createDownloadTask").mockImplementation((url, file, options): any => ({
+    downloadAsync: () =>
       new Promise((resolve, reject) => {
         options.signal.addEventListener("abort", () => reject(new Error("aborted")));
         Object.assign(transfer, { url, file, resolve, reject, ...options });
       }),
-  );
+  }));
   serve(getRound, { deadline: null, state: "closed" });
   const link = { path: "/downloads/secret", fileName: "Yearbook.zip", approximateBytes: 80e6 };
   const sent = serve(createExportLink, link);
