@@ -1,7 +1,7 @@
 import { EventEmitter, once } from "node:events";
 import type { AddressInfo } from "node:net";
 import { simpleParser } from "mailparser";
-import { SMTPServer } from "smtp-server";
+import { SMTPServer, type SMTPServerOptions } from "smtp-server";
 
 export interface ReceivedMail {
   to: string[];
@@ -10,11 +10,13 @@ export interface ReceivedMail {
 }
 
 /** A real SMTP server on loopback that keeps what it receives. */
-export async function startSmtpSink(port = 0) {
+export async function startSmtpSink(port = 0, options: SMTPServerOptions = {}) {
   const inbox: ReceivedMail[] = [];
   const arrivals = new EventEmitter().setMaxListeners(0);
   /** Recipients whom the server tells to try later. */
   const putOff = new Set<string>();
+  /** By subject: the milliseconds that the reply to the final dot takes. */
+  const slowness = new Map<string, number>();
   let stalling = false;
   const server = new SMTPServer({
     authOptional: true,
@@ -30,9 +32,10 @@ export async function startSmtpSink(port = 0) {
       simpleParser(stream).then(({ subject = "", text = "" }) => {
         inbox.push({ to: session.envelope.rcptTo.map(({ address }) => address), subject, text });
         arrivals.emit("mail");
-        done();
+        setTimeout(done, slowness.get(subject));
       }, done);
     },
+    ...options,
   });
   // A sender that is killed mid-session resets its connection.
   server.on("error", () => {});
@@ -54,6 +57,7 @@ export async function startSmtpSink(port = 0) {
     url: `smtp://127.0.0.1:${bound}`,
     inbox,
     putOff,
+    slowness,
     /** While on, a sender gets no answer to its recipient. */
     stall: (on: boolean) => void (stalling = on),
     take,

@@ -48,7 +48,8 @@ export const getBroadcast = endpoint({
 export const deleteBroadcast = endpoint({
   method: "DELETE",
   path: "/broadcasts/:id",
-  summary: "Take a broadcast off the list. It still counts for its day",
+  summary:
+    "Take a broadcast off the list, and stop the mails that still wait. It still counts for its day",
   access: "organiser",
 });
 

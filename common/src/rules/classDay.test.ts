@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { nextDayStart, onSameDay } from "./classDay";
+import { dayEndAfter, nextDayStart, onSameDay } from "./classDay";
 import { HOUR, later } from "./durations";
 
 test.each([
@@ -24,4 +24,27 @@ test("the next day starts at the first instant with another date", () => {
       expect(start > now && start <= later(now, 25 * HOUR)).toBe(true);
     }),
   );
+});
+
+test("whatever the zones, a class's days end at least 23 hours apart", () => {
+  const zones = fc.constantFrom("Europe/Berlin", "America/Havana", "Pacific/Chatham", "Asia/Tokyo");
+  const steps = fc.array(fc.tuple(zones, fc.integer({ min: 1, max: 30 * HOUR })), { maxLength: 6 });
+  fc.assert(
+    fc.property(steps, (changes) => {
+      let now = "2027-03-26T00:00:00.000Z";
+      let end = dayEndAfter(undefined, now, "UTC");
+      for (const [zone, wait] of changes) {
+        now = later(now, wait);
+        const next = dayEndAfter(end, now, zone);
+        expect(next > now && (next === end || next >= later(end, 23 * HOUR))).toBe(true);
+        end = next;
+      }
+    }),
+    { numRuns: 30 },
+  );
+});
+
+test("within one zone, a day ends at midnight even when it is short", () => {
+  const start = "2027-03-27T23:00:00.000Z";
+  expect(dayEndAfter(start, start, "Europe/Berlin")).toBe("2027-03-28T22:00:00.000Z");
 });

@@ -1,4 +1,4 @@
-import { MINUTE } from "./durations";
+import { HOUR, MINUTE, later } from "./durations";
 import { wallClockAt } from "./wallClock";
 
 export function onSameDay(one: string, other: string, timeZone: string): boolean {
@@ -15,4 +15,17 @@ export function nextDayStart(now: string, timeZone: string): string {
     const instant = new Date(time).toISOString();
     if (!onSameDay(now, instant, timeZone)) return instant;
   }
+}
+
+/** On the day that the clocks go forward. */
+const SHORTEST_DAY = 23 * HOUR;
+
+/**
+ * When the class's present day ends, given the end of the last one that counted. A change of time
+ * zone neither moves the end of a day that has begun, nor makes the next one short.
+ */
+export function dayEndAfter(lastEnd: string | undefined, now: string, timeZone: string): string {
+  if (lastEnd && lastEnd > now) return lastEnd;
+  const earliest = lastEnd ? later(lastEnd, SHORTEST_DAY - 1) : now;
+  return nextDayStart(earliest > now ? earliest : now, timeZone);
 }

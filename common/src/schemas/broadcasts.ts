@@ -16,6 +16,8 @@ export const broadcastSchema = z.object({
   body: z.string(),
   sentAt: instantSchema,
   recipients: z.int(),
+  /** For organisers: the mails that the mail server has yet to take, and those given up. */
+  mails: z.object({ waiting: z.int(), failed: z.int() }).nullable(),
 });
 export type Broadcast = z.infer<typeof broadcastSchema>;
 

@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { MINUTE } from "@yearbook/common/rules/durations";
 import { createTransport } from "nodemailer";
 import { newId } from "./ids";
 
@@ -12,12 +13,10 @@ export interface Mail {
 }
 
 export interface Mailer {
-  /** Rejects when a later try may succeed. "undeliverable" is final. */
-  send(mail: Mail): Promise<"sent" | "undeliverable">;
+  /** `judgeFailure` says what a rejection means. */
+  send(mail: Mail): Promise<void>;
   close(): void;
 }
-
-const SMTP_TIMEOUT = 15_000;
 
 // An address object is never parsed, so nothing in it can name a second recipient.
 const message = (from: string, { to, subject, text }: Mail) => ({
@@ -28,25 +27,27 @@ const message = (from: string, { to, subject, text }: Mail) => ({
 });
 
 export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({
-    url,
-    pool: true,
-    connectionTimeout: SMTP_TIMEOUT,
-    greetingTimeout: SMTP_TIMEOUT,
-    socketTimeout: SMTP_TIMEOUT,
-  });
+  const pool = (greetingTimeout: number, socketTimeout: number) =>
+    createTransport({
+      url,
+      pool: true,
+      maxConnections: 3,
+      connectionTimeout: greetingTimeout,
+      greetingTimeout,
+      socketTimeout,
+    });
+  // The waits of RFC 5321, 4.5.3.2. Hanging up earlier on a slow server sends a mail twice.
+  const notices = pool(5 * MINUTE, 10 * MINUTE);
+  // Codes queue behind no notice, and would expire within those waits.
+  const codes = pool(MINUTE, MINUTE);
   return {
     async send(mail) {
-      try {
-        await transport.sendMail(message(from, mail));
-        return "sent";
-      } catch (error) {
-        const { command, responseCode = 0 } = error as { command?: string; responseCode?: number };
-        if (command === "RCPT TO" && responseCode >= 500) return "undeliverable";
-        throw error;
-      }
+      await (mail.isSignIn ? codes : notices).sendMail(message(from, mail));
     },
-    close: () => transport.close(),
+    close() {
+      notices.close();
+      codes.close();
+    },
   };
 }
 
@@ -59,7 +60,6 @@ export function folderMailer(folder: string, from: string): Mailer {
       await mkdir(folder, { recursive: true });
       await writeFile(join(folder, `${newId()}.eml`), built.message, { mode: 0o600 });
       if (mail.isSignIn) console.log(`To ${mail.to}: ${mail.subject}`);
-      return "sent";
     },
     close: () => transport.close(),
   };

@@ -62,6 +62,10 @@ const servingSchema = z.object({
   PUBLIC_URL: url(/^https?$/, "https://yearbook.example.org").optional(),
   SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.org").optional(),
   MAIL_FROM: z.string().includes("@", "must hold an e-mail address").optional(),
+  MAIL_PER_HOUR: z.coerce
+    .number({ error: "must be a number" })
+    .refine((count) => Number.isInteger(count) && count >= 5, "must be a whole number from 5 up")
+    .optional(),
   OPERATOR_EMAILS: listOf(emailSchema),
   TRUST_PROXY: listOf(proxySchema),
   IOS_APP_ID: z
@@ -136,6 +140,7 @@ export function readSettings(environment: Environment) {
     ...readStorageSettings(environment),
     smtpUrl: given.SMTP_URL,
     mailFrom: given.MAIL_FROM ?? `Yearbook Planner <no-reply@${publicUrl.hostname}>`,
+    mailPerHour: given.MAIL_PER_HOUR,
     operatorEmails: given.OPERATOR_EMAILS,
     trustedProxies: given.TRUST_PROXY,
     iosAppId: given.IOS_APP_ID,

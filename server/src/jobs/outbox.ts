@@ -1,84 +1,142 @@
+import { MAIL_LIMITS } from "@yearbook/common/limits/mail";
 import { MINUTE, later } from "@yearbook/common/rules/durations";
-import { unseal } from "../adapters/secrets";
 import { isBackupRunning } from "../backup/workFolder";
 import type { Dependencies } from "../dependencies";
+import { countFailedMail } from "../models/broadcasts";
+import { lock } from "../models/database/database";
 import {
   claimEntries,
   deleteEntry,
-  dueEntries,
-  postponeEntry,
+  dueInTurn,
+  updateEntry,
+  type OutboxKind,
   type OutboxRow,
 } from "../models/outbox";
-import { forgetPushToken, pushTokenHolder } from "../models/sessions";
-
-type Kind = OutboxRow["kind"];
+import { tryDelivery, type Outcome } from "./deliveries";
+import { allowanceFor, countSent, sentInLastHour } from "./mailAllowance";
 
 const BATCH = 10;
 /** Short, so that a killed process holds up no sign-in code for long. A slow send renews it. */
 const LEASE = 15_000;
-const retryDelay = (attempts: number) => Math.min(500 * 2 ** attempts, MINUTE);
 
-const DELIVER: Record<Kind, (services: Dependencies, entry: OutboxRow) => Promise<unknown>> = {
-  signIn: async ({ mailer, secret }, { target, payload }) =>
-    mailer.send({ ...JSON.parse(await unseal(secret, payload)), to: target, isSignIn: true }),
-  mail: ({ mailer }, { target, payload }) => mailer.send({ ...JSON.parse(payload), to: target }),
-  async push({ pusher, database }, { userId, target, payload }) {
-    // The phone may have signed out, or passed to another account, while this waited.
-    const [holder] = await pushTokenHolder(database.read, { token: target });
-    if (holder?.userId !== userId) return;
-    const outcome = await pusher.send({ ...JSON.parse(payload), token: target });
-    if (outcome === "dead") await database.write((db) => forgetPushToken(db, target));
-    return outcome;
-  },
-  removeFile: ({ files }, { target }) => files.remove(target),
-};
+const retryDelay = (kind: OutboxKind, failures: number) =>
+  Math.min(500 * 2 ** failures, kind === "mail" ? 5 * MINUTE : MINUTE);
 
-export const OUTBOX_KINDS = Object.keys(DELIVER) as Kind[];
+/** From ten seconds to some hours, which outlasts a quota that a bare 550 may stand for. */
+const unclearDelay = (refusals: number) => 10_000 * 6 ** (refusals - 1);
 
-/** Says whether the entry is done with. */
-async function tryDelivery(services: Dependencies, entry: OutboxRow): Promise<boolean> {
-  const { clock, log } = services;
-  const { kind, attempts } = entry;
-  try {
-    // A file has to go however late; a message that is stale helps nobody.
-    const stale = kind !== "removeFile" && entry.expiresAt <= clock();
-    const outcome = stale ? "undeliverable" : await DELIVER[kind](services, entry);
-    if (outcome === "undeliverable") log.warn({ kind, attempts }, "gave up on a delivery");
-    return true;
-  } catch (err) {
-    log.warn({ err, kind, attempts }, "a delivery failed and will be tried again");
-    return false;
-  }
-}
-
+/** Tries an entry once, and then deletes it or sets when it is next due. */
 async function deliver(services: Dependencies, entry: OutboxRow, turn?: Promise<unknown>) {
   const { database, clock, log } = services;
-  const postpone = (delay: number) =>
-    database.write((db) => postponeEntry(db, entry.id, later(clock(), delay)));
+  const { id, kind, attempts, broadcastId } = entry;
+  const postpone = (delay: number, refusals = entry.refusals) =>
+    database.write((db) => updateEntry(db, id, { dueAt: later(clock(), delay), refusals }));
   const renewal = setInterval(() => {
     postpone(LEASE).catch((err: unknown) => log.warn({ err }, "could not renew a lease"));
   }, LEASE / 3);
-  const done = await Promise.resolve(turn)
+  const { outcome, err } = await Promise.resolve(turn)
     .then(() => tryDelivery(services, entry))
     .finally(() => clearInterval(renewal));
-  if (done) await database.write((db) => deleteEntry(db, entry.id));
-  else await postpone(retryDelay(entry.attempts));
+
+  const facts = { err, reply: err?.responseCode, kind, attempts, outcome };
+  const refusals = entry.refusals + Number(outcome === "unclear");
+  const givesUp =
+    outcome === "final" || outcome === "expired" || refusals >= MAIL_LIMITS.triesWhenUnclear;
+  if (givesUp) log.warn(facts, "gave up on a delivery");
+  if (givesUp || outcome === "done") {
+    await database.write(async (db) => {
+      // The broadcast before its mail, as when the broadcast is deleted.
+      if (givesUp && broadcastId && kind === "mail") await countFailedMail(db, broadcastId);
+      await deleteEntry(db, id);
+    });
+  } else {
+    log.warn(facts, "a delivery failed and will be tried again");
+    const delay = outcome === "unclear" ? unclearDelay(refusals) : retryDelay(kind, attempts);
+    await postpone(delay, refusals);
+  }
+  return outcome;
 }
 
-/** Delivers one batch of a kind. Says whether any was due. */
-export async function deliverDue(services: Dependencies, kind: Kind): Promise<boolean> {
-  const { database, clock } = services;
-  const now = clock();
-  const ids = (await dueEntries(database.read, kind, now, BATCH)).map(({ id }) => id);
-  if (ids.length === 0) return false;
-  // Asked after the read: a backup that starts later no longer refers to these files.
-  if (kind === "removeFile" && (await isBackupRunning(services.settings.dataDir))) return false;
-  const claimed = await database.write((db) => claimEntries(db, ids, now, later(now, LEASE)));
-  // "Closed" and "reopened" must reach one person in that order; different people need not wait.
-  const lastTo = new Map<string, Promise<unknown>>();
-  for (const entry of claimed.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id))) {
-    lastTo.set(entry.target, deliver(services, entry, lastTo.get(entry.target)));
+/** "Closed" and "reopened" must reach one person in that order; different people need not wait. */
+function deliverAll(services: Dependencies, entries: OutboxRow[]): Promise<Outcome[]> {
+  const lastTo = new Map<string, Promise<Outcome>>();
+  return Promise.all(
+    entries.map((entry) => {
+      const delivery = deliver(services, entry, lastTo.get(entry.target));
+      lastTo.set(entry.target, delivery);
+      return delivery;
+    }),
+  );
+}
+
+/** One process's work on the entries of one kind. */
+export class OutboxQueue {
+  private lastClassId: string | null = null;
+  /** The batches in a row that the mail server has turned away. */
+  private failures = 0;
+  private waitsUntil = "";
+
+  constructor(
+    private readonly services: Dependencies,
+    private readonly kind: OutboxKind,
+  ) {}
+
+  /** Delivers one batch. Says whether any was due. */
+  async step(): Promise<boolean> {
+    const { services, kind } = this;
+    const { database, settings, clock } = services;
+    const now = clock();
+    const allowance = allowanceFor(settings, kind);
+    const ids = await this.nextBatch(now, allowance);
+    if (ids.length === 0) return false;
+    // Asked after the read: a backup that starts later no longer refers to these files.
+    if (kind === "removeFile" && (await isBackupRunning(settings.dataDir))) return false;
+
+    const claimed = await this.claim(ids, now, allowance);
+    const outcomes = await deliverAll(services, claimed);
+    const unsent = outcomes.filter((outcome) => outcome !== "done").length;
+    if (allowance && unsent) await database.write((db) => countSent(db, now, -unsent));
+    this.learnFrom(outcomes);
+    return true;
   }
-  await Promise.all(lastTo.values());
-  return true;
+
+  private async nextBatch(now: string, allowance?: number): Promise<string[]> {
+    const { kind, lastClassId } = this;
+    const db = this.services.database.read;
+    const isWaiting = now < this.waitsUntil;
+    // A new code is always tried once, so that one refused address keeps nobody from signing in.
+    if (isWaiting && kind !== "signIn") return [];
+    if (allowance && (await sentInLastHour(db, now)) >= allowance) return [];
+    // After a wait, a single message finds out whether the server takes mail again.
+    const limit = this.failures > 0 && !isWaiting ? 1 : BATCH;
+    const due = await dueInTurn(db, { kind, now, limit, lastClassId, onlyNew: isWaiting });
+    return due.map(({ id }) => id);
+  }
+
+  private async claim(ids: string[], now: string, allowance?: number): Promise<OutboxRow[]> {
+    const claimed = await this.services.database.write(async (db) => {
+      const take = (count: number) => claimEntries(db, ids.slice(0, count), now, later(now, LEASE));
+      if (!allowance) return take(ids.length);
+      await lock(db, "mail allowance");
+      const room = allowance - (await sentInLastHour(db, now));
+      const taken = room > 0 ? await take(room) : [];
+      await countSent(db, now, taken.length);
+      return taken;
+    });
+    const last = claimed.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).at(-1);
+    if (last) this.lastClassId = last.classId;
+    return claimed;
+  }
+
+  private learnFrom(outcomes: Outcome[]): void {
+    const { kind, services } = this;
+    if (outcomes.includes("done")) {
+      this.failures = 0;
+      this.waitsUntil = "";
+    } else if (outcomes.includes("server")) {
+      const wait = retryDelay(kind, ++this.failures);
+      this.waitsUntil = later(services.clock(), wait);
+      services.log.warn({ kind, seconds: wait / 1000 }, "the mail server takes no mail; waiting");
+    }
+  }
 }

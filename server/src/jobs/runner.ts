@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR } from "@yearbook/common/rules/durations";
 import type { Services } from "../controllers/call";
-import { OUTBOX_KINDS, deliverDue } from "./outbox";
+import { OUTBOX_KINDS } from "./deliveries";
+import { OutboxQueue } from "./outbox";
 import { fireDue } from "./timers";
 
 interface Job {
@@ -23,16 +24,19 @@ async function cleanUp(services: Services): Promise<boolean> {
 /** Each kind has its own loop, so a broadcast or a dead gateway holds up no sign-in code. */
 const jobsOf = (services: Services): Job[] => [
   { step: () => fireDue(services), pauseMs: 500 },
-  ...OUTBOX_KINDS.map((kind) => ({
-    step: () => deliverDue(services, kind),
-    pauseMs: kind === "signIn" ? 100 : 500,
-  })),
+  ...OUTBOX_KINDS.map((kind) => {
+    const queue = new OutboxQueue(services, kind);
+    return { step: () => queue.step(), pauseMs: kind === "signIn" ? 100 : 500 };
+  }),
   { step: () => cleanUp(services), pauseMs: HOUR },
 ];
 
-/** Does everything that is due now. */
-export async function runDueJobs(services: Services): Promise<void> {
-  for (const { step } of jobsOf(services)) while (await step());
+/** The function returned does everything that is due when it is called. */
+export function dueJobsOf(services: Services): () => Promise<void> {
+  const jobs = jobsOf(services);
+  return async () => {
+    for (const { step } of jobs) while (await step());
+  };
 }
 
 /** Keeps doing what falls due. The function returned stops it, after the batches in hand. */

@@ -1,3 +1,4 @@
+import { MAIL_LIMITS } from "@yearbook/common/limits/mail";
 import { DAY, later } from "@yearbook/common/rules/durations";
 import { newId } from "../adapters/ids";
 import { inSlices, type Db } from "./database/database";
@@ -7,7 +8,11 @@ import type { Tables } from "./tables";
 export type OutboxRow = Tables["outbox"];
 export type OutboxEntry = Pick<OutboxRow, "kind" | "target"> & Partial<OutboxRow>;
 
-const KEEP_TRYING = 7 * DAY;
+export type OutboxKind = OutboxRow["kind"];
+
+export const isMail = (kind: OutboxKind): boolean => kind === "signIn" || kind === "mail";
+
+const KEEP_TRYING = MAIL_LIMITS.daysTried * DAY;
 
 const BLANK = {
   userId: null,
@@ -39,16 +44,37 @@ export const deleteEntriesOnTopic = (db: Db, classId: string, topic: string, use
       .execute(),
   );
 
-export const dueEntries = (db: Db, kind: OutboxRow["kind"], now: string, limit: number) =>
-  db
+interface Turn {
+  kind: OutboxKind;
+  now: string;
+  limit: number;
+  /** The class that was served last; null stands for the entries of no class. */
+  lastClassId: string | null;
+  /** Leaves out what has been tried before. */
+  onlyNew: boolean;
+}
+
+/** Goes round the classes in the order of their ids, and then to the entries of no class. */
+export async function dueInTurn(db: Db, { kind, now, limit, lastClassId, onlyNew }: Turn) {
+  const due = db
     .selectFrom("outbox")
     .select("id")
     .where("kind", "=", kind)
     .where("dueAt", "<=", now)
+    .$if(onlyNew, (query) => query.where("attempts", "=", 0))
+    .orderBy("classId")
     .orderBy("dueAt")
     .orderBy("id")
-    .limit(limit)
-    .execute();
+    .limit(limit);
+  const classesAfter = (classId: string) => due.where("classId", ">", classId);
+  const turns = [classesAfter(lastClassId ?? ""), due.where("classId", "is", null)];
+  if (lastClassId !== null) turns.push(classesAfter(""));
+  for (const turn of turns) {
+    const entries = await turn.execute();
+    if (entries.length > 0) return entries;
+  }
+  return [];
+}
 
 /** Takes those of the entries that no other process has taken. They fall due again if we die. */
 export const claimEntries = (db: Db, ids: string[], now: string, leaseEnd: string) =>
@@ -60,8 +86,8 @@ export const claimEntries = (db: Db, ids: string[], now: string, leaseEnd: strin
     .returningAll()
     .execute();
 
-export const postponeEntry = (db: Db, id: string, dueAt: string) =>
-  db.updateTable("outbox").set({ dueAt }).where("id", "=", id).execute();
+export const updateEntry = (db: Db, id: string, change: Partial<OutboxRow>) =>
+  db.updateTable("outbox").set(change).where("id", "=", id).execute();
 
 export const deleteEntry = (db: Db, id: string) =>
   db.deleteFrom("outbox").where("id", "=", id).execute();
@@ -77,3 +103,6 @@ export const withdrawEntries = (db: Db, ids: string[]) =>
     .where("attempts", "=", 0)
     .returning("id")
     .execute();
+
+export const deleteEntriesOfBroadcast = (db: Db, broadcastId: string) =>
+  db.deleteFrom("outbox").where("broadcastId", "=", broadcastId).execute();

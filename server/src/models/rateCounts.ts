@@ -1,16 +1,26 @@
 import type { Db } from "./database/database";
 
-/** Adds one to a counter, starting a new window if the old one is over. */
-export async function countUp(db: Db, id: string, now: string, resetsAt: string) {
+/** Adds to a counter, starting a new window if the old one is over. */
+export async function countUp(db: Db, id: string, now: string, resetsAt: string, by = 1) {
   await db.deleteFrom("rateCounts").where("id", "=", id).where("resetsAt", "<=", now).execute();
   return db
     .insertInto("rateCounts")
-    .values({ id, count: 1, resetsAt })
+    .values({ id, count: by, resetsAt })
     .onConflict((conflict) =>
-      conflict.column("id").doUpdateSet((row) => ({ count: row("rateCounts.count", "+", 1) })),
+      conflict.column("id").doUpdateSet((row) => ({ count: row("rateCounts.count", "+", by) })),
     )
     .returning(["count", "resetsAt"])
     .executeTakeFirstOrThrow();
+}
+
+export async function sumOfCounts(db: Db, firstId: string, lastId: string): Promise<number> {
+  const rows = await db
+    .selectFrom("rateCounts")
+    .select("count")
+    .where("id", ">=", firstId)
+    .where("id", "<=", lastId)
+    .execute();
+  return rows.reduce((sum, { count }) => sum + count, 0);
 }
 
 export const countDown = (db: Db, id: string) =>

@@ -1,7 +1,7 @@
 import { deleteMe, signOut } from "@yearbook/common/endpoints/accounts";
 import * as api from "@yearbook/common/endpoints/broadcasts";
-import { removeMember } from "@yearbook/common/endpoints/classes";
-import { MINUTE } from "@yearbook/common/rules/durations";
+import { removeMember, updateClass } from "@yearbook/common/endpoints/classes";
+import { HOUR, MINUTE } from "@yearbook/common/rules/durations";
 import { afterAll, beforeEach, expect, test } from "vitest";
 import { gatewayPusher } from "../../src/adapters/push/gateways";
 import { createLogger } from "../../src/adapters/log";
@@ -41,14 +41,17 @@ test("mail goes to every active member, and push to those with a token", async (
   const sent = await organiser.call(api.sendBroadcast, { body });
   expect(sent).toMatchObject({ ...body, classId, senderId: organiser.userId, recipients: 4 });
   for (const person of [organiser, iphone, android, mailOnly]) {
-    const text = expect.stringContaining(body.body);
+    const text = expect.stringContaining(`${body.body}\n\nSent by Olivia Organ`);
     expect(await world.takeMail(person)).toMatchObject([{ subject: body.subject, text }]);
   }
   expect(await world.takeMail(removed)).toEqual([]);
   expect(apns.accepted.map(({ token }) => token)).toEqual([IPHONE_TOKEN]);
   const path = `/app/broadcasts?class=${classId}`;
   expect(fcm.accepted).toMatchObject([{ token: ANDROID_TOKEN, data: { path } }]);
-  expect(await mailOnly.call(api.listBroadcasts)).toEqual({ items: [sent], next: null });
+  expect(await mailOnly.call(api.listBroadcasts)).toEqual({
+    items: [{ ...sent, mails: null }],
+    next: null,
+  });
 });
 
 test("of eight at once five go out, and the day ends at the class's midnight", async () => {
@@ -75,6 +78,19 @@ test("of eight at once five go out, and the day ends at the class's midnight", a
   await world.setClock("2027-05-10T22:00:00Z");
   await organiser.call(api.sendBroadcast, { body });
   expect((await organiser.call(api.getBroadcastReach)).leftToday).toBe(4);
+});
+
+test("following midnight round the world wins no broadcasts", async () => {
+  await world.setClock("2027-05-12T00:30:00Z");
+  const { organiser } = await world.people.newClass([], { timeZone: "UTC" });
+  let sent = 0;
+  for (let hour = 0; hour < 23; hour++) {
+    const offset = hour <= 12 ? `+${hour}` : hour - 24;
+    await organiser.call(updateClass, { body: { timeZone: `Etc/GMT${offset}` } });
+    while ((await organiser.send(api.sendBroadcast, { body })).ok) sent++;
+    await world.advance(HOUR);
+  }
+  expect(sent).toBe(5);
 });
 
 test("a subject stays one line, and an empty body is refused by name", async () => {

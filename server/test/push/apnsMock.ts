@@ -1,26 +1,16 @@
-import { execFileSync } from "node:child_process";
 import { generateKeyPairSync } from "node:crypto";
 import { once } from "node:events";
-import { readFileSync, writeFileSync } from "node:fs";
+import { writeFileSync } from "node:fs";
 import { createSecureServer, type Http2ServerRequest, type Http2Session } from "node:http2";
 import type { AddressInfo } from "node:net";
 import { join } from "node:path";
 import { text } from "node:stream/consumers";
 import { jwtVerify } from "jose";
+import { selfSigned } from "../selfSigned";
 
 const [KEY_ID, TEAM_ID, TOPIC] = ["ABC123DEFG", "DEF123GHIJ", "org.example.yearbook"];
 
 type Failure = [status: number, reason: string];
-
-function selfSigned(folder: string) {
-  const [keyFile, certFile] = [join(folder, "tls.key"), join(folder, "tls.crt")];
-  const options =
-    "req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -days 2 " +
-    "-subj /CN=127.0.0.1 -addext subjectAltName=IP:127.0.0.1";
-  const args = [...options.split(" "), "-keyout", keyFile, "-out", certFile];
-  execFileSync("openssl", args, { stdio: "pipe" });
-  return { key: readFileSync(keyFile), cert: readFileSync(certFile), certFile };
-}
 
 /** Apple's provider API on loopback: HTTP/2 over TLS, an ES256 provider token, JSON reasons. */
 export async function startApnsMock(folder: string) {

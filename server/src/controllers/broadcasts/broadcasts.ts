@@ -1,17 +1,21 @@
 import type * as api from "@yearbook/common/endpoints/broadcasts";
 import { BROADCAST_LIMITS } from "@yearbook/common/limits/broadcasts";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { nextDayStart, onSameDay } from "@yearbook/common/rules/classDay";
+import { dayEndAfter, nextDayStart } from "@yearbook/common/rules/classDay";
 import { newId } from "../../adapters/ids";
+import { broadcastMail } from "../../data/mail/broadcast";
 import {
   broadcastById,
   broadcastPage,
   emptyBroadcast,
   insertBroadcast,
   latestSendTimes,
+  setRecipients,
+  type ShownBroadcast,
 } from "../../models/broadcasts";
 import { classById } from "../../models/classes";
 import { nameLookup, shownName } from "../../models/members";
+import { deleteEntriesOfBroadcast } from "../../models/outbox";
 import { recipientRows } from "../../models/recipients";
 import { found, type Controller, type MemberContext } from "../call";
 import { notify } from "../notify";
@@ -22,43 +26,53 @@ const { perClassPerDay } = BROADCAST_LIMITS;
 async function allowance({ db, classId, now }: MemberContext) {
   const { timeZone } = await classById(db, classId);
   const latest = await latestSendTimes(db, classId, perClassPerDay);
-  const today = latest.filter(({ sentAt }) => onSameDay(sentAt, now, timeZone));
-  return { timeZone, leftToday: perClassPerDay - today.length };
+  const dayEnds = latest.map((row) => row.dayEndsAt ?? nextDayStart(row.sentAt, timeZone));
+  const dayEndsAt = dayEndAfter(dayEnds[0], now, timeZone);
+  return { dayEndsAt, leftToday: perClassPerDay - dayEnds.filter((end) => end > now).length };
 }
 
-function limitRefusal(now: string, timeZone: string): Refusal {
-  const retryAt = nextDayStart(now, timeZone);
+function limitRefusal(now: string, retryAt: string): Refusal {
   const wait = waitDetails(now, retryAt);
   const spelledOut = { hours: Math.floor(wait.minutes / 60), restMinutes: wait.minutes % 60 };
   return new Refusal("broadcast_limit", { limit: perClassPerDay, retryAt, ...wait, ...spelledOut });
 }
 
+const present = ({ role }: MemberContext, row: ShownBroadcast, senderName: string | null) => ({
+  ...row,
+  senderName,
+  mails: role === "organiser" ? { waiting: row.mailsWaiting ?? 0, failed: row.mailsFailed } : null,
+});
+
 export const sendBroadcast: Controller<typeof api.sendBroadcast> = async (call) => {
   const { db, classId, userId: senderId, now } = call;
-  const { timeZone, leftToday } = await allowance(call);
-  if (leftToday === 0) throw limitRefusal(now, timeZone);
+  const { dayEndsAt, leftToday } = await allowance(call);
+  if (leftToday === 0) throw limitRefusal(now, dayEndsAt);
 
   const words = { subject: call.body.subject, body: call.body.body };
-  const wordings = { en: words, de: words };
-  const recipients = await notify(call, { classId, to: "everyone", page: "broadcasts", wordings });
-  const broadcast = { id: newId(), classId, senderId, ...words, sentAt: now, recipients };
-  await insertBroadcast(db, { ...broadcast, mailsFailed: 0, dayEndsAt: null, deleted: 0 });
-  return { ...broadcast, senderName: await shownName(db, classId, senderId) };
+  const row = { id: newId(), classId, senderId, ...words, sentAt: now, dayEndsAt };
+  const counts = { recipients: 0, mailsFailed: 0, deleted: 0 } as const;
+  await insertBroadcast(db, { ...row, ...counts });
+  const senderName = await shownName(db, classId, senderId);
+  const recipients = await notify(call, {
+    classId,
+    to: "everyone",
+    page: "broadcasts",
+    wordings: broadcastMail(words, senderName),
+    broadcastId: row.id,
+  });
+  await setRecipients(db, row.id, recipients);
+  return present(call, { ...row, ...counts, recipients, mailsWaiting: recipients }, senderName);
 };
 
 export const listBroadcasts: Controller<typeof api.listBroadcasts> = async (call) => {
   const { items, next } = await broadcastPage(call.db, call.classId, call.query.before);
   const nameOf = await nameLookup(call.db, call.classId);
-  return { items: items.map((row) => ({ ...row, senderName: nameOf(row.senderId) })), next };
+  return { items: items.map((row) => present(call, row, nameOf(row.senderId))), next };
 };
 
-export const getBroadcast: Controller<typeof api.getBroadcast> = async ({
-  db,
-  classId,
-  params,
-}) => {
-  const row = found(await broadcastById(db, params.id));
-  return { ...row, senderName: await shownName(db, classId, row.senderId) };
+export const getBroadcast: Controller<typeof api.getBroadcast> = async (call) => {
+  const row = found(await broadcastById(call.db, call.params.id));
+  return present(call, row, await shownName(call.db, call.classId, row.senderId));
 };
 
 export const getBroadcastReach: Controller<typeof api.getBroadcastReach> = async (call) => {
@@ -72,4 +86,5 @@ export const getBroadcastReach: Controller<typeof api.getBroadcastReach> = async
 
 export const deleteBroadcast: Controller<typeof api.deleteBroadcast> = async ({ db, params }) => {
   found(await emptyBroadcast(db, params.id));
+  await deleteEntriesOfBroadcast(db, params.id);
 };

@@ -2,13 +2,12 @@
 import { s3Store } from "../../../src/adapters/files/s3Store";
 import { createLogger } from "../../../src/adapters/log";
 import { buildApp } from "../../../src/app";
-import type { Services } from "../../../src/controllers/call";
-import { runDueJobs } from "../../../src/jobs/runner";
+import { dueJobsOf } from "../../../src/jobs/runner";
 import { openPostgres } from "../../../src/models/database/postgres";
 import { STAND_IN_CODE } from "../../../src/standIn/standIn";
 import { link } from "./link";
 
-let services: Services;
+let runJobs: () => Promise<void>;
 let clockOffset = 0;
 
 async function start({ databaseUrl, bucket, platforms, ...shared }: any) {
@@ -29,13 +28,13 @@ async function start({ databaseUrl, bucket, platforms, ...shared }: any) {
     clock: () => new Date(Date.now() + clockOffset).toISOString(),
     newSignInCode: () => STAND_IN_CODE,
   });
-  services = built.services;
+  runJobs = dueJobsOf(built.services);
   return built.app.listen({ host: "127.0.0.1", port: 0 });
 }
 
 const parent = link(process, {
   start,
-  runJobs: () => runDueJobs(services),
+  runJobs: () => runJobs(),
   setClockOffset: (offset) => void (clockOffset = offset),
 });
 process.on("disconnect", () => process.exit());

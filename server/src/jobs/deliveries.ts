@@ -1,0 +1,45 @@
+import { unseal } from "../adapters/secrets";
+import { judgeFailure, type SmtpError, type SmtpFailure } from "../adapters/smtpFailure";
+import type { Dependencies } from "../dependencies";
+import { isMail, type OutboxKind, type OutboxRow } from "../models/outbox";
+import { forgetPushToken, pushTokenHolder } from "../models/sessions";
+
+/** `later` holds back this entry alone. */
+export type Outcome = "done" | "later" | "expired" | Exclude<SmtpFailure, "mailbox">;
+
+type Delivery = (services: Dependencies, entry: OutboxRow) => Promise<unknown>;
+
+/** Sign-in codes come first. */
+const DELIVER: Record<OutboxKind, Delivery> = {
+  signIn: async ({ mailer, secret }, { target, payload }) =>
+    mailer.send({ ...JSON.parse(await unseal(secret, payload)), to: target, isSignIn: true }),
+  mail: ({ mailer }, { target, payload }) => mailer.send({ ...JSON.parse(payload), to: target }),
+  async push({ pusher, database }, { userId, target, payload }) {
+    // The phone may have signed out, or passed to another account, while this waited.
+    const [holder] = await pushTokenHolder(database.read, { token: target });
+    if (holder?.userId !== userId) return;
+    const outcome = await pusher.send({ ...JSON.parse(payload), token: target });
+    if (outcome === "dead") await database.write((db) => forgetPushToken(db, target));
+    return outcome;
+  },
+  removeFile: ({ files }, { target }) => files.remove(target),
+};
+
+export const OUTBOX_KINDS = Object.keys(DELIVER) as OutboxKind[];
+
+export async function tryDelivery(
+  services: Dependencies,
+  entry: OutboxRow,
+): Promise<{ outcome: Outcome; err?: SmtpError }> {
+  const { kind } = entry;
+  // A file has to go however late; a message that is stale helps nobody.
+  if (kind !== "removeFile" && entry.expiresAt <= services.clock()) return { outcome: "expired" };
+  try {
+    const result = await DELIVER[kind](services, entry);
+    return { outcome: result === "undeliverable" ? "final" : "done" };
+  } catch (error) {
+    const err = error as SmtpError;
+    const failure = isMail(kind) ? judgeFailure(err) : "mailbox";
+    return { outcome: failure === "mailbox" ? "later" : failure, err };
+  }
+}

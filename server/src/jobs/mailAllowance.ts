@@ -1,0 +1,22 @@
+import { MAIL_LIMITS } from "@yearbook/common/limits/mail";
+import { HOUR, MINUTE, later } from "@yearbook/common/rules/durations";
+import type { Settings } from "../config/settings";
+import type { Db } from "../models/database/database";
+import { isMail, type OutboxKind } from "../models/outbox";
+import { countUp, sumOfCounts } from "../models/rateCounts";
+
+// Mail is counted by the minute, so that the allowance holds for any hour, whenever it begins.
+const counterId = (instant: string) => `mail ${instant.slice(0, "2027-01-01T00:00".length)}`;
+
+/** How many entries of this kind may be sent in an hour. */
+export function allowanceFor({ mailPerHour }: Settings, kind: OutboxKind): number | undefined {
+  if (!mailPerHour || !isMail(kind)) return undefined;
+  const percent = kind === "signIn" ? 100 : 100 - MAIL_LIMITS.percentKeptForCodes;
+  return Math.floor((mailPerHour * percent) / 100);
+}
+
+export const sentInLastHour = (db: Db, now: string) =>
+  sumOfCounts(db, counterId(later(now, -HOUR)), counterId(later(now, MINUTE)));
+
+export const countSent = (db: Db, now: string, count: number) =>
+  countUp(db, counterId(now), now, later(now, HOUR + MINUTE), count);
