@@ -1,7 +1,15 @@
 import { z } from "zod";
-import { nameSchema, signInCodeSchema, signInRequestSchema, userSchema } from "../schemas/accounts";
+import {
+  emailSchema,
+  mailedCodeSchema,
+  nameSchema,
+  signInRequestSchema,
+  userSchema,
+} from "../schemas/accounts";
 import { idSchema, languageSchema } from "../schemas/basics";
 import { endpoint } from "./endpoint";
+
+const codeSentSchema = z.object({ validForMinutes: z.int() });
 
 export const requestCode = endpoint({
   method: "POST",
@@ -9,7 +17,7 @@ export const requestCode = endpoint({
   summary: "Mail a six-digit code and a sign-in link, in the language of Accept-Language",
   access: "public",
   body: signInRequestSchema,
-  output: z.object({ validForMinutes: z.int() }),
+  output: codeSentSchema,
 });
 
 export const verifyCode = endpoint({
@@ -17,7 +25,10 @@ export const verifyCode = endpoint({
   path: "/auth/verify",
   summary: "Trade a code for a token, and join the class that the request named",
   access: "public",
-  body: signInCodeSchema,
+  body: mailedCodeSchema.extend({
+    /** The `key` of the mailed link. With it, wrong tries do not matter. */
+    linkKey: idSchema.optional(),
+  }),
   output: z.object({
     token: z.string(),
     user: userSchema,
@@ -30,8 +41,9 @@ export const verifyCode = endpoint({
 export const signOut = endpoint({
   method: "POST",
   path: "/auth/sign-out",
-  summary: "End this token",
+  summary: "End this token or, with `everywhere`, all of one's tokens",
   access: "user",
+  body: z.object({ everywhere: z.boolean().optional() }).optional(),
 });
 
 export const getMe = endpoint({
@@ -48,6 +60,24 @@ export const updateMe = endpoint({
   summary: "Change one's name, or the language of one's mail",
   access: "user",
   body: nameSchema.extend({ language: languageSchema }).partial(),
+  output: userSchema,
+});
+
+export const requestAddressCode = endpoint({
+  method: "POST",
+  path: "/me/email/code",
+  summary: "Mail a code to the address that one wants to move to",
+  access: "user",
+  body: z.object({ email: emailSchema }),
+  output: codeSentSchema,
+});
+
+export const changeAddress = endpoint({
+  method: "PUT",
+  path: "/me/email",
+  summary: "Move the account to the address that got this code",
+  access: "user",
+  body: mailedCodeSchema,
   output: userSchema,
 });
 

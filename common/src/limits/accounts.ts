@@ -6,10 +6,13 @@ export const ACCOUNT_LIMITS = {
   classesPerPerson: 20,
   membersPerClass: 2000,
   codeMinutes: 10,
+  /** A mailed link works however many there were. */
   codeTries: 5,
-  /** Unused codes per address, and per network address, within `codeMinutes`. */
-  codesPerAddress: 5,
+  /** Unused codes within the code's minutes, as are the next two. */
+  codesPerAddressAndNetwork: 5,
+  codesPerAddress: 20,
   codesPerNetwork: 1000,
-  /** Bounds guessing across codes: about a 1 % chance of a hit in a year of trying. */
-  wrongCodesPerAddressPerDay: 30,
+  /** In a day, as is the next. A wrong try counts once for each code that it could have matched. */
+  guessesPerAddressAndNetwork: 15,
+  guessesPerAddress: 30,
 } as const;

@@ -6,6 +6,26 @@ export const accountsRefusals = {
     en: "That code is wrong or has expired.",
     de: "Der Code ist falsch oder abgelaufen.",
   },
+  code_used_up: {
+    status: 401,
+    en: "Too many wrong tries for this code. Ask for a new one.",
+    de: "Zu viele Fehlversuche für diesen Code. Fordere einen neuen an.",
+  },
+  too_many_guesses: {
+    status: 429,
+    en: "Too many wrong codes were tried for this address today. The link in a sign-in mail still works.",
+    de: "Für diese Adresse gab es heute zu viele falsche Codes. Der Link in der Anmeldemail funktioniert weiterhin.",
+  },
+  same_address: {
+    status: 409,
+    en: "That is already your address.",
+    de: "Das ist schon deine Adresse.",
+  },
+  address_taken: {
+    status: 409,
+    en: "This address has an account of its own. Sign in with it and delete that account, or use another address.",
+    de: "Zu dieser Adresse gibt es schon ein Konto. Melde dich dort an und lösche es, oder nimm eine andere Adresse.",
+  },
   unknown_invitation: {
     status: 404,
     en: "This invitation is not valid any more. Ask your organisers for the current link.",

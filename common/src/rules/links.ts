@@ -15,8 +15,8 @@ export type AppPage = keyof typeof APP_PAGES;
 export const invitationPath = (inviteCode: string): string => `/join/${inviteCode}`;
 
 /** The code travels in the fragment, which browsers send to no server. */
-export const signInPath = (email: string, code: string): string =>
-  `${APP_PAGES.signIn}#email=${encodeURIComponent(email)}&code=${code}`;
+export const signInPath = (email: string, code: string, linkKey: string): string =>
+  `${APP_PAGES.signIn}#email=${encodeURIComponent(email)}&code=${code}&key=${linkKey}`;
 
 /** `class` makes the app switch to that class, for people who are in several. */
 export const classPagePath = (page: AppPage, classId: string): string =>

@@ -1,3 +1,4 @@
+import punycode from "punycode/punycode.js";
 import { z } from "zod";
 import { ACCOUNT_LIMITS } from "../limits/accounts";
 import { CURRENCIES } from "../rules/money";
@@ -5,10 +6,15 @@ import { cleanLine } from "../rules/text";
 import { isTimeZone } from "../rules/timeZones";
 import { idSchema, instantSchema, languageSchema, line } from "./basics";
 
+/** Phones type a curly apostrophe, and mail servers know a domain with umlauts as Punycode. */
+const inAscii = (email: string) => punycode.toASCII(email.replace(/[‘’ʼ]/g, "'"));
+
 export const emailSchema = z
   .string()
   .overwrite(cleanLine)
   .toLowerCase()
+  .max(ACCOUNT_LIMITS.emailLength, { abort: true })
+  .overwrite(inAscii)
   .max(ACCOUNT_LIMITS.emailLength)
   .check(z.email({ pattern: z.regexes.html5Email }), z.regex(/@.+\./, "must be an e-mail address"));
 
@@ -17,7 +23,7 @@ export const signInRequestSchema = z.object({
   inviteCode: z.string().overwrite(cleanLine).pipe(idSchema).nullish(),
 });
 
-export const signInCodeSchema = z.object({
+export const mailedCodeSchema = z.object({
   email: emailSchema,
   code: z
     .string()

@@ -1,7 +1,7 @@
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { MINUTE, later } from "@yearbook/common/rules/durations";
 import { keyedDigest } from "../adapters/secrets";
-import { countDown, countUp } from "../models/rateCounts";
+import { countDown, countUp, runningCount } from "../models/rateCounts";
 import type { Context } from "./call";
 
 export interface Rate {
@@ -20,18 +20,24 @@ export function waitDetails(now: string, until: string) {
 }
 
 /**
- * Counts one use in the database, so that the limit holds across processes and restarts. Past the
+ * Counts uses in the database, so that the limit holds across processes and restarts. Past the
  * limit, returns when it lifts.
  */
-export async function spentUntil(context: Context, rate: Rate): Promise<string | null> {
+export async function spentUntil(context: Context, rate: Rate, uses = 1): Promise<string | null> {
   const { db, now } = context;
-  const used = await countUp(db, counterId(context, rate), now, later(now, rate.windowMs));
+  const used = await countUp(db, counterId(context, rate), now, later(now, rate.windowMs), uses);
   return used.count > rate.limit ? used.resetsAt : null;
 }
 
-export async function spend(context: Context, rate: Rate): Promise<void> {
-  const until = await spentUntil(context, rate);
+export async function spend(context: Context, rate: Rate, uses = 1): Promise<void> {
+  const until = await spentUntil(context, rate, uses);
   if (until) throw new Refusal("too_often", waitDetails(context.now, until));
+}
+
+export async function leftOf(context: Context, rate: Rate) {
+  const { db, now } = context;
+  const used = await runningCount(db, counterId(context, rate), now);
+  return { left: rate.limit - (used?.count ?? 0), resetsAt: used?.resetsAt ?? now };
 }
 
 export const refund = (context: Context, rate: Rate) =>

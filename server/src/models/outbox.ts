@@ -106,3 +106,13 @@ export const withdrawEntries = (db: Db, ids: string[]) =>
 
 export const deleteEntriesOfBroadcast = (db: Db, broadcastId: string) =>
   db.deleteFrom("outbox").where("broadcastId", "=", broadcastId).execute();
+
+/** Sends the class notices that wait for a person to their new address. */
+export const readdressMail = (db: Db, userId: string, target: string) =>
+  db
+    .updateTable("outbox")
+    .set({ target })
+    .where("userId", "=", userId)
+    .where("kind", "=", "mail")
+    .where("classId", "is not", null)
+    .execute();

@@ -13,6 +13,14 @@ export async function countUp(db: Db, id: string, now: string, resetsAt: string,
     .executeTakeFirstOrThrow();
 }
 
+export const runningCount = (db: Db, id: string, now: string) =>
+  db
+    .selectFrom("rateCounts")
+    .select(["count", "resetsAt"])
+    .where("id", "=", id)
+    .where("resetsAt", ">", now)
+    .executeTakeFirst();
+
 export async function sumOfCounts(db: Db, firstId: string, lastId: string): Promise<number> {
   const rows = await db
     .selectFrom("rateCounts")

@@ -14,6 +14,9 @@ export const insertSession = (db: Db, session: Insertable<Tables["sessions"]>) =
 export const deleteSession = (db: Db, id: string) =>
   db.deleteFrom("sessions").where("id", "=", id).execute();
 
+export const deleteSessionsOf = (db: Db, userId: string) =>
+  db.deleteFrom("sessions").where("userId", "=", userId).execute();
+
 export const forgetPushToken = (db: Db, token: string) =>
   db
     .updateTable("sessions")

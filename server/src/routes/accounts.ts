@@ -1,5 +1,6 @@
 import * as accounts from "@yearbook/common/endpoints/accounts";
 import * as api from "@yearbook/common/endpoints/classes";
+import * as address from "../controllers/accounts/address";
 import * as classes from "../controllers/accounts/classes";
 import { forgetExpired } from "../controllers/accounts/cleanUp";
 import { deleteMe } from "../controllers/accounts/deleteAccount";
@@ -18,6 +19,8 @@ export const accountsFeature: Feature = {
     route(accounts.updateMe, me.updateMe, {
       tells: ({ body }) => (body.firstName || body.surname ? "class" : "writer"),
     }),
+    slowRoute(accounts.requestAddressCode, address.requestAddressCode),
+    slowRoute(accounts.changeAddress, address.changeAddress),
     route(accounts.deleteMe, deleteMe),
     route(api.createClass, classes.createClass),
     route(api.getClass, classes.getClass),

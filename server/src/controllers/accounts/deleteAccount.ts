@@ -9,7 +9,7 @@ import {
   type MemberKey,
 } from "../../models/members";
 import { deleteEntriesFor } from "../../models/outbox";
-import { deleteCode } from "../../models/signInCodes";
+import { deleteCodes } from "../../models/mailedCodes";
 import { deleteUser, userById } from "../../models/users";
 import type { Context, Controller } from "../call";
 
@@ -40,7 +40,7 @@ export const deleteMe: Controller<typeof api.deleteMe> = async (call) => {
     await leaveForGood(call, { classId, userId }, successor?.userId);
   }
 
-  await deleteCode(db, email);
+  await deleteCodes(db, email);
   await deleteEntriesFor(db, email);
   await deleteUser(db, userId);
   eraseTraces(db);

@@ -17,6 +17,7 @@ import { addVoteCounts } from "./015_voteCounts";
 import { createHandledRequests } from "./016_handledRequests";
 import { createChanges } from "./017_changes";
 import { addMailQueue } from "./018_mail";
+import { allowSeveralCodes } from "./019_signIn";
 import { addTickIds } from "./029_tickIds";
 import { addQuote } from "./022_quote";
 
@@ -40,6 +41,7 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "016_handledRequests": createHandledRequests,
   "017_changes": createChanges,
   "018_mail": addMailQueue,
+  "019_signIn": allowSeveralCodes,
   "029_tickIds": addTickIds,
   "022_quote": addQuote,
 };

@@ -20,11 +20,18 @@ export interface AccountsTables {
     pushPlatform: PushPlatform | null;
     createdAt: string;
   };
-  signInCodes: {
+  mailedCodes: {
+    id: string;
     email: string;
     codeHash: string;
+    linkHash: string | null;
+    /** The hash of the network that asked for it. */
+    network: string;
     inviteCode: string | null;
+    /** Set where the code moves this account to the address, and signs nobody in. */
+    userId: string | null;
     wrongTries: number;
+    wrongTriesElsewhere: number;
     expiresAt: string;
   };
   classes: {

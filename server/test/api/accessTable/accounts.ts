@@ -12,6 +12,8 @@ export default {
     "GET /me",
     "GET /changes",
     "PATCH /me",
+    "POST /me/email/code",
+    "PUT /me/email",
     "DELETE /me",
     "POST /classes",
     "POST /invitations/:code/accept",
