@@ -6,6 +6,7 @@ import {
 } from "@shopify/flash-list";
 import { useCallback, useState, type ReactNode, type Ref } from "react";
 import { Platform, View } from "react-native";
+import { useSteadyRows } from "../../hooks/screen/useSteadyRows";
 import { QueryView, isShowable, type Loadable } from "../feedback/QueryView";
 import { Spinner } from "../feedback/Spinner";
 import { ListCell } from "./ListCell";
@@ -31,6 +32,10 @@ interface Props<Item> extends FrameProps {
   header?: ReactNode;
   empty: ReactNode;
   columns?: number;
+  /** Names the order of a list whose rows could overtake each other, as by likes. They then do not. */
+  sortedBy?: string;
+  /** For rows with buttons that move them. Other lists keep still for a moment after a touch. */
+  movesRows?: boolean;
   listRef?: Ref<FlashListRef<Item>>;
   listProps?: Partial<FlashListProps<Item>>;
 }
@@ -43,6 +48,14 @@ const DRAW_DISTANCE = { atTop: 30, scrolled: 250 };
 const IN_ONE_GO = { initialDrawBatchSize: 12 };
 const KEEP_SCROLL_OFFSET = { disabled: true };
 
+/** Hears each finger or mouse button that comes down inside, and takes none from its target. */
+const onTouch = (hear: () => void) => ({
+  onStartShouldSetResponderCapture() {
+    hear();
+    return false;
+  },
+});
+
 export function ListScreen<Item>(props: Props<Item>) {
   const {
     query,
@@ -53,11 +66,17 @@ export function ListScreen<Item>(props: Props<Item>) {
     header,
     empty,
     columns,
+    sortedBy,
+    movesRows,
     listRef,
     listProps,
     ...frame
   } = props;
-  const pull = usePullToRefresh(() => query.refetch());
+  const steady = useSteadyRows({ items, keyOf, source: query.data, sortedBy });
+  const pull = usePullToRefresh(() => {
+    steady.release();
+    return query.refetch();
+  });
   const [isScrolled, setScrolled] = useState(false);
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => <>{renderItem(item, index)}</>,
@@ -67,33 +86,42 @@ export function ListScreen<Item>(props: Props<Item>) {
     <ScreenFrame {...frame}>
       <View className="w-full max-w-2xl flex-1 self-center">
         {!!pinned && <View className="gap-3 px-4 pb-2 pt-1">{pinned}</View>}
-        <FlashList
-          ref={listRef}
-          data={isShowable(query) ? items : []}
-          keyExtractor={keyOf}
-          CellRendererComponent={ListCell}
-          numColumns={columns}
-          drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
-          overrideProps={IN_ONE_GO}
-          renderItem={renderCell}
-          ListHeaderComponent={header ? <View className="gap-4 p-1.5">{header}</View> : null}
-          ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
-          ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
-          onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
-          onEndReachedThreshold={1}
-          // FlashList would follow a row that moves, and hide a new first row above the fold.
-          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-          // Lets the keyboard scroll a list whose rows are only text.
-          tabIndex={Platform.OS === "web" ? 0 : undefined}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={CONTENT}
-          {...(Platform.OS !== "web" && pull)}
-          {...listProps}
-          onScroll={(event) => {
-            setScrolled(event.nativeEvent.contentOffset.y > 0);
-            listProps?.onScroll?.(event);
-          }}
-        />
+        <View className="flex-1" {...(!movesRows && onTouch(steady.hold))}>
+          <FlashList
+            ref={listRef}
+            data={isShowable(query) ? steady.rows : []}
+            keyExtractor={keyOf}
+            CellRendererComponent={ListCell}
+            numColumns={columns}
+            drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+            overrideProps={IN_ONE_GO}
+            renderItem={renderCell}
+            ListHeaderComponent={
+              header ? (
+                <View className="gap-4 p-1.5" {...onTouch(steady.release)}>
+                  {header}
+                </View>
+              ) : null
+            }
+            ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+            ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+            onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+            onEndReachedThreshold={1}
+            // FlashList would follow a row that moves, and hide a new first row above the fold.
+            maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+            // Lets the keyboard scroll a list whose rows are only text.
+            tabIndex={Platform.OS === "web" ? 0 : undefined}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={CONTENT}
+            {...(Platform.OS !== "web" && pull)}
+            {...listProps}
+            onScroll={(event) => {
+              setScrolled(event.nativeEvent.contentOffset.y > 0);
+              if (steady.isHeld) steady.hold();
+              listProps?.onScroll?.(event);
+            }}
+          />
+        </View>
       </View>
     </ScreenFrame>
   );

@@ -1,38 +1,78 @@
+import { focusManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
+import { getChanges } from "@yearbook/common/endpoints/changes";
 import { getRound } from "@yearbook/common/endpoints/clothing";
+import { Refusal } from "@yearbook/common/refusals/refusal";
 import { Text } from "react-native";
 import { navigationRef, renderScreen, serve } from "../../../test/render";
+import { followChanges } from "../../services/changes/followChanges";
 import { useApiQuery } from "./useApiQuery";
 
-const POLL_MS = 1000;
-const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+const turns = (count: number) => act(() => jest.advanceTimersByTimeAsync(count * 5000 + 100));
 
-afterEach(() => jest.useRealTimers());
+let renders = 0;
+function Round() {
+  renders++;
+  return <Text>{useApiQuery(getRound, {}, { staleTime: Infinity }).data?.state}</Text>;
+}
 
-test("polling rests under another screen, which redraws nothing, and goes on after it", async () => {
+let stop;
+beforeEach(() => {
   jest.useFakeTimers();
-  const asked = serve(getRound, { state: "open" });
-  let renders = 0;
-  function Round() {
-    renders++;
-    // Still fresh on the return, which must start the polling all the same.
-    const options = { pollMs: POLL_MS, staleTime: Infinity };
-    return <Text>{useApiQuery(getRound, {}, options).data?.state}</Text>;
-  }
+  stop = followChanges();
+});
+afterEach(() => {
+  stop();
+  focusManager.setFocused(undefined);
+  jest.useRealTimers();
+});
+
+async function openRound() {
+  const feed = serve(getChanges, { stamp: "1" });
+  const reads = serve(getRound, { state: "open" });
   await renderScreen(Round);
-  await screen.findByText("open");
-  await wait(3 * POLL_MS);
-  expect(asked.length).toBeGreaterThanOrEqual(3);
+  await turns(1);
+  feed.length = reads.length = 0;
+  return { feed, reads };
+}
 
-  const rendersBefore = renders;
+function changeRound(reply: object = { state: "closed" }) {
+  serve(getChanges, { stamp: "2" });
+  return serve(getRound, reply);
+}
+
+test("an idle app asks once every five seconds, and not in the background", async () => {
+  const { feed, reads } = await openRound();
+  await turns(4);
+  expect([feed.length, reads.length]).toEqual([4, 0]);
+  focusManager.setFocused(false);
+  await turns(4);
+  expect([feed.length, reads.length]).toEqual([4, 0]);
+});
+
+test("a covered screen neither fetches nor redraws, and catches up on the return", async () => {
+  await openRound();
   act(() => navigationRef.navigate("Members"));
-  await wait(2 * POLL_MS);
-  const whileCovered = asked.length;
-  await wait(10 * POLL_MS);
-  expect(asked).toHaveLength(whileCovered);
-  expect(renders).toBe(rendersBefore);
-
+  const rendersBefore = renders;
+  const reads = changeRound();
+  await turns(2);
+  expect([reads.length, renders]).toEqual([0, rendersBefore]);
   act(() => navigationRef.goBack());
-  await wait(3.5 * POLL_MS);
-  expect(asked.length).toBeGreaterThanOrEqual(whileCovered + 3);
+  await screen.findByText("closed");
+});
+
+test("a change that could not be fetched is fetched again", async () => {
+  await openRound();
+  changeRound(new Refusal("storage_unavailable"));
+  await turns(1);
+  changeRound();
+  await turns(1);
+  await screen.findByText("closed");
+});
+
+test("what is gone is not asked for again and again", async () => {
+  await openRound();
+  const reads = changeRound(new Refusal("not_found"));
+  await turns(4);
+  expect(reads).toHaveLength(1);
 });

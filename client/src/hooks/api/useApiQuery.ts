@@ -10,7 +10,7 @@ import type { Endpoint, OutputOf, Sent } from "@yearbook/common/endpoints/endpoi
 import { useContext, useEffect, useEffectEvent } from "react";
 import type { AnyArgs, CallArgs } from "../../services/api/callArgs";
 import { send } from "../../services/api/http";
-import { queryClient } from "../../services/storage/queryClient";
+import { queryClient, type ScreenMeta } from "../../services/storage/queryClient";
 import { queryKeyOf } from "../../services/storage/replyCache";
 import { useSession } from "../account/useSession";
 
@@ -25,8 +25,6 @@ interface Options {
 
 interface WholeOptions<Reply, Data> extends Options {
   select?: (reply: Reply) => Data;
-  /** Fetches again after this long, while the screen is on top. */
-  pollMs?: number | ((reply: Reply | undefined) => number | false);
 }
 
 function useSharedOptions(
@@ -34,7 +32,6 @@ function useSharedOptions(
   args: AnyArgs,
   shape: "whole" | "pages",
   { keepPrevious, persist = true }: Options,
-  isPolled = false,
 ) {
   // The key names the user and class, so it has to follow them.
   useSession();
@@ -43,40 +40,31 @@ function useSharedOptions(
   // Screens stay mounted under the one on top, so coming back mounts nothing.
   const navigation = useContext(NavigationContext);
   const refresh = useEffectEvent(() => {
-    // A fetch is also what starts the polling again.
-    const filters = {
-      queryKey,
-      exact: true,
-      type: "active",
-      ...(!isPolled && { stale: true }),
-    } as const;
+    const filters = { queryKey, exact: true, type: "active", stale: true } as const;
     void queryClient.refetchQueries(filters, { cancelRefetch: false });
   });
   useEffect(() => navigation?.addListener("focus", () => refresh()), [navigation]);
 
   const shared = {
     queryKey: queryKey as QueryKey,
+    // Asked, not followed with `useIsFocused`, which would redraw a screen as another covers it.
+    meta: { isFocused: () => navigation?.isFocused() ?? true } satisfies ScreenMeta,
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...(!persist && { persister: undefined }),
   };
   return [shared, queryKey[queryKey.length - 1] as AnyArgs] as const;
 }
 
-/** Reads an endpoint: from the device first, then from the server, and again on each return. */
+/** Reads an endpoint: from the device first, then from the server, and again when it changes. */
 export function useApiQuery<E extends Endpoint, Data = OutputOf<E>>(
   endpoint: E,
   args: CallArgs<E>,
-  { pollMs, ...options }: WholeOptions<OutputOf<E>, Data> = {},
+  options: WholeOptions<OutputOf<E>, Data> = {},
 ) {
-  const [shared, filled] = useSharedOptions(endpoint, args as AnyArgs, "whole", options, !!pollMs);
-  const navigation = useContext(NavigationContext);
+  const [shared, filled] = useSharedOptions(endpoint, args as AnyArgs, "whole", options);
   return useQuery<OutputOf<E>, Error, Data>({
     ...options,
     ...shared,
-    // Asked, not followed with `useIsFocused`, which would redraw a screen as another covers it.
-    refetchInterval: ({ state }) =>
-      navigation?.isFocused() !== false &&
-      (typeof pollMs === "function" ? pollMs(state.data) : pollMs),
     queryFn: ({ signal }) => send(endpoint, filled, { signal }) as Promise<OutputOf<E>>,
   });
 }

@@ -4,16 +4,13 @@ import { useMemo } from "react";
 import { useApiQuery } from "../api/useApiQuery";
 import { useWriteQueue } from "../api/useWriteQueue";
 
-/** Several organisers hand out at once, and each must see the others' ticks. */
-const REFRESH_MS = 10_000;
-
 export const isHandedOut = ({ orders }: HandOut) => orders.every((order) => order.handedOut);
 
 const keyOf = ({ id, version }: { id: string; version: number }) => `${id} ${version}`;
 
 /** Who gets what, with the ticks that are still on their way to the server already shown. */
 export function useHandOuts() {
-  const query = useApiQuery(listHandOuts, {}, { pollMs: REFRESH_MS });
+  const query = useApiQuery(listHandOuts, {});
   const { enqueue, pending, discard } = useWriteQueue(tickHandOuts, {
     key: ({ body }) => `hand-out ${body.orders.map(keyOf).join()}`,
   });

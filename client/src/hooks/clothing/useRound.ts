@@ -9,9 +9,6 @@ import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
 import { useStore } from "../device/useStore";
 
-/** How soon an open screen learns that an organiser has moved the deadline. */
-const POLL_MS = 20_000;
-
 export type Ordering =
   | { phase: "loading" | "notOpened"; deadline: null }
   | { phase: "open" | "closed"; deadline: string };
@@ -24,7 +21,7 @@ function orderingOf(round: Round | undefined): Ordering {
 
 /** Whether ordering is open by the server's clock. Renders again the moment the deadline passes. */
 export function useOrdering() {
-  const query = useApiQuery(api.getRound, {}, { pollMs: POLL_MS });
+  const query = useApiQuery(api.getRound, {});
   const clockOffset = useStore(clockOffsetStore);
   const [wakings, wake] = useReducer((count: number) => count + 1, 0);
   const ordering = orderingOf(query.data);

@@ -3,15 +3,12 @@ import type { MottoVote } from "@yearbook/common/schemas/ideas";
 import type { ReplyCache } from "../../services/storage/replyCache";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
-import { ballotPollMs } from "../yearbook/ballotPollMs";
 
 /** The motto that the class decided on (`text` and `subline`), or null. */
 export const useClassMotto = () => useApiQuery(api.getMottoState, {}).data?.motto ?? null;
 
-/** The motto and the latest vote, kept fresh while that vote runs. */
-export function useMottoState() {
-  return useApiQuery(api.getMottoState, {}, { pollMs: (motto) => ballotPollMs(motto?.vote) });
-}
+/** The motto and the latest vote. */
+export const useMottoState = () => useApiQuery(api.getMottoState, {});
 
 const showVote = (vote: MottoVote, cache: ReplyCache) =>
   cache.update(api.getMottoState, (state) => ({ ...state, vote }));

@@ -3,14 +3,13 @@ import type { Poll } from "@yearbook/common/schemas/polls";
 import type { ReplyCache } from "../../services/storage/replyCache";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
-import { ballotPollMs } from "./ballotPollMs";
 
 export const usePolls = () => useApiQuery(api.listPolls, {});
 
 /** Taken from the list, so that it shows at once. Null if the list does not have it. */
 export function usePoll(id: string) {
   const select = (list?: { items: Poll[] }) => list?.items.find((poll) => poll.id === id) ?? null;
-  return useApiQuery(api.listPolls, {}, { select, pollMs: (polls) => ballotPollMs(select(polls)) });
+  return useApiQuery(api.listPolls, {}, { select });
 }
 
 export const usePollResults = (id: string) => useApiQuery(api.getPollResults, { params: { id } });

@@ -24,20 +24,12 @@ export default function IdeasScreen({ navigation }: ScreenProps<"Ideas">) {
   const [order, setOrder] = useState<LikeOrder>("likes");
   const [filter, setFilter] = useState<IdeaFilter>();
   const [typed, setTyped] = useState("");
-  const { query, ideas, like, settle } = useIdeaList(order, filter);
+  const { query, ideas, like } = useIdeaList(order, filter);
   const found = useIdeaSearch(ideas, typed);
   const all = query.data?.items ?? [];
   const hasHidden = filter === "hidden" || all.some((idea) => idea.hidden);
   const toArchive = () => navigation.navigate("Mottos", undefined, { pop: true });
 
-  function sortBy(next: LikeOrder) {
-    settle();
-    setOrder(next);
-  }
-  function refetch() {
-    settle();
-    return query.refetch();
-  }
   function showAll() {
     setFilter(undefined);
     setTyped("");
@@ -57,7 +49,7 @@ export default function IdeasScreen({ navigation }: ScreenProps<"Ideas">) {
         label={t("list.sort")}
         choices={LIKE_ORDERS.map((value) => ({ value, label: t(`list.${value}`) }))}
         value={order}
-        onChange={sortBy}
+        onChange={setOrder}
       />
       <View className="flex-row gap-2">
         {filterChip("mine")}
@@ -68,7 +60,8 @@ export default function IdeasScreen({ navigation }: ScreenProps<"Ideas">) {
 
   return (
     <ListScreen
-      query={{ data: query.data, error: query.error, refetch }}
+      query={query}
+      sortedBy={order}
       items={found}
       keyOf={(idea) => idea.id}
       pinned={

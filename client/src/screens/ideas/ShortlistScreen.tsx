@@ -31,6 +31,7 @@ export default function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">
   return (
     <>
       <ListScreen
+        sortedBy="likes"
         query={query}
         items={ideas}
         keyOf={({ id }) => id}

@@ -3,6 +3,7 @@ import { getHealth } from "@yearbook/common/endpoints/service";
 import { AppState, Platform } from "react-native";
 import { i18n } from "../../translations/i18n";
 import { cacheIndexStore } from "../storage/cacheStorage";
+import { followChanges } from "../changes/followChanges";
 import { connectionStore } from "../api/connection";
 import { wipeDataOfLostAccess } from "../account/deviceData";
 import { watchDeviceNetwork } from "../api/deviceNetwork";
@@ -72,6 +73,7 @@ export async function startServices() {
   languageStore.subscribe(applyLanguage);
   wipeDataOfLostAccess();
   followConnection();
+  followChanges();
   keepAppOnDevice();
   AppState.addEventListener("change", (state) => focusManager.setFocused(state === "active"));
   await watchIncomingLinks();

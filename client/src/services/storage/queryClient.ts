@@ -1,7 +1,10 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type Query } from "@tanstack/react-query";
+import { isRefusal } from "../api/apiError";
 import { cacheStorage } from "./cacheStorage";
 import { userStore } from "../account/session";
+
+export type ScreenMeta = { isFocused: () => boolean };
 
 const persister = experimental_createQueryPersister({
   prefix: "yearbook.cache",
@@ -38,5 +41,30 @@ queryClient.getQueryCache().subscribe((event) => {
   if (isManual && event.query.options.persister) void persister.persistQuery(event.query);
 });
 
-/** What every settled write calls. Resolves once the screens show what the server has now. */
-export const refreshAfterWrite = () => queryClient.invalidateQueries();
+/** Screens stay mounted under the one on top. They fetch what is stale when they come back. */
+const isInSight = ({ observers }: Query) =>
+  observers.some(({ options }) => (options.meta as ScreenMeta | undefined)?.isFocused() !== false);
+
+const fetchInSight = (predicate: (query: Query) => boolean) =>
+  queryClient.refetchQueries(
+    { type: "active", predicate: (query) => predicate(query) && isInSight(query) },
+    { cancelRefetch: false },
+  );
+
+async function refresh(query: Query) {
+  // A fetch under way may predate the change. Cancelling it could starve a slow connection.
+  if (query.state.fetchStatus === "fetching") await Promise.allSettled([query.promise]);
+  query.invalidate();
+  await fetchInSight((other) => other === query);
+}
+
+/** For every write, one's own or another's. Resolves once the screen has the server's state. */
+export async function refreshAfterWrite() {
+  await Promise.all(queryClient.getQueryCache().getAll().map(refresh));
+}
+
+/** What the server has refused would only be refused again. */
+export const retryFailedReads = () =>
+  fetchInSight(
+    ({ state: { error } }) => !!error && !(isRefusal(error) && error.refusal.status < 500),
+  );

@@ -69,6 +69,7 @@ export default function CollectionScreen({ navigation }: ScreenProps<"Collection
   return (
     <>
       <ListScreen
+        movesRows
         query={collection}
         items={items}
         keyOf={({ id }) => id}
