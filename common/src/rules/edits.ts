@@ -25,7 +25,8 @@ export const isSame = (one: unknown, other: unknown) => holds(one, other) && hol
 
 export type Side = "mine" | "theirs";
 
-const wording = (entry: unknown) =>
+/** What an entry of a list is called. */
+export const wordingOf = (entry: unknown) =>
   isFields(entry) ? (entry.name ?? entry.label ?? entry.text) : entry;
 const idOf = (entry: unknown) => (isFields(entry) ? (entry.id ?? entry.key) : undefined);
 
@@ -35,7 +36,7 @@ function mergeLists(base: unknown[], mine: unknown[], theirs: unknown[], winner:
   function byKey(list: unknown[]) {
     const entries = new Map<string, unknown>();
     for (const entry of list) {
-      let key = JSON.stringify(known.has(idOf(entry)) ? { id: idOf(entry) } : [wording(entry)]);
+      let key = JSON.stringify(known.has(idOf(entry)) ? { id: idOf(entry) } : [wordingOf(entry)]);
       while (entries.has(key)) key += "+";
       entries.set(key, entry);
     }

@@ -13,7 +13,7 @@ import { useKitText } from "../../translations/kit";
 import { useErrorText } from "../api/useErrorText";
 import { useLeaveGuard } from "./useLeaveGuard";
 
-interface Options {
+export interface FormOptions {
   /** False lets people leave without a question, for forms that lose nothing of worth. */
   guard?: boolean;
   /** A better sentence for a failed check than the general one. */
@@ -27,7 +27,7 @@ interface Options {
 export function useForm<Input extends FieldValues, Output extends FieldValues>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
-  { guard = true, explain }: Options = {},
+  { guard = true, explain }: FormOptions = {},
 ) {
   const t = useKitText();
   const describe = useErrorText();
@@ -49,7 +49,8 @@ export function useForm<Input extends FieldValues, Output extends FieldValues>(
   const { isDirty, isSubmitting, errors } = form.formState;
   useLeaveGuard(() => guard && isDirty && !isSaving.current);
 
-  const submit = (save: (values: Output) => unknown) => async () => {
+  /** Resolves to the failure, if there was one. */
+  async function attempt(save: (values: Output) => unknown) {
     if (isSaving.current) return;
     isSaving.current = true;
     setFailure(undefined);
@@ -61,12 +62,16 @@ export function useForm<Input extends FieldValues, Output extends FieldValues>(
       })();
     } catch (error) {
       setFailure(error);
+      return error;
     } finally {
       isSaving.current = false;
     }
-  };
+  }
+
+  const submit = (save: (values: Output) => unknown) => async () => void (await attempt(save));
+  const forgetFailure = () => setFailure(undefined);
 
   const wholeFormError = (errors as Record<string, FieldError | undefined>).form?.message;
   const errorText = failure === undefined ? wholeFormError : describe(failure);
-  return { ...form, submit, isSubmitting, failure, errorText };
+  return { ...form, submit, attempt, forgetFailure, isSubmitting, failure, errorText };
 }

@@ -46,6 +46,14 @@ export const de: Translated<typeof en> = {
     discard: "Verwerfen",
     stay: "Weiter bearbeiten",
   },
+  clash: {
+    title: "Jemand anderes hat „{{label}}“ geändert in:",
+    theirs: "Übernehmen",
+    mine: "Meins behalten",
+    empty: "(leer)",
+    yes: "Ja",
+    no: "Nein",
+  },
   form: {
     required: "Bitte fülle das aus.",
     choose: "Bitte wähle etwas aus.",

@@ -43,6 +43,14 @@ export const en = {
     discard: "Discard",
     stay: "Keep editing",
   },
+  clash: {
+    title: "Someone else has changed “{{label}}” to:",
+    theirs: "Use theirs",
+    mine: "Keep mine",
+    empty: "(empty)",
+    yes: "Yes",
+    no: "No",
+  },
   form: {
     required: "Please fill this in.",
     choose: "Please choose one.",
