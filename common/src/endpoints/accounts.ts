@@ -28,6 +28,8 @@ export const verifyCode = endpoint({
   body: mailedCodeSchema.extend({
     /** The `key` of the mailed link. With it, wrong tries do not matter. */
     linkKey: idSchema.optional(),
+    /** Becomes the language of the account's mail. */
+    language: languageSchema.optional(),
   }),
   output: z.object({
     token: z.string(),

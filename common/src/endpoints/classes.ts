@@ -72,7 +72,7 @@ export const listMembers = endpoint({
 export const updateMember = endpoint({
   method: "PATCH",
   path: "/classes/:classId/members/:userId",
-  summary: "Promote, demote or restore a member, or correct their name for this class",
+  summary: "Promote, demote or restore a member, correct their name for this class or lift that",
   access: "organiser",
   body: memberChangeSchema,
   output: memberSchema,
@@ -81,6 +81,6 @@ export const updateMember = endpoint({
 export const removeMember = endpoint({
   method: "DELETE",
   path: "/classes/:classId/members/:userId",
-  summary: "Remove a member; they cannot rejoin until restored",
-  access: "organiser",
+  summary: "Leave the class or, as an organiser, remove a member until they are restored",
+  access: "member",
 });

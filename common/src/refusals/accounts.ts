@@ -36,6 +36,11 @@ export const accountsRefusals = {
     en: "You were removed from this class. An organiser can restore you.",
     de: "Du wurdest aus diesem Jahrgang entfernt. Das Orga-Team kann dich wieder aufnehmen.",
   },
+  member_has_left: {
+    status: 409,
+    en: "This person left the class. They can come back with the invitation link.",
+    de: "Diese Person hat den Jahrgang verlassen. Mit dem Einladungslink kann sie zurückkommen.",
+  },
   class_full: {
     status: 409,
     en: "A class can have at most {limit} members.",

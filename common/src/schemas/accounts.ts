@@ -81,6 +81,8 @@ export const userSchema = z.object({
   firstName: z.string(),
   surname: z.string(),
   displayName: z.string(),
+  /** The classes where an organiser's correction stands in for the name. */
+  correctedNames: z.array(z.object({ classId: z.string(), name: z.string() })),
   language: languageSchema,
   createdAt: instantSchema,
   isOperator: z.boolean(),
@@ -99,9 +101,12 @@ export const memberSchema = z.object({
   role: roleSchema,
   joinedAt: instantSchema,
   removed: z.boolean(),
+  /** Removed by their own choice. */
+  hasLeft: z.boolean(),
+  nameCorrected: z.boolean(),
 });
 export type Member = z.infer<typeof memberSchema>;
 
 export const memberChangeSchema = nameSchema
-  .extend({ role: roleSchema, removed: z.literal(false) })
+  .extend({ role: roleSchema, removed: z.literal(false), nameCorrected: z.literal(false) })
   .partial();

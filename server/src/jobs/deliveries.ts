@@ -1,6 +1,10 @@
 import { unseal } from "../adapters/secrets";
 import { judgeFailure, type SmtpError, type SmtpFailure } from "../adapters/smtpFailure";
+import { byline } from "../data/mail/broadcast";
 import type { Dependencies } from "../dependencies";
+import { partiesOfMail } from "../models/broadcasts";
+import type { Db } from "../models/database/database";
+import { shownName } from "../models/members";
 import { isMail, type OutboxKind, type OutboxRow } from "../models/outbox";
 import { forgetPushToken, pushTokenHolder } from "../models/sessions";
 
@@ -9,11 +13,22 @@ export type Outcome = "done" | "later" | "expired" | Exclude<SmtpFailure, "mailb
 
 type Delivery = (services: Dependencies, entry: OutboxRow) => Promise<unknown>;
 
+/** Looked up only now, so that no waiting mail keeps the name of a deleted account. */
+async function bylineOf(db: Db, entryId: string): Promise<string> {
+  const parties = await partiesOfMail(db, entryId);
+  const name = parties && (await shownName(db, parties.classId, parties.senderId));
+  return name ? byline(name, parties.language) : "";
+}
+
 /** Sign-in codes come first. */
 const DELIVER: Record<OutboxKind, Delivery> = {
   signIn: async ({ mailer, secret }, { target, payload }) =>
     mailer.send({ ...JSON.parse(await unseal(secret, payload)), to: target, isSignIn: true }),
-  mail: ({ mailer }, { target, payload }) => mailer.send({ ...JSON.parse(payload), to: target }),
+  async mail({ mailer, database }, { id, broadcastId, target, payload }) {
+    const { subject, text } = JSON.parse(payload);
+    const opening = broadcastId ? await bylineOf(database.read, id) : "";
+    await mailer.send({ subject, text: opening + text, to: target });
+  },
   async push({ pusher, database }, { userId, target, payload }) {
     // The phone may have signed out, or passed to another account, while this waited.
     const [holder] = await pushTokenHolder(database.read, { token: target });

@@ -3,7 +3,8 @@ import { MINUTE, later } from "@yearbook/common/rules/durations";
 import { isBackupRunning } from "../backup/workFolder";
 import type { Dependencies } from "../dependencies";
 import { countFailedMail } from "../models/broadcasts";
-import { lock } from "../models/database/database";
+import { noteChange } from "../models/changes";
+import { lock, type Db } from "../models/database/database";
 import {
   claimEntries,
   deleteEntry,
@@ -25,10 +26,17 @@ const retryDelay = (kind: OutboxKind, failures: number) =>
 /** From ten seconds to some hours, which outlasts a quota that a bare 550 may stand for. */
 const unclearDelay = (refusals: number) => 10_000 * 6 ** (refusals - 1);
 
+async function finish(db: Db, { id, kind, classId, broadcastId }: OutboxRow, hasFailed: boolean) {
+  const [deleted] = await deleteEntry(db, id);
+  if (!deleted || kind !== "mail" || !broadcastId || !classId) return;
+  if (hasFailed) await countFailedMail(db, broadcastId);
+  await noteChange(db, "organisers", { classId });
+}
+
 /** Tries an entry once, and then deletes it or sets when it is next due. */
 async function deliver(services: Dependencies, entry: OutboxRow, turn?: Promise<unknown>) {
   const { database, clock, log } = services;
-  const { id, kind, attempts, broadcastId } = entry;
+  const { id, kind, attempts } = entry;
   const postpone = (delay: number, refusals = entry.refusals) =>
     database.write((db) => updateEntry(db, id, { dueAt: later(clock(), delay), refusals }));
   const renewal = setInterval(() => {
@@ -44,11 +52,7 @@ async function deliver(services: Dependencies, entry: OutboxRow, turn?: Promise<
     outcome === "final" || outcome === "expired" || refusals >= MAIL_LIMITS.triesWhenUnclear;
   if (givesUp) log.warn(facts, "gave up on a delivery");
   if (givesUp || outcome === "done") {
-    await database.write(async (db) => {
-      // The broadcast before its mail, as when the broadcast is deleted.
-      if (givesUp && broadcastId && kind === "mail") await countFailedMail(db, broadcastId);
-      await deleteEntry(db, id);
-    });
+    await database.write((db) => finish(db, entry, givesUp));
   } else {
     log.warn(facts, "a delivery failed and will be tried again");
     const delay = outcome === "unclear" ? unclearDelay(refusals) : retryDelay(kind, attempts);

@@ -62,3 +62,13 @@ export const emptyBroadcast = (db: Db, id: string) =>
     .where("id", "=", id)
     .returningAll()
     .executeTakeFirst();
+
+/** Who sent the broadcast that this waiting mail belongs to, and the language of its recipient. */
+export const partiesOfMail = (db: Db, entryId: string) =>
+  db
+    .selectFrom("outbox")
+    .innerJoin("broadcasts", "broadcasts.id", "outbox.broadcastId")
+    .innerJoin("users", "users.id", "outbox.userId")
+    .select(["broadcasts.classId", "senderId", "language"])
+    .where("outbox.id", "=", entryId)
+    .executeTakeFirst();

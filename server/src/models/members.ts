@@ -12,7 +12,7 @@ export interface MemberKey {
 export const membershipOf = prepared((db, { classId, userId }: MemberKey) =>
   db
     .selectFrom("memberships")
-    .select(["role", "removed"])
+    .select(["role", "removed", "hasLeft"])
     .where("userId", "=", userId)
     .where("classId", "=", classId),
 );
@@ -27,20 +27,30 @@ const inOrderOfJoining = (db: Db, classId: string) =>
       fn.coalesce("memberships.surname", "users.surname").as("surname"),
     ])
     .where("classId", "=", classId)
+    // So that those who have gone do not push a namesake who stays to a higher number.
+    .orderBy("removed")
     .orderBy("joinedAt")
     .orderBy("memberships.id");
 
 const memberRows = prepared((db, { classId }: { classId: string }) =>
-  inOrderOfJoining(db, classId).select(["role", "removed", "joinedAt"]),
+  inOrderOfJoining(db, classId).select(({ fn }) => [
+    "role",
+    "removed",
+    "hasLeft",
+    "joinedAt",
+    fn.coalesce("memberships.firstName", "memberships.surname").as("correction"),
+  ]),
 );
 
-/** Everyone who joined, removed members included, in the order of joining. */
+/** Everyone who joined, in the order of joining, with removed members last. */
 export async function membersOf(db: Db, classId: string) {
   return numberNamesakes(await memberRows(db, { classId })).map((row) => ({
     classId,
     userId: row.userId,
     role: row.role,
     removed: row.removed === 1,
+    hasLeft: row.hasLeft === 1,
+    nameCorrected: row.correction !== null,
     joinedAt: row.joinedAt,
     firstName: row.firstName,
     surname: row.surname,
@@ -73,10 +83,10 @@ const ownNameRow = prepared((db, { classId, userId }: MemberKey) =>
   inOrderOfJoining(db, classId).where("userId", "=", userId),
 );
 
+const BOTH_NAMES = sql<string>`coalesce(memberships."firstName", users."firstName") || coalesce(memberships.surname, users.surname)`;
+
 const nameRowsLike = prepared((db, { classId, pattern }: { classId: string; pattern: string }) =>
-  inOrderOfJoining(db, classId).where(
-    sql<boolean>`lower(coalesce(memberships."firstName", users."firstName") || coalesce(memberships.surname, users.surname)) like ${pattern}`,
-  ),
+  inOrderOfJoining(db, classId).where(sql<boolean>`lower(${BOTH_NAMES}) like ${pattern}`),
 );
 
 /** `nameLookup` for a single author. It fetches only the members who may be their namesakes. */
@@ -88,14 +98,29 @@ export async function shownName(db: Db, classId: string, userId: string | null) 
   return lookupAmong(await nameRowsLike(db, { classId, pattern }))(userId);
 }
 
-/** The active members; with `among`, only those of these people. */
-export async function countMembers(db: Db, classId: string, among?: string[]): Promise<number> {
+/** The names that organisers have put in place of this person's own. */
+export const nameCorrectionsOf = (db: Db, userId: string) =>
+  db
+    .selectFrom("memberships")
+    .select(["classId", "firstName", "surname"])
+    .where("userId", "=", userId)
+    .where("removed", "=", 0)
+    .where((row) => row.or([row("firstName", "is not", null), row("surname", "is not", null)]))
+    .execute();
+
+/** The active members; with `namedAmong`, only those of these people who have a name. */
+export async function countMembers(db: Db, classId: string, namedAmong?: string[]) {
   const { count } = await db
     .selectFrom("memberships")
     .select(({ fn }) => fn.countAll<number>().as("count"))
     .where("classId", "=", classId)
     .where("removed", "=", 0)
-    .$if(among !== undefined, (query) => query.where("userId", "in", among ?? []))
+    .$if(namedAmong !== undefined, (query) =>
+      query
+        .innerJoin("users", "users.id", "memberships.userId")
+        .where("userId", "in", namedAmong ?? [])
+        .where(BOTH_NAMES, "!=", ""),
+    )
     .executeTakeFirstOrThrow();
   return count;
 }
@@ -111,8 +136,18 @@ export async function classIdsEverJoined(db: Db, userId: string): Promise<string
   return rows.map(({ classId }) => classId);
 }
 
-export const insertMembership = (db: Db, row: Insertable<Tables["memberships"]>) =>
-  db.insertInto("memberships").values(row).execute();
+const ACTIVE = { removed: 0, hasLeft: 0 } as const;
+
+/** Someone who comes back keeps their old membership. */
+export const saveMembership = (
+  db: Db,
+  row: Omit<Insertable<Tables["memberships"]>, keyof typeof ACTIVE>,
+) =>
+  db
+    .insertInto("memberships")
+    .values({ ...row, ...ACTIVE })
+    .onConflict((conflict) => conflict.columns(["userId", "classId"]).doUpdateSet(ACTIVE))
+    .execute();
 
 export const updateMembership = (
   db: Db,

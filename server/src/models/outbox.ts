@@ -90,7 +90,7 @@ export const updateEntry = (db: Db, id: string, change: Partial<OutboxRow>) =>
   db.updateTable("outbox").set(change).where("id", "=", id).execute();
 
 export const deleteEntry = (db: Db, id: string) =>
-  db.deleteFrom("outbox").where("id", "=", id).execute();
+  db.deleteFrom("outbox").where("id", "=", id).returning("id").execute();
 
 export const deleteEntriesFor = (db: Db, target: string) =>
   db.deleteFrom("outbox").where("target", "=", target).execute();

@@ -41,7 +41,7 @@ test("mail goes to every active member, and push to those with a token", async (
   const sent = await organiser.call(api.sendBroadcast, { body });
   expect(sent).toMatchObject({ ...body, classId, senderId: organiser.userId, recipients: 4 });
   for (const person of [organiser, iphone, android, mailOnly]) {
-    const text = expect.stringContaining(`${body.body}\n\nSent by Olivia Organ`);
+    const text = expect.stringContaining(`Olivia Organ writes:\n\n${body.body}`);
     expect(await world.takeMail(person)).toMatchObject([{ subject: body.subject, text }]);
   }
   expect(await world.takeMail(removed)).toEqual([]);

@@ -205,7 +205,7 @@ test("broadcasts and push tokens", async () => {
   const words = { subject: "Class photo", body: "Friday" };
   const sent = await organiser.ok("POST", "/broadcasts", words);
   hasFields(sent, "id classId senderId subject body sentAt recipients");
-  expect(await student.ok("GET", `/broadcasts/${sent.id}`)).toEqual(sent);
+  expect(await student.ok("GET", `/broadcasts/${sent.id}`)).toEqual({ ...sent, mails: null });
   await world.runJobs();
   expect(world.pushes.at(-1)).toMatchObject({ token: "some-device", title: "Class photo" });
   for (let n = 2; n <= 5; n++)

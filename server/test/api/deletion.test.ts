@@ -55,6 +55,7 @@ const { rows: USER_COLUMNS } = await (
 
 /** Does everything that a person can. All that should go with them holds the word "Xaver". */
 async function useEverything(leaver: Caller) {
+  await leaver.call(accounts.requestAddressCode, { body: { email: "moving@example.org" } });
   const { userId } = leaver;
   const promotion = { role: "organiser", surname: "Xaver-Huber" } as const;
   await organiser.call(classes.updateMember, { params: { userId }, body: promotion });

@@ -6,7 +6,7 @@ import type { Role, SchoolClass } from "@yearbook/common/schemas/accounts";
 import { newId } from "../../adapters/ids";
 import { randomToken } from "../../adapters/secrets";
 import { classById, classesOf, insertClass, saveClass, type ClassRow } from "../../models/classes";
-import { insertMembership, type MemberKey } from "../../models/members";
+import { saveMembership, type MemberKey } from "../../models/members";
 import type { Context, Controller, MemberContext } from "../call";
 
 const DEFAULTS = { timeZone: "Europe/Berlin", currency: "EUR", schoolYears: null } as const;
@@ -24,7 +24,7 @@ export async function addMember({ db, now }: Context, member: MemberKey, role: R
   if ((await classesOf(db, member.userId)).length >= limit) {
     throw new Refusal("too_many_classes", { limit });
   }
-  await insertMembership(db, { id: newId(), ...member, role, removed: 0, joinedAt: now });
+  await saveMembership(db, { id: newId(), ...member, role, joinedAt: now });
 }
 
 export const createClass: Controller<typeof api.createClass> = async (call) => {

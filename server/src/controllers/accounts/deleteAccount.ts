@@ -1,5 +1,6 @@
 import type * as api from "@yearbook/common/endpoints/accounts";
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import { defaultHeir } from "@yearbook/common/rules/members";
 import { deleteClass, lockClass } from "../../models/classes";
 import { eraseTraces, lock } from "../../models/database/database";
 import {
@@ -24,7 +25,9 @@ async function leaveForGood(context: Context, member: MemberKey, successorId?: s
     for (const hooks of services.hooks) await hooks.onClassDeleted?.(context, classId);
     await deleteClass(db, classId);
   } else if (!others.some((other) => other.role === "organiser")) {
-    const heir = successorId ? others.find((other) => other.userId === successorId) : others[0];
+    const heir = successorId
+      ? others.find((other) => other.userId === successorId)
+      : defaultHeir(others);
     if (!heir) throw new Refusal("unknown_member");
     await updateMembership(db, { classId, userId: heir.userId }, { role: "organiser" });
   }

@@ -30,8 +30,8 @@ export async function join(context: Context, userId: string, inviteCode: string)
   const row = await invitedClass(db, inviteCode);
   const member = { classId: row.id, userId };
   const [membership] = await membershipOf(db, member);
-  if (membership?.removed) throw new Refusal("removed_from_class");
-  if (!membership) {
+  if (membership?.removed && !membership.hasLeft) throw new Refusal("removed_from_class");
+  if (!membership || membership.hasLeft) {
     await requireRoom(db, row.id);
     await addMember(context, member, "member");
   }

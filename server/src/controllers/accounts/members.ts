@@ -24,20 +24,26 @@ export const updateMember: Controller<typeof api.updateMember> = async (call) =>
   const { db, classId, params, body } = call;
   const members = await membersOf(db, classId);
   const member = memberIn(members, params.userId);
+  const { nameCorrected, ...change } = body;
+  const lifted = nameCorrected === false && { firstName: null, surname: null };
   const removed = body.removed ?? member.removed;
   if (removed && body.role) throw new Refusal("unknown_member");
+  if (member.hasLeft && !removed) throw new Refusal("member_has_left");
   if (member.removed && !removed) await requireRoom(db, classId);
   if (body.role === "member") requireAnotherOrganiser(members, member.userId);
-  await updateMembership(db, params, { ...body, removed: removed ? 1 : 0 });
+  await updateMembership(db, params, { ...lifted, ...change, removed: removed ? 1 : 0 });
   return memberIn(await membersOf(db, classId), member.userId);
 };
 
 export const removeMember: Controller<typeof api.removeMember> = async (call) => {
   const { db, classId, params, services } = call;
+  const isLeaving = params.userId === call.userId;
+  if (!isLeaving) requireOrganiser(call);
   const members = await membersOf(db, classId);
-  if (memberIn(members, params.userId).removed) return;
+  const { removed } = memberIn(members, params.userId);
   requireAnotherOrganiser(members, params.userId);
   // The role goes too, so that every organiser is an active member and a restored one starts plain.
-  await updateMembership(db, params, { removed: 1, role: "member" });
+  await updateMembership(db, params, { removed: 1, hasLeft: isLeaving ? 1 : 0, role: "member" });
+  if (removed) return;
   for (const hooks of services.hooks) await hooks.onMemberRemoved?.(call, params);
 };

@@ -3,7 +3,6 @@ import { BROADCAST_LIMITS } from "@yearbook/common/limits/broadcasts";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { dayEndAfter, nextDayStart } from "@yearbook/common/rules/classDay";
 import { newId } from "../../adapters/ids";
-import { broadcastMail } from "../../data/mail/broadcast";
 import {
   broadcastById,
   broadcastPage,
@@ -52,15 +51,15 @@ export const sendBroadcast: Controller<typeof api.sendBroadcast> = async (call) 
   const row = { id: newId(), classId, senderId, ...words, sentAt: now, dayEndsAt };
   const counts = { recipients: 0, mailsFailed: 0, deleted: 0 } as const;
   await insertBroadcast(db, { ...row, ...counts });
-  const senderName = await shownName(db, classId, senderId);
   const recipients = await notify(call, {
     classId,
     to: "everyone",
     page: "broadcasts",
-    wordings: broadcastMail(words, senderName),
+    wordings: { en: words, de: words },
     broadcastId: row.id,
   });
   await setRecipients(db, row.id, recipients);
+  const senderName = await shownName(db, classId, senderId);
   return present(call, { ...row, ...counts, recipients, mailsWaiting: recipients }, senderName);
 };
 

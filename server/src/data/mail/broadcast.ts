@@ -1,6 +1,6 @@
-import type { Wording, Wordings } from "./frame";
+import type { Language } from "@yearbook/common/schemas/basics";
 
-export const broadcastMail = ({ subject, body }: Wording, senderName: string | null): Wordings => ({
-  en: { subject, body: `${body}\n\nSent by ${senderName || "your organisers"}` },
-  de: { subject, body: `${body}\n\nGesendet von ${senderName || "deinem Orga-Team"}` },
-});
+const WRITES = { en: "writes:", de: "schreibt:" };
+
+export const byline = (senderName: string, language: Language) =>
+  `${senderName} ${WRITES[language]}\n\n`;

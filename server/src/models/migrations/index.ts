@@ -20,6 +20,7 @@ import { addMailQueue } from "./018_mail";
 import { allowSeveralCodes } from "./019_signIn";
 import { addTickIds } from "./029_tickIds";
 import { addQuote } from "./022_quote";
+import { addLeaving } from "./028_accounts";
 
 /** In order. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -44,4 +45,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "019_signIn": allowSeveralCodes,
   "029_tickIds": addTickIds,
   "022_quote": addQuote,
+  "028_accounts": addLeaving,
 };

@@ -51,6 +51,8 @@ export interface AccountsTables {
     userId: string;
     role: Role;
     removed: 0 | 1;
+    /** Removed by their own choice, so an invitation lets them back in. */
+    hasLeft: 0 | 1;
     /** An organiser's correction for this class; null means the person's own. */
     firstName: string | null;
     surname: string | null;

@@ -20,11 +20,14 @@ export default {
     "GET /push",
     "POST /me/push-token",
   ],
-  member: ["GET /classes/:classId", "GET /classes/:classId/members"],
+  member: [
+    "GET /classes/:classId",
+    "GET /classes/:classId/members",
+    "DELETE /classes/:classId/members/:userId",
+  ],
   organiser: [
     "PATCH /classes/:classId",
     "POST /classes/:classId/invitation",
     "PATCH /classes/:classId/members/:userId",
-    "DELETE /classes/:classId/members/:userId",
   ],
 };
