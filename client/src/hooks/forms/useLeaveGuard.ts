@@ -13,6 +13,18 @@ export const confirmDiscard = (t: ReturnType<typeof useKitText>) =>
     destructive: true,
   });
 
+let isExcused = false;
+
+/** Takes a step past every guard: after a deletion, what was typed has nowhere to be saved. */
+export function leaveUnasked(step: () => void) {
+  isExcused = true;
+  try {
+    step();
+  } finally {
+    isExcused = false;
+  }
+}
+
 /** Asks before the screen is left, or the page closed, while something is unsaved. */
 export function useLeaveGuard(hasUnsaved: () => boolean) {
   const t = useKitText();
@@ -22,7 +34,7 @@ export function useLeaveGuard(hasUnsaved: () => boolean) {
   useEffect(
     () =>
       navigation?.addListener("beforeRemove", async (event) => {
-        if (event.defaultPrevented || !mustAsk()) return;
+        if (isExcused || event.defaultPrevented || !mustAsk()) return;
         event.preventDefault();
         // The step stays that of whoever took it, also where this screen lies beneath another.
         const step = { source: undefined, ...event.data.action };

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Notice } from "../../components/feedback/Notice";
 import { showToast } from "../../hooks/prompts/toast";
+import { useWhileShown } from "../../hooks/screen/useWhileShown";
 import { confirm } from "../../hooks/prompts/confirm";
 import { Sheet } from "../../components/overlays/Sheet";
 import { Caption } from "../../components/text/Typography";
@@ -24,11 +25,12 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   const removal = useRemoveMember();
   const [isRenaming, setRenaming] = useState(false);
   const [failure, setFailure] = useState<unknown>();
+  const close = useWhileShown(onClose);
   const params = { userId: member.userId };
   const name = member.distinctName || t("members.unnamed");
 
   function finish() {
-    onClose();
+    close();
     showToast(kit("saved"));
   }
 

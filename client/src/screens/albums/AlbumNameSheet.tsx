@@ -3,6 +3,7 @@ import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
 import { useForm } from "../../hooks/forms/useForm";
+import { useWhileShown } from "../../hooks/screen/useWhileShown";
 import { useAlbumsText } from "../../translations/albums";
 import { useKitText } from "../../translations/kit";
 
@@ -16,10 +17,11 @@ interface Props {
 export function AlbumNameSheet({ title, name = "", onSave, onClose }: Props) {
   const t = useAlbumsText();
   const kit = useKitText();
+  const close = useWhileShown(onClose);
   const form = useForm(albumInputSchema, { name }, { guard: false });
   const save = form.submit(async (body) => {
     await onSave(body);
-    onClose();
+    close();
   });
   return (
     <Sheet

@@ -2,6 +2,7 @@ import { mdiTrashCanOutline } from "@mdi/js";
 import type { Thread } from "@yearbook/common/schemas/forum";
 import { IconButton } from "../../components/buttons/IconButton";
 import { confirm } from "../../hooks/prompts/confirm";
+import { leaveUnasked } from "../../hooks/forms/useLeaveGuard";
 import { useDeleteThread } from "../../hooks/messages/useForum";
 import { useForumText } from "../../translations/forum";
 
@@ -18,7 +19,7 @@ export function DeleteThreadButton({
   async function remove() {
     const question = t("deleteThread", { title: thread.title, returnObjects: true });
     if (!(await confirm({ ...question, destructive: true }))) return;
-    if (await deletion.run({ params: { id: thread.id } })) onDeleted();
+    if (await deletion.run({ params: { id: thread.id } })) leaveUnasked(onDeleted);
   }
 
   return <IconButton icon={mdiTrashCanOutline} label={t("deleteThread.action")} onPress={remove} />;

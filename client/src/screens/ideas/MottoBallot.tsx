@@ -33,16 +33,20 @@ export function MottoBallot({ vote, onRefresh }: { vote: MottoVote; onRefresh: (
   const [picked, pick] = useState<string>();
   const optionId = picked ?? cast;
   const question = t(vote.isRunOff ? "vote.runOffQuestion" : "vote.question");
+  const send = optionId
+    ? () => choosing.run({ params: { id: vote.id }, body: { optionId } })
+    : undefined;
+  const isChanged = optionId !== cast;
 
   const footer =
-    vote.hasVoted && optionId === cast ? (
+    vote.hasVoted && !isChanged ? (
       <Notice mood="success" icon={mdiCheckCircle} title={t("vote.yours")} />
     ) : (
       <Button
         label={t(vote.hasVoted ? "vote.change" : "vote.cast")}
         disabled={!optionId}
         busy={choosing.isPending}
-        onPress={() => optionId && choosing.run({ params: { id: vote.id }, body: { optionId } })}
+        onPress={() => send?.()}
       />
     );
 
@@ -78,7 +82,7 @@ export function MottoBallot({ vote, onRefresh }: { vote: MottoVote; onRefresh: (
       </View>
       <Turnout ballot={vote} timeZone={timeZone} />
       {isOrganiser && (
-        <BallotControls ballot={vote} update={update}>
+        <BallotControls ballot={vote} update={update} sendPicks={isChanged ? send : undefined}>
           <Row icon={mdiCancel} tone="accent" {...cancel} />
         </BallotControls>
       )}

@@ -8,6 +8,7 @@ import { Button } from "../../components/buttons/Button";
 import { Notice } from "../../components/feedback/Notice";
 import { QueryView } from "../../components/feedback/QueryView";
 import { showToast } from "../../hooks/prompts/toast";
+import { leaveUnasked } from "../../hooks/forms/useLeaveGuard";
 import { ChoiceField, MultiChoiceField, ToggleField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
@@ -69,13 +70,9 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
   async function remove({ id, title }: Motto) {
     const question = { title: t("form.removeTitle", { title }), message: t("form.removeMessage") };
     if (!(await confirm({ ...question, action: t("form.remove"), destructive: true }))) return;
-    const unsaved = form.getValues();
-    // Changes to an entry that goes need no question on leaving.
-    form.reset();
-    if (!(await removal.run({ params: { id } })))
-      return form.reset(unsaved, { keepDefaultValues: true });
+    if (!(await removal.run({ params: { id } }))) return;
     showToast(t("form.removed"));
-    onDone();
+    leaveUnasked(onDone);
   }
 
   return (

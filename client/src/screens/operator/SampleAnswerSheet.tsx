@@ -6,6 +6,7 @@ import {
 } from "@yearbook/common/schemas/samples";
 import { useEffect } from "react";
 import { showToast } from "../../hooks/prompts/toast";
+import { useWhileShown } from "../../hooks/screen/useWhileShown";
 import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
@@ -25,6 +26,7 @@ export function SampleAnswerSheet({ request: { id, school, status, note }, onClo
   const kit = useKitText();
   const answer = useAnswerSample();
   const isAnswered = status !== "requested";
+  const close = useWhileShown(onClose);
   const form = useForm(sampleAnswerSchema, { status: isAnswered ? status : "shipped", note });
   // A tracking number belongs to "shipped", and a reason to "rejected".
   const { watch, getFieldState, resetField } = form;
@@ -36,7 +38,7 @@ export function SampleAnswerSheet({ request: { id, school, status, note }, onClo
   const save = form.submit(async (body) => {
     await answer.mutateAsync({ params: { id }, body });
     showToast(kit("saved"));
-    onClose();
+    close();
   });
 
   return (

@@ -16,20 +16,24 @@ interface Change {
 type Props = PropsWithChildren<{
   ballot: BallotState;
   update: Record<"run" | "mutateAsync", (change: Change) => Promise<unknown>>;
+  /** Given while the organiser has picks of their own to send. Resolves to whether they arrived. */
+  sendPicks?: () => Promise<boolean>;
 }>;
 
 /** What organisers can do with any open vote. The children are further rows. */
-export function BallotControls({ ballot, update, children }: Props) {
+export function BallotControls({ ballot, update, sendPicks, children }: Props) {
   const t = usePollsText();
   const kit = useKitText();
   const [isTiming, setTiming] = useState(false);
   const { id, voterCount, memberCount } = ballot;
 
   async function close() {
-    const message = t("ballot.closeText", { voterCount, memberCount });
-    if (await confirm({ title: t("ballot.closeTitle"), message, action: t("ballot.close") })) {
-      await update.run({ params: { id }, body: { status: "closed" } });
-    }
+    const text = t("ballot.closeText", { voterCount, memberCount });
+    const message = sendPicks ? `${text} ${t("ballot.picksFirst")}` : text;
+    if (!(await confirm({ title: t("ballot.closeTitle"), message, action: t("ballot.close") })))
+      return;
+    if (sendPicks && !(await sendPicks())) return;
+    await update.run({ params: { id }, body: { status: "closed" } });
   }
 
   return (

@@ -5,6 +5,7 @@ import { SubmitButton } from "../../components/fields/SubmitButton";
 import { Sheet } from "../../components/overlays/Sheet";
 import { Body } from "../../components/text/Typography";
 import { useForm } from "../../hooks/forms/useForm";
+import { useWhileShown } from "../../hooks/screen/useWhileShown";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import { usePollsText } from "../../translations/polls";
 
@@ -32,7 +33,8 @@ export function ClosingTimeSheet({
   const t = usePollsText();
   const { timeZone } = useCurrentClass();
   const form = useForm(schema, { closesAt }, { guard: false });
-  const submit = form.submit((body) => onSubmit(body).then(onClose));
+  const close = useWhileShown(onClose);
+  const submit = form.submit((body) => onSubmit(body).then(close));
   return (
     <Sheet
       title={title}

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { Poll } from "@yearbook/common/schemas/polls";
 import { IconButton } from "../../components/buttons/IconButton";
 import { showToast } from "../../hooks/prompts/toast";
+import { leaveUnasked } from "../../hooks/forms/useLeaveGuard";
 import { confirm } from "../../hooks/prompts/confirm";
 import { useDeletePoll } from "../../hooks/yearbook/usePolls";
 import { usePollsText } from "../../translations/polls";
@@ -18,7 +19,7 @@ export function PollActions({ poll: { id, title } }: { poll: Poll }) {
     if (!(await confirm({ ...question, action: t("poll.delete"), destructive: true }))) return;
     if (!(await deleting.run({ params: { id } }))) return;
     showToast(t("poll.deleted"));
-    navigation.goBack();
+    leaveUnasked(navigation.goBack);
   }
 
   return (

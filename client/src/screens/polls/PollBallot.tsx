@@ -49,6 +49,8 @@ function BallotForm({ poll, sent, classmates }: Props) {
   const isChanged = poll.questions.some(({ id }) => pickFor(id) !== sentFor(id));
   useLeaveGuard(() => isChanged);
 
+  const send = () => casting.run({ params: { id: poll.id }, body: { votes } });
+
   const isWithdrawal = isChanged && votes.length === 0;
   const footer =
     poll.hasVoted && !isChanged ? (
@@ -62,7 +64,7 @@ function BallotForm({ poll, sent, classmates }: Props) {
         }
         disabled={!isChanged}
         busy={casting.isPending}
-        onPress={() => casting.run({ params: { id: poll.id }, body: { votes } })}
+        onPress={send}
       />
     );
 
@@ -90,7 +92,9 @@ function BallotForm({ poll, sent, classmates }: Props) {
           </View>
         </Labelled>
       ))}
-      {isOrganiser && <BallotControls ballot={poll} update={update} />}
+      {isOrganiser && (
+        <BallotControls ballot={poll} update={update} sendPicks={isChanged ? send : undefined} />
+      )}
       {asked && (
         <PersonSheet
           title={asked.text}

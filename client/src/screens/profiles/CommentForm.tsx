@@ -4,6 +4,7 @@ import { Button } from "../../components/buttons/Button";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { useForm } from "../../hooks/forms/useForm";
+import { useLeaveGuard } from "../../hooks/forms/useLeaveGuard";
 import { useKitText } from "../../translations/kit";
 
 interface Props {
@@ -11,15 +12,22 @@ interface Props {
   action: string;
   text?: string;
   onSave: (body: { text: string }) => Promise<unknown>;
-  onCancel?: () => void;
+  /** Given for an edit, which ends when it is cancelled or all of it is saved. */
+  onClose?: () => void;
 }
 
-export function CommentForm({ label, action, text = "", onSave, onCancel }: Props) {
+export function CommentForm({ label, action, text = "", onSave, onClose }: Props) {
   const kit = useKitText();
-  const form = useForm(commentInputSchema, { text });
+  const form = useForm(commentInputSchema, { text }, { guard: false });
+  // The form's own guard would count what is typed during a save as saved.
+  useLeaveGuard(() => !form.isSubmitting && form.getValues("text") !== text);
   const save = form.submit(async (body) => {
+    const sent = form.getValues("text");
     await onSave(body);
-    form.reset({ text: "" });
+    const typed = form.getValues("text");
+    if (onClose) return typed === sent && onClose();
+    // What was typed meanwhile begins the next comment.
+    if (typed.startsWith(sent)) form.reset({ text: typed.slice(sent.length).trimStart() });
   });
   return (
     <>
@@ -33,7 +41,7 @@ export function CommentForm({ label, action, text = "", onSave, onCancel }: Prop
         autoFocus={!!text}
       />
       <SubmitButton form={form} label={action} onPress={save} />
-      {onCancel && <Button variant="text" label={kit("cancel")} onPress={onCancel} />}
+      {onClose && <Button variant="text" label={kit("cancel")} onPress={onClose} />}
     </>
   );
 }

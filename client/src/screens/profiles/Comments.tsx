@@ -26,7 +26,6 @@ function CommentCard({ comment: { id, text, authorId, authorName } }: { comment:
   const { isOrganiser } = useCurrentClass();
   const isAuthor = useMe().id === authorId;
   const [isEditing, setEditing] = useState(false);
-  const stopEditing = () => setEditing(false);
 
   async function remove() {
     const question = t("comments.delete", { returnObjects: true });
@@ -41,8 +40,8 @@ function CommentCard({ comment: { id, text, authorId, authorName } }: { comment:
           label={t("comments.edit")}
           action={kit("save")}
           text={text}
-          onSave={(body) => updateComment.mutateAsync({ params: { id }, body }).then(stopEditing)}
-          onCancel={stopEditing}
+          onSave={(body) => updateComment.mutateAsync({ params: { id }, body })}
+          onClose={() => setEditing(false)}
         />
       </Card>
     );

@@ -7,6 +7,7 @@ import { RowGroup } from "../../components/cards/RowGroup";
 import { isShowable, QueryView } from "../../components/feedback/QueryView";
 import { Screen } from "../../components/screen/Screen";
 import { confirm } from "../../hooks/prompts/confirm";
+import { leaveUnasked } from "../../hooks/forms/useLeaveGuard";
 import { Photo, PhotoFrame } from "../../components/photos/Photo";
 import { Body, Caption } from "../../components/text/Typography";
 import {
@@ -52,7 +53,9 @@ export default function ProfileScreen({ route, navigation }: ScreenProps<"Profil
 
   async function remove() {
     const isSure = await confirm({ ...t("delete", { returnObjects: true }), destructive: true });
-    if (isSure && (await deleteProfile.run({ params: { id } }))) navigation.popTo("Profiles");
+    if (isSure && (await deleteProfile.run({ params: { id } }))) {
+      leaveUnasked(() => navigation.popTo("Profiles"));
+    }
   }
 
   const action = isShowable(profile) && (

@@ -14,7 +14,6 @@ import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
 import { useErrorText } from "../../hooks/api/useErrorText";
 import { useForm } from "../../hooks/forms/useForm";
-import { confirmDiscard } from "../../hooks/forms/useLeaveGuard";
 import { useKitText } from "../../translations/kit";
 import { useProfilesText } from "../../translations/profiles";
 
@@ -55,15 +54,11 @@ export function QuestionSheet({ field, others, onDone, onRemove, onClose }: Prop
     options: field?.options?.join("\n") ?? "",
   });
 
-  async function close() {
-    if (!form.formState.isDirty || (await confirmDiscard(kit))) onClose();
-  }
-
   const types = fieldTypeSchema.options.map((value) => ({ value, label: t(`types.${value}`) }));
   return (
     <Sheet
       title={t(field ? "template.editQuestion" : "template.addQuestion")}
-      onClose={close}
+      onClose={onClose}
       footer={<SubmitButton form={form} label={kit("done")} onPress={form.submit(onDone)} />}
     >
       <TextField

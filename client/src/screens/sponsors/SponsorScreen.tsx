@@ -5,6 +5,7 @@ import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
 import { confirm } from "../../hooks/prompts/confirm";
+import { leaveUnasked } from "../../hooks/forms/useLeaveGuard";
 import { useChangeSponsor, useDeleteSponsor, useSponsors } from "../../hooks/yearbook/useSponsors";
 import type { ScreenProps } from "../../routes/types";
 import { useSponsorsText } from "../../translations/sponsors";
@@ -31,7 +32,7 @@ function SponsorEditor({ sponsor, onDone }: { sponsor: Sponsor; onDone: () => vo
   async function remove() {
     const question = t("delete", { name: sponsor.name, returnObjects: true });
     if (!(await confirm({ ...question, destructive: true }))) return;
-    if (await deletion.run({ params })) onDone();
+    if (await deletion.run({ params })) leaveUnasked(onDone);
   }
 
   return (

@@ -16,6 +16,7 @@ export const de: Translated<typeof en> = {
     timeText: "Ohne Ende läuft die Abstimmung, bis das Orga-Team sie beendet.",
     close: "Abstimmung beenden",
     closeTitle: "Abstimmung endgültig beenden?",
+    picksFirst: "Deine Auswahl wird vorher noch abgeschickt.",
     closeText:
       "{{voterCount}} von {{memberCount}} haben abgestimmt. Eine beendete Abstimmung lässt sich nicht wieder öffnen.",
   },

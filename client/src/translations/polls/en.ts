@@ -12,6 +12,7 @@ export const en = {
     timeText: "Without a closing time, the vote stays open until an organiser closes it.",
     close: "Close the vote",
     closeTitle: "Close the vote for good?",
+    picksFirst: "What you picked here is sent first.",
     closeText:
       "{{voterCount}} of {{memberCount}} have voted. A closed vote cannot be opened again.",
   },

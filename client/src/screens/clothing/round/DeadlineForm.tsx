@@ -42,7 +42,7 @@ export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Orde
     await setDeadline.mutateAsync({ body });
     showToast(t("round.saved", { when: when(body.deadline, "short") }));
     // The tab shows what comes after opening.
-    if (deadline === null && navigation.isFocused()) navigation.goBack();
+    if (deadline === null) navigation.goBack();
   });
   const verb = isOpen ? "move" : phase === "closed" ? "reopen" : "open";
 
