@@ -5,4 +5,6 @@ export const GENERAL_LIMITS = {
   idempotencyKeyDays: 30,
   /** Past this, a person's oldest keys are forgotten early. */
   idempotencyKeysPerPerson: 10_000,
+  /** On quotes, and again on ideas. */
+  likesPerClass: 200_000,
 } as const;

@@ -10,6 +10,11 @@ export const MEDIA_LIMITS = {
   /** Files that are arriving, waiting or being worked on, counted by each process. The app sends three. */
   uploadsAtOncePerPerson: 60,
   uploadsAtOncePerProcess: 1000,
+  /**
+   * Photos and documents of one class, and of one person in all their classes, unless the operator
+   * sets `CLASS_STORAGE_GB`. Previews come on top.
+   */
+  classStorageGigabytes: 10,
   photosPerAlbum: 2000,
   albumPhotosPerClass: 10_000,
   albumsPerClass: 200,

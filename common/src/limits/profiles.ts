@@ -8,7 +8,11 @@ export const PROFILE_LIMITS = {
   photoSlots: 5,
   shortAnswerLength: 200,
   longAnswerLength: 2000,
+  /** All of one profile's answers together. */
+  profileLength: 20_000,
   commentLength: 500,
   /** By one author on one profile. */
   commentsPerProfile: 5,
+  commentsPerMember: 2000,
+  commentsPerClass: 50_000,
 } as const;

@@ -87,4 +87,9 @@ export const generalRefusals = {
     en: "The server's disk is full, so this was not saved. Please try again later.",
     de: "Der Speicher des Servers ist voll, deshalb wurde das nicht gespeichert. Bitte versuche es später.",
   },
+  too_many_likes: {
+    status: 409,
+    en: "This class has reached its limit of {limit} likes. Take one back first.",
+    de: "Dieser Jahrgang hat die Grenze von {limit} Likes erreicht. Nimm zuerst eins zurück.",
+  },
 } satisfies RefusalCatalogue;

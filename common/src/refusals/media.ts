@@ -86,4 +86,14 @@ export const mediaRefusals = {
     en: "The server is busy with other uploads. Please send this file again shortly.",
     de: "Der Server ist mit anderen Uploads ausgelastet. Bitte sende diese Datei gleich noch einmal.",
   },
+  class_storage_full: {
+    status: 409,
+    en: "This class has used up its {limit} for photos and documents. Delete some first.",
+    de: "Dieser Jahrgang hat seine {limit} für Fotos und Dokumente aufgebraucht. Lösche zuerst einige.",
+  },
+  own_storage_full: {
+    status: 409,
+    en: "You have used up your {limit} for photos and documents in all your classes. Delete some first.",
+    de: "Du hast deine {limit} für Fotos und Dokumente in all deinen Jahrgängen aufgebraucht. Lösche zuerst einige.",
+  },
 } satisfies RefusalCatalogue;

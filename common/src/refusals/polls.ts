@@ -42,4 +42,9 @@ export const pollsRefusals = {
     en: "This vote was opened with another server secret, so your vote was not saved. Please tell the operator.",
     de: "Diese Abstimmung wurde mit einem anderen Server-Schlüssel geöffnet, deshalb wurde deine Stimme nicht gespeichert. Bitte sag dem Betreiber Bescheid.",
   },
+  too_many_questions: {
+    status: 409,
+    en: "A class's polls hold at most {limit} questions in all. Delete a poll first.",
+    de: "In die Umfragen eines Jahrgangs passen insgesamt höchstens {limit} Fragen. Lösche zuerst eine Umfrage.",
+  },
 } satisfies RefusalCatalogue;

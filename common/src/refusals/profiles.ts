@@ -61,4 +61,19 @@ export const profilesRefusals = {
     en: "You can leave at most {limit} comments on one profile.",
     de: "Du kannst höchstens {limit} Kommentare zu einem Steckbrief schreiben.",
   },
+  too_many_own_comments: {
+    status: 409,
+    en: "You can leave at most {limit} comments in all. Delete some of yours first.",
+    de: "Du kannst insgesamt höchstens {limit} Kommentare schreiben. Lösche zuerst einige von deinen.",
+  },
+  too_many_class_comments: {
+    status: 409,
+    en: "A class's profiles hold at most {limit} comments in all.",
+    de: "Zu den Steckbriefen eines Jahrgangs passen insgesamt höchstens {limit} Kommentare.",
+  },
+  profile_too_long: {
+    status: 400,
+    en: "A profile holds at most {limit} characters in all. Shorten an answer.",
+    de: "In einen Steckbrief passen insgesamt höchstens {limit} Zeichen. Kürze eine Antwort.",
+  },
 } satisfies RefusalCatalogue;

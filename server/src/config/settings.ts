@@ -1,5 +1,6 @@
 import { isIP } from "node:net";
 import { resolve } from "node:path";
+import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { emailSchema } from "@yearbook/common/schemas/accounts";
 import { z } from "zod";
 import { StartError } from "./startError";
@@ -66,6 +67,10 @@ const servingSchema = z.object({
     .number({ error: "must be a number" })
     .refine((count) => Number.isInteger(count) && count >= 5, "must be a whole number from 5 up")
     .optional(),
+  CLASS_STORAGE_GB: z.coerce
+    .number({ error: "must be a number, such as 10 or 2.5" })
+    .positive("must be more than 0")
+    .default(MEDIA_LIMITS.classStorageGigabytes),
   OPERATOR_EMAILS: listOf(emailSchema),
   TRUST_PROXY: listOf(proxySchema),
   IOS_APP_ID: z
@@ -141,6 +146,7 @@ export function readSettings(environment: Environment) {
     smtpUrl: given.SMTP_URL,
     mailFrom: given.MAIL_FROM ?? `Yearbook Planner <no-reply@${publicUrl.hostname}>`,
     mailPerHour: given.MAIL_PER_HOUR,
+    classStorageBytes: Math.round(given.CLASS_STORAGE_GB * 2 ** 30),
     operatorEmails: given.OPERATOR_EMAILS,
     trustedProxies: given.TRUST_PROXY,
     iosAppId: given.IOS_APP_ID,

@@ -24,7 +24,7 @@ export function idempotency(route: Route, routes: readonly Route[]) {
   function hashesOf(request: FastifyRequest, { classId, body }: WriteCall) {
     const key = request.headers["idempotency-key"];
     if (typeof key !== "string" || !key) return undefined;
-    if (endpoint.access === "public" || endpoint.access === "operator") return undefined;
+    if (endpoint.access === "public") return undefined;
     if (key.length > GENERAL_LIMITS.idempotencyKeyLength) {
       const cause = `Idempotency-Key: at most ${GENERAL_LIMITS.idempotencyKeyLength} characters`;
       throw new Refusal("invalid_input", { cause });
@@ -68,7 +68,7 @@ export function idempotency(route: Route, routes: readonly Route[]) {
     if (!(await claimKey(call, keyHash, requestHash))) return repeat(request, call);
     const reply = await act();
     if (endpoint.output) {
-      const outcome = outcomeOf(reply as Outcome);
+      const outcome = outcomeOf((reply ?? {}) as Outcome);
       await saveOutcome(call.db, { userId: call.userId, keyHash, outcome });
     }
     return reply;

@@ -29,8 +29,10 @@ function fieldHolding({ endpoint: { output } }: Route, wanted: z.ZodType) {
 export function rereadOf(write: Route, routes: readonly Route[]): Reread | undefined {
   const { output } = write.endpoint;
   if (write.reread || !output) return write.reread;
+  // An operator need be in no class, and nobody else may call the operators' routes.
+  const barred = write.endpoint.access === "operator" ? ["member", "organiser"] : ["operator"];
   const reads = routes.filter(
-    ({ endpoint }) => endpoint.method === "GET" && endpoint.access !== "operator",
+    ({ endpoint }) => endpoint.method === "GET" && !barred.includes(endpoint.access),
   );
   const whole = reads.find(({ endpoint }) => endpoint.output === output);
   const read = whole ?? reads.find((each) => !each.record && fieldHolding(each, output));
@@ -39,7 +41,7 @@ export function rereadOf(write: Route, routes: readonly Route[]): Reread | undef
 
   return async (call, id, authorization) => {
     // A write that is about no class yet has made or joined the one that it replied with.
-    const classId = call.classId ?? id;
+    const classId = call.classId ?? (read.endpoint.path.includes(":classId") ? id : undefined);
     const params = { ...call.params, ...(classId && { classId }), ...(id && { id }) };
     const claim = { authorization, params, query: { classId }, body: undefined };
     const caller = await authorise(call.services, call.db, read, claim, false);

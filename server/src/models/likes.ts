@@ -1,3 +1,5 @@
+import { GENERAL_LIMITS } from "@yearbook/common/limits/general";
+import { Refusal } from "@yearbook/common/refusals/refusal";
 import type { Likes } from "@yearbook/common/schemas/likes";
 import { sql } from "kysely";
 import type { ClassRecordTable } from "./classes";
@@ -45,15 +47,39 @@ export function likesOn(likeTable: LikeTable, subjectTable: ClassRecordTable) {
       db.selectFrom(subjects).select("id").where("classId", "=", classId),
     ),
   );
+  const countInClassOf = prepared((db, { subjectId }: Pick<LikeRow, "subjectId">) =>
+    db
+      .selectFrom(table)
+      .select(({ fn }) => fn.countAll<number>().as("count"))
+      .where(
+        "subjectId",
+        "in",
+        db
+          .selectFrom(subjects)
+          .select("id")
+          .where(
+            "classId",
+            "=",
+            db.selectFrom(subjects).select("classId").where("id", "=", subjectId),
+          ),
+      ),
+  );
   const add = prepared((db, { subjectId, userId }: LikeRow) =>
     db
       .insertInto(table)
       .values({ subjectId, userId })
-      .onConflict((conflict) => conflict.doNothing()),
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("userId"),
   );
   const remove = prepared((db, { subjectId, userId }: LikeRow) =>
     db.deleteFrom(table).where("subjectId", "=", subjectId).where("userId", "=", userId),
   );
+
+  async function requireWithinLimit(db: Db, like: LikeRow): Promise<void> {
+    const limit = GENERAL_LIMITS.likesPerClass;
+    const [{ count } = { count: 0 }] = await countInClassOf(db, like);
+    if (count > limit) throw new Refusal("too_many_likes", { limit });
+  }
 
   const of = async (db: Db, like: LikeRow) => asLikes((await ofSubject(db, like))[0]);
   const clear = (db: Db, subjectId: string) =>
@@ -69,7 +95,8 @@ export function likesOn(likeTable: LikeTable, subjectTable: ClassRecordTable) {
     },
     /** Repeating it changes nothing. */
     async set(db: Db, like: LikeRow, liked: boolean): Promise<Likes> {
-      await (liked ? add : remove)(db, like);
+      if (!liked) await remove(db, like);
+      else if ((await add(db, like)).length > 0) await requireWithinLimit(db, like);
       return of(db, like);
     },
     /** Someone who liked both records counts once. */

@@ -15,7 +15,7 @@ function jsonSchema(schema: z.ZodType, io: "input" | "output") {
 function parameters({ path, query, method, access }: Endpoint) {
   const text = { type: "string" };
   const { properties = {}, required = [] } = query ? jsonSchema(query, "input") : {};
-  const repeatable = method !== "GET" && access !== "public" && access !== "operator";
+  const repeatable = method !== "GET" && access !== "public";
   return [
     ...[...path.matchAll(PATH_PARAM)].map(([, name]) => ({
       name,

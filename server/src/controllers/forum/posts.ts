@@ -11,6 +11,7 @@ import {
   type Controller,
   type MemberContext,
 } from "../call";
+import { requireRoomToWrite } from "../room";
 
 const present = (row: PostRow, authorName: string | null): Post => ({
   authorName,
@@ -23,6 +24,7 @@ const shownPost = async ({ db, classId }: MemberContext, row: PostRow) =>
 
 export async function addPost(context: MemberContext, threadId: string, body: string) {
   const { db, classId, userId: authorId, now: createdAt } = context;
+  await requireRoomToWrite(context, "posts");
   const post: PostRow = {
     id: newId(),
     classId,

@@ -5,6 +5,7 @@ import { nameLookup, shownName } from "../../models/members";
 import { postersIn } from "../../models/posts";
 import { deleteThreadRow, insertThread, threadById, threadPage } from "../../models/threads";
 import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
+import { requireRoomToWrite } from "../room";
 import { addPost } from "./posts";
 
 async function shownThread({ db, classId }: MemberContext, id: string) {
@@ -24,6 +25,7 @@ export const getThread: Controller<typeof api.getThread> = (call) =>
 export const createThread: Controller<typeof api.createThread> = async (call) => {
   const { db, classId, userId: authorId, now } = call;
   const { title, body } = call.body;
+  await requireRoomToWrite(call, "threads");
   const id = newId();
   const times = { createdAt: now, activeAt: now };
   await insertThread(db, { id, classId, authorId, title, activityId: id, ...times });

@@ -15,7 +15,8 @@ import {
   unusedDocumentsOf,
 } from "../../models/documents";
 import { found } from "../call";
-import type { Context, Controller, SlowController, UserContext } from "../call";
+import type { Context, Controller, MemberContext, SlowController } from "../call";
+import { requireRoomToStore } from "../room";
 import { removeFiles, storeProvisionally } from "./storage";
 
 /** The name as it was sent, ending in the extension of what the file really is. */
@@ -25,7 +26,9 @@ function documentName(sent: string, format: DocumentFormat): string {
   return `${short || "document"}.${format}`;
 }
 
-async function requireRoom({ db, userId }: UserContext): Promise<void> {
+async function requireRoom(context: MemberContext, bytes?: number): Promise<void> {
+  const { db, userId } = context;
+  await requireRoomToStore(context, bytes);
   const limit = MEDIA_LIMITS.unusedDocumentsPerPerson;
   if ((await unusedDocumentsOf(db, userId)).length >= limit) {
     throw new Refusal("too_many_unused_documents", { limit });
@@ -45,7 +48,7 @@ export const uploadDocument: SlowController<typeof api.uploadDocument> = async (
   const name = documentName(call.body.name ?? file.name, facts.format);
   const document = { id, classId, uploaderId: userId, storageKey, name, ...facts };
   return call.write(async (context) => {
-    await requireRoom(context);
+    await requireRoom(context, facts.byteSize);
     await insertDocument(context.db, { ...document, createdAt: context.now });
     await keep(context);
     return document;

@@ -3,6 +3,7 @@ import { preparePhoto } from "../../adapters/images";
 import { newId } from "../../adapters/ids";
 import { insertPhoto } from "../../models/photos";
 import type { MemberContext, Upload } from "../call";
+import { requireRoomToStore } from "../room";
 import { keyOfSize, storeProvisionally } from "./storage";
 
 interface UploadCall extends MemberContext {
@@ -22,6 +23,7 @@ export async function receivePhoto(call: UploadCall, destination: Destination): 
   const { classId, userId: uploaderId, file } = call;
   const { albumId } = destination;
   await destination.requireRoom(call);
+  await requireRoomToStore(call);
   // Taken first, so that photos keep the order in which they were sent.
   const id = newId();
   const storageKey = `${classId}/${id}`;
@@ -36,6 +38,7 @@ export async function receivePhoto(call: UploadCall, destination: Destination): 
 
   return call.write(async (context) => {
     await destination.requireRoom(context);
+    await requireRoomToStore(context, facts.byteSize);
     const profileId = (await destination.profileId?.(context)) ?? null;
     const photo = { id, classId, albumId, profileId, storageKey, uploaderId, ...facts };
     await insertPhoto(context.db, photo);

@@ -42,12 +42,20 @@ export const getPoll: Controller<typeof api.getPoll> = async (call) => {
   return presentOne(call, poll);
 };
 
+/** `others` are the class's polls besides the one that is to have `count` questions. */
+function requireRoomFor(count: number, others: readonly PollRow[]): void {
+  const limit = POLL_LIMITS.questionsPerClass;
+  if (others.flatMap(questionsOf).length + count > limit) {
+    throw new Refusal("too_many_questions", { limit });
+  }
+}
+
 export const createPoll: Controller<typeof api.createPoll> = async (call) => {
   const { db, classId, body } = call;
   const limit = POLL_LIMITS.pollsPerClass;
-  if ((await rankingPollsOf(db, classId)).length >= limit) {
-    throw new Refusal("too_many_polls", { limit });
-  }
+  const others = await rankingPollsOf(db, classId);
+  if (others.length >= limit) throw new Refusal("too_many_polls", { limit });
+  requireRoomFor(body.questions.length, others);
   const questions = JSON.stringify(withQuestionIds(body.questions, [], newId));
   const draft = draftPoll(call, { kind: "ranking", title: body.title, questions });
   return presentOne(call, await steerPoll(call, draft, body));
@@ -62,6 +70,10 @@ export const updatePoll: Controller<typeof api.updatePoll> = async (call) => {
   if (questions !== poll.questions) {
     if (statusAt(poll, now) === "closed") throw new Refusal("poll_closed");
     if (await hasVotes(db, poll.id)) throw new Refusal("poll_has_votes");
+  }
+  if (body.questions && body.questions.length > questionsOf(poll).length) {
+    const others = (await rankingPollsOf(db, poll.classId)).filter(({ id }) => id !== poll.id);
+    requireRoomFor(body.questions.length, others);
   }
   const edited = { ...poll, title: body.title ?? poll.title, questions };
   return presentOne(call, await steerPoll(call, edited, body));

@@ -12,6 +12,7 @@ import {
 import { nameLookup, shownName } from "../../models/members";
 import { found, requireAuthor, requireAuthorOrOrganiser } from "../call";
 import type { Controller, MemberContext } from "../call";
+import { requireRoomToWrite } from "../room";
 import { visibleProfile } from "./visibility";
 
 const shownComment = async ({ db, classId }: MemberContext, comment: CommentRow) => ({
@@ -44,6 +45,7 @@ export const createComment: Controller<typeof api.createComment> = async (call) 
   if ((await commentsWhere(db, place)).length >= limit) {
     throw new Refusal("too_many_comments", { limit });
   }
+  await requireRoomToWrite(call, "comments");
   const comment = { id: newId(), classId, ...place, ...call.body, createdAt: now, updatedAt: now };
   await insertComment(db, comment);
   return shownComment(call, comment);

@@ -1,6 +1,8 @@
 import type * as api from "@yearbook/common/endpoints/profiles";
+import { PROFILE_LIMITS } from "@yearbook/common/limits/profiles";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { answerProblem, answersTo } from "@yearbook/common/rules/profileAnswers";
+import type { Answers } from "@yearbook/common/schemas/profiles";
 import { newId } from "../../adapters/ids";
 import { photosIn } from "../../models/photos";
 import { profileWhere, saveProfile, type ProfileRow } from "../../models/profiles";
@@ -25,6 +27,16 @@ export const getMyProfile: Controller<typeof api.getMyProfile> = async (call) =>
   return { id: null, classId, userId, answers: {}, photoIds: [], status: "draft", updatedAt: null };
 };
 
+const lengthOf = (answers: Answers) => Object.values(answers).join("").length;
+
+/** A profile that is past the limit already can still be submitted and shortened. */
+function requireRoomFor(answers: Answers, before: Answers): void {
+  const limit = PROFILE_LIMITS.profileLength;
+  if (lengthOf(answers) > Math.max(limit, lengthOf(before))) {
+    throw new Refusal("profile_too_long", { limit });
+  }
+}
+
 export const saveMyProfile: Controller<typeof api.saveMyProfile> = async (call) => {
   const { answers: changes = {}, status } = call.body;
   const { fields, retiredFields } = await templateOf(call.db, call.classId);
@@ -42,6 +54,7 @@ export const saveMyProfile: Controller<typeof api.saveMyProfile> = async (call) 
     const problem = isChecked && answerProblem(field, answers[field.key]);
     if (problem) throw problem;
   }
+  requireRoomFor(answers, before.answers);
   const profile = { ...before, answers, status: status ?? before.status, updatedAt: call.now };
   await saveProfile(call.db, profile);
   return shownProfile(call, profile);

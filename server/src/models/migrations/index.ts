@@ -18,6 +18,7 @@ import { createHandledRequests } from "./016_handledRequests";
 import { createChanges } from "./017_changes";
 import { addMailQueue } from "./018_mail";
 import { allowSeveralCodes } from "./019_signIn";
+import { indexUsage } from "./020_usage";
 import { addTickIds } from "./029_tickIds";
 import { addQuote } from "./022_quote";
 import { addLeaving } from "./028_accounts";
@@ -43,6 +44,7 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "017_changes": createChanges,
   "018_mail": addMailQueue,
   "019_signIn": allowSeveralCodes,
+  "020_usage": indexUsage,
   "029_tickIds": addTickIds,
   "022_quote": addQuote,
   "028_accounts": addLeaving,

@@ -1,0 +1,30 @@
+import type { Db } from "./database/database";
+
+type Uploader = { classId: string } | { uploaderId: string };
+
+/** The bytes of a class's or a person's photos and documents. */
+export async function uploadedBytes(db: Db, scope: Uploader): Promise<number> {
+  let total = 0;
+  for (const table of ["photos", "files"] as const) {
+    const { bytes } = await db
+      .selectFrom(table)
+      .select(({ fn }) => fn.sum<number | null>("byteSize").as("bytes"))
+      .where((row) => row.and(scope))
+      .executeTakeFirstOrThrow();
+    total += bytes ?? 0;
+  }
+  return total;
+}
+
+export async function countWritten(
+  db: Db,
+  table: "threads" | "posts" | "comments",
+  scope: { classId: string; authorId: string },
+): Promise<number> {
+  const { count } = await db
+    .selectFrom(table)
+    .select(({ fn }) => fn.countAll<number>().as("count"))
+    .where((row) => row.and(scope))
+    .executeTakeFirstOrThrow();
+  return count;
+}
