@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from "react";
 import type { DefaultValues, FieldValues, Path, PathValue } from "react-hook-form";
 import type { z } from "zod";
 import { isRefusal } from "../../services/api/apiError";
+import { useFrontOverlay } from "../prompts/openOverlays";
 import { useForm, type FormOptions } from "./useForm";
 
 /** A field's label, with a way to word its value where that is no text, flag or list of names. */
@@ -83,9 +84,10 @@ export function useEditForm<
     return Object.keys(open).length === 0;
   }
 
-  // During a save, a newer record is most likely that save's own doing.
+  // A sheet may be editing its copy of an entry, and a save's own result is no news.
+  const mustWait = useFrontOverlay() !== undefined || form.isSubmitting;
   useEffect(() => {
-    if (form.isSubmitting || isSame(record, followed.current)) return;
+    if (mustWait || isSame(record, followed.current)) return;
     followed.current = record;
     adopt(record);
   });

@@ -4,7 +4,7 @@ import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/screen/Screen";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm, type Edit } from "../../hooks/forms/useEditForm";
 import { serverNow } from "../../hooks/api/useServerNow";
 import { useAccountText } from "../../translations/account";
 
@@ -13,7 +13,7 @@ type ClassDetails = z.infer<typeof newClassSchema>;
 interface Props {
   details?: ClassDetails;
   action: string;
-  onSave: (details: ClassDetails) => Promise<unknown>;
+  onSave: (details: ClassDetails, edit: Edit<ClassDetails>) => Promise<unknown>;
 }
 
 const AUGUST = 7;
@@ -27,9 +27,15 @@ function nextGraduation() {
 export function ClassForm({ details, action, onSave }: Props) {
   const t = useAccountText();
   const next = nextGraduation();
-  const { school = "", label = "", year = next } = details ?? {};
-  const years = [...new Set([year, next, next + 1, next + 2, next + 3])].sort();
-  const form = useForm(newClassSchema, { school, year, label });
+  const saved = details ?? { school: "", label: "", year: next };
+  const years = [...new Set([saved.year, next, next + 1, next + 2, next + 3])].sort();
+  const form = useEditForm(newClassSchema, saved, {
+    fields: {
+      school: t("schoolClass.school"),
+      year: t("schoolClass.year"),
+      label: t("schoolClass.label"),
+    },
+  });
   const save = form.submit(onSave);
   return (
     <Screen footer={<SubmitButton form={form} label={action} onPress={save} />}>

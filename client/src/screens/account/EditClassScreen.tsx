@@ -12,8 +12,8 @@ export default function EditClassScreen({ navigation }: ScreenProps<"EditClass">
     <ClassForm
       details={schoolClass}
       action={kit("save")}
-      onSave={async (body) => {
-        await updateClass.mutateAsync({ body });
+      onSave={async (_, { changes }) => {
+        await updateClass.mutateAsync({ body: changes });
         navigation.goBack();
       }}
     />

@@ -2,7 +2,7 @@ import type { PersonName } from "@yearbook/common/rules/names";
 import { nameSchema } from "@yearbook/common/schemas/accounts";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm } from "../../hooks/forms/useEditForm";
 import { useAccountText } from "../../translations/account";
 
 interface Props {
@@ -13,10 +13,12 @@ interface Props {
   onSave: (name: PersonName) => Promise<unknown>;
 }
 
-export function NameForm({ name: { firstName, surname }, isOwn, action, onSave }: Props) {
+export function NameForm({ name, isOwn, action, onSave }: Props) {
   const t = useAccountText();
-  const form = useForm(nameSchema, { firstName, surname });
-  const save = form.submit(onSave);
+  const form = useEditForm(nameSchema, name, {
+    fields: { firstName: t("name.firstName"), surname: t("name.surname") },
+  });
+  const save = form.submit((_, { whole }) => onSave(whole));
   const shared = { form, autoCapitalize: "words", autoCorrect: false } as const;
   return (
     <>

@@ -53,7 +53,11 @@ export default function ClothingScreen() {
             empty
           ) : (
             <>
-              <RoundCard ordering={ordering} onPress={() => navigation.navigate("Deadline")} />
+              <QueryView query={ordering.query}>
+                {() => (
+                  <RoundCard ordering={ordering} onPress={() => navigation.navigate("Deadline")} />
+                )}
+              </QueryView>
               {isOrganiser && isOpen && <InviteStep />}
               {isOrganiser && ordering.phase === "closed" && (
                 <Button

@@ -13,7 +13,7 @@ import { IdeaCard } from "./IdeaCard";
 import { Screen } from "../../components/screen/Screen";
 import { confirm } from "../../hooks/prompts/confirm";
 import { useAddIdea, useIdeas, useLikeIdea, useRewordIdea } from "../../hooks/mottos/useIdeas";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm } from "../../hooks/forms/useEditForm";
 import type { ScreenProps } from "../../routes/types";
 import { useIdeasText } from "../../translations/ideas";
 import { useKitText } from "../../translations/kit";
@@ -38,16 +38,18 @@ function IdeaForm({ start, edited }: { start: Words; edited?: Idea }) {
   const add = useAddIdea();
   const reword = useRewordIdea();
   const like = useLikeIdea();
-  const form = useForm(typedWordsSchema, { text: start.text, subline: start.subline });
+  const form = useEditForm(typedWordsSchema, start, {
+    fields: { text: t("form.text"), subline: t("form.subline") },
+  });
   const [text, subline = ""] = form.watch(["text", "subline"]);
   const words = { text, subline };
   const { lookAlikes, repeated } = useLookAlikes(words, edited?.id);
   const isRepeat = !edited && repeated !== undefined && !form.isSubmitting;
   const count = edited && text.trim() && !sameWords(edited, words) ? edited.likeCount : 0;
 
-  const save = form.submit(async (body) => {
+  const save = form.submit(async (body, { changes }) => {
     if (edited) {
-      await reword.mutateAsync({ params: { id: edited.id }, body });
+      await reword.mutateAsync({ params: { id: edited.id }, body: changes });
     } else {
       const { isNew } = await add.mutateAsync({ body });
       showToast(t(isNew ? "save.added" : "save.liked"), "idea");

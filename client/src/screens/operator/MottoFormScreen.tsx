@@ -2,7 +2,7 @@ import { MOTTO_LIMITS } from "@yearbook/common/limits/mottos";
 import { lookAlikeFinder } from "@yearbook/common/rules/mottos/likeness";
 import { THEMES, THEME_KEYS } from "@yearbook/common/rules/mottos/themes";
 import { LANGUAGES } from "@yearbook/common/schemas/basics";
-import type { Motto } from "@yearbook/common/schemas/mottos";
+import type { Motto, MottoFields } from "@yearbook/common/schemas/mottos";
 import { useMemo, useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { Notice } from "../../components/feedback/Notice";
@@ -15,7 +15,7 @@ import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/screen/Screen";
 import { confirm } from "../../hooks/prompts/confirm";
 import { useCreateMotto, useRemoveMotto, useUpdateMotto } from "../../hooks/mottos/useCuration";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm } from "../../hooks/forms/useEditForm";
 import { useStoredArchive } from "../../hooks/mottos/useMottos";
 import type { ScreenProps } from "../../routes/types";
 import { useLanguage } from "../../translations/i18n";
@@ -38,10 +38,24 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
   const mottosText = useMottosText();
   const language = useLanguage();
   const [create, update, removal] = [useCreateMotto(), useUpdateMotto(), useRemoveMotto()];
-  // The entry as it was opened, so that the form outlasts its removal from the archive.
-  const [motto] = useState(() => mottos.find((each) => each.id === id));
-  const blank = { title: "", description: "", tags: [], language, trademark: false };
-  const form = useForm(mottoFormSchema, mottoFormValues(motto ?? blank), {
+  const listed = mottos.find((each) => each.id === id);
+  // The form outlasts the entry's removal from the archive.
+  const [motto, setMotto] = useState(listed);
+  if (listed && listed !== motto) setMotto(listed);
+  const blank: MottoFields = { title: "", description: "", tags: [], language, trademark: false };
+  const form = useEditForm(mottoFormSchema, motto ?? blank, {
+    valuesOf: mottoFormValues,
+    fields: {
+      title: t("fields.title"),
+      description: t("fields.description"),
+      tags: t("form.otherTags"),
+      language: { label: t("fields.language"), show: (value) => mottosText(`languages.${value}`) },
+      trademark: t("fields.trademark"),
+      themes: {
+        label: mottosText("themes"),
+        show: (keys) => keys.map((key) => THEMES[key][language]).join(", "),
+      },
+    },
     explain: ({ path }) =>
       path[0] === "tags"
         ? t("form.tooManyTags", { count: tagsPerMotto, length: tagLength })
@@ -59,9 +73,9 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
   const title = form.watch("title");
   const lookAlikes = useMemo(() => findLookAlikes(title), [findLookAlikes, title]);
 
-  const save = form.submit(async (body) => {
+  const save = form.submit(async (body, { changes }) => {
     await (motto
-      ? update.mutateAsync({ params: { id: motto.id }, body })
+      ? update.mutateAsync({ params: { id: motto.id }, body: changes })
       : create.mutateAsync({ body }));
     showToast(kit("saved"));
     onDone();
@@ -137,12 +151,8 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
 }
 
 export function MottoFormScreen({ navigation, route }: ScreenProps<"MottoForm">) {
-  const { data, error, refetch, isFetching } = useStoredArchive();
-  // A save sends every field, so the form must not start from the device's older copy.
-  const [hasSettled, setSettled] = useState(false);
-  if (!hasSettled && data && !isFetching) setSettled(true);
   return (
-    <QueryView query={{ data: hasSettled ? data : undefined, error, refetch }}>
+    <QueryView query={useStoredArchive()}>
       {({ items }) => (
         <MottoForm
           id={route.params?.id}

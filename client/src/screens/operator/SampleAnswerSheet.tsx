@@ -35,7 +35,8 @@ export function SampleAnswerSheet({ request: { id, school, status, note }, onClo
     if (!isAnswered || getFieldState("note").isDirty) return;
     resetField("note", { defaultValue: chosen === status ? note : "" });
   }, [chosen, isAnswered, status, note, getFieldState, resetField]);
-  const save = form.submit(async (body) => {
+  const save = form.submit(async (values) => {
+    const body = { ...values, seen: { status, note } };
     await answer.mutateAsync({ params: { id }, body });
     showToast(kit("saved"));
     close();

@@ -4,8 +4,9 @@ import { DateTimeField } from "../../components/fields/DateFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { Sheet } from "../../components/overlays/Sheet";
 import { Body } from "../../components/text/Typography";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm } from "../../hooks/forms/useEditForm";
 import { useWhileShown } from "../../hooks/screen/useWhileShown";
+import { useClassTime } from "../../hooks/account/useClassTime";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import { usePollsText } from "../../translations/polls";
 
@@ -32,9 +33,18 @@ export function ClosingTimeSheet({
 }: Props) {
   const t = usePollsText();
   const { timeZone } = useCurrentClass();
-  const form = useForm(schema, { closesAt }, { guard: false });
+  const when = useClassTime();
+  const label = t("ballot.closingTime");
+  const form = useEditForm(
+    schema,
+    { closesAt },
+    {
+      guard: false,
+      fields: { closesAt: { label, show: (instant) => (instant ? when(instant) : "") } },
+    },
+  );
   const close = useWhileShown(onClose);
-  const submit = form.submit((body) => onSubmit(body).then(close));
+  const submit = form.submit((_, { whole }) => onSubmit(whole).then(close));
   return (
     <Sheet
       title={title}
@@ -42,13 +52,7 @@ export function ClosingTimeSheet({
       footer={<SubmitButton form={form} label={action} onPress={submit} />}
     >
       <Body>{text}</Body>
-      <DateTimeField
-        optional
-        form={form}
-        name="closesAt"
-        label={t("ballot.closingTime")}
-        timeZone={timeZone}
-      />
+      <DateTimeField optional form={form} name="closesAt" label={label} timeZone={timeZone} />
     </Sheet>
   );
 }

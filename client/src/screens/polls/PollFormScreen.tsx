@@ -9,7 +9,7 @@ import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/screen/Screen";
 import { useCreatePoll, useUpdatePoll } from "../../hooks/yearbook/usePolls";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm } from "../../hooks/forms/useEditForm";
 import type { ScreenProps } from "../../routes/types";
 import { useKitText } from "../../translations/kit";
 import { usePollsText } from "../../translations/polls";
@@ -22,16 +22,20 @@ function PollForm({ poll, navigation }: Props) {
   const kit = useKitText();
   const create = useCreatePoll();
   const update = useUpdatePoll();
-  const form = useForm(newPollSchema, {
-    title: poll?.title ?? "",
-    questions: poll?.questions.map(({ text }) => ({ text })) ?? [{ text: "" }],
+  const saved = poll ?? { title: "", questions: [{ text: "" }] };
+  const form = useEditForm(newPollSchema, saved, {
+    valuesOf: ({ title, questions }) => ({
+      title,
+      questions: questions.map(({ text }) => ({ text })),
+    }),
+    fields: { title: t("form.title"), questions: t("form.questions") },
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: "questions" });
   const isFrozen = poll !== undefined && (poll.voterCount > 0 || poll.status === "closed");
 
-  const save = form.submit(async ({ title, questions }) => {
+  const save = form.submit(async ({ title, questions }, { changes }) => {
     if (poll) {
-      const body = isFrozen ? { title } : { title, questions };
+      const body = isFrozen ? { ...changes, questions: undefined } : changes;
       await update.mutateAsync({ params: { id: poll.id }, body });
       navigation.goBack();
     } else {

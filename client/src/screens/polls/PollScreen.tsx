@@ -36,8 +36,8 @@ function PollDraft({ poll }: { poll: Poll }) {
           text={t("ballot.timeText")}
           action={t("poll.open")}
           closesAt={poll.closesAt}
-          onSubmit={({ closesAt }) =>
-            update.mutateAsync({ params: { id: poll.id }, body: { status: "open", closesAt } })
+          onSubmit={(time) =>
+            update.mutateAsync({ params: { id: poll.id }, body: { ...time, status: "open" } })
           }
           onClose={() => setOpening(false)}
         />

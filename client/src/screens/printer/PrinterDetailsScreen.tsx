@@ -6,7 +6,7 @@ import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/screen/Screen";
 import { Body } from "../../components/text/Typography";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm } from "../../hooks/forms/useEditForm";
 import { useOverview, useSavePrinterDetails } from "../../hooks/clothing/usePrinter";
 import type { ScreenProps } from "../../routes/types";
 import { useKitText } from "../../translations/kit";
@@ -16,13 +16,15 @@ function DetailsForm({ details, onSaved }: { details: PrinterDetails; onSaved: (
   const t = usePrinterText();
   const kit = useKitText();
   const saveDetails = useSavePrinterDetails();
-  const form = useForm(printerDetailsSchema, details);
-  const { dirtyFields } = form.formState;
-  const save = form.submit(async (values) => {
-    // Another organiser may have changed the other fields meanwhile.
-    const changed = Object.entries(values).filter(([name]) => name in dirtyFields);
-    const body = Object.fromEntries(changed);
-    await saveDetails.mutateAsync({ body });
+  const form = useEditForm(printerDetailsSchema, details, {
+    fields: {
+      contact: t("details.contact"),
+      deliveryDate: t("details.deliveryDate"),
+      note: t("details.note"),
+    },
+  });
+  const save = form.submit(async (_, { changes }) => {
+    await saveDetails.mutateAsync({ body: changes });
     onSaved();
   });
   return (

@@ -3,9 +3,10 @@ import { commentInputSchema } from "@yearbook/common/schemas/profiles";
 import { Button } from "../../components/buttons/Button";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm } from "../../hooks/forms/useEditForm";
 import { useLeaveGuard } from "../../hooks/forms/useLeaveGuard";
 import { useKitText } from "../../translations/kit";
+import { useProfilesText } from "../../translations/profiles";
 
 interface Props {
   label: string;
@@ -17,13 +18,18 @@ interface Props {
 }
 
 export function CommentForm({ label, action, text = "", onSave, onClose }: Props) {
+  const t = useProfilesText();
   const kit = useKitText();
-  const form = useForm(commentInputSchema, { text }, { guard: false });
+  const form = useEditForm(
+    commentInputSchema,
+    { text },
+    { guard: false, fields: { text: t("comments.yours") } },
+  );
   // The form's own guard would count what is typed during a save as saved.
   useLeaveGuard(() => !form.isSubmitting && form.getValues("text") !== text);
-  const save = form.submit(async (body) => {
+  const save = form.submit(async (_, { whole }) => {
     const sent = form.getValues("text");
-    await onSave(body);
+    await onSave(whole);
     const typed = form.getValues("text");
     if (onClose) return typed === sent && onClose();
     // What was typed meanwhile begins the next comment.

@@ -5,7 +5,7 @@ import {
   type FieldInput,
   type ProfileTemplate,
 } from "@yearbook/common/schemas/profiles";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
@@ -17,7 +17,7 @@ import { StepperField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { Screen } from "../../components/screen/Screen";
 import { Body } from "../../components/text/Typography";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm } from "../../hooks/forms/useEditForm";
 import { useSetTemplate, useTemplate } from "../../hooks/yearbook/useProfiles";
 import type { ScreenProps } from "../../routes/types";
 import { useKitText } from "../../translations/kit";
@@ -28,14 +28,12 @@ function TemplateEditor({ template, onSaved }: { template: ProfileTemplate; onSa
   const t = useProfilesText();
   const kit = useKitText();
   const setTemplate = useSetTemplate();
-  const form = useForm(templateInputSchema, template);
+  const form = useEditForm(templateInputSchema, template, {
+    fields: { fields: t("template.questions"), photoSlots: t("template.photoSlots") },
+  });
   const fields = form.watch("fields").map((field) => ({ required: false, ...field }));
   /** The question being edited; one past the last is a new one. */
   const [open, setOpen] = useState<number>();
-
-  // The copy on this device comes first, and another organiser may have changed it since.
-  const follow = useEffectEvent(() => !form.formState.isDirty && form.reset(template));
-  useEffect(() => void follow(), [template]);
 
   function replace(index: number, count: number, added: FieldInput[]) {
     const changed = [...fields.slice(0, index), ...added, ...fields.slice(index + count)];
@@ -45,8 +43,8 @@ function TemplateEditor({ template, onSaved }: { template: ProfileTemplate; onSa
   const swapWithNext = (index: number) =>
     replace(index, 2, fields.slice(index, index + 2).reverse());
 
-  const save = form.submit(async (body) => {
-    await setTemplate.mutateAsync({ body });
+  const save = form.submit(async (_, { whole }) => {
+    await setTemplate.mutateAsync({ body: whole });
     showToast(kit("saved"));
     onSaved();
   });

@@ -11,19 +11,32 @@ import { MoneyField } from "../../components/fields/NumberFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/screen/Screen";
-import { useForm } from "../../hooks/forms/useForm";
+import { useMoney } from "../../hooks/account/useMoney";
+import { useEditForm, type Edit } from "../../hooks/forms/useEditForm";
 import { useKitText } from "../../translations/kit";
 import { useSponsorsText } from "../../translations/sponsors";
 
 type Props = PropsWithChildren<{
   sponsor?: SponsorFields;
-  onSave: (fields: SponsorFields) => Promise<unknown>;
+  onSave: (fields: SponsorFields, edit: Edit<SponsorFields>) => Promise<unknown>;
 }>;
 
 export function SponsorForm({ sponsor, onSave, children }: Props) {
   const t = useSponsorsText();
   const kit = useKitText();
-  const form = useForm(sponsorFieldsSchema, sponsor ?? { name: "", ...SPONSOR_DEFAULTS });
+  const money = useMoney();
+  const saved: Partial<SponsorFields> = sponsor ?? { name: "", ...SPONSOR_DEFAULTS };
+  const form = useEditForm(sponsorFieldsSchema, saved, {
+    fields: {
+      name: t("name"),
+      contact: t("contact"),
+      amountCents: { label: t("amount"), show: money },
+      adSize: { label: t("adSize"), show: (size) => t(`adSizes.${size}`) },
+      paid: t("paid"),
+      wantsCopy: t("wantsCopy"),
+      note: t("note"),
+    },
+  });
   const adSizes = AD_SIZES.map((value) => ({ value, label: t(`adSizes.${value}`) }));
   return (
     <Screen footer={<SubmitButton form={form} label={kit("save")} onPress={form.submit(onSave)} />}>

@@ -1,9 +1,9 @@
 import { mdiStoreOutline } from "@mdi/js";
 import type { Sponsor, SponsorFields } from "@yearbook/common/schemas/sponsors";
-import { useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
+import type { Edit } from "../../hooks/forms/useEditForm";
 import { confirm } from "../../hooks/prompts/confirm";
 import { leaveUnasked } from "../../hooks/forms/useLeaveGuard";
 import { useChangeSponsor, useDeleteSponsor, useSponsors } from "../../hooks/yearbook/useSponsors";
@@ -11,21 +11,14 @@ import type { ScreenProps } from "../../routes/types";
 import { useSponsorsText } from "../../translations/sponsors";
 import { SponsorForm } from "./SponsorForm";
 
-/** Sending only these keeps what another organiser has changed meanwhile. */
-const changedFields = (before: SponsorFields, after: SponsorFields): Partial<SponsorFields> =>
-  Object.fromEntries(
-    Object.entries(after).filter(([name, value]) => before[name as keyof SponsorFields] !== value),
-  );
-
 function SponsorEditor({ sponsor, onDone }: { sponsor: Sponsor; onDone: () => void }) {
   const t = useSponsorsText();
-  const [opened] = useState(sponsor);
   const changing = useChangeSponsor();
   const deletion = useDeleteSponsor();
   const params = { id: sponsor.id };
 
-  async function save(fields: SponsorFields) {
-    await changing.mutateAsync({ params, body: changedFields(opened, fields) });
+  async function save(_: SponsorFields, { changes }: Edit<SponsorFields>) {
+    await changing.mutateAsync({ params, body: changes });
     onDone();
   }
 
@@ -36,7 +29,7 @@ function SponsorEditor({ sponsor, onDone }: { sponsor: Sponsor; onDone: () => vo
   }
 
   return (
-    <SponsorForm sponsor={opened} onSave={save}>
+    <SponsorForm sponsor={sponsor} onSave={save}>
       <Button
         variant="destructive"
         label={t("delete.action")}

@@ -11,8 +11,8 @@ export default function EditTextScreen({ route, navigation }: ScreenProps<"EditT
       {(text) => (
         <TextForm
           text={text}
-          onSave={async (body) => {
-            await updateText.mutateAsync({ params: { id }, body });
+          onSave={async (_, { changes }) => {
+            await updateText.mutateAsync({ params: { id }, body: changes });
             navigation.popTo("Text", { id });
           }}
         />

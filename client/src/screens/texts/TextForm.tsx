@@ -7,37 +7,52 @@ import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/screen/Screen";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm, type Edit } from "../../hooks/forms/useEditForm";
 import { useDocumentUpload } from "../../hooks/yearbook/useTexts";
 import { useLanguage } from "../../translations/i18n";
 import { useKitText } from "../../translations/kit";
 import { useTextsText } from "../../translations/texts";
 import { DocumentField, type Attachment } from "./DocumentField";
 
+type Values = z.output<typeof textInputSchema>;
+
 interface Props {
   text?: TextEntry;
-  onSave: (body: z.output<typeof textInputSchema>) => Promise<unknown>;
+  onSave: (values: Values, edit: Edit<Values>) => Promise<unknown>;
 }
+
+const BLANK = { title: "", kind: "courseReport", body: "", fileId: null, fileName: null } as const;
 
 export function TextForm({ text, onSave }: Props) {
   const t = useTextsText();
   const kit = useKitText();
   const upload = useDocumentUpload();
-  const { title = "", kind = "courseReport", body, fileId = null, fileName } = text ?? {};
-  const [document, setDocument] = useState(fileId ? { id: fileId, name: fileName ?? "" } : null);
+  const saved = text ?? BLANK;
+  const [picked, setPicked] = useState<Attachment | null>(null);
   const schema = textInputSchema.refine((values) => values.body || values.fileId, {
     path: ["body"],
     params: { text: refusalText("text_is_empty", useLanguage()) },
   });
-  const form = useForm(schema, { title, kind, body: body ?? "", fileId });
+  const nameOf = (id: string) => (id === picked?.id ? picked.name : (saved.fileName ?? ""));
+  const form = useEditForm(schema, saved, {
+    valuesOf: ({ title, kind, body, fileId }) => ({ title, kind, body: body ?? "", fileId }),
+    fields: {
+      title: t("title"),
+      kind: { label: t("kind"), show: (kind) => t(`kinds.${kind}`) },
+      body: t("body"),
+      fileId: { label: t("document"), show: (id) => (id ? nameOf(id) : "") },
+    },
+  });
+  const fileId = form.watch("fileId");
+  const document = fileId ? { id: fileId, name: nameOf(fileId) } : null;
 
-  function attach(picked: Attachment | null) {
-    setDocument(picked);
-    form.setValue("fileId", picked?.id ?? null, { shouldDirty: true });
-    if (!picked) return;
+  function attach(file: Attachment | null) {
+    setPicked(file);
+    form.setValue("fileId", file?.id ?? null, { shouldDirty: true });
+    if (!file) return;
     form.clearErrors("body");
     if (form.getValues("title")) return;
-    const stem = picked.name.replace(/\.\w+$/, "");
+    const stem = file.name.replace(/\.\w+$/, "");
     form.setValue("title", stem, { shouldDirty: true, shouldValidate: true });
   }
 

@@ -5,7 +5,7 @@ import { connectionStore } from "../api/connection";
 import { call } from "../api/http";
 import { openPath } from "../links/incomingLinks";
 import { pushDeclinedStore, pushStateStore } from "./pushState";
-import { queryClient } from "../storage/queryClient";
+import { refreshAfterWrite } from "../storage/queryClient";
 import { tokenStore } from "../account/session";
 
 /** The app config makes it Android's default channel. */
@@ -71,7 +71,7 @@ export async function startPush() {
     }),
   });
   // A notice means that something has changed, perhaps on the screen in front.
-  Notifications.addNotificationReceivedListener(() => void queryClient.invalidateQueries());
+  Notifications.addNotificationReceivedListener(() => void refreshAfterWrite());
   Notifications.addNotificationResponseReceivedListener(openTapped);
   openTapped(Notifications.getLastNotificationResponse());
 

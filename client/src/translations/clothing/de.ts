@@ -189,8 +189,6 @@ export const de: Translated<typeof en> = {
     printNote: "Druckhinweis",
     printNoteHint: "Steht auf dem Druckauftrag.",
     add: "Zur Kollektion hinzufügen",
-    changedElsewhere:
-      "Jemand anderes hat diesen Artikel geändert. Speichern ersetzt nur, was du geändert hast.",
   },
   availability: {
     intro:

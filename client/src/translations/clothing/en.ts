@@ -184,7 +184,6 @@ export const en = {
     printNote: "Print note",
     printNoteHint: "Goes on the printer sheet.",
     add: "Add to collection",
-    changedElsewhere: "Someone else has changed this item. Saving replaces only what you changed.",
   },
   availability: {
     intro:

@@ -48,6 +48,7 @@ export const de: Translated<typeof en> = {
     closedText: "Die Rankings bleiben eine Überraschung, bis das Jahrbuch erscheint.",
   },
   form: {
+    questions: "Fragen",
     title: "Titel",
     question: "Frage {{number}}",
     placeholder: "Wer wird am ehesten …?",

@@ -44,6 +44,7 @@ export const en = {
     closedText: "The rankings stay a surprise until the yearbook is out.",
   },
   form: {
+    questions: "Questions",
     title: "Title",
     question: "Question {{number}}",
     placeholder: "Who is most likely to …?",

@@ -50,6 +50,7 @@ export const de: Translated<typeof en> = {
       "Füge die Fragen hinzu, die alle beantworten, etwa Spitzname, Geburtstag oder Zukunftspläne.",
     keepsAnswers:
       "Tippe auf eine Frage, um sie zu ändern. Antworten bleiben erhalten: Fügst du eine entfernte Frage wieder hinzu, sind sie wieder da.",
+    questions: "Fragen",
     addQuestion: "Frage hinzufügen",
     editQuestion: "Frage bearbeiten",
     removeQuestion: "Frage entfernen",
@@ -68,6 +69,7 @@ export const de: Translated<typeof en> = {
     save: "Vorlage speichern",
   },
   comments: {
+    yours: "Dein Kommentar",
     title: "Kommentare",
     count_one: "{{count}} Kommentar",
     count_other: "{{count}} Kommentare",

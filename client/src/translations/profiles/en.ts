@@ -46,6 +46,7 @@ export const en = {
       "Add the questions that everyone answers, such as a nickname, a birthday or plans for the future.",
     keepsAnswers:
       "Tap a question to change it. Answers are kept: those to a removed question return if you add it again.",
+    questions: "Questions",
     addQuestion: "Add question",
     editQuestion: "Edit question",
     removeQuestion: "Remove question",
@@ -63,6 +64,7 @@ export const en = {
     save: "Save template",
   },
   comments: {
+    yours: "Your comment",
     title: "Comments",
     count_one: "{{count}} comment",
     count_other: "{{count}} comments",

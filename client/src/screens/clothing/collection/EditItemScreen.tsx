@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
-import { useState } from "react";
 import { Notice } from "../../../components/feedback/Notice";
 import { showToast } from "../../../hooks/prompts/toast";
 import { SubmitButton } from "../../../components/fields/SubmitButton";
@@ -22,37 +21,23 @@ function valuesOf(item: ClothingItem): ItemValues {
   return { name, garment, priceCents, fitNote, articleNumber, printNote, minimum, ...options };
 }
 
-function changesIn(values: ItemValues, start: ItemValues): Partial<ItemValues> {
-  const differs = ([field, value]: [string, unknown]) =>
-    JSON.stringify(value) !== JSON.stringify(start[field as keyof ItemValues]);
-  return Object.fromEntries(Object.entries(values).filter(differs));
-}
-
 function EditItem({ item }: { item: ClothingItem }) {
   const t = useClothingText();
   const kit = useKitText();
   const navigation = useNavigation();
   const updateItem = useUpdateItem();
-  const [opened] = useState(item);
-  const form = useItemForm(valuesOf(opened));
-  const isStale = item.version > opened.version && !form.isSubmitting && !updateItem.data;
+  const form = useItemForm(item, valuesOf);
 
-  const save = form.submit(async (values) => {
-    const body = { ...changesIn(values, valuesOf(opened)), version: item.version };
+  const save = form.submit(async (_, { changes, record }) => {
+    // `colours` would show only names; the version covers their shades too.
+    const body = { ...changes, seen: { version: record.version } };
     await updateItem.mutateAsync({ params: { id: item.id }, body });
     showToast(kit("saved"));
     navigation.goBack();
   });
 
   return (
-    <Screen
-      footer={
-        <>
-          {isStale && <Notice text={t("item.changedElsewhere")} />}
-          <SubmitButton form={form} label={kit("save")} onPress={save} />
-        </>
-      }
-    >
+    <Screen footer={<SubmitButton form={form} label={kit("save")} onPress={save} />}>
       {item.orderedQuantity > 0 && <Notice text={t("item.toldOfChanges")} />}
       <ItemFields form={form} />
     </Screen>

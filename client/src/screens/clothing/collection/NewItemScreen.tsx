@@ -21,7 +21,11 @@ export default function NewItemScreen({ navigation }: ScreenProps<"NewItem">) {
       name,
     })),
   });
-  const form = useItemForm({ garment: "hoodie", colours: [], ...suggestionFor("hoodie") });
+  const form = useItemForm({}, () => ({
+    garment: "hoodie",
+    colours: [],
+    ...suggestionFor("hoodie"),
+  }));
 
   /** The name and sizes follow the garment until the organiser changes them. */
   function followGarment(from: Garment, to: Garment) {

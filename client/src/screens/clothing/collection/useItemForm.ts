@@ -1,7 +1,8 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { garmentSchema, newItemSchema, optionDraftSchema } from "@yearbook/common/schemas/clothing";
 import { z } from "zod";
-import { useForm } from "../../../hooks/forms/useForm";
+import { useMoney } from "../../../hooks/account/useMoney";
+import { useEditForm } from "../../../hooks/forms/useEditForm";
 import { useClothingText } from "../../../translations/clothing";
 
 const draftsSchema = z.array(optionDraftSchema).min(1).max(CLOTHING_LIMITS.optionsPerItem);
@@ -13,9 +14,25 @@ const itemFormSchema = newItemSchema.extend({
 });
 export type ItemValues = z.input<typeof itemFormSchema>;
 
-export function useItemForm(start: Partial<ItemValues>) {
+export function useItemForm<Saved extends object>(
+  item: Saved,
+  valuesOf: (item: Saved) => Partial<ItemValues>,
+) {
   const t = useClothingText();
-  const form = useForm(itemFormSchema, start, {
+  const money = useMoney();
+  const form = useEditForm(itemFormSchema, item, {
+    valuesOf,
+    fields: {
+      name: t("item.name"),
+      garment: { label: t("item.garment"), show: (garment) => t(`garments.${garment}`) },
+      priceCents: { label: t("item.price"), show: money },
+      colours: t("colours"),
+      sizes: t("sizes"),
+      fitNote: t("item.fitNote"),
+      minimum: t("item.minimum"),
+      articleNumber: t("item.articleNumber"),
+      printNote: t("item.printNote"),
+    },
     explain({ code, path: [field] }) {
       if (code !== "too_small") return undefined;
       if (field === "sizes") return t("item.needsOne.size");
@@ -27,4 +44,4 @@ export function useItemForm(start: Partial<ItemValues>) {
   return { ...form, errorText: form.errorText ?? colours?.message ?? sizes?.message };
 }
 
-export type ItemForm = ReturnType<typeof useItemForm>;
+export type ItemForm = Omit<ReturnType<typeof useItemForm>, "submit">;

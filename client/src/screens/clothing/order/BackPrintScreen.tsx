@@ -10,28 +10,33 @@ import { TextField } from "../../../components/fields/TextField";
 import { Screen } from "../../../components/screen/Screen";
 import { Body } from "../../../components/text/Typography";
 import { useAnswer, useUpdateAnswer } from "../../../hooks/clothing/useOrders";
-import { useForm } from "../../../hooks/forms/useForm";
+import { useEditForm } from "../../../hooks/forms/useEditForm";
 import { useMe } from "../../../hooks/account/useSession";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
 
-const schema = z.discriminatedUnion("isPrinted", [
-  z.object({ isPrinted: z.literal(true), name: backPrintNameSchema }),
-  z.object({ isPrinted: z.literal(false), name: z.string() }),
-]);
+const schema = z
+  .discriminatedUnion("isPrinted", [
+    z.object({ isPrinted: z.literal(true), name: backPrintNameSchema }),
+    z.object({ isPrinted: z.literal(false), name: z.string() }),
+  ])
+  .transform(({ isPrinted, name }) => ({ backPrintName: isPrinted ? name : null }));
 
-function BackPrintForm({ backPrintName }: Answer) {
+function BackPrintForm({ answer }: { answer: Answer }) {
   const t = useClothingText();
   const kit = useKitText();
   const navigation = useNavigation();
   const update = useUpdateAnswer();
   const { displayName } = useMe();
-  const form = useForm(schema, {
-    isPrinted: backPrintName !== null,
-    name: backPrintName ?? displayName,
+  const form = useEditForm(schema, answer, {
+    valuesOf: ({ backPrintName }) => ({
+      isPrinted: backPrintName !== null,
+      name: backPrintName ?? displayName,
+    }),
+    fields: { isPrinted: t("backPrint.print"), name: t("backPrint.name") },
   });
-  const save = form.submit(async ({ isPrinted, name }) => {
-    await update.mutateAsync({ body: { backPrintName: isPrinted ? name : null } });
+  const save = form.submit(async (_, { whole }) => {
+    await update.mutateAsync({ body: whole });
     showToast(kit("saved"));
     navigation.goBack();
   });
@@ -54,5 +59,5 @@ function BackPrintForm({ backPrintName }: Answer) {
 }
 
 export default function BackPrintScreen() {
-  return <QueryView query={useAnswer()}>{(answer) => <BackPrintForm {...answer} />}</QueryView>;
+  return <QueryView query={useAnswer()}>{(answer) => <BackPrintForm answer={answer} />}</QueryView>;
 }

@@ -9,7 +9,7 @@ import { Chip } from "../../../components/inputs/Chip";
 import { EVENING, today } from "../../../components/pickers/typedClock";
 import { Caption } from "../../../components/text/Typography";
 import { useSetDeadline, type Ordering } from "../../../hooks/clothing/useRound";
-import { useForm } from "../../../hooks/forms/useForm";
+import { useEditForm } from "../../../hooks/forms/useEditForm";
 import { useCurrentClass } from "../../../hooks/account/useSession";
 import { useClothingText } from "../../../translations/clothing";
 import { useFormats } from "../useFormats";
@@ -21,8 +21,13 @@ export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Orde
   const setDeadline = useSetDeadline();
   const navigation = useNavigation();
   const isOpen = phase === "open";
-  // Starting from the deadline, a change of the time alone keeps its day.
-  const form = useForm(deadlineSchema, { deadline: isOpen ? deadline : undefined });
+  const round = { deadline, state: isOpen ? "open" : "closed" };
+  const show = (instant: string) => (instant ? when(instant, "short") : t("round.closed"));
+  const form = useEditForm(deadlineSchema, round, {
+    // Starting from the deadline, a change of the time alone keeps its day.
+    valuesOf: (saved) => ({ deadline: (saved.state === "open" && saved.deadline) || "" }),
+    fields: { deadline: { label: t("round.deadline"), show } },
+  });
 
   // Whole days on the wall clock, so that 20:00 stays 20:00 when the clocks change.
   function pickDaysAhead(days: number) {
@@ -38,7 +43,7 @@ export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Orde
       ]
     : [3, 7, 14].map((days) => ({ days, label: t("round.inDays", { count: days }) }));
 
-  const save = form.submit(async (body) => {
+  const save = form.submit(async (_, { whole: body }) => {
     await setDeadline.mutateAsync({ body });
     showToast(t("round.saved", { when: when(body.deadline, "short") }));
     // The tab shows what comes after opening.

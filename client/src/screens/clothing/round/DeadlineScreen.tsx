@@ -74,7 +74,7 @@ export default function DeadlineScreen() {
         {() => (
           <>
             <RoundCard ordering={ordering} />
-            {isOrganiser && <DeadlineForm key={deadline} ordering={ordering} />}
+            {isOrganiser && <DeadlineForm ordering={ordering} />}
             {isOrganiser && deadline !== null && <CloseOrReopen isOpen={phase === "open"} />}
             <History />
           </>
