@@ -19,8 +19,8 @@ export interface Hooks {
   onAccountDeleted?(context: Context, member: MemberKey): Promise<void>;
   /** Before the class's rows go by cascade. */
   onClassDeleted?(context: Context, classId: string): Promise<void>;
-  /** About once an hour, in any process: for deleting what has expired. */
-  onCleanUp?(context: Context): Promise<void>;
+  /** Hourly, in any process: deletes one step of what has expired, and says if it did. */
+  onCleanUp?(context: Context): Promise<boolean>;
   /** By timer kind. A due timer runs exactly once, holding its class's lock. */
   timers?: Record<string, (context: Context, timer: Timer) => Promise<void>>;
   /** By timer kind: whose open screens learn that it ran, where that is not the whole class. */

@@ -16,7 +16,8 @@ const PAUSE_AFTER_FAILURE = 2000;
 async function cleanUp(services: Services): Promise<boolean> {
   for (const { onCleanUp } of services.hooks) {
     if (!onCleanUp) continue;
-    await services.database.write((db) => onCleanUp({ services, db, now: services.clock() }));
+    const { database, clock } = services;
+    if (await database.write((db) => onCleanUp({ services, db, now: clock() }))) return true;
   }
   return false;
 }

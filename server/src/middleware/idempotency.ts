@@ -50,13 +50,18 @@ export function idempotency(route: Route, routes: readonly Route[]) {
     return { ...(found(record) as object), ...Object.fromEntries(kept) };
   }
 
-  /** The reply to a request whose key was used before. */
-  async function repeat(request: FastifyRequest, call: WriteCall) {
+  async function firstUse(request: FastifyRequest, call: WriteCall) {
     const hashes = hashesOf(request, call);
     const first = hashes && (await handledRequest(call.db, { userId: call.userId, ...hashes }));
+    return first && { ...first, isSame: first.requestHash === hashes.requestHash };
+  }
+
+  /** The reply to a request whose key was used before. */
+  async function repeat(request: FastifyRequest, call: WriteCall) {
+    const first = await firstUse(request, call);
     if (!first) return undefined;
     if (!first.requestHash) throw new Refusal("request_withdrawn");
-    if (first.requestHash !== hashes.requestHash) throw new Refusal("idempotency_key_reused");
+    if (!first.isSame) throw new Refusal("idempotency_key_reused");
     return endpoint.output && replyFrom(JSON.parse(found(first.outcome)) as Outcome, request, call);
   }
 
@@ -74,5 +79,5 @@ export function idempotency(route: Route, routes: readonly Route[]) {
     return reply;
   }
 
-  return { once, repeat };
+  return { once, repeat, firstUse };
 }

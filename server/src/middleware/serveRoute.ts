@@ -23,7 +23,7 @@ export function serveRoute(
   const { database } = services;
   const controller = route.controller as (call: object) => Promise<unknown>;
 
-  const { once, repeat } = idempotency(route, routes);
+  const { once, repeat, firstUse } = idempotency(route, routes);
   const requireAsSeen = seenCheck(route, routes);
 
   // Parsing drops every field that the schema does not name, so no stored column leaks.
@@ -66,6 +66,12 @@ export function serveRoute(
     }
   }
 
+  const thinOutOnce = (request: FastifyRequest, claim: Claim) =>
+    database.write(async (db) => {
+      const call = await admit(request, claim, db, true);
+      return !(await firstUse(request, call)) && route.thinOut?.(call as never);
+    });
+
   const runWrite = (request: FastifyRequest, claim: Claim) =>
     database.write(async (db) => {
       const call = await admit(request, claim, db, true);
@@ -87,6 +93,7 @@ export function serveRoute(
       if (endpoint.download) return sendDownload(reply, result as Download, endpoint.download);
       json = encode(result);
     } else {
+      while (route.thinOut && (await thinOutOnce(request, claim)));
       json = await runWrite(request, claim);
     }
     if (!json) return reply.code(204).send();

@@ -24,16 +24,6 @@ export const unusedDocumentsOf = (db: Db, uploaderId: string) =>
     .where((file) => file.not(isUsed(file)))
     .execute();
 
-export const classesWithUnusedDocuments = (db: Db, before: string) =>
-  db
-    .selectFrom("files")
-    .select("classId")
-    .distinct()
-    .where("createdAt", "<", before)
-    .where((file) => file.not(isUsed(file)))
-    .orderBy("classId")
-    .execute();
-
 export const insertDocument = (db: Db, row: Tables["files"]) =>
   db.insertInto("files").values(row).execute();
 
@@ -41,14 +31,5 @@ export const deleteDocuments = (db: Db, scope: DocumentScope) =>
   db
     .deleteFrom("files")
     .where((file) => file.and(scope))
-    .returning("storageKey")
-    .execute();
-
-export const deleteUnusedDocuments = (db: Db, classId: string, before: string) =>
-  db
-    .deleteFrom("files")
-    .where("classId", "=", classId)
-    .where("createdAt", "<", before)
-    .where((file) => file.not(isUsed(file)))
     .returning("storageKey")
     .execute();

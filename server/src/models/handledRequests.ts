@@ -45,6 +45,3 @@ export const keepNewestRequests = (db: Db, userId: string, count: number) =>
         .offset(count - 1),
     )
     .execute();
-
-export const deleteRequestsBefore = (db: Db, instant: string) =>
-  db.deleteFrom("handledRequests").where("createdAt", "<", instant).execute();

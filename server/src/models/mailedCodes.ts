@@ -26,6 +26,3 @@ export const countWrongTry = (db: Db, id: string, count: "wrongTries" | "wrongTr
 
 export const deleteCodes = (db: Db, email: string) =>
   db.deleteFrom("mailedCodes").where("email", "=", email).execute();
-
-export const deleteExpiredCodes = (db: Db, now: string) =>
-  db.deleteFrom("mailedCodes").where("expiresAt", "<=", now).execute();

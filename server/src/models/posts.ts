@@ -21,16 +21,17 @@ export async function postPage(db: Db, threadId: string, before?: string) {
   return asPage(rows, postsPerPage, (row) => row.id);
 }
 
-/** Who has a post in the thread that is not deleted. Null stands for deleted accounts. */
-export async function postersIn(db: Db, threadId: string) {
-  const rows = await db
+/** Posts that were deleted do not count; those of deleted accounts do. */
+export async function hasPostsOfOthers(db: Db, threadId: string, userId: string) {
+  const post = await db
     .selectFrom("posts")
-    .select("authorId")
-    .distinct()
+    .select("id")
     .where("threadId", "=", threadId)
     .where("deleted", "=", 0)
-    .execute();
-  return rows.map(({ authorId }) => authorId);
+    .where("authorId", "is distinct from", userId)
+    .limit(1)
+    .executeTakeFirst();
+  return post !== undefined;
 }
 
 export const insertPost = (db: Db, row: PostRow) => db.insertInto("posts").values(row).execute();

@@ -38,6 +38,3 @@ export const countDown = (db: Db, id: string) =>
     .where("id", "=", id)
     .where("count", ">", 0)
     .execute();
-
-export const deleteExpiredCounts = (db: Db, now: string) =>
-  db.deleteFrom("rateCounts").where("resetsAt", "<=", now).execute();

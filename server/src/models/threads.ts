@@ -21,6 +21,9 @@ const countedThreads = (db: Db) =>
 export const threadById = (db: Db, id: string) =>
   countedThreads(db).where("id", "=", id).executeTakeFirst();
 
+export const threadAuthor = (db: Db, id: string) =>
+  db.selectFrom("threads").select(["id", "authorId"]).where("id", "=", id).executeTakeFirst();
+
 export async function threadPage(db: Db, classId: string, before?: string) {
   const { threadsPerPage } = FORUM_LIMITS;
   const rows = await countedThreads(db)

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { isPostgres, lock, type Db } from "./database/database";
 import { insertMany } from "./database/insertMany";
 import { prepared } from "./database/prepared";
+import { rowsPerStep } from "./steps";
 import type { Tables } from "./tables";
 
 type VoteRow = Tables["votes"];
@@ -72,14 +73,48 @@ function shuffled<Row>(rows: readonly Row[]) {
   return rows.map((row, at) => ({ row, key: keyAt(at) })).sort((a, b) => (a.key < b.key ? -1 : 1));
 }
 
-/**
- * Writes a poll's votes and receipts anew, so that neither row order nor transaction ids pair them.
- * Equal votes become one row with its own random hash: a whole ballot could give its voter away.
- * Needs the class's exclusive lock.
- */
-export async function scramble(db: Db, pollId: string): Promise<void> {
-  const votes = await voteCounts(db, [pollId]);
-  await db.deleteFrom("votes").where("pollId", "=", pollId).execute();
+function addedUp(votes: readonly (Choice & { count: number })[]) {
+  const sums = new Map<string, Choice & { count: number }>();
+  for (const vote of votes) {
+    const key = `${vote.questionId} ${vote.choiceId}`;
+    sums.set(key, { ...vote, count: vote.count + (sums.get(key)?.count ?? 0) });
+  }
+  return [...sums.values()];
+}
+
+/** The next questions after `after` whose votes fit one step, and whether they are the last. */
+async function nextQuestions(db: Db, pollId: string, after: string) {
+  const questions = await db
+    .selectFrom("votes")
+    .select(({ fn }) => ["questionId", fn.countAll<number>().as("rows")])
+    .where("pollId", "=", pollId)
+    .where("questionId", ">", after)
+    .groupBy("questionId")
+    .orderBy("questionId")
+    .execute();
+  let rows = 0;
+  const ids = questions
+    .filter((question, at) => (rows += question.rows) <= rowsPerStep("votes") || at === 0)
+    .map(({ questionId }) => questionId);
+  return { ids, areLast: ids.length === questions.length };
+}
+
+async function scrambleVotes(db: Db, pollId: string, questionIds: string[]): Promise<void> {
+  const cast = await db
+    .deleteFrom("votes")
+    .where("pollId", "=", pollId)
+    .where("questionId", "in", questionIds)
+    .returning(["questionId", "choiceId", "count"])
+    .execute();
+  const votes = shuffled(addedUp(cast));
+  await insertMany(
+    db,
+    "votes",
+    votes.map(({ row, key }) => ({ pollId, voterHash: key, ...row })),
+  );
+}
+
+async function scrambleReceipts(db: Db, pollId: string): Promise<void> {
   const receipts = await db
     .deleteFrom("voterReceipts")
     .where("pollId", "=", pollId)
@@ -87,14 +122,23 @@ export async function scramble(db: Db, pollId: string): Promise<void> {
     .execute();
   await insertMany(
     db,
-    "votes",
-    shuffled(votes).map(({ row, key }) => ({ pollId, voterHash: key, ...row })),
-  );
-  await insertMany(
-    db,
     "voterReceipts",
     shuffled(receipts).map(({ row }) => row),
   );
+}
+
+/**
+ * Writes a poll's votes and receipts anew, so that neither row order nor transaction ids pair them.
+ * Equal votes become one row with its own random hash: a whole ballot could give its voter away.
+ * Does one step, and gives the question to go on after, unless all is done. Needs the class's
+ * exclusive lock.
+ */
+export async function scrambleSome(db: Db, pollId: string, afterQuestion: string) {
+  const { ids, areLast } = await nextQuestions(db, pollId, afterQuestion);
+  if (ids.length > 0) await scrambleVotes(db, pollId, ids);
+  if (!areLast) return ids.at(-1);
+  await scrambleReceipts(db, pollId);
+  return undefined;
 }
 
 export const voteCounts = async (db: Db, pollIds: readonly string[]) =>

@@ -12,7 +12,7 @@ export const mediaFeature: Feature = {
     route(api.createAlbum, albums.createAlbum),
     route(api.getAlbum, albums.getAlbum, { record: "albums" }),
     route(api.renameAlbum, albums.renameAlbum, { record: "albums" }),
-    route(api.deleteAlbum, albums.deleteAlbum, { record: "albums" }),
+    route(api.deleteAlbum, albums.deleteAlbum, { record: "albums", thinOut: albums.thinOutAlbum }),
     slowRoute(api.uploadPhoto, albums.uploadPhoto, { record: "albums", recordField: "albumId" }),
     route(api.getPhoto, photos.getPhoto, { record: "photos" }),
     slowRoute(api.getPhotoFile, photos.getPhotoFile, { record: "photos" }),
@@ -31,5 +31,6 @@ export const mediaFeature: Feature = {
   onAccountDeleted: (context, { classId, userId }) =>
     eraseUploads(context, { classId, uploaderId: userId }),
   onClassDeleted: (context, classId) => eraseUploads(context, { classId }),
-  onCleanUp: documents.eraseUnusedDocuments,
+  timers: { [documents.UNUSED_TIMER]: documents.eraseIfUnused },
+  timersTell: { [documents.UNUSED_TIMER]: "nobody" },
 };

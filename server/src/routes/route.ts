@@ -17,6 +17,11 @@ export interface RouteOptions<In = never> {
    * the writer or the operators). A function is asked before and after, and both answers count.
    */
   tells?: Audience | readonly Audience[] | ((call: In) => Audience | Promise<Audience>);
+  /**
+   * For a deletion that can be large. Runs before the controller, a transaction at a time, for as
+   * long as it says that it deleted something. It must make the controller's checks first.
+   */
+  thinOut?(call: In): Promise<boolean>;
   /** Reads the reply anew for a repeated Idempotency-Key or `seen`, where no GET route gives it. */
   reread?: Reread;
   /** Fields of the first reply that a repeat gets unchanged. Never a person's words or id. */

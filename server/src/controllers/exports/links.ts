@@ -9,6 +9,7 @@ import { lockClass } from "../../models/classes";
 import * as links from "../../models/exports/downloadLinks";
 import { membershipOf } from "../../models/members";
 import { sessionById } from "../../models/sessions";
+import { deleteExpired } from "../../models/steps";
 import type { Context, SlowController } from "../call";
 import { exportBundle, gatherBundle, gatherContent } from "./bundle";
 import { requireClosed } from "./lists";
@@ -59,6 +60,5 @@ export const followDownloadLink: SlowController<typeof api.followDownloadLink> =
   return exportBundle(services, classId, gather);
 };
 
-export async function forgetExpiredLinks({ db, now }: Context): Promise<void> {
-  await links.deleteExpiredLinks(db, now);
-}
+export const forgetExpiredLinks = ({ db, now }: Context) =>
+  deleteExpired(db, "downloadLinks", "expiresAt", now);

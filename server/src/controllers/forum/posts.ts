@@ -3,7 +3,7 @@ import type { Post } from "@yearbook/common/schemas/forum";
 import { newId } from "../../adapters/ids";
 import { nameLookup, shownName } from "../../models/members";
 import { insertPost, postById, postPage, savePost, type PostRow } from "../../models/posts";
-import { markThreadActive, threadById } from "../../models/threads";
+import { markThreadActive, threadAuthor } from "../../models/threads";
 import {
   found,
   requireAuthor,
@@ -56,7 +56,7 @@ export const getPost: Controller<typeof api.getPost> = async (call) =>
   shownPost(call, found(await postById(call.db, call.params.id)));
 
 export const createPost: Controller<typeof api.createPost> = async (call) => {
-  const thread = found(await threadById(call.db, call.params.id));
+  const thread = found(await threadAuthor(call.db, call.params.id));
   return shownPost(call, await addPost(call, thread.id, call.body.body));
 };
 

@@ -2,9 +2,22 @@ import type * as api from "@yearbook/common/endpoints/forum";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { newId } from "../../adapters/ids";
 import { nameLookup, shownName } from "../../models/members";
-import { postersIn } from "../../models/posts";
-import { deleteThreadRow, insertThread, threadById, threadPage } from "../../models/threads";
-import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
+import { hasPostsOfOthers } from "../../models/posts";
+import { deleteSurplus, rowsWith } from "../../models/steps";
+import {
+  deleteThreadRow,
+  insertThread,
+  threadAuthor,
+  threadById,
+  threadPage,
+} from "../../models/threads";
+import {
+  found,
+  requireAuthorOrOrganiser,
+  type Call,
+  type Controller,
+  type MemberContext,
+} from "../call";
 import { requireRoomToWrite } from "../room";
 import { addPost } from "./posts";
 
@@ -33,12 +46,19 @@ export const createThread: Controller<typeof api.createThread> = async (call) =>
   return shownThread(call, id);
 };
 
-export const deleteThread: Controller<typeof api.deleteThread> = async (call) => {
+async function threadToDelete(call: Call<typeof api.deleteThread>): Promise<string> {
   const { db, userId, role, params } = call;
-  const thread = found(await threadById(db, params.id));
+  const thread = found(await threadAuthor(db, params.id));
   requireAuthorOrOrganiser(call, thread.authorId);
-  if (role !== "organiser" && (await postersIn(db, thread.id)).some((id) => id !== userId)) {
+  if (role !== "organiser" && (await hasPostsOfOthers(db, thread.id, userId))) {
     throw new Refusal("thread_has_replies");
   }
-  await deleteThreadRow(db, thread.id);
+  return thread.id;
+}
+
+export const thinOutThread = async (call: Call<typeof api.deleteThread>) =>
+  deleteSurplus(call.db, rowsWith("posts", "threadId", await threadToDelete(call)));
+
+export const deleteThread: Controller<typeof api.deleteThread> = async (call) => {
+  await deleteThreadRow(call.db, await threadToDelete(call));
 };

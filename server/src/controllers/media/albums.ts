@@ -12,9 +12,9 @@ import {
 import { nameLookup } from "../../models/members";
 import { photosIn } from "../../models/photos";
 import { found, requireAuthorOrOrganiser } from "../call";
-import type { Controller, MemberContext, SlowController } from "../call";
+import type { Call, Controller, MemberContext, SlowController } from "../call";
 import { receivePhoto } from "./receivePhoto";
-import { erasePhotos } from "./storage";
+import { erasePhotos, eraseSurplusUploads } from "./storage";
 
 export const listAlbums: Controller<typeof api.listAlbums> = async ({ db, classId }) => ({
   items: await albumsOf(db, classId),
@@ -46,7 +46,7 @@ export const renameAlbum: Controller<typeof api.renameAlbum> = async (call) => {
   return { ...album, name: call.body.name };
 };
 
-export const deleteAlbum: Controller<typeof api.deleteAlbum> = async (call) => {
+async function albumToDelete(call: Call<typeof api.deleteAlbum>): Promise<string> {
   const { db, userId } = call;
   const { id: albumId, createdBy, photoCount } = found(await albumById(db, call.params.id));
   requireAuthorOrOrganiser(call, createdBy);
@@ -54,8 +54,16 @@ export const deleteAlbum: Controller<typeof api.deleteAlbum> = async (call) => {
   if (call.role !== "organiser" && own.length < photoCount) {
     throw new Refusal("album_has_others_photos");
   }
+  return albumId;
+}
+
+export const thinOutAlbum = async (call: Call<typeof api.deleteAlbum>) =>
+  eraseSurplusUploads(call, "albumId", await albumToDelete(call));
+
+export const deleteAlbum: Controller<typeof api.deleteAlbum> = async (call) => {
+  const albumId = await albumToDelete(call);
   await erasePhotos(call, { albumId });
-  await deleteAlbumRow(db, albumId);
+  await deleteAlbumRow(call.db, albumId);
 };
 
 async function requireRoomIn({ db, classId }: MemberContext, albumId: string): Promise<void> {

@@ -6,18 +6,14 @@ import { HOUR, later } from "@yearbook/common/rules/durations";
 import { DOCUMENT_FORMATS, type DocumentFormat } from "@yearbook/common/schemas/media";
 import { documentFormatOf } from "../../adapters/documents";
 import { newId } from "../../adapters/ids";
-import { lockClass } from "../../models/classes";
-import {
-  classesWithUnusedDocuments,
-  deleteUnusedDocuments,
-  documentById,
-  insertDocument,
-  unusedDocumentsOf,
-} from "../../models/documents";
+import { documentById, insertDocument, unusedDocumentsOf } from "../../models/documents";
+import { setTimer, type Timer } from "../../models/timers";
 import { found } from "../call";
 import type { Context, Controller, MemberContext, SlowController } from "../call";
 import { requireRoomToStore } from "../room";
-import { removeFiles, storeProvisionally } from "./storage";
+import { eraseDocuments, storeProvisionally } from "./storage";
+
+export const UNUSED_TIMER = "unusedDocument";
 
 /** The name as it was sent, ending in the extension of what the file really is. */
 function documentName(sent: string, format: DocumentFormat): string {
@@ -50,6 +46,8 @@ export const uploadDocument: SlowController<typeof api.uploadDocument> = async (
   return call.write(async (context) => {
     await requireRoom(context, facts.byteSize);
     await insertDocument(context.db, { ...document, createdAt: context.now });
+    const dueAt = later(context.now, MEDIA_LIMITS.unusedDocumentHours * HOUR);
+    await setTimer(context.db, { classId, kind: UNUSED_TIMER, subjectId: id, dueAt });
     await keep(context);
     return document;
   });
@@ -68,13 +66,7 @@ export const getDocumentFile: Controller<typeof api.getDocumentFile> = async (ca
   };
 };
 
-export async function eraseUnusedDocuments(context: Context): Promise<void> {
-  const { db, now } = context;
-  const before = later(now, -MEDIA_LIMITS.unusedDocumentHours * HOUR);
-  for (const { classId } of await classesWithUnusedDocuments(db, before)) {
-    // A text may be taking one of them up at this moment.
-    await lockClass(db, classId, "nobody");
-    const unused = await deleteUnusedDocuments(db, classId, before);
-    await removeFiles(context, unused);
-  }
+export async function eraseIfUnused(context: Context, { subjectId: id }: Timer): Promise<void> {
+  const document = await documentById(context.db, id);
+  if (document && !document.textId) await eraseDocuments(context, { id });
 }

@@ -3,6 +3,7 @@ import { photoSizeSchema, type PhotoSize } from "@yearbook/common/schemas/media"
 import { deleteDocuments, type DocumentScope } from "../../models/documents";
 import { enqueue, withdrawEntries } from "../../models/outbox";
 import { deletePhotos, type PhotoScope } from "../../models/photos";
+import { deleteSurplusUploads, rowsWith } from "../../models/steps";
 import { newId } from "../../adapters/ids";
 import type { Context, Services } from "../call";
 
@@ -16,12 +17,13 @@ export const removeFiles = ({ db, now }: Context, files: readonly { storageKey: 
     files.map(({ storageKey }) => ({ kind: "removeFile", target: storageKey })),
   );
 
-export async function erasePhotos(context: Context, scope: PhotoScope): Promise<void> {
-  const files = (await deletePhotos(context.db, scope)).flatMap(({ storageKey }) =>
+const inAllSizes = (photos: readonly { storageKey: string }[]) =>
+  photos.flatMap(({ storageKey }) =>
     photoSizeSchema.options.map((size) => ({ storageKey: keyOfSize(storageKey, size) })),
   );
-  await removeFiles(context, files);
-}
+
+export const erasePhotos = async (context: Context, scope: PhotoScope) =>
+  removeFiles(context, inAllSizes(await deletePhotos(context.db, scope)));
 
 export const eraseDocuments = async (context: Context, scope: DocumentScope) =>
   removeFiles(context, await deleteDocuments(context.db, scope));
@@ -29,6 +31,21 @@ export const eraseDocuments = async (context: Context, scope: DocumentScope) =>
 export async function eraseUploads(context: Context, scope: PhotoScope & DocumentScope) {
   await erasePhotos(context, scope);
   await eraseDocuments(context, scope);
+}
+
+/** One step of erasing many uploads. Says whether there were that many. */
+export async function eraseSurplusUploads(
+  context: Context,
+  owner: "classId" | "uploaderId" | "albumId",
+  id: string,
+): Promise<boolean> {
+  const { db } = context;
+  const files = inAllSizes(await deleteSurplusUploads(db, rowsWith("photos", owner, id)));
+  if (owner !== "albumId") {
+    files.push(...(await deleteSurplusUploads(db, rowsWith("files", owner, id))));
+  }
+  await removeFiles(context, files);
+  return files.length > 0;
 }
 
 /**

@@ -7,7 +7,7 @@ import { lockClass } from "../../models/classes";
 import { eraseTraces } from "../../models/database/database";
 import { deletePollRow, pollById, savePoll, unsealedPolls, type PollRow } from "../../models/polls";
 import { clearTimer, setTimer, type Timer } from "../../models/timers";
-import { hasVotes, scramble } from "../../models/votes";
+import { hasVotes, scrambleSome } from "../../models/votes";
 import type { Context, MemberContext } from "../call";
 
 export const CLOSING_TIMER = "pollCloses";
@@ -29,13 +29,22 @@ export const draftPoll = (
   createdAt: now,
 });
 
-async function seal({ db, now }: Context, poll: PollRow): Promise<PollRow> {
+/**
+ * Closes the poll at once. A large one has its votes scrambled a few questions at a time, by a timer
+ * that names the last question done, and until then is stored like one whose closing time has passed.
+ */
+async function seal({ db, now }: Context, poll: PollRow, afterQuestion = ""): Promise<PollRow> {
   const closesAt = poll.closesAt !== null && poll.closesAt < now ? poll.closesAt : now;
-  const closed = { ...poll, status: "closed" as const, closesAt, secretFingerprint: null };
-  await savePoll(db, closed);
-  await scramble(db, poll.id);
-  eraseTraces(db);
   await clearTimer(db, timerOf(poll));
+  const lastDone = await scrambleSome(db, poll.id, afterQuestion);
+  if (lastDone) {
+    await setTimer(db, { ...timerOf(poll), subjectId: `${poll.id} ${lastDone}`, dueAt: now });
+  } else {
+    eraseTraces(db);
+  }
+  const sealed = { status: "closed" as const, secretFingerprint: null };
+  const closed = { ...poll, closesAt, ...(!lastDone && sealed) };
+  await savePoll(db, closed);
   return closed;
 }
 
@@ -77,8 +86,9 @@ export async function discardPoll({ db }: Context, poll: PollRow): Promise<void>
 }
 
 export async function closeOnTime(context: Context, { subjectId }: Timer): Promise<void> {
-  const poll = await pollById(context.db, subjectId);
-  if (poll?.status === "open") await seal(context, poll);
+  const [id = "", afterQuestion] = subjectId.split(" ");
+  const poll = await pollById(context.db, id);
+  if (poll?.status === "open") await seal(context, poll, afterQuestion);
 }
 
 async function openUnderOtherSecret(context: Context): Promise<PollRow[]> {

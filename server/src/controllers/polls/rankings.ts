@@ -6,6 +6,7 @@ import type { Poll } from "@yearbook/common/schemas/polls";
 import { newId } from "../../adapters/ids";
 import { countMembers } from "../../models/members";
 import { pollById, questionsOf, rankingPollsOf, type PollRow } from "../../models/polls";
+import { deleteSurplus, rowsWith } from "../../models/steps";
 import { hasVotes } from "../../models/votes";
 import { rankingsOf } from "../../views/rankings";
 import { found, type Controller, type MemberContext, type SlowController } from "../call";
@@ -78,6 +79,9 @@ export const updatePoll: Controller<typeof api.updatePoll> = async (call) => {
   const edited = { ...poll, title: body.title ?? poll.title, questions };
   return presentOne(call, await steerPoll(call, edited, body));
 };
+
+export const thinOutPoll = async (call: PollCall) =>
+  deleteSurplus(call.db, rowsWith("votes", "pollId", (await rankingPoll(call)).id));
 
 export const deletePoll: Controller<typeof api.deletePoll> = async (call) =>
   discardPoll(call, await rankingPoll(call));

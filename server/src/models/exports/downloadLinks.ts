@@ -22,6 +22,3 @@ export async function takeDownloadLink(db: Db, id: string): Promise<DownloadLink
     .executeTakeFirst();
   return row && { ...row, kinds: JSON.parse(row.kinds) as ExportKind[] };
 }
-
-export const deleteExpiredLinks = (db: Db, now: string) =>
-  db.deleteFrom("downloadLinks").where("expiresAt", "<=", now).execute();

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { Db } from "../database/database";
 import { addIndex } from "./columns";
 
@@ -5,6 +6,17 @@ import { addIndex } from "./columns";
 async function widenIndex(db: Db, table: string, first: string, second: string): Promise<void> {
   await db.schema.dropIndex(`${table}_${first}`).ifExists().execute();
   await addIndex(db, table, first, second);
+}
+
+const DAY = 86_400_000;
+
+/** Each document that no text has taken up gets the timer that deletes it. */
+async function addDocumentTimers(db: Db): Promise<void> {
+  const dueAt = sql.lit(new Date(Date.now() + DAY).toISOString());
+  await sql`
+    insert into timers ("classId", kind, "subjectId", "dueAt")
+    select "classId", 'unusedDocument', id, ${dueAt} from files
+    where not exists (select 1 from texts where texts."fileId" = files.id)`.execute(db);
 }
 
 export async function indexUsage(db: Db): Promise<void> {
@@ -16,4 +28,5 @@ export async function indexUsage(db: Db): Promise<void> {
     await widenIndex(db, table, "authorId", "classId");
   }
   await addIndex(db, "rateCounts", "resetsAt");
+  await addDocumentTimers(db);
 }

@@ -1,0 +1,143 @@
+import { deleteMe, getMe } from "@yearbook/common/endpoints/accounts";
+import * as forum from "@yearbook/common/endpoints/forum";
+import * as media from "@yearbook/common/endpoints/media";
+import { deletePoll, getPoll } from "@yearbook/common/endpoints/polls";
+import { settleRequest } from "@yearbook/common/endpoints/requests";
+import { DAY } from "@yearbook/common/rules/durations";
+import { expect, test, vi } from "vitest";
+import { newId } from "../../src/adapters/ids";
+import { insertMany } from "../../src/models/database/insertMany";
+import { openPoll } from "../polls";
+import { one } from "../shop";
+import { startWorld } from "../world";
+
+const world = await startWorld();
+const MANY = 1600;
+
+const store = (table, count: number, row: (at: number) => object) =>
+  world.services.database.write((db) =>
+    insertMany(db, table, Array.from({ length: count }, (_, at) => row(at)) as any),
+  );
+const stored = (table, scope: object): Promise<any[]> =>
+  world.db
+    .selectFrom(table)
+    .selectAll()
+    .where((row: any) => row.and(scope))
+    .execute();
+
+/** A class in which Mia has filled a thread and an album. */
+async function crowded() {
+  const { organiser, students, classId } = await world.people.newClass(["Mia Kurz", "Tom Lang"]);
+  const [mia, tom] = students;
+  const thread = await mia.call(forum.createThread, { body: { title: "Long" } });
+  const album = await mia.call(media.createAlbum, { body: { name: "Trip" } });
+  const post = { classId, threadId: thread.id, authorId: mia.userId, body: "Hi", deleted: 0 };
+  await store("posts", MANY, () => ({ id: newId(), ...post, createdAt: world.now() }));
+  const photo = { classId, albumId: album.id, uploaderId: mia.userId, format: "jpeg" };
+  await store("photos", MANY, (at) => {
+    const size = { byteSize: 1, width: 1, height: 1 };
+    return { id: newId(), ...photo, ...size, storageKey: `${classId}/${at}` };
+  });
+  const removals = async () =>
+    (await stored("outbox", { kind: "removeFile" })).filter(({ target }) =>
+      target.startsWith(classId),
+    ).length;
+  return { organiser, mia, tom, classId, thread, album, removals };
+}
+
+async function transactionsOf(work: () => Promise<unknown>) {
+  const spy = vi.spyOn(world.services.database, "write");
+  await work();
+  const { length } = spy.mock.calls;
+  spy.mockRestore();
+  return length;
+}
+
+// A cluster writes in other processes, where this one cannot count.
+const inSteps = process.env.ON_CLUSTER ? 0 : 4;
+
+test("a long thread and a full album go whole, in several transactions", async () => {
+  const { mia, classId, thread, album, removals } = await crowded();
+  const steps = await transactionsOf(() => mia.call(forum.deleteThread, one(thread)));
+  expect(steps).toBeGreaterThanOrEqual(inSteps);
+  await mia.call(media.deleteAlbum, one(album));
+  expect([await stored("posts", { classId }), await stored("photos", { classId })]).toEqual([
+    [],
+    [],
+  ]);
+  expect(await removals()).toBe(3 * MANY);
+});
+
+test("a deletion that is refused or was withdrawn deletes nothing", async () => {
+  const { organiser, mia, tom, classId, thread, album } = await crowded();
+  await tom.refusal(forum.deleteThread, one(thread));
+  await tom.refusal(media.deleteAlbum, one(album));
+  await mia.call(settleRequest, { body: { key: "late" } });
+  await mia.refusal(forum.deleteThread, { ...one(thread), headers: { "idempotency-key": "late" } });
+
+  await world.services.database.write((db) =>
+    db
+      .updateTable("photos")
+      .set({ uploaderId: organiser.userId })
+      .where("classId", "=", classId)
+      .execute(),
+  );
+  const body = { successors: [{ classId, userId: "nobody" }] };
+  expect((await organiser.refusal(deleteMe, { body })).code).toBe("unknown_member");
+  expect(await stored("posts", { classId })).toHaveLength(MANY);
+  expect(await stored("photos", { classId })).toHaveLength(MANY);
+});
+
+test("a large account goes in steps and leaves its posts; its class goes with the last", async () => {
+  const { organiser, mia, tom, classId, removals } = await crowded();
+  expect(await transactionsOf(() => mia.call(deleteMe))).toBeGreaterThanOrEqual(inSteps);
+  expect((await mia.refusal(getMe)).status).toBe(401);
+  expect(await removals()).toBe(3 * MANY);
+  await tom.call(deleteMe);
+  const posts = await stored("posts", { classId });
+  expect(posts.map(({ authorId }) => authorId)).toEqual(Array(MANY).fill(null));
+
+  expect(await transactionsOf(() => organiser.call(deleteMe))).toBeGreaterThanOrEqual(inSteps);
+  expect(await stored("posts", { classId })).toEqual([]);
+});
+
+test("a large poll is closed at once, counts the same throughout, and ends up scrambled", async () => {
+  const { organiser, students } = await world.people.newClass(["Mia Kurz", "Tom Lang"]);
+  const [poll, discarded] = [await openPoll(organiser), await openPoll(organiser)];
+  for (const { id: pollId, questions } of [poll, discarded]) {
+    await store("votes", 12_000, (at) => ({
+      pollId,
+      voterHash: `voter${at >> 1}`,
+      questionId: questions[at % 2].id,
+      choiceId: students[at % 3 ? 0 : 1].userId,
+    }));
+  }
+  const ranking = ["1. Mia Kurz: 4000", "2. Tom Lang: 2000"];
+  expect((await poll.close()).status).toBe("closed");
+  expect((await students[0].refusal(deletePoll, poll)).status).toBe(403);
+  await expect(poll.vote(organiser, students[0])).rejects.toThrow("poll_closed");
+  expect([await poll.ranking(0), await poll.ranking(1)]).toEqual([ranking, ranking]);
+
+  await world.runJobs();
+  expect([await poll.ranking(0), await poll.ranking(1)]).toEqual([ranking, ranking]);
+  const votes = await stored("votes", { pollId: poll.id });
+  expect(votes).toHaveLength(4);
+  expect(JSON.stringify(votes)).not.toMatch(/"voter\d/);
+  expect(await stored("polls", { id: poll.id })).toMatchObject([{ secretFingerprint: null }]);
+  expect((await organiser.call(getPoll, poll)).status).toBe("closed");
+
+  await organiser.call(deletePoll, discarded);
+  expect(await stored("votes", { pollId: discarded.id })).toEqual([]);
+});
+
+test("the clean-up deletes all that has expired, however much, and nothing else", async () => {
+  const { organiser } = await world.people.newClass([]);
+  const { userId } = organiser;
+  await store("handledRequests", MANY + 1, (at) => ({
+    userId,
+    keyHash: `key${at}`,
+    createdAt: world.in(at ? -31 * DAY : -29 * DAY),
+  }));
+  await world.runJobs();
+  expect(await stored("handledRequests", { userId })).toMatchObject([{ keyHash: "key0" }]);
+});
