@@ -75,3 +75,23 @@ test("deleting an edited sponsor asks once, before", async ({ people, open }) =>
   await expect(shown(page, "Add the first")).toBeVisible();
   await expect(page.getByRole("dialog")).toHaveCount(0);
 });
+
+test("a double tap on a heart likes no other quote", async ({ people, open }) => {
+  const { organiser } = await people.newClass([]);
+  for (const text of ["Older", "Newer"]) {
+    await organiser.call(createQuote, { body: { text, speaker: "Frau Okafor" } });
+  }
+  const page = await open(organiser, "/health");
+  await page.clock.install();
+  await page.goto("/app/quotes");
+  const heart = page.getByRole("checkbox", { name: /Older/ });
+  const spot = await centreOf(heart);
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.mouse.click(...spot);
+  await page.clock.runFor(500);
+  await expect(heart).toBeChecked();
+  expect(await centreOf(heart)).toEqual(spot);
+  await page.mouse.click(...spot);
+  await page.clock.resume();
+  await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(0);
+});

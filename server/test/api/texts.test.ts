@@ -54,6 +54,7 @@ test.each([
   expect(document.name).toBe(expected);
   const response = await mia.send(api.getDocumentFile, { params: { id: document.id } });
   expect(response.headers.get("content-disposition")).toMatch(/^attachment/);
+  expect(response.headers.get("x-accel-buffering")).toBe("no");
   expect(Buffer.from(await response.arrayBuffer())).toEqual(bytes);
 });
 

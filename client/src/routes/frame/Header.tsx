@@ -5,7 +5,7 @@ import { Text, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useKitText } from "../../translations/kit";
 import { IconButton } from "../../components/buttons/IconButton";
-import { OfflineBanner } from "../../components/feedback/OfflineBanner";
+import { OfflineBanner } from "./OfflineBanner";
 import { allowSecondTap } from "../../hooks/screen/secondTap";
 import { useScreenFocus } from "../../hooks/screen/useScreenFocus";
 import { useTextScale } from "../../hooks/screen/useTextScale";

@@ -39,7 +39,6 @@ export default function QuotesScreen({ navigation, route }: ScreenProps<"Quotes"
     <ListScreen
       query={query}
       items={items}
-      sortedBy={order}
       listRef={list}
       keyOf={({ id }) => id}
       pinned={

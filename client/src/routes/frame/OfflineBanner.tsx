@@ -2,8 +2,8 @@ import { mdiCloudOffOutline } from "@mdi/js";
 import { View } from "react-native";
 import { useIsOnline } from "../../hooks/api/useIsOnline";
 import { useKitText } from "../../translations/kit";
-import { Icon } from "../icons/Icon";
-import { Caption } from "../text/Typography";
+import { Icon } from "../../components/icons/Icon";
+import { Caption } from "../../components/text/Typography";
 
 export function OfflineBanner() {
   const t = useKitText();
