@@ -1,14 +1,15 @@
 import { z } from "zod";
 import { CLOTHING_LIMITS } from "../limits/clothing";
 import { idSchema, listOf } from "../schemas/basics";
+import { itemChangeSchema, itemSchema, newItemSchema } from "../schemas/clothing";
 import {
   deadlineSchema,
-  itemChangeSchema,
-  itemSchema,
-  newItemSchema,
+  reopeningSchema,
   roundChangeSchema,
+  roundChoice,
+  roundQuerySchema,
   roundSchema,
-} from "../schemas/clothing";
+} from "../schemas/rounds";
 import { endpoint } from "./endpoint";
 
 export const listItems = endpoint({
@@ -16,6 +17,7 @@ export const listItems = endpoint({
   path: "/classes/:classId/clothing",
   summary: "The collection in the organisers' order, withdrawn items included",
   access: "member",
+  query: roundQuerySchema,
   output: listOf(itemSchema),
 });
 
@@ -24,6 +26,7 @@ export const createItem = endpoint({
   path: "/classes/:classId/clothing",
   summary: "Add an item to the collection",
   access: "organiser",
+  query: roundQuerySchema,
   body: newItemSchema,
   output: itemSchema,
   creates: true,
@@ -40,7 +43,7 @@ export const getItem = endpoint({
 export const updateItem = endpoint({
   method: "PATCH",
   path: "/clothing/:id",
-  summary: "Change or withdraw an item. Those who ordered it are told of new names and prices",
+  summary: "Change, withdraw or drop an item. Those whose orders it concerns are told",
   access: "organiser",
   body: itemChangeSchema,
   output: itemSchema,
@@ -58,7 +61,8 @@ export const reorderItems = endpoint({
   path: "/classes/:classId/clothing/positions",
   summary: "Put the items in this order; those not named follow",
   access: "organiser",
-  body: z.object({ itemIds: z.array(idSchema).max(CLOTHING_LIMITS.itemsPerClass) }),
+  query: roundQuerySchema,
+  body: z.object({ ...roundChoice, itemIds: z.array(idSchema).max(CLOTHING_LIMITS.itemsPerRound) }),
   output: listItems.output,
 });
 
@@ -85,6 +89,7 @@ export const getRound = endpoint({
   path: "/classes/:classId/round",
   summary: "The deadline, whether ordering is open, and the server's time",
   access: "member",
+  query: roundQuerySchema,
   output: roundSchema,
 });
 
@@ -93,6 +98,7 @@ export const setDeadline = endpoint({
   path: "/classes/:classId/round",
   summary: "Set a deadline in the future, which opens or reopens ordering",
   access: "organiser",
+  query: roundQuerySchema,
   body: deadlineSchema,
   output: roundSchema,
 });
@@ -102,6 +108,8 @@ export const closeRound = endpoint({
   path: "/classes/:classId/round/close",
   summary: "Close ordering now",
   access: "organiser",
+  query: roundQuerySchema,
+  body: roundQuerySchema.optional(),
   output: roundSchema,
 });
 
@@ -110,6 +118,8 @@ export const reopenRound = endpoint({
   path: "/classes/:classId/round/reopen",
   summary: "Reopen closed ordering for an hour",
   access: "organiser",
+  query: roundQuerySchema,
+  body: reopeningSchema.optional(),
   output: roundSchema,
 });
 
@@ -118,5 +128,6 @@ export const listRoundChanges = endpoint({
   path: "/classes/:classId/round/changes",
   summary: "Who changed the deadline and when, newest first",
   access: "member",
+  query: roundQuerySchema,
   output: listOf(roundChangeSchema),
 });

@@ -1,4 +1,5 @@
 import { downloadLinkSchema, exportRequestSchema } from "../schemas/exports";
+import { roundQuerySchema } from "../schemas/rounds";
 import { endpoint } from "./endpoint";
 
 export const createExport = endpoint({
@@ -6,6 +7,7 @@ export const createExport = endpoint({
   path: "/exports",
   summary: "A ZIP with KIND.csv for each kind, and its files. The language is Accept-Language",
   access: "organiser",
+  query: roundQuerySchema,
   body: exportRequestSchema,
   download: "application/zip",
 });
@@ -15,6 +17,7 @@ export const createExportLink = endpoint({
   path: "/exports/links",
   summary: "A short-lived, single-use link to the same ZIP, for downloads that carry no token",
   access: "organiser",
+  query: roundQuerySchema,
   body: exportRequestSchema,
   output: downloadLinkSchema,
   creates: true,

@@ -3,13 +3,16 @@ import { listOf } from "../schemas/basics";
 import {
   answerChangeSchema,
   answerSchema,
+  guestSchema,
   namedOrderSchema,
+  orderFilterSchema,
   newOrderSchema,
   orderChangeSchema,
   orderSchema,
   rosterSchema,
   totalSchema,
 } from "../schemas/orders";
+import { roundChoice, roundQuerySchema } from "../schemas/rounds";
 import { endpoint } from "./endpoint";
 
 export const listOrders = endpoint({
@@ -17,7 +20,7 @@ export const listOrders = endpoint({
   path: "/classes/:classId/orders",
   summary: "Active orders by surname: a member's own, or everyone's for an organiser",
   access: "member",
-  query: z.object({ whose: z.literal("mine").optional() }),
+  query: orderFilterSchema.extend({ ...roundChoice, whose: z.literal("mine").optional() }),
   output: listOf(namedOrderSchema),
 });
 
@@ -26,6 +29,7 @@ export const placeOrder = endpoint({
   path: "/classes/:classId/orders",
   summary: "Order for oneself or, as an organiser, for a member or guest",
   access: "member",
+  query: roundQuerySchema,
   body: newOrderSchema,
   output: orderSchema,
   creates: true,
@@ -56,11 +60,20 @@ export const cancelOrder = endpoint({
   query: z.object({ version: z.coerce.number<number>().int().min(1).optional() }),
 });
 
+export const renameGuest = endpoint({
+  method: "PATCH",
+  path: "/guests/:id",
+  summary: "Correct a guest's name. With another guest's name, the two become one",
+  access: "organiser",
+  body: guestSchema,
+});
+
 export const orderTotals = endpoint({
   method: "GET",
   path: "/classes/:classId/orders/totals",
   summary: "Pieces ordered per item, size and colour",
   access: "organiser",
+  query: roundQuerySchema,
   output: listOf(totalSchema),
 });
 
@@ -69,6 +82,7 @@ export const getAnswer = endpoint({
   path: "/classes/:classId/clothing/answer",
   summary: "Whether the caller has answered, and their name for the back print",
   access: "member",
+  query: roundQuerySchema,
   output: answerSchema,
 });
 
@@ -77,6 +91,7 @@ export const updateAnswer = endpoint({
   path: "/classes/:classId/clothing/answer",
   summary: "Say that one is not ordering, or set or decline the name for the back print",
   access: "member",
+  query: roundQuerySchema,
   body: answerChangeSchema,
   output: answerSchema,
 });
@@ -86,6 +101,7 @@ export const getRoster = endpoint({
   path: "/classes/:classId/roster",
   summary: "Who has ordered, who is not ordering and who has not answered",
   access: "organiser",
+  query: roundQuerySchema,
   output: rosterSchema,
 });
 
@@ -94,5 +110,7 @@ export const sendReminder = endpoint({
   path: "/classes/:classId/roster/reminder",
   summary: "Remind those who have not answered",
   access: "organiser",
+  query: roundQuerySchema,
+  body: roundQuerySchema.optional(),
   output: z.object({ reminded: z.int() }),
 });

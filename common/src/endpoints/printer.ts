@@ -5,6 +5,7 @@ import {
   printerDetailsSchema,
   ticksSchema,
 } from "../schemas/printer";
+import { roundChoice, roundQuerySchema } from "../schemas/rounds";
 import { endpoint } from "./endpoint";
 
 export const getOverview = endpoint({
@@ -12,6 +13,7 @@ export const getOverview = endpoint({
   path: "/classes/:classId/orders/overview",
   summary: "A colour and size grid per item, the lists exported so far, and what has changed since",
   access: "organiser",
+  query: roundQuerySchema,
   output: overviewSchema,
 });
 
@@ -20,7 +22,8 @@ export const updatePrinterDetails = endpoint({
   path: "/classes/:classId/printer-details",
   summary: "Set the contact, wanted delivery date or note on the printer sheet",
   access: "organiser",
-  body: printerDetailsSchema.partial(),
+  query: roundQuerySchema,
+  body: printerDetailsSchema.partial().extend(roundChoice),
   output: printerDetailsSchema,
 });
 
@@ -29,6 +32,8 @@ export const createPrinterSheet = endpoint({
   path: "/classes/:classId/printer-sheet",
   summary: "The printer sheet by itself. Like the order export, it counts as a list",
   access: "organiser",
+  query: roundQuerySchema,
+  body: roundQuerySchema.optional(),
   download: "application/pdf",
 });
 
@@ -37,6 +42,7 @@ export const listHandOuts = endpoint({
   path: "/classes/:classId/hand-outs",
   summary: "Everyone who ordered, by surname, with what they get and what they have been given",
   access: "organiser",
+  query: roundQuerySchema,
   output: listOf(handOutSchema),
 });
 
@@ -45,5 +51,6 @@ export const tickHandOuts = endpoint({
   path: "/classes/:classId/hand-outs",
   summary: "Tick orders as handed out, or take the tick back. The orders stay as they are",
   access: "organiser",
+  query: roundQuerySchema,
   body: ticksSchema,
 });

@@ -1,5 +1,7 @@
 export const CLOTHING_LIMITS = {
-  itemsPerClass: 100,
+  roundsPerClass: 20,
+  roundNameLength: 60,
+  itemsPerRound: 100,
   itemNameLength: 80,
   /** Sizes, and colours, of one item. */
   optionsPerItem: 40,
@@ -7,6 +9,9 @@ export const CLOTHING_LIMITS = {
   noteLength: 300,
   articleNumberLength: 40,
   priceCents: 1_000_000,
+  /** The longest that an item can allow. */
+  personalTextLength: 40,
+  personalTextLabelLength: 40,
   minimum: 10_000,
   piecesPerOrder: 10,
   guestsPerClass: 200,

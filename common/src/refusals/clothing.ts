@@ -12,6 +12,41 @@ export const clothingRefusals = {
     en: "Ordering is already open.",
     de: "Die Bestellung läuft bereits.",
   },
+  unknown_round: {
+    status: 404,
+    en: "That round of orders does not exist in this class. It may have been discarded.",
+    de: "Diese Bestellrunde gibt es in diesem Jahrgang nicht. Vielleicht wurde sie verworfen.",
+  },
+  round_over: {
+    status: 409,
+    en: "A newer round of orders has been started, so this can no longer be changed.",
+    de: "Es gibt schon eine neuere Bestellrunde, deshalb lässt sich das nicht mehr ändern.",
+  },
+  round_not_closed: {
+    status: 409,
+    en: "This is possible only once ordering has closed.",
+    de: "Das geht erst, wenn die Bestellung geschlossen ist.",
+  },
+  round_has_orders: {
+    status: 409,
+    en: "This round has orders, so it cannot be discarded.",
+    de: "In dieser Runde wurde schon bestellt. Sie lässt sich nicht verwerfen.",
+  },
+  only_round: {
+    status: 409,
+    en: "A class's only round of orders cannot be discarded.",
+    de: "Die einzige Bestellrunde eines Jahrgangs lässt sich nicht verwerfen.",
+  },
+  too_many_rounds: {
+    status: 409,
+    en: "A class can have at most {limit} rounds of orders.",
+    de: "Ein Jahrgang kann höchstens {limit} Bestellrunden haben.",
+  },
+  delivery_in_past: {
+    status: 400,
+    en: "The delivery date cannot lie in the past.",
+    de: "Der Liefertermin darf nicht in der Vergangenheit liegen.",
+  },
   deadline_in_past: {
     status: 400,
     en: "A new deadline must lie in the future.",
@@ -36,6 +71,51 @@ export const clothingRefusals = {
     status: 409,
     en: "{name} was withdrawn and takes no more orders.",
     de: "{name} wurde zurückgezogen und lässt sich nicht mehr bestellen.",
+  },
+  item_not_made: {
+    status: 409,
+    en: "{name} is not being made.",
+    de: "{name} wird nicht hergestellt.",
+  },
+  item_handed_out: {
+    status: 409,
+    en: "{name} has been handed out already, so it cannot be marked as not being made.",
+    de: "{name} wurde schon ausgegeben und lässt sich nicht mehr streichen.",
+  },
+  no_personal_text: {
+    status: 400,
+    en: "{name} takes no personal text.",
+    de: "{name} gibt es nicht mit persönlichem Text.",
+  },
+  personal_text_too_long: {
+    status: 400,
+    en: "“{label}” can have at most {limit} characters.",
+    de: "„{label}“ darf höchstens {limit} Zeichen haben.",
+  },
+  personal_text_in_use: {
+    status: 409,
+    en: "Orders have a personal text that would no longer fit ({count}). The longest has {length} characters.",
+    de: "Es gibt Bestellungen, deren persönlicher Text nicht mehr passen würde ({count}). Der längste hat {length} Zeichen.",
+  },
+  size_table_unreadable: {
+    status: 400,
+    en: "No size table was found. It needs sizes, each with a chest or length measurement.",
+    de: "Es wurde keine Größentabelle gefunden. Sie braucht Größen mit Brustweite oder Länge.",
+  },
+  size_table_cell: {
+    status: 400,
+    en: "“{value}” at size {size} is no measurement.",
+    de: "„{value}“ bei Größe {size} ist kein Maß.",
+  },
+  size_table_ambiguous: {
+    status: 400,
+    en: "It is not clear which measurements are chest and length. Paste the table with those headings.",
+    de: "Es ist nicht klar, welche Maße Brustweite und Länge sind. Füge die Tabelle mit diesen Überschriften ein.",
+  },
+  size_table_too_large: {
+    status: 400,
+    en: "That is too much for a size table. Paste only the table, with at most {limit} sizes.",
+    de: "Das ist zu viel für eine Größentabelle. Füge nur die Tabelle ein, mit höchstens {limit} Größen.",
   },
   item_changed: {
     status: 409,
@@ -66,6 +146,11 @@ export const clothingRefusals = {
     status: 409,
     en: "“{name}” is not available. Please choose another.",
     de: "„{name}“ ist nicht lieferbar. Bitte wähle etwas anderes.",
+  },
+  options_unavailable: {
+    status: 409,
+    en: "Neither “{size}” nor “{colour}” is available. Please choose others.",
+    de: "Weder „{size}“ noch „{colour}“ ist lieferbar. Bitte wähle etwas anderes.",
   },
   option_still_available: {
     status: 409,

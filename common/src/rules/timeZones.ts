@@ -11,15 +11,19 @@ export function isTimeZone(name: string): boolean {
 
 export const LOCALES = { en: "en-GB", de: "de-DE" } as const;
 
+const FULL = {
+  weekday: "long",
+  day: "numeric",
+  month: "long",
+  year: "numeric",
+  hour: "2-digit",
+  minute: "2-digit",
+} as const;
+
 const STYLES = {
-  full: {
-    weekday: "long",
-    day: "numeric",
-    month: "long",
-    year: "numeric",
-    hour: "2-digit",
-    minute: "2-digit",
-  },
+  full: FULL,
+  /** For a reader who may be in another zone. */
+  zoned: { ...FULL, timeZoneName: "short" },
   short: { day: "numeric", month: "short", hour: "2-digit", minute: "2-digit" },
   weekday: { weekday: "long", hour: "2-digit", minute: "2-digit" },
   date: { day: "numeric", month: "long", year: "numeric" },

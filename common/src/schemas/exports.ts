@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { classChoice } from "./basics";
+import { roundChoice } from "./rounds";
 
 export const EXPORT_KINDS = [
   "profiles",
@@ -16,6 +17,7 @@ export type ExportKind = z.infer<typeof exportKindSchema>;
 
 export const exportRequestSchema = z.object({
   ...classChoice,
+  ...roundChoice,
   kinds: z.array(exportKindSchema).min(1),
 });
 

@@ -3,6 +3,7 @@ import { ACCOUNT_LIMITS } from "../limits/accounts";
 import { CLOTHING_LIMITS as LIMITS } from "../limits/clothing";
 import { idSchema, instantSchema, line } from "./basics";
 import { optionNameSchema, seenVersionSchema } from "./clothing";
+import { roundChoice } from "./rounds";
 
 export const guestSchema = z.object({
   firstName: line(ACCOUNT_LIMITS.nameLength, 0).default(""),
@@ -14,14 +15,16 @@ export const orderChoiceSchema = z.object({
   size: optionNameSchema,
   colour: optionNameSchema,
   quantity: z.int().min(1).max(LIMITS.piecesPerOrder),
-  /** The price that the sender saw. If given, the order is refused at any other. */
+  /** Printed on each piece of this order. Empty or null for none. */
+  personalText: line(LIMITS.noteLength, 0).nullish(),
+  /** The price of one piece that the sender saw, with surcharges. If given, the order is refused at any other. */
   seenPriceCents: z.int().optional(),
 });
 export type OrderChoice = z.infer<typeof orderChoiceSchema>;
 
 /** Only organisers may name someone else: a member, or a guest. */
 export const newOrderSchema = orderChoiceSchema
-  .extend({ userId: idSchema.optional(), guest: guestSchema.optional() })
+  .extend({ ...roundChoice, userId: idSchema.optional(), guest: guestSchema.optional() })
   .refine(({ userId, guest }) => !(userId && guest), "give userId or guest, not both");
 
 const orderStatusSchema = z.enum(["active", "cancelled"]);
@@ -37,6 +40,7 @@ export const orderSchema = z.object({
   /** Null for a guest's order. */
   userId: z.string().nullable(),
   guestId: z.string().nullable(),
+  roundId: z.string(),
   itemId: z.string(),
   size: z.string(),
   colour: z.string(),
@@ -44,19 +48,40 @@ export const orderSchema = z.object({
   colourId: z.string(),
   quantity: z.int(),
   status: orderStatusSchema,
-  /** The price when the order was last saved. What counts is the item's price now. */
+  personalText: z.string().nullable(),
+  /** Its size, its colour or both, if the printer cannot supply them. */
+  unavailable: z.array(z.string()),
+  /** The price of one piece when the order was last saved. */
   orderedPriceCents: z.int(),
+  /** The price of one piece now, which is what counts. */
+  unitPriceCents: z.int(),
+  /** Nothing if it is cancelled or not being made. */
+  sumCents: z.int(),
   version: z.int(),
   updatedAt: instantSchema,
 });
 export type Order = z.infer<typeof orderSchema>;
 
+const standingSchema = z.enum(["ordered", "atPrinter", "ready", "collected", "notMade"]);
+export type Standing = z.infer<typeof standingSchema>;
+
 export const namedOrderSchema = orderSchema.extend({
+  standing: standingSchema,
   ownerName: z.string(),
   /** The organiser who entered or last changed it for someone else. */
   enteredByName: z.string().nullable(),
 });
 export type NamedOrder = z.infer<typeof namedOrderSchema>;
+
+export const orderFilterSchema = z
+  .object({
+    itemId: idSchema,
+    size: optionNameSchema,
+    colour: optionNameSchema,
+    with: z.literal("personalText"),
+  })
+  .partial();
+export type OrderFilter = z.infer<typeof orderFilterSchema>;
 
 export const totalSchema = orderSchema.pick({
   itemId: true,
@@ -80,7 +105,11 @@ export const answerSchema = z.object({
 export type Answer = z.infer<typeof answerSchema>;
 
 export const answerChangeSchema = z
-  .object({ notOrdering: z.boolean(), backPrintName: backPrintNameSchema.nullable() })
+  .object({
+    ...roundChoice,
+    notOrdering: z.boolean(),
+    backPrintName: backPrintNameSchema.nullable(),
+  })
   .partial();
 
 export const rosterSchema = z.object({

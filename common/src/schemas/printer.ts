@@ -9,6 +9,7 @@ export const gridSchema = itemSchema
     name: true,
     garment: true,
     priceCents: true,
+    personalText: true,
     articleNumber: true,
     printNote: true,
     minimum: true,
@@ -21,19 +22,55 @@ export const gridSchema = itemSchema
     sizeTotals: z.array(z.int()),
     pieces: z.int(),
     valueCents: z.int(),
+    /** Pieces with a personal text. */
+    personalised: z.int(),
+    /** The names of the items whose pieces count towards the same minimum. */
+    sharesMinimumWith: z.array(z.string()),
     /** Pieces that are lacking to the minimum. */
     shortfall: z.int(),
     /** Pieces in a size or colour that the printer cannot supply. */
     unavailablePieces: z.int(),
+    ready: z.boolean(),
   });
 export type Grid = z.infer<typeof gridSchema>;
 
+const factKindSchema = z.enum([
+  "articleNumber",
+  "printNote",
+  "minimum",
+  "textLabel",
+  "unavailable",
+  "motto",
+  "deliveryDate",
+  "note",
+  "contact",
+  "backPrintNames",
+]);
+export type FactKind = z.infer<typeof factKindSchema>;
+
+const differenceSchema = z.object({
+  item: z.string(),
+  size: z.string(),
+  colour: z.string(),
+  difference: z.int(),
+});
+
 export const listChangesSchema = z.object({
-  quantities: z.array(
-    z.object({ item: z.string(), size: z.string(), colour: z.string(), difference: z.int() }),
-  ),
+  quantities: z.array(differenceSchema),
   /** Items, sizes and colours that kept their orders under a new name. */
   renamed: z.array(z.object({ from: z.string(), to: z.string() })),
+  /** Personal texts that came or went. The text is null once it was erased with its order. */
+  texts: z.array(differenceSchema.extend({ text: z.string().nullable() })),
+  facts: z.array(
+    z.object({
+      kind: factKindSchema,
+      /** The item's name, or null for a fact of the whole order. */
+      subject: z.string().nullable(),
+      /** Empty for none. Both are null where they would name people. */
+      from: z.string().nullable(),
+      to: z.string().nullable(),
+    }),
+  ),
 });
 export type ListChanges = z.infer<typeof listChangesSchema>;
 
@@ -53,11 +90,29 @@ export const printerDetailsSchema = z.object({
 });
 export type PrinterDetails = z.infer<typeof printerDetailsSchema>;
 
+const nextStepSchema = z.enum([
+  "addItems",
+  "setDeadline",
+  "collectOrders",
+  "resolveUnavailable",
+  "decideOnMinimum",
+  "export",
+  "exportAgain",
+  "announceReady",
+  "handOut",
+  "done",
+]);
+export type NextStep = z.infer<typeof nextStepSchema>;
+
 export const overviewSchema = z.object({
+  roundId: z.string(),
+  nextStep: nextStepSchema,
   grids: z.array(gridSchema),
   pieces: z.int(),
   valueCents: z.int(),
   people: z.int(),
+  /** Counted once ordering has closed. */
+  piecesHandedOut: z.int(),
   backPrintNames: z.int(),
   details: printerDetailsSchema,
   /** Newest first. */
@@ -83,6 +138,8 @@ export const handOutSchema = z.object({
       size: z.string(),
       colour: z.string(),
       quantity: z.int(),
+      itemId: z.string(),
+      personalText: z.string().nullable(),
       handedOut: z.boolean(),
       /** Set where it is handed out. */
       tickId: z.string().optional(),

@@ -1,11 +1,13 @@
+import type { Language } from "@yearbook/common/schemas/basics";
 import { z } from "zod";
 import type { MemberContext } from "../controllers/call";
+import { roundIdIn } from "../controllers/clothing/roundMeant";
 import type { Route } from "../routes/route";
 import { authorise, type Claim } from "./access";
 import { validate } from "./validation";
 
 export type Reread = (
-  call: MemberContext & { params: Claim["params"] },
+  call: MemberContext & { params: Claim["params"]; language: Language },
   id: string | undefined,
   authorization: string | undefined,
 ) => Promise<unknown>;
@@ -43,7 +45,8 @@ export function rereadOf(write: Route, routes: readonly Route[]): Reread | undef
     // A write that is about no class yet has made or joined the one that it replied with.
     const classId = call.classId ?? (read.endpoint.path.includes(":classId") ? id : undefined);
     const params = { ...call.params, ...(classId && { classId }), ...(id && { id }) };
-    const claim = { authorization, params, query: { classId }, body: undefined };
+    const query = { classId, roundId: roundIdIn(call as never) };
+    const claim = { authorization, params, query, body: undefined };
     const caller = await authorise(call.services, call.db, read, claim, false);
     const asked = { ...call, ...caller, ...validate(read.endpoint, claim) };
     const reply = await read.controller(asked as never);

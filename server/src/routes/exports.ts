@@ -3,17 +3,18 @@ import * as printerApi from "@yearbook/common/endpoints/printer";
 import { createExport } from "../controllers/exports/bundle";
 import * as handOuts from "../controllers/exports/handOuts";
 import * as links from "../controllers/exports/links";
+import { getOverview } from "../controllers/exports/overview";
 import * as printer from "../controllers/exports/printer";
 import { route, slowRoute, type Feature } from "./route";
 
 export const exportsFeature: Feature = {
   routes: [
-    slowRoute(api.createExport, createExport, { tells: "organisers" }),
+    slowRoute(api.createExport, createExport),
     slowRoute(api.createExportLink, links.createExportLink, { tells: "nobody" }),
     slowRoute(api.followDownloadLink, links.followDownloadLink),
-    route(printerApi.getOverview, printer.getOverview),
+    route(printerApi.getOverview, getOverview),
     route(printerApi.updatePrinterDetails, printer.updatePrinterDetails, { tells: "organisers" }),
-    slowRoute(printerApi.createPrinterSheet, printer.createPrinterSheet, { tells: "organisers" }),
+    slowRoute(printerApi.createPrinterSheet, printer.createPrinterSheet),
     route(printerApi.listHandOuts, handOuts.listHandOuts),
     route(printerApi.tickHandOuts, handOuts.tickHandOuts, { tells: "organisers" }),
   ],

@@ -1,10 +1,12 @@
+import { unitPriceOf } from "@yearbook/common/rules/clothing/price";
 import { compareNames, fullName } from "@yearbook/common/rules/names";
 import type { ItemOption } from "@yearbook/common/schemas/clothing";
-import type { Db } from "../models/database/database";
-import { membersOf } from "../models/members";
 import { guestsOf } from "../models/clothing/guests";
 import { itemsOf, type Item } from "../models/clothing/items";
 import { activeOrderRows, type OrderRow } from "../models/clothing/orders";
+import type { RoundKey } from "../models/clothing/rounds";
+import type { Db } from "../models/database/database";
+import { membersOf } from "../models/members";
 
 /** Whom an order is for. */
 export interface Owner {
@@ -18,12 +20,35 @@ export interface Owner {
   distinctName: string;
 }
 
-export interface ActiveOrder extends OrderRow {
-  owner: Owner;
-  enteredByName: string | null;
+export interface PricedOrder extends OrderRow {
   item: Item;
   size: ItemOption;
   colour: ItemOption;
+  unitPriceCents: number;
+  sumCents: number;
+}
+
+export interface TickedOrder extends PricedOrder {
+  /** Null unless the order, as it is now, was handed out. */
+  tickId: string | null;
+}
+
+export interface ActiveOrder extends TickedOrder {
+  owner: Owner;
+  enteredByName: string | null;
+}
+
+// A cancelled order does not keep its size or colour from being removed.
+const optionIn = (options: ItemOption[], id: string): ItemOption =>
+  options.find((option) => option.id === id) ?? { id, name: "", swatch: null, unavailable: false };
+
+export function priced<Row extends OrderRow>(row: Row, item: Item): Row & PricedOrder {
+  const size = optionIn(item.sizeOptions, row.sizeId);
+  const colour = optionIn(item.colourOptions, row.colourId);
+  const unitPriceCents = unitPriceOf(item, size, row.personalText);
+  const counts = row.status === "active" && !item.notMade;
+  const sumCents = counts ? row.quantity * unitPriceCents : 0;
+  return { ...row, item, size, colour, unitPriceCents, sumCents };
 }
 
 async function ownersOf(db: Db, classId: string): Promise<Owner[]> {
@@ -44,32 +69,30 @@ async function ownersOf(db: Db, classId: string): Promise<Owner[]> {
   return [...members, ...guests];
 }
 
-/** Active orders in the order placed, each with its item, size and colour but without names. */
-export async function orderedPiecesOf(db: Db, classId: string, userId?: string) {
-  const rows = await activeOrderRows(db, classId, userId);
+/** A round's active orders, or one member's, in the order placed: also those not being made. */
+export async function pricedOrdersOf(
+  db: Db,
+  round: RoundKey,
+  userId?: string,
+): Promise<TickedOrder[]> {
+  const rows = await activeOrderRows(db, round, userId);
   if (rows.length === 0) return [];
-  const items = new Map((await itemsOf(db, classId)).map((item) => [item.id, item]));
+  const items = new Map((await itemsOf(db, round.roundId)).map((item) => [item.id, item]));
   return rows.flatMap((row) => {
     const item = items.get(row.itemId);
-    const size = item?.sizeOptions.find(({ id }) => id === row.sizeId);
-    const colour = item?.colourOptions.find(({ id }) => id === row.colourId);
-    // Outside a transaction, an order may have gone between the queries.
-    return item && size && colour ? [Object.assign(row, { item, size, colour })] : [];
+    // Outside a transaction, a round may have gone between the queries.
+    return item ? [priced(row, item)] : [];
   });
 }
 
 /**
- * A class's active orders, or one member's, by surname and then in the order placed. Only inside a
+ * A round's orders that are being made, by surname and then in the order placed. Only inside a
  * transaction that holds the class's lock is this one snapshot.
  */
-export async function activeOrdersOf(
-  db: Db,
-  classId: string,
-  userId?: string,
-): Promise<ActiveOrder[]> {
-  const orders = await orderedPiecesOf(db, classId, userId);
+export async function activeOrdersOf(db: Db, round: RoundKey): Promise<ActiveOrder[]> {
+  const orders = (await pricedOrdersOf(db, round)).filter(({ item }) => !item.notMade);
   if (orders.length === 0) return [];
-  const owners = new Map((await ownersOf(db, classId)).map((owner) => [owner.id, owner]));
+  const owners = new Map((await ownersOf(db, round.classId)).map((owner) => [owner.id, owner]));
 
   const byOwner = new Map<Owner, ActiveOrder[]>();
   for (const order of orders) {

@@ -73,7 +73,7 @@ test("namesakes, guests and members removed after closing are told apart", async
   await organiser.call(clothing.closeRound);
   await organiser.call(removeMember, { params: { userId: students[2].userId } });
   const rows = (await exportOf(organiser)).csv("orders.csv");
-  expect(rows.map((row) => [row[0], row[1], row.at(-1)])).toEqual([
+  expect(rows.map((row) => [row[0], row[1], row[9]])).toEqual([
     ["Albers", "Katrin", "guest · entered by Olivia Organ"],
     ["Müller", "Lena", ""],
     ["Müller", "Lena", "Lena Müller (2)"],

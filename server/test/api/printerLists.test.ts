@@ -71,6 +71,8 @@ test("renaming is told as such, and orders nothing twice", async () => {
   expect((await overview()).changesSinceLastList).toEqual({
     quantities: [],
     renamed: [{ from: "Hoodie, Navy", to: "Hoodie, Oxford blue" }],
+    texts: [],
+    facts: [],
   });
 });
 
@@ -106,7 +108,7 @@ test.skipIf(!hasPdfToText)(
     );
     await organiser.call(api.updatePrinterDetails, { body: { contact: "orga@example.org" } });
     expect((await exportOf(organiser)).pdf("printer-sheet.pdf")).toContain(
-      "No quantity has changed.\nEarlier: from list 1 to list 2\n+2 Hoodie, M, Navy",
+      "No quantity has changed.\nContact: changed\nEarlier: from list 1 to list 2\n+2 Hoodie, M, Navy",
     );
   },
 );

@@ -63,8 +63,11 @@ test("each change is told to the class and listed with who made it", async () =>
   const { organiser, students } = await openShop(world);
   const extended = until(world.in(5 * DAY));
   await organiser.call(api.setDeadline, extended);
+  await world.runJobs();
   await organiser.call(api.setDeadline, extended);
+  await world.runJobs();
   await organiser.call(api.setDeadline, until(world.in(4 * DAY)));
+  await world.runJobs();
   expect((await organiser.refusal(api.reopenRound)).code).toBe("ordering_already_open");
   await organiser.call(api.closeRound);
   expect(await subjects(organiser)).toContain("Ordering has closed: the printer's list is ready");
@@ -135,6 +138,7 @@ test("an organiser can remind once in twelve hours", async () => {
   const { organiser, students, order } = await openShop(world);
   await order(organiser);
   expect(await organiser.call(orders.sendReminder)).toEqual({ reminded: 3 });
+  await world.runJobs();
   await world.advance(11 * HOUR);
   expect(await organiser.refusal(orders.sendReminder)).toMatchObject({
     status: 429,
@@ -154,6 +158,7 @@ test("changing things back and forth floods nobody, and the class still hears of
   const { noticesPerHour } = CLOTHING_LIMITS;
   for (let change = 1; change <= noticesPerHour; change++) {
     await organiser.call(api.setDeadline, until(world.in(5 * DAY + change * MINUTE)));
+    await world.runJobs();
     await organiser.call(api.updateItem, { ...one(item), body: { priceCents: change } });
   }
   expect(await subjects(students[0])).toHaveLength(noticesPerHour);

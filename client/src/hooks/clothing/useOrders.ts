@@ -26,7 +26,12 @@ export function usePlaceOrder() {
   const me = useMe();
   function showAtOnce(order: Order, cache: ReplyCache) {
     if (order.userId !== me.id) return;
-    const named = { ...order, ownerName: me.displayName, enteredByName: null };
+    const named: NamedOrder = {
+      ...order,
+      standing: "ordered",
+      ownerName: me.displayName,
+      enteredByName: null,
+    };
     changeOrders(cache, (orders) => [...without(order.id, orders), named], MINE);
     cache.update(api.getAnswer, (answer) => ({ ...answer, state: "ordered" as const }));
   }

@@ -1,7 +1,7 @@
 import * as api from "@yearbook/common/endpoints/clothing";
 import { getRoster, sendReminder } from "@yearbook/common/endpoints/orders";
 import { DAY } from "@yearbook/common/rules/durations";
-import type { Round } from "@yearbook/common/schemas/clothing";
+import type { Round } from "@yearbook/common/schemas/rounds";
 import { useEffect, useReducer } from "react";
 import type { ReplyCache } from "../../services/storage/replyCache";
 import { clockOffsetStore, serverNow } from "../../services/api/serverClock";

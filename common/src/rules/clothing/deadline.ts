@@ -1,11 +1,15 @@
 import { Refusal } from "../../refusals/refusal";
-import type { Round, RoundChange } from "../../schemas/clothing";
+import type { Round, RoundChange } from "../../schemas/rounds";
 
 // Instants are ISO text in UTC, which sorts as time does.
 
 /** Closed from the deadline itself, and before there is one. */
 export const roundState = (deadline: string | null, now: string): Round["state"] =>
   deadline !== null && now < deadline ? "open" : "closed";
+
+/** Ordering has been open, and is not now. */
+export const hasClosed = (deadline: string | null, now: string): boolean =>
+  deadline !== null && roundState(deadline, now) === "closed";
 
 export function requireOpen(deadline: string | null, now: string): asserts deadline is string {
   if (deadline === null) throw new Refusal("ordering_not_open");

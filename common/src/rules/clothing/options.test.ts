@@ -22,7 +22,7 @@ test.each([
 });
 
 test("sizes of other systems stay apart, as typed and in the order given", () => {
-  const sizes = ["9-11", "911", "3/4", "34", "3-4", "S/M", "Kids L"];
+  const sizes = ["9-11", "911", "3/4", "34", "3-4", "One size"];
   expect(names(tidyOptions("size", sizes))).toEqual(sizes);
 });
 

@@ -25,7 +25,7 @@ export function optionKey(kind: OptionKind, name: string): string {
   );
 }
 
-function findOption<Option extends { name: string }>(
+export function findOption<Option extends { name: string }>(
   kind: OptionKind,
   options: readonly Option[],
   name: string,
@@ -44,16 +44,28 @@ export function optionById(item: ItemOptions, id: string) {
   }
 }
 
-/** The option that an order may use under this name. */
-export function requireOption(item: ItemOptions, kind: OptionKind, name: string): ItemOption {
+function requireOption(item: ItemOptions, kind: OptionKind, name: string): ItemOption {
   const options = optionsOf(item, kind);
   const option = findOption(kind, options, name);
   if (!option) {
     const offered = options.map((other) => other.name).join(", ");
     throw new Refusal(`unknown_${kind}`, { name, offered });
   }
-  if (option.unavailable) throw new Refusal("option_unavailable", { name: option.name });
   return option;
+}
+
+/** The names of those that the printer cannot supply. */
+export const unavailableAmong = (...options: (ItemOption | undefined)[]): string[] =>
+  options.flatMap((option) => (option?.unavailable ? [option.name] : []));
+
+/** The size and colour that an order may use under these names. */
+export function requireOptions(item: ItemOptions, names: Record<OptionKind, string>) {
+  const size = requireOption(item, "size", names.size);
+  const colour = requireOption(item, "colour", names.colour);
+  const [name, another] = unavailableAmong(size, colour);
+  if (another) throw new Refusal("options_unavailable", { size: size.name, colour: colour.name });
+  if (name) throw new Refusal("option_unavailable", { name });
+  return { size, colour };
 }
 
 const PALETTE_BY_KEY = new Map(
@@ -79,6 +91,13 @@ export function tidyOptions(kind: OptionKind, given: readonly (string | OptionDr
   return kind === "size" ? sortSizes([...byKey.values()]) : [...byKey.values()];
 }
 
+/** A shade that came from the old name follows the new one; a shade that was picked stays. */
+function shadeOf({ name, swatch }: OptionDraft, before?: ItemOption): string | null {
+  if (before?.name === name) return swatch ?? before.swatch ?? paletteSwatch(name) ?? null;
+  const picked = before && swatch === paletteSwatch(before.name) ? null : swatch;
+  return picked ?? paletteSwatch(name) ?? swatch ?? before?.swatch ?? null;
+}
+
 /** An item's new list. Each entry continues the option with its id or, failing that, its name. */
 export function reviseOptions(
   kind: OptionKind,
@@ -91,15 +110,16 @@ export function reviseOptions(
   const claim = (option?: ItemOption) => (option && unclaimed.delete(option) ? option : undefined);
   const byId = drafts.map((draft) => claim(current.find(({ id }) => id === draft.id)));
 
-  return drafts.map(({ name, swatch }, index) => {
+  return drafts.map((draft, index) => {
+    const { name } = draft;
     const before = byId[index] ?? claim(findOption(kind, [...unclaimed], name));
-    const kept = before?.name === name ? before.swatch : null;
-    const shade = swatch ?? kept ?? paletteSwatch(name) ?? before?.swatch ?? null;
+    const surchargeCents = draft.surchargeCents ?? before?.surchargeCents;
     return {
       id: before?.id ?? newId(),
       name,
-      swatch: kind === "colour" ? shade : null,
+      swatch: kind === "colour" ? shadeOf(draft, before) : null,
       unavailable: before?.unavailable ?? false,
+      ...(kind === "size" && surchargeCents ? { surchargeCents } : {}),
     };
   });
 }

@@ -18,10 +18,55 @@ export function spellSize(name: string): string {
   return letters === "m" || LETTERS.test(letters) ? letters.toUpperCase() : name;
 }
 
-/** Standard sizes from small to large, then the others as given. */
+/** Printers also write 2XL as "2X". */
+const rankOfWord = (word: string) => standardRank(word.replace(/^(\d)x$/, "$1xl"));
+
+/** "YM" is a youth's M, "LS" a ladies' S. */
+const CUT_AND_SIZE = /^([ykwl])(\dx[sl]|x*[sl]|m)$/;
+
+/** The letters of "Women XS/S (34)": its cut is "women", and it lies between XS and S. */
+function lettersIn(name: string): { cut: string; rank: number } | null {
+  const words = name
+    .toLowerCase()
+    .replace(/\(.*?\)|['’]s\b/g, " ")
+    .replace(/\b(extra|\d?x+)[\s-]+(?=(extra|small|large)\b)/g, "$1")
+    .split(/[\s/,.:–-]+/)
+    .flatMap((word) => CUT_AND_SIZE.exec(word)?.slice(1) ?? word);
+  const isJoined = CUT_AND_SIZE.test(name.toLowerCase().split(/[\s/(]/)[0] ?? "");
+  const cut = new Set(isJoined ? words.slice(0, 1) : []);
+  const ranks: number[] = [];
+  for (const word of words) {
+    const rank = cut.has(word) ? null : rankOfWord(word);
+    if (rank !== null) ranks.push(rank);
+    else if (!/^(\d*(cm|in|")?)$/.test(word)) cut.add(word);
+  }
+  if (ranks.length === 0) return null;
+  return { cut: [...cut].join(" "), rank: (Math.min(...ranks) + Math.max(...ranks)) / 2 };
+}
+
+/** Whether this reads as a size: "XL", "Women S", "128", "9-11 years". */
+export const looksLikeSize = (name: string): boolean =>
+  lettersIn(name) !== null || /^\d{1,3}\b/.test(name);
+
+/** Numbers can be compared only where all are written alike, as in "140, 128" or "9-11, 7-8". */
+function sortNumbered<Size extends { name: string }>(sizes: Size[]): Size[] {
+  const patterns = new Set(sizes.map(({ name }) => name.toLowerCase().replace(/\d+/g, "#")));
+  const number = ({ name }: Size) => Number(/\d+/.exec(name)?.[0] ?? 0);
+  return patterns.size === 1 ? sizes.sort((a, b) => number(a) - number(b)) : sizes;
+}
+
+/** Lettered sizes from small to large, the plain cut first and the others as given; then the rest. */
 export function sortSizes<Size extends { name: string }>(sizes: readonly Size[]): Size[] {
-  const rank = ({ name }: Size) => standardRank(name) ?? Number.MAX_SAFE_INTEGER;
-  return [...sizes].sort((a, b) => rank(a) - rank(b));
+  const lettered = sizes.flatMap((size) => {
+    const letters = standardRank(size.name);
+    const place = letters === null ? lettersIn(size.name) : { cut: "", rank: letters };
+    return place ? [{ size, ...place }] : [];
+  });
+  const cuts = ["", ...lettered.map(({ cut }) => cut)];
+  const sorted = lettered
+    .sort((a, b) => cuts.indexOf(a.cut) - cuts.indexOf(b.cut) || a.rank - b.rank)
+    .map(({ size }) => size);
+  return [...sorted, ...sortNumbered(sizes.filter((size) => !sorted.includes(size)))];
 }
 
 export const SIZE_PRESETS = {

@@ -7,10 +7,17 @@ const item: any = {
   id: "hoodie",
   priceCents: 1000,
   minimum: 10,
+  minimumGroup: null,
   sizeOptions: [option("S", true), option("M")],
   colourOptions: [option("navy", true), option("grey"), option("black")],
 };
-const pieces = (sizeId, colourId, quantity) => ({ itemId: "hoodie", sizeId, colourId, quantity });
+const pieces = (sizeId, colourId, quantity) => ({
+  itemId: "hoodie",
+  sizeId,
+  colourId,
+  quantity,
+  personalised: 0,
+});
 
 test("a grid has the ordered colours, its sums and its warnings", () => {
   const orders = [pieces("S", "navy", 1), pieces("S", "black", 2), pieces("M", "black", 4)];

@@ -1,63 +1,106 @@
 import type { ClothingItem } from "../../schemas/clothing";
 import type { Grid } from "../../schemas/printer";
+import { partnersOf, piecesTowardsMinimum } from "../clothing/minimums";
+import { unitPriceOf } from "../clothing/price";
 
-type Item = Omit<ClothingItem, "sizes" | "colours" | "orderedQuantity">;
+type Item = Pick<
+  ClothingItem,
+  | "id"
+  | "name"
+  | "garment"
+  | "priceCents"
+  | "articleNumber"
+  | "printNote"
+  | "minimum"
+  | "personalText"
+  | "sizeOptions"
+  | "colourOptions"
+  | "withdrawn"
+  | "notMade"
+  | "readyAt"
+> & { minimumGroup: string | null };
 
-export interface Pieces {
+export interface Variant {
   itemId: string;
   sizeId: string;
   colourId: string;
+}
+
+export interface Count extends Variant {
   quantity: number;
+  /** Those of them with a personal text. */
+  personalised: number;
 }
 
 export const sumOf = <Entry>(entries: readonly Entry[], amount: (entry: Entry) => number): number =>
   entries.reduce((sum, entry) => sum + amount(entry), 0);
 
-export const variantOf = ({ itemId, sizeId, colourId }: Omit<Pieces, "quantity">): string =>
+export const variantOf = ({ itemId, sizeId, colourId }: Variant): string =>
   `${itemId} ${sizeId} ${colourId}`;
 
-function gridOf(item: Item, counted: ReadonlyMap<string, number>): Grid {
-  const { id: itemId, name, garment, priceCents, articleNumber, printNote, minimum } = item;
+function gridOf(item: Item, counts: readonly Count[]): Grid {
+  const { name, garment, priceCents, articleNumber, printNote, minimum, personalText } = item;
   const sizes = item.sizeOptions;
-  const rows = item.colourOptions.flatMap((colour) => {
-    const quantities = sizes.map(
-      (size) => counted.get(variantOf({ itemId, sizeId: size.id, colourId: colour.id })) ?? 0,
-    );
-    const total = sumOf(quantities, (quantity) => quantity);
-    return total > 0 ? [{ colour, quantities, total }] : [];
-  });
-  const pieces = sumOf(rows, ({ total }) => total);
-  const unavailablePieces = sumOf(rows, ({ colour, quantities, total }) =>
-    colour.unavailable
-      ? total
-      : quantities.reduce(
-          (sum, count, column) => sum + (sizes[column]?.unavailable ? count : 0),
-          0,
-        ),
-  );
-  return {
-    ...{ itemId, name, garment, priceCents, articleNumber, printNote, minimum },
+  const grid: Grid = {
+    itemId: item.id,
+    name,
+    garment,
+    priceCents,
+    articleNumber,
+    printNote,
+    minimum,
+    personalText,
     sizes,
-    rows,
-    sizeTotals: sizes.map((_, column) => sumOf(rows, (row) => row.quantities[column] ?? 0)),
-    pieces,
-    valueCents: pieces * priceCents,
-    shortfall: Math.max(0, (minimum ?? 0) - pieces),
-    unavailablePieces,
+    rows: item.colourOptions.map((colour) => ({
+      colour,
+      quantities: sizes.map(() => 0),
+      total: 0,
+    })),
+    sizeTotals: sizes.map(() => 0),
+    pieces: 0,
+    valueCents: 0,
+    personalised: 0,
+    sharesMinimumWith: [],
+    shortfall: 0,
+    unavailablePieces: 0,
+    ready: item.readyAt !== null,
   };
+  for (const { sizeId, colourId, quantity, personalised } of counts) {
+    const column = sizes.findIndex(({ id }) => id === sizeId);
+    const size = sizes[column];
+    const row = grid.rows.find(({ colour }) => colour.id === colourId);
+    // Outside a transaction, an option may have come between the queries.
+    if (!size || !row) continue;
+    row.quantities[column]! += quantity;
+    row.total += quantity;
+    grid.sizeTotals[column]! += quantity;
+    grid.pieces += quantity;
+    grid.personalised += personalised;
+    grid.valueCents +=
+      (quantity - personalised) * unitPriceOf(item, size) +
+      personalised * unitPriceOf(item, size, true);
+    if (size.unavailable || row.colour.unavailable) grid.unavailablePieces += quantity;
+  }
+  grid.rows = grid.rows.filter(({ total }) => total > 0);
+  return grid;
 }
 
-/** A grid for each item in the collection's order, except withdrawn ones that nobody ordered. */
-export function gridsOf(items: readonly Item[], orders: readonly Pieces[]): Grid[] {
-  const counted = new Map<string, number>();
-  for (const order of orders) {
-    const variant = variantOf(order);
-    counted.set(variant, (counted.get(variant) ?? 0) + order.quantity);
-  }
-  return items.flatMap((item) => {
-    const grid = gridOf(item, counted);
-    return item.withdrawn && grid.pieces === 0 ? [] : [grid];
+/** A grid for each item that is being made, in order, except withdrawn ones that nobody ordered. */
+export function gridsOf(items: readonly Item[], counts: readonly Count[]): Grid[] {
+  const byItem = new Map(items.map(({ id }) => [id, [] as Count[]]));
+  for (const count of counts) byItem.get(count.itemId)?.push(count);
+  const counted = items.flatMap((item) => {
+    const { minimumGroup, notMade, withdrawn } = item;
+    const grid = gridOf(item, byItem.get(item.id) ?? []);
+    if (notMade || (withdrawn && grid.pieces === 0)) return [];
+    return [{ grid, minimumGroup, notMade, orderedQuantity: grid.pieces }];
   });
+  return counted.map((entry) =>
+    Object.assign(entry.grid, {
+      sharesMinimumWith: partnersOf(entry, counted).map(({ grid }) => grid.name),
+      shortfall: Math.max(0, (entry.grid.minimum ?? 0) - piecesTowardsMinimum(entry, counted)),
+    }),
+  );
 }
 
 /** Splits columns that are too wide for one table into as few tables as fit, by their indexes. */

@@ -1,11 +1,38 @@
-import type { Grid, ListChanges } from "../../schemas/printer";
-import { variantOf, type Pieces } from "./grids";
+import type { FactKind, Grid, ListChanges } from "../../schemas/printer";
+import { variantOf, type Variant } from "./grids";
 
-/** All that a stored list keeps: pieces per item, size and colour, as they were called then. */
-export interface ListCount extends Pieces {
+/** Pieces of one item, size and colour, as they were called then. */
+export interface ListCount extends Variant {
   item: string;
   size: string;
   colour: string;
+  quantity: number;
+}
+
+/** Something other than a quantity that a printer acts on. */
+export interface ListFact {
+  kind: FactKind;
+  /** Tells apart the facts of one kind, and outlasts renaming: an item's id, for one. */
+  subjectId?: string;
+  /** What that subject is called. */
+  subject?: string;
+  /** Empty for none. */
+  value: string;
+  /** The value names people, so it is a hash, and a change is told without old and new. */
+  hashed?: true;
+}
+
+export interface ListText extends Variant {
+  /** Null for one that was erased with its order. */
+  text: string | null;
+  quantity: number;
+}
+
+/** What a list tells the printer. */
+export interface ListContent {
+  counts: readonly ListCount[];
+  facts: readonly ListFact[];
+  texts: readonly ListText[];
 }
 
 export const listCountsOf = (grids: readonly Grid[]): ListCount[] =>
@@ -20,49 +47,79 @@ export const listCountsOf = (grids: readonly Grid[]): ListCount[] =>
     ),
   );
 
-function renamings(pairs: readonly [ListCount, ListCount][]): ListChanges["renamed"] {
+const byVariant = (counts: readonly ListCount[]) =>
+  new Map(counts.map((count) => [variantOf(count), count]));
+
+function renamings(before: readonly ListCount[], after: readonly ListCount[]) {
+  const earlier = byVariant(before);
   const renamed = new Map<string, { from: string; to: string }>();
-  for (const [before, after] of pairs) {
-    if (before.item !== after.item) {
-      renamed.set(after.itemId, { from: before.item, to: after.item });
-    }
+  for (const now of after) {
+    const then = earlier.get(variantOf(now));
+    if (!then) continue;
+    if (then.item !== now.item) renamed.set(now.itemId, { from: then.item, to: now.item });
     for (const part of ["size", "colour"] as const) {
-      if (before[part] === after[part]) continue;
-      const names = { from: `${after.item}, ${before[part]}`, to: `${after.item}, ${after[part]}` };
-      renamed.set(`${after.itemId} ${after[`${part}Id`]}`, names);
+      if (then[part] === now[part]) continue;
+      const names = { from: `${now.item}, ${then[part]}`, to: `${now.item}, ${now[part]}` };
+      renamed.set(`${now.itemId} ${now[`${part}Id`]}`, names);
     }
   }
   return [...renamed.values()];
 }
 
 /** What to add to one list, and then what to take from it, to get the next. */
-export function changesBetween(
-  before: readonly ListCount[],
-  after: readonly ListCount[],
-): ListChanges {
-  const gone = new Map(before.map((count) => [variantOf(count), count]));
-  const kept: [ListCount, ListCount][] = [];
-  const change = ({ item, size, colour }: ListCount, difference: number) => ({
-    item,
-    size,
-    colour,
-    difference,
+function differences<Line extends { quantity: number }>(
+  before: readonly Line[],
+  after: readonly Line[],
+  keyOf: (line: Line) => string,
+) {
+  const sums = new Map<string, { line: Line; difference: number }>();
+  function add(line: Line, difference: number) {
+    const sum = sums.get(keyOf(line)) ?? { line, difference: 0 };
+    sum.difference += difference;
+    sums.set(keyOf(line), sum);
+  }
+  for (const line of after) add(line, line.quantity);
+  for (const line of before) add(line, -line.quantity);
+  const all = [...sums.values()];
+  return [...all.filter((sum) => sum.difference > 0), ...all.filter((sum) => sum.difference < 0)];
+}
+
+/** A fact of only one list came or went with its item, which the quantities tell. */
+function changedFacts(before: readonly ListFact[], after: readonly ListFact[]) {
+  const keyOf = ({ kind, subjectId = "" }: ListFact) => `${kind} ${subjectId}`;
+  const earlier = new Map(before.map((fact) => [keyOf(fact), fact.value]));
+  return after.flatMap((fact) => {
+    const { kind, subject = null, value, hashed } = fact;
+    const from = earlier.get(keyOf(fact)) ?? value;
+    if (from === value) return [];
+    return [{ kind, subject, from: hashed ? null : from, to: hashed ? null : value }];
   });
-  const changes = after.map((count) => {
-    const earlier = gone.get(variantOf(count));
-    gone.delete(variantOf(count));
-    if (earlier) kept.push([earlier, count]);
-    return change(count, count.quantity - (earlier?.quantity ?? 0));
-  });
-  for (const count of gone.values()) changes.push(change(count, -count.quantity));
+}
+
+export function changesBetween(before: ListContent, after: ListContent): ListChanges {
+  const counts = byVariant([...before.counts, ...after.counts]);
+  const named = (variant: Variant) => {
+    const { item = "", size = "", colour = "" } = counts.get(variantOf(variant)) ?? {};
+    return { item, size, colour };
+  };
+  const textKey = (line: ListText) => `${variantOf(line)} ${line.text ?? ""}`;
   return {
-    quantities: [
-      ...changes.filter(({ difference }) => difference > 0),
-      ...changes.filter(({ difference }) => difference < 0),
-    ],
-    renamed: renamings(kept),
+    quantities: differences(before.counts, after.counts, variantOf).map(({ line, difference }) => ({
+      ...named(line),
+      difference,
+    })),
+    renamed: renamings(before.counts, after.counts),
+    texts: differences(before.texts, after.texts, textKey).map(({ line, difference }) => ({
+      ...named(line),
+      text: line.text,
+      difference,
+    })),
+    facts: changedFacts(before.facts, after.facts),
   };
 }
+
+export const hasChanges = (changes: ListChanges): boolean =>
+  Object.values(changes).some(({ length }) => length > 0);
 
 export const variantName = (variant: { item: string; size: string; colour: string }): string =>
   `${variant.item}, ${variant.size}, ${variant.colour}`;

@@ -3,38 +3,40 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { requireOpen } from "@yearbook/common/rules/clothing/deadline";
 import { optionById, optionsOf } from "@yearbook/common/rules/clothing/options";
 import { availableAgainMail, movedMail, unavailableMail } from "../../data/mail/orders";
-import { classById } from "../../models/classes";
 import { offerOf, saveItem } from "../../models/clothing/items";
-import { changeOrders, usesOfItem } from "../../models/clothing/orders";
+import { changeOrders } from "../../models/clothing/orders";
+import { keyOf } from "../../models/clothing/rounds";
+import { priced } from "../../views/activeOrders";
+import { roundOf } from "../../views/rounds";
 import { found, type Controller } from "../call";
-import { membersAmong, usesOfOption } from "./itemChanges";
-import { itemReplies } from "./items";
-import { tellOfChange } from "./notices";
-import { openDeadline } from "./openDeadline";
+import { ordersOfItem, usesOption } from "./itemChanges";
+import { itemReply } from "./items";
+import { tellOwners } from "./notices";
 
 export const setAvailability: Controller<typeof api.setAvailability> = async (call) => {
   const { db, classId, params, body } = call;
   const { item } = found(await offerOf(db, classId, params.id));
   const { option } = found(optionById(item, params.optionId));
   if (option.unavailable !== body.unavailable) {
+    const round = await roundOf(db, classId, item.roundId);
+    // Its owners could never choose again.
+    if (!round.newest && body.unavailable) throw new Refusal("round_over");
     option.unavailable = body.unavailable;
     await saveItem(db, item);
-    await tellOfChange(call, {
-      classId,
-      to: membersAmong(usesOfOption(await usesOfItem(db, item.id), option.id)),
-      page: "clothing",
-      wordings: option.unavailable
-        ? unavailableMail(item.name, option.name, await openDeadline(call, classId))
-        : availableAgainMail(item.name, option.name),
-    });
+    const orders = item.notMade ? [] : await ordersOfItem(call, round, item.id);
+    const mail = option.unavailable ? unavailableMail : availableAgainMail;
+    await tellOwners(call, round, orders, (own) =>
+      own.some(usesOption(option.id)) ? mail(item.name, option.name) : null,
+    );
   }
-  return (await itemReplies(call))(item);
+  return itemReply(call, item);
 };
 
 export const moveOrders: Controller<typeof api.moveOrders> = async (call) => {
   const { db, classId, params, body, now } = call;
   const { item, deadline } = found(await offerOf(db, classId, params.id));
   requireOpen(deadline, now);
+  if (item.notMade) throw new Refusal("item_not_made", { name: item.name });
   const { kind, option: from } = found(optionById(item, params.optionId));
   if (!from.unavailable) throw new Refusal("option_still_available", { name: from.name });
   const to = optionsOf(item, kind).find(({ id }) => id === body.toOptionId);
@@ -43,18 +45,13 @@ export const moveOrders: Controller<typeof api.moveOrders> = async (call) => {
   }
   if (to.unavailable) throw new Refusal("option_unavailable", { name: to.name });
 
+  const round = await roundOf(db, classId, item.roundId);
   const column = `${kind}Id`;
-  const moved = await changeOrders(
-    db,
-    { classId, itemId: item.id, [column]: from.id },
-    { [column]: to.id, updatedAt: now },
+  const filter = { itemId: item.id, [column]: from.id };
+  const rows = await changeOrders(db, keyOf(round), filter, { [column]: to.id, updatedAt: now });
+  const moved = rows.map((row) => priced(row, item));
+  await tellOwners(call, round, moved, (own, terms) =>
+    movedMail(item.name, { from: from.name, to: to.name }, own, terms),
   );
-  const { timeZone } = await classById(db, classId);
-  await tellOfChange(call, {
-    classId,
-    to: membersAmong(moved),
-    page: "clothing",
-    wordings: movedMail(item.name, { from: from.name, to: to.name }, { deadline, timeZone }),
-  });
   return { moved: moved.length };
 };

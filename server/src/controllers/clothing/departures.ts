@@ -1,23 +1,22 @@
 import { roundState } from "@yearbook/common/rules/clothing/deadline";
-import { changeOrders, deleteOrdersOf } from "../../models/clothing/orders";
-import { roundOf } from "../../models/clothing/rounds";
+import { changeOrders } from "../../models/clothing/orders";
+import { keyOf } from "../../models/clothing/rounds";
+import { eraseListedTexts } from "../../models/exports/printerLists";
 import type { MemberKey } from "../../models/members";
 import { clearTimer } from "../../models/timers";
+import { roundOf } from "../../views/rounds";
 import type { Context } from "../call";
 import { CONFIRMATION_TIMER } from "./confirmation";
 
 /** Once closed, the orders may be with the printer already, so they stay. */
 export async function cancelOpenOrders({ db, now }: Context, { classId, userId }: MemberKey) {
-  if (roundState((await roundOf(db, classId)).deadline, now) === "closed") return;
-  await changeOrders(db, { classId, userId }, { status: "cancelled", updatedAt: now });
+  const round = await roundOf(db, classId);
+  if (roundState(round.deadline, now) === "closed") return;
+  await changeOrders(db, keyOf(round), { userId }, { status: "cancelled", updatedAt: now });
 }
 
-/** The cascade alone would leave the person's pieces in the counts. */
-export async function eraseOrders({ db }: Context, member: MemberKey) {
-  await deleteOrdersOf(db, member);
-  await clearTimer(db, {
-    classId: member.classId,
-    kind: CONFIRMATION_TIMER,
-    subjectId: member.userId,
-  });
+/** The orders themselves go by cascade. */
+export async function eraseOrderTraces({ db }: Context, { classId, userId }: MemberKey) {
+  await eraseListedTexts(db, { userId });
+  await clearTimer(db, { classId, kind: CONFIRMATION_TIMER, subjectId: userId });
 }

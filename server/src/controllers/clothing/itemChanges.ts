@@ -1,53 +1,55 @@
+import { isDeepStrictEqual } from "node:util";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { optionById } from "@yearbook/common/rules/clothing/options";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
-import { itemChangeMail } from "../../data/mail/orders";
+import { printedLength } from "@yearbook/common/rules/clothing/personalText";
+import { itemChangeMail, madeAfterAllMail, notMadeMail, type Change } from "../../data/mail/orders";
+import { countHandedOut } from "../../models/clothing/counts";
 import type { Item } from "../../models/clothing/items";
-import type { usesOfItem } from "../../models/clothing/orders";
+import { keyOf, type RoundRow } from "../../models/clothing/rounds";
+import { priced, pricedOrdersOf, type PricedOrder } from "../../views/activeOrders";
+import type { PlacedRound } from "../../views/rounds";
 import type { Context } from "../call";
-import { tellOfChange } from "./notices";
+import { tellOwners } from "./notices";
 
-type Use = Awaited<ReturnType<typeof usesOfItem>>[number];
+/** What an order shows of its item. */
+const ORDER_TERMS = ["name", "priceCents", "sizeOptions", "colourOptions", "personalText"] as const;
 
-const allOptions = (item: Item) => [...item.sizeOptions, ...item.colourOptions];
+export const ordersOfItem = async ({ db }: Context, round: RoundRow, itemId: string) =>
+  (await pricedOrdersOf(db, keyOf(round))).filter((order) => order.itemId === itemId);
 
-export const usesOfOption = (uses: Use[], id: string) =>
-  uses.filter(({ sizeId, colourId }) => sizeId === id || colourId === id);
+export const usesOption = (optionId: string) => (order: PricedOrder) =>
+  order.sizeId === optionId || order.colourId === optionId;
 
-/** Guests have no account, so nobody can be told for them. */
-export const membersAmong = (orders: { userId: string | null }[]) => [
-  ...new Set(orders.flatMap(({ userId }) => userId ?? [])),
-];
-
-export function requireUsedOptionsKept(before: Item, after: Item, uses: Use[]): void {
-  for (const { id, name } of allOptions(before)) {
-    if (optionById(after, id)) continue;
-    const count = sumOf(usesOfOption(uses, id), ({ orders }) => orders);
+function requireOrdersKept({ from, to }: Change<Item>, orders: PricedOrder[]): void {
+  for (const { id, name } of [...from.sizeOptions, ...from.colourOptions]) {
+    const count = optionById(to, id) ? 0 : orders.filter(usesOption(id)).length;
     if (count > 0) throw new Refusal("option_in_use", { name, count });
+  }
+  const tooLong = orders
+    .map(({ personalText }) => printedLength(personalText ?? ""))
+    .filter((length) => length > (to.personalText?.maxLength ?? 0));
+  if (tooLong.length > 0) {
+    const length = tooLong.reduce((longest, other) => Math.max(longest, other));
+    throw new Refusal("personal_text_in_use", { count: tooLong.length, length });
   }
 }
 
-/** Each person hears of the new price and of those new names that are in their own orders. */
-export async function tellOfItemChange(context: Context, before: Item, after: Item, uses: Use[]) {
-  const everyone = membersAmong(uses);
-  const renames = [
-    { from: before.name, to: after.name, concerned: new Set(everyone) },
-    ...allOptions(before).map(({ id, name }) => ({
-      from: name,
-      to: optionById(after, id)?.option.name ?? name,
-      concerned: new Set(membersAmong(usesOfOption(uses, id))),
-    })),
-  ].filter(({ from, to }) => from !== to);
-  const renamesFor = (userId: string) => renames.filter(({ concerned }) => concerned.has(userId));
-  const price =
-    before.priceCents === after.priceCents
-      ? null
-      : { from: before.priceCents, to: after.priceCents };
-
-  await tellOfChange(context, {
-    classId: after.classId,
-    to: everyone.filter((userId) => price || renamesFor(userId).length > 0),
-    page: "clothing",
-    wordings: (userId) => itemChangeMail(after.name, renamesFor(userId), price),
+/** Refuses what the item's orders rule out, and tells each owner of what concerns their own. */
+export async function carryOrdersAlong(context: Context, round: PlacedRound, item: Change<Item>) {
+  const { from, to } = item;
+  if (!round.newest && ORDER_TERMS.some((term) => !isDeepStrictEqual(from[term], to[term]))) {
+    throw new Refusal("round_over");
+  }
+  if (to.notMade && (await countHandedOut(context.db, round.id, to.id)) > 0) {
+    throw new Refusal("item_handed_out", { name: to.name });
+  }
+  const orders = await ordersOfItem(context, round, from.id);
+  requireOrdersKept(item, orders);
+  const changed = orders.map((order) => priced(order, to));
+  await tellOwners(context, round, changed, (own, terms) => {
+    if (to.notMade) return from.notMade ? null : notMadeMail(to.name, own, terms);
+    if (from.notMade) return madeAfterAllMail(to.name, own, terms);
+    const changes = own.map((order) => ({ from: priced(order, from), to: order }));
+    return itemChangeMail(to.name, changes, terms);
   });
 }

@@ -2,12 +2,13 @@ import type * as api from "@yearbook/common/endpoints/clothing";
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { guessGarment } from "@yearbook/common/rules/clothing/garments";
-import { reviseOptions } from "@yearbook/common/rules/clothing/options";
-import type { ClothingItem } from "@yearbook/common/schemas/clothing";
+import { partnersOf, piecesTowardsMinimum } from "@yearbook/common/rules/clothing/minimums";
+import { findOption, reviseOptions } from "@yearbook/common/rules/clothing/options";
+import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
 import { newId } from "../../adapters/ids";
 import { randomToken } from "../../adapters/secrets";
-import { countsOf } from "../../models/clothing/counts";
 import {
+  countedItemsOf,
   deleteItemRow,
   insertItem,
   itemsOf,
@@ -16,43 +17,46 @@ import {
   setPosition,
   type Item,
 } from "../../models/clothing/items";
-import { usesOfItem, wasEverOrdered } from "../../models/clothing/orders";
-import { found, type Controller, type MemberContext } from "../call";
-import { requireUsedOptionsKept, tellOfItemChange } from "./itemChanges";
+import { roundOf } from "../../views/rounds";
+import { found, type Context, type Controller, type MemberContext } from "../call";
+import { carryOrdersAlong } from "./itemChanges";
+import { newestRoundMeant, roundMeant } from "./roundMeant";
+import { shareMinimum } from "./sharedMinimums";
 
 // Unique within an item is enough, and every order stores two.
 const newOptionId = () => randomToken(6);
 
-/** Returns the function that turns this class's items into replies. */
-export async function itemReplies({ db, classId }: MemberContext) {
-  const ordered = new Map<string, number>();
-  for (const { itemId, quantity } of await countsOf(db, { classId })) {
-    ordered.set(itemId, (ordered.get(itemId) ?? 0) + quantity);
-  }
-  return (item: Item): ClothingItem => ({
-    ...item,
-    sizes: item.sizeOptions.map(({ name }) => name),
-    colours: item.colourOptions.map(({ name }) => name),
-    orderedQuantity: ordered.get(item.id) ?? 0,
-  });
+async function collection({ db }: Context, roundId: string): Promise<ClothingItem[]> {
+  const items = await countedItemsOf(db, roundId);
+  return items.map((item) =>
+    Object.assign(item, {
+      sizes: item.sizeOptions.map(({ name }) => name),
+      colours: item.colourOptions.map(({ name }) => name),
+      sharesMinimumWith: partnersOf(item, items).map(({ id }) => id),
+      piecesTowardsMinimum: piecesTowardsMinimum(item, items),
+    }),
+  );
 }
 
-const collection = async (call: MemberContext) => ({
-  items: (await itemsOf(call.db, call.classId)).map(await itemReplies(call)),
+export const itemReply = async (context: Context, item: Item) =>
+  found((await collection(context, item.roundId)).find(({ id }) => id === item.id));
+
+const itemMeant = async ({ db, classId }: MemberContext, id: string) =>
+  found(await offerOf(db, classId, id)).item;
+
+export const listItems: Controller<typeof api.listItems> = async (call) => ({
+  items: await collection(call, (await roundMeant(call)).id),
 });
 
-export const listItems: Controller<typeof api.listItems> = collection;
-
-export const getItem: Controller<typeof api.getItem> = async (call) => {
-  const { item } = found(await offerOf(call.db, call.classId, call.params.id));
-  return (await itemReplies(call))(item);
-};
+export const getItem: Controller<typeof api.getItem> = async (call) =>
+  itemReply(call, await itemMeant(call, call.params.id));
 
 export const createItem: Controller<typeof api.createItem> = async (call) => {
   const { db, classId } = call;
-  const { sizes, colours, ...fields } = call.body;
-  const others = await itemsOf(db, classId);
-  const limit = CLOTHING_LIMITS.itemsPerClass;
+  const { sizes, colours, sharesMinimumWith, ...fields } = call.body;
+  const { id: roundId } = await newestRoundMeant(call);
+  const others = await itemsOf(db, roundId);
+  const limit = CLOTHING_LIMITS.itemsPerRound;
   if (others.length >= limit) throw new Refusal("too_many_items", { limit });
   const item: Item = {
     garment: guessGarment(fields.name),
@@ -60,46 +64,68 @@ export const createItem: Controller<typeof api.createItem> = async (call) => {
     articleNumber: "",
     printNote: "",
     minimum: null,
+    personalText: null,
+    sizeTable: null,
+    notMade: false,
     ...fields,
     id: newId(),
     classId,
+    roundId,
     sizeOptions: reviseOptions("size", [], sizes, newOptionId),
     colourOptions: reviseOptions("colour", [], colours, newOptionId),
+    minimumGroup: null,
     withdrawn: false,
+    readyAt: null,
     position: (others.at(-1)?.position ?? 0) + 1,
     version: 1,
   };
-  await insertItem(db, item);
-  return (await itemReplies(call))(item);
+  await insertItem(db, await shareMinimum(call, item, { sharesMinimumWith }));
+  return itemReply(call, item);
 };
+
+/** The rows of a size table follow their sizes to a new name. */
+function renamedTable({ sizeTable, sizeOptions }: Item, revised: ItemOption[]): Item["sizeTable"] {
+  const rows = sizeTable?.rows.map((row) => {
+    const before = findOption("size", sizeOptions, row.size);
+    const after = revised.find(({ id }) => id === before?.id);
+    return after && after.name !== before?.name ? { ...row, size: after.name } : row;
+  });
+  return sizeTable && rows ? { ...sizeTable, rows } : null;
+}
 
 export const updateItem: Controller<typeof api.updateItem> = async (call) => {
   const { db, classId, params } = call;
-  const { item: before } = found(await offerOf(db, classId, params.id));
-  const { sizes, colours, version = before.version, ...fields } = call.body;
+  const before = await itemMeant(call, params.id);
+  const { sizes, colours, sharesMinimumWith, version = before.version, ...fields } = call.body;
   if (version !== before.version) throw new Refusal("item_changed");
-  const after: Item = { ...before, ...fields, version: version + 1 };
-  if (sizes) after.sizeOptions = reviseOptions("size", before.sizeOptions, sizes, newOptionId);
-  if (colours) {
-    after.colourOptions = reviseOptions("colour", before.colourOptions, colours, newOptionId);
+  const revised: Item = { ...before, version: version + 1 };
+  if (sizes) {
+    revised.sizeOptions = reviseOptions("size", before.sizeOptions, sizes, newOptionId);
+    revised.sizeTable = renamedTable(before, revised.sizeOptions);
   }
-  const uses = await usesOfItem(db, before.id);
-  requireUsedOptionsKept(before, after, uses);
+  if (colours) {
+    revised.colourOptions = reviseOptions("colour", before.colourOptions, colours, newOptionId);
+  }
+  const sharing = { minimum: fields.minimum, sharesMinimumWith };
+  const after = await shareMinimum(call, { ...revised, ...fields }, sharing);
+  const round = await roundOf(db, classId, before.roundId);
+  await carryOrdersAlong(call, round, { from: before, to: after });
   await saveItem(db, after);
-  await tellOfItemChange(call, before, after, uses);
-  return (await itemReplies(call))(after);
+  return itemReply(call, after);
 };
 
-export const deleteItem: Controller<typeof api.deleteItem> = async ({ db, params }) => {
-  if (await wasEverOrdered(db, params.id)) throw new Refusal("item_has_orders");
-  await deleteItemRow(db, params.id);
+export const deleteItem: Controller<typeof api.deleteItem> = async (call) => {
+  const { id, everOrdered } = await itemReply(call, await itemMeant(call, call.params.id));
+  if (everOrdered) throw new Refusal("item_has_orders");
+  await deleteItemRow(call.db, id);
 };
 
 export const reorderItems: Controller<typeof api.reorderItems> = async (call) => {
-  const { db, classId, body } = call;
-  const current = (await itemsOf(db, classId)).map(({ id }) => id);
+  const { db, body } = call;
+  const { id: roundId } = await roundMeant(call);
+  const current = (await itemsOf(db, roundId)).map(({ id }) => id);
   if (body.itemIds.some((id) => !current.includes(id))) throw new Refusal("unknown_item");
   const ids = [...new Set([...body.itemIds, ...current])];
   for (const [position, id] of ids.entries()) await setPosition(db, { id, position });
-  return collection(call);
+  return { items: await collection(call, roundId) };
 };

@@ -1,21 +1,21 @@
 import type * as api from "@yearbook/common/endpoints/orders";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { requireOpen } from "@yearbook/common/rules/clothing/deadline";
-import { optionById, requireOption } from "@yearbook/common/rules/clothing/options";
+import { requireOptions } from "@yearbook/common/rules/clothing/options";
+import { requirePersonalText } from "@yearbook/common/rules/clothing/personalText";
+import { unitPriceOf } from "@yearbook/common/rules/clothing/price";
 import type { OrderChoice } from "@yearbook/common/schemas/orders";
 import { newId } from "../../adapters/ids";
 import { offerOf, type Item } from "../../models/clothing/items";
-import {
-  insertOrder,
-  lockedOrder,
-  orderById,
-  replaceOrder,
-  type OrderRow,
-} from "../../models/clothing/orders";
-import { activeOrdersOf } from "../../views/activeOrders";
+import { insertOrder, lockedOrder, saveOrder, type OrderRow } from "../../models/clothing/orders";
+import { takeBackNotOrdering } from "../../models/clothing/roster";
+import { priced } from "../../views/activeOrders";
 import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
 import { confirmSoon } from "./confirmation";
+import { forgetGuestOf } from "./guests";
+import { orderReply } from "./orderLists";
 import { ownerOfNewOrder } from "./owners";
+import { roundIdIn } from "./roundMeant";
 
 async function itemOnOffer({ db, classId, now }: MemberContext, itemId: string): Promise<Item> {
   const offer = await offerOf(db, classId, itemId);
@@ -26,45 +26,40 @@ async function itemOnOffer({ db, classId, now }: MemberContext, itemId: string):
 
 /** `held` is how many pieces of this item the order had before; a withdrawn item allows no more. */
 function checkChoice(item: Item, choice: Omit<OrderChoice, "itemId">, held: number) {
-  const { quantity, seenPriceCents = item.priceCents } = choice;
+  const { quantity, seenPriceCents } = choice;
+  if (item.notMade) throw new Refusal("item_not_made", { name: item.name });
   if (item.withdrawn && quantity > held) throw new Refusal("item_withdrawn", { name: item.name });
-  const size = requireOption(item, "size", choice.size);
-  const colour = requireOption(item, "colour", choice.colour);
-  if (seenPriceCents !== item.priceCents) throw new Refusal("price_changed");
-  return {
-    names: { size: size.name, colour: colour.name },
-    columns: {
-      itemId: item.id,
-      sizeId: size.id,
-      colourId: colour.id,
-      quantity,
-      orderedPriceCents: item.priceCents,
-    },
-  };
+  const { size, colour } = requireOptions(item, choice);
+  const personalText = requirePersonalText(item, choice.personalText);
+  const orderedPriceCents = unitPriceOf(item, size, personalText);
+  if ((seenPriceCents ?? orderedPriceCents) !== orderedPriceCents)
+    throw new Refusal("price_changed");
+  const pieces = { itemId: item.id, sizeId: size.id, colourId: colour.id, quantity, personalText };
+  return { pieces, orderedPriceCents };
 }
 
 export const placeOrder: Controller<typeof api.placeOrder> = async (call) => {
   const { db, classId, body, now } = call;
-  const { names, columns } = checkChoice(await itemOnOffer(call, body.itemId), body, 0);
+  const item = await itemOnOffer(call, body.itemId);
+  const { roundId } = item;
+  if ((roundIdIn(call) ?? roundId) !== roundId) throw new Refusal("unknown_item");
+  const { pieces, orderedPriceCents } = checkChoice(item, body, 0);
   const order: OrderRow = {
     id: newId(),
     classId,
     ...(await ownerOfNewOrder(call, body)),
-    ...columns,
+    ...pieces,
+    orderedPriceCents,
     status: "active",
+    cancellationUntold: 0,
     version: 1,
     updatedAt: now,
   };
   await insertOrder(db, order);
+  if (order.userId) await takeBackNotOrdering(db, { roundId, userId: order.userId });
   await confirmSoon(call, order.userId);
-  return { ...order, ...names };
+  return orderReply(priced(order, item));
 };
-
-function withNames(order: OrderRow, item: Item) {
-  // A cancelled order does not keep its size or colour from being removed.
-  const nameOf = (optionId: string) => optionById(item, optionId)?.option.name ?? "";
-  return { ...order, size: nameOf(order.sizeId), colour: nameOf(order.colourId) };
-}
 
 async function orderToChange(call: MemberContext, id: string) {
   const order = found(await lockedOrder(call.db, id));
@@ -72,14 +67,12 @@ async function orderToChange(call: MemberContext, id: string) {
   return { order, item: await itemOnOffer(call, order.itemId) };
 }
 
-async function saveChange(
-  call: MemberContext,
-  before: OrderRow,
-  seenVersion: number | undefined,
-  change: Partial<OrderRow>,
-) {
-  if ((seenVersion ?? before.version) !== before.version) throw new Refusal("order_changed");
-  const enteredBy = before.userId === call.userId ? before.enteredBy : call.userId;
+function requireAsSeen({ version }: OrderRow, seenVersion = version): void {
+  if (seenVersion !== version) throw new Refusal("order_changed");
+}
+
+async function saveChange(call: MemberContext, before: OrderRow, change: Partial<OrderRow>) {
+  const enteredBy = before.userId === call.userId ? null : call.userId;
   const after = {
     ...before,
     ...change,
@@ -87,51 +80,48 @@ async function saveChange(
     version: before.version + 1,
     updatedAt: call.now,
   };
-  await replaceOrder(call.db, before, after);
+  await saveOrder(call.db, after);
   await confirmSoon(call, after.userId);
+  return after;
+}
+
+async function cancel(call: MemberContext, order: OrderRow) {
+  const isAnotherMembers = order.userId !== null && order.userId !== call.userId;
+  const after = await saveChange(call, order, {
+    status: "cancelled",
+    cancellationUntold: isAnotherMembers ? 1 : 0,
+    ...(order.guestId && { guestId: null, personalText: null }),
+  });
+  await forgetGuestOf(call, order);
   return after;
 }
 
 export const updateOrder: Controller<typeof api.updateOrder> = async (call) => {
   const { body, params } = call;
-  const { order, item } = await orderToChange(call, params.id);
+  const { order, item: itemBefore } = await orderToChange(call, params.id);
   if (order.status === "cancelled") throw new Refusal("order_cancelled");
+  requireAsSeen(order, body.version);
   if (body.status === "cancelled") {
-    return withNames(await saveChange(call, order, body.version, { status: "cancelled" }), item);
+    return orderReply(priced(await cancel(call, order), itemBefore));
   }
-  const { size, colour, quantity } = withNames(order, item);
-  const choice = { size, colour, quantity, ...body };
-  const { names, columns } =
-    body.itemId && body.itemId !== item.id
-      ? checkChoice(await itemOnOffer(call, body.itemId), choice, 0)
-      : checkChoice(item, choice, quantity);
-  return { ...(await saveChange(call, order, body.version, columns)), ...names };
+  const keepsItem = (body.itemId ?? order.itemId) === order.itemId;
+  const item = keepsItem ? itemBefore : await itemOnOffer(call, found(body.itemId));
+  const choice = { ...orderReply(priced(order, itemBefore)), ...body };
+  const { pieces, orderedPriceCents } = checkChoice(item, choice, keepsItem ? order.quantity : 0);
+
+  if (Object.entries(pieces).some(([name, value]) => order[name as keyof OrderRow] !== value)) {
+    const changed = await saveChange(call, order, { ...pieces, orderedPriceCents });
+    return orderReply(priced(changed, item));
+  }
+  // The same pieces are no change, and keep their tick. Saving them only accepts today's price.
+  const same = { ...order, orderedPriceCents };
+  await saveOrder(call.db, same);
+  return orderReply(priced(same, item));
 };
 
 export const cancelOrder: Controller<typeof api.cancelOrder> = async (call) => {
   const { order } = await orderToChange(call, call.params.id);
   if (order.status === "cancelled") return;
-  await saveChange(call, order, call.query.version, { status: "cancelled" });
-};
-
-export const getOrder: Controller<typeof api.getOrder> = async (call) => {
-  const order = found((await orderById(call.db, call.params))[0]);
-  requireAuthorOrOrganiser(call, order.userId);
-  const { item } = found(await offerOf(call.db, call.classId, order.itemId));
-  return withNames(order, item);
-};
-
-export const listOrders: Controller<typeof api.listOrders> = async (call) => {
-  const everyones = call.role === "organiser" && call.query.whose !== "mine";
-  const orders = await activeOrdersOf(call.db, call.classId, everyones ? undefined : call.userId);
-  return {
-    items: orders.map((order) => {
-      const { size, colour, owner } = order;
-      return Object.assign(order, {
-        size: size.name,
-        colour: colour.name,
-        ownerName: owner.distinctName,
-      });
-    }),
-  };
+  requireAsSeen(order, call.query.version);
+  await cancel(call, order);
 };

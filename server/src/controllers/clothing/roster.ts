@@ -5,29 +5,32 @@ import { requireOpen } from "@yearbook/common/rules/clothing/deadline";
 import { HOUR, later } from "@yearbook/common/rules/durations";
 import { reminderMail } from "../../data/mail/round";
 import { answerOf, rosterOf, saveAnswer } from "../../models/clothing/roster";
-import { roundOf, saveRemindedAt } from "../../models/clothing/rounds";
+import { changeRound, keyOf, type RoundRow } from "../../models/clothing/rounds";
 import type { Timer } from "../../models/timers";
+import { roundOf } from "../../views/rounds";
 import { found, type Context, type Controller } from "../call";
 import { notify, type Notice } from "../notify";
 import { waitDetails } from "../rates";
-import { tellOfChange } from "./notices";
-import { openDeadline } from "./openDeadline";
+import { DEADLINE_NEWS, tellOfChange } from "./notices";
+import { openDeadline, roundMeant } from "./roundMeant";
 
 export const getAnswer: Controller<typeof api.getAnswer> = async (call) =>
-  found(await answerOf(call.db, call));
+  found(await answerOf(call.db, { ...keyOf(await roundMeant(call)), userId: call.userId }));
 
 export const updateAnswer: Controller<typeof api.updateAnswer> = async (call) => {
-  const { db, classId, body, now } = call;
-  requireOpen((await roundOf(db, classId)).deadline, now);
+  const { db, userId, body, now } = call;
+  const round = await roundMeant(call);
+  requireOpen(round.deadline, now);
+  const key = { ...keyOf(round), userId };
   const { notOrdering, backPrintName } = body;
-  if (notOrdering && found(await answerOf(db, call)).state === "ordered") {
+  if (notOrdering && found(await answerOf(db, key)).state === "ordered") {
     throw new Refusal("still_has_orders");
   }
-  await saveAnswer(db, call, {
+  await saveAnswer(db, key, {
     ...(notOrdering !== undefined && { notOrdering: notOrdering ? 1 : 0 }),
     ...(backPrintName !== undefined && { backPrintChosen: 1, backPrintName }),
   });
-  return found(await answerOf(db, call));
+  return found(await answerOf(db, key));
 };
 
 function nextReminderAt(remindedAt: string | null, now: string): string | null {
@@ -35,35 +38,39 @@ function nextReminderAt(remindedAt: string | null, now: string): string | null {
   return next && next > now ? next : null;
 }
 
-export const getRoster: Controller<typeof api.getRoster> = async ({ db, classId, now }) => ({
-  items: (await rosterOf(db, classId)).map((entry) => ({ ...entry, name: entry.distinctName })),
-  nextReminderAt: nextReminderAt((await roundOf(db, classId)).remindedAt, now),
-});
+export const getRoster: Controller<typeof api.getRoster> = async (call) => {
+  const round = await roundMeant(call);
+  const roster = await rosterOf(call.db, keyOf(round));
+  return {
+    items: roster.map((entry) => ({ ...entry, name: entry.distinctName })),
+    nextReminderAt: nextReminderAt(round.remindedAt, call.now),
+  };
+};
 
 /** After a long outage the round may be closed: then there is none. */
-async function reminderFor(context: Context, classId: string): Promise<Notice | null> {
-  const open = await openDeadline(context, classId);
+async function reminderFor(context: Context, round: RoundRow): Promise<Notice | null> {
+  const open = await openDeadline(context, round);
   if (!open) return null;
-  const roster = await rosterOf(context.db, classId);
+  const roster = await rosterOf(context.db, keyOf(round));
   const to = roster.filter(({ state }) => state === "noAnswer").map(({ userId }) => userId);
-  return { classId, to, page: "clothing", wordings: reminderMail(open) };
+  return { classId: round.classId, ...DEADLINE_NEWS, to, wordings: reminderMail(open) };
 }
 
 export async function remindOnTime(context: Context, { classId }: Timer): Promise<void> {
-  const reminder = await reminderFor(context, classId);
+  const reminder = await reminderFor(context, await roundOf(context.db, classId));
   if (reminder) await tellOfChange(context, reminder);
 }
 
 export const sendReminder: Controller<typeof api.sendReminder> = async (call) => {
-  const { db, classId, now } = call;
-  const { deadline, remindedAt } = await roundOf(db, classId);
-  requireOpen(deadline, now);
-  const next = nextReminderAt(remindedAt, now);
+  const { db, now } = call;
+  const round = await roundMeant(call);
+  requireOpen(round.deadline, now);
+  const next = nextReminderAt(round.remindedAt, now);
   if (next) {
     const wait = waitDetails(now, next);
     throw new Refusal("reminded_recently", { ...wait, hours: Math.ceil(wait.minutes / 60) });
   }
-  const reminded = await notify(call, found(await reminderFor(call, classId)));
-  if (reminded > 0) await saveRemindedAt(db, classId, now);
+  const reminded = await notify(call, found(await reminderFor(call, round)));
+  if (reminded > 0) await changeRound(db, round.id, { remindedAt: now });
   return { reminded };
 };

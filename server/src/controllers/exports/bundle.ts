@@ -4,11 +4,13 @@ import { wallClockAt } from "@yearbook/common/rules/wallClock";
 import { downloadName } from "../../exports/downloadName";
 import { Folder } from "../../exports/folder";
 import { EXPORTERS } from "../../exports/kinds";
+import { listTitle } from "../../exports/printer/job";
 import { WORDS } from "../../exports/printer/words";
 import { writeZip } from "../../exports/writers/zip";
 import { classById } from "../../models/classes";
 import { withWorker, type RunTask } from "../../workers/pool";
 import type { Download, Services, SlowController } from "../call";
+import { roundIdIn } from "../clothing/roundMeant";
 import { issueList, type ExportCall } from "./lists";
 
 const BUNDLE_WORDS = {
@@ -47,7 +49,7 @@ export async function gatherBundle(call: ExportCall, kinds: readonly ExportKind[
   const content = await gatherContent(call, kinds);
   if (!job || content.tables.length > 0) return { ...content, job };
   const words = WORDS[call.language];
-  const subject = `${words.orders} ${words.list(job.list.number)}`;
+  const subject = `${words.orders} ${listTitle(job)}`;
   return { ...content, job, fileName: downloadName(subject, job.schoolClass, ".zip") };
 }
 
@@ -82,5 +84,5 @@ export const exportBundle = (services: Services, classId: string, gather: () => 
 
 export const createExport: SlowController<typeof api.createExport> = (call) =>
   exportBundle(call.services, call.classId, () =>
-    call.write((locked) => gatherBundle(locked, call.body.kinds)),
+    call.write((locked) => gatherBundle({ ...locked, roundId: roundIdIn(call) }, call.body.kinds)),
   );

@@ -2,25 +2,29 @@ import type * as api from "@yearbook/common/endpoints/printer";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { newId } from "../../adapters/ids";
 import { parcelsOf } from "../../exports/printer/snapshot";
+import { keyOf } from "../../models/clothing/rounds";
 import { lock } from "../../models/database/database";
 import * as handOuts from "../../models/exports/handOuts";
 import { activeOrdersOf } from "../../views/activeOrders";
 import type { Controller } from "../call";
+import { roundMeant } from "../clothing/roundMeant";
 
-export const listHandOuts: Controller<typeof api.listHandOuts> = async ({ db, classId }) => {
-  const tickIds = await handOuts.tickIdsOf(db, classId);
-  const items = parcelsOf(await activeOrdersOf(db, classId)).map(({ owner, orders, sumCents }) => ({
+export const listHandOuts: Controller<typeof api.listHandOuts> = async (call) => {
+  const all = await activeOrdersOf(call.db, keyOf(await roundMeant(call)));
+  const items = parcelsOf(all).map(({ owner, orders, sumCents }) => ({
     sumCents,
     ...owner,
-    orders: orders.map(({ id, version, item, size, colour, quantity }) => ({
+    orders: orders.map(({ id, version, item, size, colour, quantity, personalText, tickId }) => ({
       id,
       version,
       item: item.name,
       size: size.name,
       colour: colour.name,
       quantity,
-      handedOut: tickIds.has(id),
-      tickId: tickIds.get(id),
+      itemId: item.id,
+      personalText,
+      handedOut: tickId !== null,
+      tickId: tickId ?? undefined,
     })),
   }));
   return { items };

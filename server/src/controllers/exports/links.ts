@@ -11,22 +11,24 @@ import { membershipOf } from "../../models/members";
 import { sessionById } from "../../models/sessions";
 import { deleteExpired } from "../../models/steps";
 import type { Context, SlowController } from "../call";
+import { roundMeant } from "../clothing/roundMeant";
 import { exportBundle, gatherBundle, gatherContent } from "./bundle";
-import { requireClosed } from "./lists";
+import { closedRound } from "./lists";
 
 const KINDS_WITH_UPLOADS = ["profiles", "texts", "albums"];
 
 /** Refuses whatever the download would, because a browser shows no reason for a failed one. */
 export const createExportLink: SlowController<typeof api.createExportLink> = async (call) => {
   const { classId, sessionId, language } = call;
+  const { id: roundId } = await roundMeant(call);
   const kinds = [...new Set(call.body.kinds)];
-  if (kinds.includes("orders")) await requireClosed(call);
+  if (kinds.includes("orders")) await closedRound({ ...call, roundId });
   const withUploads = kinds.filter((kind) => KINDS_WITH_UPLOADS.includes(kind));
   const { uploads, fileName } = await gatherContent(call, withUploads);
   const secret = randomToken(32);
   await call.write(({ db, now }) => {
     const expiresAt = later(now, EXPORT_LIMITS.linkSeconds * 1000);
-    const link = { id: digest(secret), classId, sessionId, kinds, language, expiresAt };
+    const link = { id: digest(secret), classId, roundId, sessionId, kinds, language, expiresAt };
     return links.insertDownloadLink(db, link);
   });
   return {
@@ -46,16 +48,19 @@ export const followDownloadLink: SlowController<typeof api.followDownloadLink> =
   const link = exists && (await call.write(({ db }) => links.takeDownloadLink(db, id)));
   if (!link || link.expiresAt <= call.now) throw new Refusal("download_link_spent");
 
-  const { classId, language } = link;
+  const { classId, roundId, language } = link;
   const gather = () =>
     call.write(async ({ db }) => {
-      await lockClass(db, classId, "organisers");
+      await lockClass(db, classId, "class");
       const [session] = await sessionById(db, { id: link.sessionId });
       if (!session) throw new Refusal("not_signed_in");
       const [membership] = await membershipOf(db, { classId, userId: session.userId });
       if (!membership || membership.removed) throw new Refusal("not_a_member");
       if (membership.role !== "organiser") throw new Refusal("organisers_only");
-      return gatherBundle({ services, db, now: services.clock(), classId, language }, link.kinds);
+      return gatherBundle(
+        { services, db, now: services.clock(), classId, roundId, language },
+        link.kinds,
+      );
     });
   return exportBundle(services, classId, gather);
 };

@@ -1,52 +1,41 @@
 import type * as api from "@yearbook/common/endpoints/printer";
-import { changesBetween, listCountsOf } from "@yearbook/common/rules/printer/lists";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { DAY } from "@yearbook/common/rules/durations";
+import { asUtc, wallClockAt } from "@yearbook/common/rules/wallClock";
 import { downloadName } from "../../exports/downloadName";
-import { fingerprintOf, takeSnapshot } from "../../exports/printer/snapshot";
+import { listTitle } from "../../exports/printer/job";
 import { WORDS } from "../../exports/printer/words";
-import * as details from "../../models/exports/printerDetails";
+import { classById } from "../../models/classes";
+import { changeRound, clearContactBy, printerDetailsOf } from "../../models/clothing/rounds";
 import type { MemberKey } from "../../models/members";
 import { withWorker } from "../../workers/pool";
 import type { Context, Controller, SlowController } from "../call";
-import { describeLists, issueList, recentLists } from "./lists";
-
-export const getOverview: Controller<typeof api.getOverview> = async ({ db, classId }) => {
-  const snapshot = await takeSnapshot(db, classId);
-  const stored = await recentLists(db, classId);
-  const [newest] = stored;
-  const changesSinceLastList =
-    newest && newest.fingerprint !== fingerprintOf(snapshot)
-      ? changesBetween(newest.counts, listCountsOf(snapshot.grids))
-      : null;
-  return {
-    ...snapshot,
-    people: snapshot.parcels.length,
-    backPrintNames: snapshot.backPrints.length,
-    lists: describeLists(stored).map((list, index) => ({
-      ...list,
-      outdated: index > 0 || changesSinceLastList !== null,
-    })),
-    changesSinceLastList,
-  };
-};
+import { roundIdIn, roundMeant } from "../clothing/roundMeant";
+import { issueList } from "./lists";
 
 export const updatePrinterDetails: Controller<typeof api.updatePrinterDetails> = async (call) => {
-  const { db, classId, userId, body } = call;
-  const before = await details.printerDetailsOf(db, classId);
-  const after = { ...before, ...body };
-  const author = after.contact === before.contact ? {} : { contactBy: userId };
-  await details.savePrinterDetails(db, classId, { ...after, ...author });
+  const { db, classId, userId, body, now } = call;
+  const round = await roundMeant(call);
+  const after = { ...printerDetailsOf(round), ...body };
+  const { contact, deliveryDate, note: printerNote } = after;
+  if (deliveryDate && deliveryDate !== round.deliveryDate) {
+    const today = wallClockAt(now, (await classById(db, classId)).timeZone);
+    if (Date.parse(deliveryDate) + DAY <= asUtc(today)) throw new Refusal("delivery_in_past");
+  }
+  const contactBy = contact === round.contact ? round.contactBy : userId;
+  await changeRound(db, round.id, { contact, contactBy, deliveryDate, printerNote });
   return after;
 };
 
 export async function forgetContact({ db }: Context, member: MemberKey): Promise<void> {
-  await details.clearContactBy(db, member);
+  await clearContactBy(db, member);
 }
 
 export const createPrinterSheet: SlowController<typeof api.createPrinterSheet> = (call) =>
   withWorker(call.classId, async (run) => {
-    const job = await call.write(issueList);
+    const job = await call.write((locked) => issueList({ ...locked, roundId: roundIdIn(call) }));
     const words = WORDS[job.language];
-    const subject = `${words.printOrder} ${words.list(job.list.number)}`;
+    const subject = `${words.printOrder} ${listTitle(job)}`;
     return {
       fileName: downloadName(subject, job.schoolClass, ".pdf"),
       body: await run("printerSheet", job),

@@ -1,5 +1,5 @@
 import { formatInstant } from "@yearbook/common/rules/timeZones";
-import type { RoundChange } from "@yearbook/common/schemas/clothing";
+import type { RoundChange } from "@yearbook/common/schemas/rounds";
 import type { Wordings } from "./frame";
 
 export interface Deadline {
@@ -8,8 +8,8 @@ export interface Deadline {
 }
 
 export const spellDeadline = ({ deadline, timeZone }: Deadline) => ({
-  en: formatInstant(deadline, timeZone, "en"),
-  de: formatInstant(deadline, timeZone, "de"),
+  en: formatInstant(deadline, timeZone, "en", "zoned"),
+  de: formatInstant(deadline, timeZone, "de", "zoned"),
 });
 
 const SUBJECTS = {
@@ -19,12 +19,20 @@ const SUBJECTS = {
   reopened: { en: "Ordering has reopened", de: "Die Bestellung ist wieder geöffnet" },
 };
 
-export function deadlineMail(kind: Exclude<RoundChange["kind"], "closed">, at: Deadline): Wordings {
+export function deadlineMail(
+  kind: Exclude<RoundChange["kind"], "closed">,
+  at: Deadline,
+  roundName: string,
+): Wordings {
+  const named = (subject: string) => (roundName ? `${subject}: ${roundName}` : subject);
   const until = spellDeadline(at);
   return {
-    en: { subject: SUBJECTS[kind].en, body: `You can order, change or cancel until ${until.en}.` },
+    en: {
+      subject: named(SUBJECTS[kind].en),
+      body: `You can order, change or cancel until ${until.en}.`,
+    },
     de: {
-      subject: SUBJECTS[kind].de,
+      subject: named(SUBJECTS[kind].de),
       body: `Du kannst bis ${until.de} bestellen, ändern oder stornieren.`,
     },
   };

@@ -32,11 +32,11 @@ function drawHeader(paper: Paper, words: Words) {
 async function drawParcel(paper: Paper, { owner, orders }: Parcel, sum: string, words: Words) {
   const firstName = withNamesakeNumber(owner.firstName, owner.namesakeNumber);
   const remark = owner.kind === "member" ? "" : words[owner.kind];
-  const lines = orders.map(({ quantity, item, size, colour }) => {
+  const lines = orders.map(({ quantity, item, size, colour, personalText }) => {
     const variant = variantName({ item: item.name, size: size.name, colour: colour.name });
     // A second piece is easily overlooked at the table.
     const style = quantity > 1 ? BOLD : PLAIN;
-    const text = `${quantity} × ${variant}`;
+    const text = `${quantity} × ${variant}${personalText ? `, ${words.quoted(personalText)}` : ""}`;
     return { text, style, height: paper.heightOf(text, COLUMNS.orders.width, style) };
   });
   const surnameHeight = paper.heightOf(owner.surname, COLUMNS.surname.width, BOLD);

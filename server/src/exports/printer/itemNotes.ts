@@ -5,12 +5,23 @@ import type { Words } from "./words";
 export const starred = ({ name, unavailable }: ItemOption): string =>
   unavailable ? `${name} *` : name;
 
-export const itemFacts = ({ articleNumber, printNote }: Grid, words: Words): string[] => [
+export const itemFacts = (
+  { articleNumber, printNote, personalText, personalised }: Grid,
+  words: Words,
+): string[] => [
   ...(articleNumber ? [`${words.articleNumber}: ${articleNumber}`] : []),
   ...(printNote ? [`${words.print}: ${printNote}`] : []),
+  ...(personalText && personalised > 0
+    ? [words.personalised(personalised, personalText.label)]
+    : []),
 ];
+
+function belowMinimum(minimum: number, { sharesMinimumWith: others }: Grid, words: Words) {
+  const below = words.belowMinimum(minimum);
+  return others.length > 0 ? `${below} ${words.sharedWith(others.join(", "))}` : below;
+}
 
 export const itemWarnings = (grid: Grid, words: Words): string[] => [
   ...(grid.unavailablePieces > 0 ? [words.unavailableWarning(grid.unavailablePieces)] : []),
-  ...(grid.minimum && grid.shortfall > 0 ? [words.belowMinimum(grid.minimum)] : []),
+  ...(grid.minimum && grid.shortfall > 0 ? [belowMinimum(grid.minimum, grid, words)] : []),
 ];

@@ -2,6 +2,7 @@ import type { Language } from "@yearbook/common/schemas/basics";
 import type { PrinterList } from "@yearbook/common/schemas/printer";
 import type { ClassRow } from "../../models/classes";
 import type { Snapshot } from "./snapshot";
+import { WORDS } from "./words";
 
 /** A snapshot that has become a numbered list. */
 export interface PrintJob extends Snapshot {
@@ -16,13 +17,6 @@ export const classTitle = ({ label, year }: ClassRow): string =>
 
 export const orderedGrids = ({ grids }: Snapshot) => grids.filter(({ pieces }) => pieces > 0);
 
-/**
- * This list's changes, then those of earlier lists that changed anything to print, since the
- * printer may not have been sent every list.
- */
-export const changeSteps = ({ list, earlierLists }: PrintJob) =>
-  [list, ...earlierLists].flatMap(({ number, changes }) => {
-    if (!changes) return [];
-    const isEmpty = changes.quantities.length + changes.renamed.length === 0;
-    return isEmpty && number !== list.number ? [] : [{ number, ...changes }];
-  });
+/** Each round counts its lists from 1, so a named round says whose list it is. */
+export const listTitle = ({ roundName, list, language }: PrintJob): string =>
+  [roundName, WORDS[language].list(list.number)].filter(Boolean).join(", ");

@@ -1,22 +1,24 @@
 import { formatInstant } from "@yearbook/common/rules/timeZones";
 import { INK, PAGE, Paper } from "../writers/pdf/paper";
-import { classTitle, type PrintJob } from "./job";
+import { classTitle, listTitle, type PrintJob } from "./job";
 import { WORDS } from "./words";
 
 const STAMP_WIDTH = 150;
 
 /** Starts a document with its title, the class and the list's number. Both PDFs open this way. */
-export function startPaper({ schoolClass, list, language }: PrintJob, title: string) {
+export function startPaper(job: PrintJob, title: string) {
+  const { schoolClass, roundName, list, language } = job;
   const words = WORDS[language];
   const listName = words.list(list.number);
-  const reference = `${title} · ${classTitle(schoolClass)} · ${listName}`;
+  const reference = `${title} · ${classTitle(schoolClass)} · ${listTitle(job)}`;
   const paper = new Paper(reference, language, list.createdAt);
 
   const left = { x: PAGE.left, width: PAGE.width - STAMP_WIDTH - 16 };
   let y = PAGE.top;
   y += paper.write(title, { ...left, y }, { size: 24, weight: "bold" });
   y += paper.write(schoolClass.school, { ...left, y }, { size: 12, weight: "bold" });
-  y += paper.write(classTitle(schoolClass), { ...left, y }, { size: 12 });
+  const subtitle = [classTitle(schoolClass), roundName].filter(Boolean).join(" · ");
+  y += paper.write(subtitle, { ...left, y }, { size: 12 });
 
   const right = { x: PAGE.right - STAMP_WIDTH, width: STAMP_WIDTH, align: "right" } as const;
   let stamp = PAGE.top;

@@ -2,7 +2,6 @@ import { CURRENCY_SIGNS } from "@yearbook/common/rules/money";
 import type { ActiveOrder } from "../../views/activeOrders";
 import type { Table } from "../table";
 import type { PrintJob } from "./job";
-import { valueOf } from "./snapshot";
 import { WORDS, type Words } from "./words";
 
 const remarksOn = ({ owner, size, colour, enteredByName }: ActiveOrder, words: Words) =>
@@ -24,6 +23,7 @@ export function orderTable({ parcels, language, schoolClass }: PrintJob): Table 
     columns: [
       ...[words.surname, words.firstName, words.item, words.size, words.colour, words.quantity],
       ...[words.unitPrice(sign), words.amount(sign), words.articleNumber, words.remarks],
+      words.personalText,
     ],
     rows: parcels.flatMap(({ owner, orders }) =>
       orders.map((order) => [
@@ -33,10 +33,11 @@ export function orderTable({ parcels, language, schoolClass }: PrintJob): Table 
         order.size.name,
         order.colour.name,
         order.quantity,
-        { cents: order.item.priceCents, currency },
-        { cents: valueOf(order), currency },
+        { cents: order.unitPriceCents, currency },
+        { cents: order.sumCents, currency },
         order.item.articleNumber,
         remarksOn(order, words),
+        order.personalText,
       ]),
     ),
   };

@@ -1,10 +1,10 @@
-import { signed, variantName } from "@yearbook/common/rules/printer/lists";
-import { formatInstant } from "@yearbook/common/rules/timeZones";
 import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
-import { changeSteps, orderedGrids, type PrintJob } from "./job";
+import { drawChanges } from "./changeBox";
+import { orderedGrids, type PrintJob } from "./job";
 import { startPaper } from "./letterhead";
+import { personalTextGroups, type TextGroup } from "./personalTexts";
 import { drawGrid } from "./sheetGrid";
-import { WORDS, type Words } from "./words";
+import { spellDay, onOneLine, WORDS, type Words } from "./words";
 
 const LABEL: TextStyle = { size: 8.5, colour: INK.grey };
 const PLAIN: TextStyle = { size: 10 };
@@ -16,7 +16,7 @@ const CONTACT_LINES = 6;
 
 function drawKeyFacts(paper: Paper, { pieces, details, language }: PrintJob, words: Words) {
   const { deliveryDate } = details;
-  const date = deliveryDate && formatInstant(`${deliveryDate}T00:00Z`, "UTC", language, "date");
+  const date = deliveryDate && spellDay(deliveryDate, language);
   const lines = details.contact.split(/\n+/);
   const contact = lines.join(lines.length > CONTACT_LINES ? " · " : "\n");
   const facts = [
@@ -40,7 +40,7 @@ async function drawRemarks(paper: Paper, job: PrintJob, words: Words) {
   const contents = orderedGrids(job).map(({ pieces, name }) => `${pieces}\u00a0×\u00a0${name}`);
   const remarks = [
     [words.items, contents.join(", ")],
-    [words.motto, motto.replace("\n", " – ")],
+    [words.motto, onOneLine(motto)],
     [words.backPrint, backPrints.length > 0 ? words.backPrintNote(backPrints.length) : ""],
     [words.note, details.note],
   ] as const;
@@ -53,48 +53,33 @@ async function drawRemarks(paper: Paper, job: PrintJob, words: Words) {
   paper.y += 22;
 }
 
-async function drawChanges(paper: Paper, job: PrintJob, words: Words) {
-  const steps = changeSteps(job);
-  if (steps.length === 0) return;
-
-  async function line(text: string, style: TextStyle, figure?: string) {
-    const box = { x: PAGE.left + (figure ? 52 : 14), width: PAGE.width - 66 };
-    const height = paper.heightOf(text, box.width, style) + 3;
-    await paper.makeRoom(height);
-    const { y } = paper;
-    // Strips overlap a little, or viewers show hairlines between them.
-    paper.rectangle({ ...PAGE.across, y }, height + 1, { fill: INK.notice });
-    paper.rectangle({ x: PAGE.left, y, width: 3 }, height + 1, { fill: INK.black });
-    if (figure) paper.write(figure, { x: PAGE.left + 6, y, width: 38, align: "right" }, BOLD);
-    paper.write(text, { ...box, y }, style);
-    paper.y += height;
+async function drawPersonalTexts(paper: Paper, groups: TextGroup[], words: Words) {
+  const [first] = groups;
+  if (!first) return;
+  await paper.makeRoom(48);
+  await paper.flow(`${first.item}: ${first.label}`, BOLD);
+  for (const { colour, size, texts } of groups) {
+    await paper.flow(`${colour}, ${size}: ${texts.map(words.quoted).join(", ")}`, PLAIN);
   }
-
-  const gap = () => line("", { size: 3 });
-  for (const { number, quantities, renamed } of steps) {
-    await gap();
-    if (number === job.list.number)
-      await line(words.changesSince(number - 1), { ...BOLD, size: 12 });
-    else await line(words.earlierChanges(number), BOLD);
-    if (quantities.length === 0) await line(words.sameQuantities, PLAIN);
-    for (const change of quantities)
-      await line(variantName(change), PLAIN, signed(change.difference));
-    for (const { from, to } of renamed) await line(words.renamed(from, to), PLAIN);
-  }
-  await gap();
-  await line(words.changesIncluded, { size: 9 });
-  await gap();
-  paper.y += 16;
+  paper.y += 14;
 }
 
-/** What the print shop needs, and no more: it names no student and shows no price. */
+/** What the print shop needs, and no more: it shows no price, nor who ordered what. */
 export async function writePrinterSheet(job: PrintJob): Promise<Buffer> {
   const words = WORDS[job.language];
   const { paper, finish } = startPaper(job, words.printOrder);
   drawKeyFacts(paper, job, words);
   await drawRemarks(paper, job, words);
-  await drawChanges(paper, job, words);
-  for (const grid of orderedGrids(job)) await drawGrid(paper, grid, words);
+  await drawChanges(paper, job);
+  const groups = personalTextGroups(job);
+  for (const grid of orderedGrids(job)) {
+    await drawGrid(paper, grid, words);
+    await drawPersonalTexts(
+      paper,
+      groups.filter(({ itemId }) => itemId === grid.itemId),
+      words,
+    );
+  }
   if (job.pieces === 0) await paper.flow(words.noOrders, PLAIN);
   return finish();
 }

@@ -1,12 +1,12 @@
 import { gridsOf, sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Grid, PrinterDetails } from "@yearbook/common/schemas/printer";
-import { digest } from "../../adapters/secrets";
 import { classById, type ClassRow } from "../../models/classes";
 import { classMotto } from "../../models/classMotto";
+import { countsOf } from "../../models/clothing/counts";
 import { itemsOf } from "../../models/clothing/items";
 import { rosterOf } from "../../models/clothing/roster";
+import { keyOf, printerDetailsOf, type RoundRow } from "../../models/clothing/rounds";
 import type { Db } from "../../models/database/database";
-import { printerDetailsOf } from "../../models/exports/printerDetails";
 import { activeOrdersOf, type ActiveOrder, type Owner } from "../../views/activeOrders";
 
 export interface Parcel {
@@ -15,9 +15,11 @@ export interface Parcel {
   sumCents: number;
 }
 
-/** Everything that the overview and the printer's files say. They read nothing else. */
+/** Everything that the printer's files say. They read nothing else, and get it as plain data. */
 export interface Snapshot {
   schoolClass: ClassRow;
+  /** Empty for a first round that has no name. */
+  roundName: string;
   motto: string;
   details: PrinterDetails;
   grids: Grid[];
@@ -28,8 +30,6 @@ export interface Snapshot {
   pieces: number;
   valueCents: number;
 }
-
-export const valueOf = ({ quantity, item }: ActiveOrder): number => quantity * item.priceCents;
 
 const inCollectionOrder = (a: ActiveOrder, b: ActiveOrder) =>
   a.item.position - b.item.position ||
@@ -45,47 +45,34 @@ export function parcelsOf(orders: readonly ActiveOrder[]): Parcel[] {
     }
     const parcel = parcels.at(-1)!;
     parcel.orders.push(order);
-    parcel.sumCents += valueOf(order);
+    parcel.sumCents += order.sumCents;
   }
   for (const parcel of parcels) parcel.orders.sort(inCollectionOrder);
   return parcels;
 }
 
-export async function takeSnapshot(db: Db, classId: string): Promise<Snapshot> {
-  const orders = await activeOrdersOf(db, classId);
-  const grids = gridsOf(await itemsOf(db, classId), orders);
-  const motto = await classMotto(db, classId);
+/** The database does the summing, so this reads no single order. */
+export async function takeSums(db: Db, roundId: string) {
+  const grids = gridsOf(await itemsOf(db, roundId), await countsOf(db, { roundId }));
   return {
-    schoolClass: await classById(db, classId),
-    motto: [motto?.text, motto?.subline].filter(Boolean).join("\n"),
-    details: await printerDetailsOf(db, classId),
     grids,
-    parcels: parcelsOf(orders),
-    backPrints: (await rosterOf(db, classId)).flatMap(({ surname, firstName, backPrintName }) =>
-      backPrintName ? [{ surname, firstName, name: backPrintName }] : [],
-    ),
     pieces: sumOf(grids, ({ pieces }) => pieces),
     valueCents: sumOf(grids, ({ valueCents }) => valueCents),
   };
 }
 
-/** Equal for two snapshots that say the same, in whatever order and however they came about. */
-export function fingerprintOf(snapshot: Snapshot): string {
-  const { schoolClass, motto, details, grids, parcels, backPrints } = snapshot;
-  const facts = [
-    [schoolClass.school, schoolClass.label, schoolClass.year, motto],
-    [details.contact, details.deliveryDate, details.note],
-    ...grids
-      .filter(({ pieces }) => pieces > 0)
-      .map((grid) => [grid.itemId, grid.name, grid.priceCents, grid.articleNumber, grid.printNote]),
-    ...parcels.flatMap(({ owner, orders }) =>
-      orders.map(({ itemId, size, colour, quantity }) => [
-        [owner.id, owner.distinctName],
-        [itemId, size.id, size.name, colour.id, colour.name, quantity],
-        size.unavailable || colour.unavailable,
-      ]),
+export async function takeSnapshot(db: Db, round: RoundRow): Promise<Snapshot> {
+  const motto = await classMotto(db, round.classId);
+  return {
+    schoolClass: await classById(db, round.classId),
+    roundName: round.name,
+    motto: [motto?.text, motto?.subline].filter(Boolean).join("\n"),
+    details: printerDetailsOf(round),
+    ...(await takeSums(db, round.id)),
+    parcels: parcelsOf(await activeOrdersOf(db, keyOf(round))),
+    backPrints: (await rosterOf(db, keyOf(round))).flatMap(
+      ({ surname, firstName, backPrintName }) =>
+        backPrintName ? [{ surname, firstName, name: backPrintName }] : [],
     ),
-    ...backPrints.map(({ name }) => name),
-  ];
-  return digest(String(facts.map((fact) => JSON.stringify(fact)).sort()));
+  };
 }

@@ -1,3 +1,4 @@
+import { formatInstant } from "@yearbook/common/rules/timeZones";
 import type { Language } from "@yearbook/common/schemas/basics";
 
 const en = {
@@ -6,6 +7,7 @@ const en = {
     workbook: "orders.xlsx",
     handOut: "hand-out-list.pdf",
     backPrint: "back-print-names.txt",
+    personalTexts: "personal-texts.txt",
   },
   printOrder: "Print order",
   handOutList: "Hand-out list",
@@ -46,6 +48,27 @@ const en = {
   changesSince: (number: number) => `Changes since list ${number}`,
   earlierChanges: (number: number) => `Earlier: from list ${number - 1} to list ${number}`,
   changesIncluded: "The quantities below are the whole order and already include these changes.",
+  personalText: "Personal text",
+  personalTexts: "Personal texts",
+  personalised: (count: number, label: string) => `${count} with a personal text: ${label}`,
+  erasedText: "A text that was deleted with its order",
+  quoted: (text: string) => `“${text}”`,
+  none: "none",
+  facts: {
+    articleNumber: "article number",
+    printNote: "print",
+    minimum: "minimum quantity",
+    textLabel: "personal text",
+    unavailable: "marked as unavailable",
+    motto: "Motto",
+    deliveryDate: "Wanted delivery",
+    note: "Note",
+    contact: "Contact",
+    backPrintNames: "Names for the back print",
+  },
+  factChanged: (what: string) => `${what}: changed`,
+  factChangedTo: (what: string, from: string, to: string) => `${what}: was ${from}, now ${to}`,
+  sharedWith: (items: string) => `It is shared with: ${items}.`,
   sameQuantities: "No quantity has changed.",
   renamed: (from: string, to: string) => `“${from}” is now called “${to}”`,
   unavailableWarning: (count: number) =>
@@ -61,6 +84,7 @@ const de: typeof en = {
     workbook: "Bestellungen.xlsx",
     handOut: "Ausgabeliste.pdf",
     backPrint: "Namen-Rueckendruck.txt",
+    personalTexts: "Persoenliche-Texte.txt",
   },
   printOrder: "Druckauftrag",
   handOutList: "Ausgabeliste",
@@ -101,6 +125,27 @@ const de: typeof en = {
   changesSince: (number) => `Änderungen seit Liste ${number}`,
   earlierChanges: (number) => `Davor: von Liste ${number - 1} zu Liste ${number}`,
   changesIncluded: "Die Mengen unten sind der ganze Auftrag und enthalten diese Änderungen schon.",
+  personalText: "Persönlicher Text",
+  personalTexts: "Persönliche Texte",
+  personalised: (count, label) => `${count} mit persönlichem Text: ${label}`,
+  erasedText: "Ein Text, der mit seiner Bestellung gelöscht wurde",
+  quoted: (text) => `„${text}“`,
+  none: "keine Angabe",
+  facts: {
+    articleNumber: "Artikelnummer",
+    printNote: "Druck",
+    minimum: "Mindestmenge",
+    textLabel: "persönlicher Text",
+    unavailable: "nicht lieferbar",
+    motto: "Motto",
+    deliveryDate: "Wunschtermin",
+    note: "Hinweis",
+    contact: "Kontakt",
+    backPrintNames: "Namen für den Rückendruck",
+  },
+  factChanged: (what) => `${what}: geändert`,
+  factChangedTo: (what, from, to) => `${what}: bisher ${from}, jetzt ${to}`,
+  sharedWith: (items) => `Sie gilt zusammen mit: ${items}.`,
   sameQuantities: "Keine Menge hat sich geändert.",
   renamed: (from, to) => `„${from}“ heißt jetzt „${to}“`,
   unavailableWarning: (count) =>
@@ -111,3 +156,9 @@ const de: typeof en = {
 
 export const WORDS: Record<Language, typeof en> = { en, de };
 export type Words = typeof en;
+
+/** A day such as "2027-03-28". */
+export const spellDay = (day: string, language: Language): string =>
+  formatInstant(`${day}T00:00Z`, "UTC", language, "date");
+
+export const onOneLine = (text: string): string => text.replace(/\n+/g, " – ");

@@ -3,7 +3,8 @@ import type { Grid } from "@yearbook/common/schemas/printer";
 import type { Table } from "../table";
 import { tableSheet, writeXlsx, type SheetRow } from "../writers/xlsx";
 import { itemFacts, itemWarnings, starred } from "./itemNotes";
-import { classTitle, orderedGrids, type PrintJob } from "./job";
+import { classTitle, listTitle, orderedGrids, type PrintJob } from "./job";
+import { personalTextTable } from "./personalTexts";
 import { WORDS, type Words } from "./words";
 
 const GAP: SheetRow = { cells: [] };
@@ -25,7 +26,7 @@ export function writeWorkbook(job: PrintJob, orders: Table): Promise<Buffer> {
   const words = WORDS[job.language];
   const { currency } = job.schoolClass;
   const totals: SheetRow[] = [
-    { cells: [`${words.printOrder} · ${words.list(job.list.number)}`], look: "title" },
+    { cells: [`${words.printOrder} · ${listTitle(job)}`], look: "title" },
     note(`${job.schoolClass.school} · ${classTitle(job.schoolClass)}`),
     { cells: [words.quantity, job.pieces] },
     { cells: [words.value, { cents: job.valueCents, currency }] },
@@ -35,11 +36,13 @@ export function writeWorkbook(job: PrintJob, orders: Table): Promise<Buffer> {
     columns: [words.printedName, words.surname, words.firstName],
     rows: job.backPrints.map(({ name, surname, firstName }) => [name, surname, firstName]),
   };
+  const texts = personalTextTable(job);
   return writeXlsx(
     [
       { name: words.totals, rows: totals },
       tableSheet(words.orders, orders),
       tableSheet(words.backPrint, backPrints),
+      ...(texts.rows.length > 0 ? [tableSheet(words.personalTexts, texts)] : []),
     ],
     job.language,
   );

@@ -1,14 +1,13 @@
+import { sql } from "kysely";
 import { lock, type Db } from "../database/database";
 import { prepared } from "../database/prepared";
 import type { MemberKey } from "../members";
 import type { Tables } from "../tables";
-import { addToCounts, recount } from "./counts";
+import type { RoundKey } from "./rounds";
 
 export type OrderRow = Tables["orders"];
 
-// Every write to orders lives here, because each must keep the counts in step.
-
-const insertRow = prepared((db, order: OrderRow) =>
+export const insertOrder = prepared((db, order: OrderRow) =>
   db.insertInto("orders").values({
     id: order.id,
     classId: order.classId,
@@ -19,17 +18,14 @@ const insertRow = prepared((db, order: OrderRow) =>
     sizeId: order.sizeId,
     colourId: order.colourId,
     quantity: order.quantity,
+    personalText: order.personalText,
     status: order.status,
+    cancellationUntold: order.cancellationUntold,
     orderedPriceCents: order.orderedPriceCents,
     version: order.version,
     updatedAt: order.updatedAt,
   }),
 );
-
-export async function insertOrder(db: Db, order: OrderRow): Promise<void> {
-  await insertRow(db, order);
-  await addToCounts(db, [order]);
-}
 
 export const orderById = prepared((db, { id }: { id: string }) =>
   db.selectFrom("orders").selectAll().where("id", "=", id),
@@ -41,62 +37,75 @@ export async function lockedOrder(db: Db, id: string): Promise<OrderRow | undefi
   return (await orderById(db, { id }))[0];
 }
 
-/** `before` is the active order as `lockedOrder` gave it. */
-export async function replaceOrder(db: Db, before: OrderRow, after: OrderRow): Promise<void> {
-  await db.updateTable("orders").set(after).where("id", "=", before.id).execute();
-  const taken = { ...before, quantity: -before.quantity };
-  await addToCounts(db, after.status === "active" ? [taken, after] : [taken]);
-}
+export const saveOrder = (db: Db, order: OrderRow) =>
+  db.updateTable("orders").set(order).where("id", "=", order.id).execute();
 
-type OrderFilter = { classId: string } & Partial<
-  Pick<OrderRow, "userId" | "itemId" | "sizeId" | "colourId">
->;
+const itemIdsOf = (db: Db, roundId: string) =>
+  db.selectFrom("clothingItems").select("id").where("roundId", "=", roundId);
 
-/** Changes every active order that matches, and returns whose they are. */
-export async function changeOrders(
+/** Changes every active order of the round that matches, and returns them. */
+export const changeOrders = (
   db: Db,
-  filter: OrderFilter,
+  { roundId }: RoundKey,
+  filter: Partial<Pick<OrderRow, "userId" | "itemId" | "sizeId" | "colourId">>,
   change: Partial<OrderRow> & Pick<OrderRow, "updatedAt">,
-) {
-  const changed = await db
+) =>
+  db
     .updateTable("orders")
     .set((row) => ({ ...change, version: row("version", "+", 1) }))
+    .where("itemId", "in", itemIdsOf(db, roundId))
     .where((row) => row.and({ ...filter, status: "active" }))
-    .returning("userId")
+    .returningAll()
     .execute();
-  if (changed.length) await recount(db, filter.classId);
-  return changed;
-}
 
-export async function deleteOrdersOf(db: Db, { classId, userId }: MemberKey): Promise<void> {
-  await db
-    .deleteFrom("orders")
-    .where("userId", "=", userId)
-    .where("classId", "=", classId)
-    .execute();
-  await recount(db, classId);
-}
-
-/** In the order placed. */
-export const activeOrderRows = (db: Db, classId: string, userId?: string) =>
+const activeWithTicks = (db: Db) =>
   db
     .selectFrom("orders")
-    .selectAll()
-    .where((row) => row.and({ classId, userId, status: "active" }))
-    .orderBy("id")
-    .execute();
-
-/** How many active orders of an item each person has per size and colour. */
-export const usesOfItem = (db: Db, itemId: string) =>
-  db
-    .selectFrom("orders")
-    .select(({ fn }) => ["userId", "sizeId", "colourId", fn.countAll<number>().as("orders")])
-    .where("itemId", "=", itemId)
+    .leftJoin("handOuts", (join) =>
+      join.onRef("orderId", "=", "orders.id").onRef("handOuts.version", "=", "orders.version"),
+    )
+    .selectAll("orders")
+    .select("tickId")
     .where("status", "=", "active")
-    .groupBy(["userId", "sizeId", "colourId"])
-    .execute();
+    .orderBy("orders.id");
 
-/** Cancelled orders count here. */
-export const wasEverOrdered = async (db: Db, itemId: string) =>
-  (await db.selectFrom("orders").select("id").where("itemId", "=", itemId).limit(1).execute())
-    .length > 0;
+const rowsOfRound = prepared((db, { roundId }: RoundKey) =>
+  activeWithTicks(db).where("itemId", "in", itemIdsOf(db, roundId)),
+);
+
+const rowsOfMember = prepared((db, { classId, roundId, userId }: RoundKey & MemberKey) =>
+  activeWithTicks(db)
+    .where("userId", "=", userId)
+    .where("orders.classId", "=", classId)
+    .where(({ exists }) =>
+      exists(itemIdsOf(db, roundId).whereRef("id", "=", sql.ref("orders.itemId"))),
+    ),
+);
+
+/** In the order placed, each with the hand-out tick that holds for it as it is now. */
+export const activeOrderRows = (db: Db, round: RoundKey, userId?: string) =>
+  userId ? rowsOfMember(db, { ...round, userId }) : rowsOfRound(db, round);
+
+/** The round in which a member's orders last changed. */
+export async function lastRoundIdOf(db: Db, { classId, userId }: MemberKey) {
+  const last = await db
+    .selectFrom("orders")
+    .innerJoin("clothingItems", "clothingItems.id", "orders.itemId")
+    .select("roundId")
+    .where("userId", "=", userId)
+    .where("orders.classId", "=", classId)
+    .orderBy("updatedAt", "desc")
+    .orderBy("orders.id", "desc")
+    .limit(1)
+    .executeTakeFirst();
+  return last?.roundId;
+}
+
+/** Returns each only once. */
+export const takeUntoldCancellations = (db: Db, { classId, userId }: MemberKey) =>
+  db
+    .updateTable("orders")
+    .set({ cancellationUntold: 0 })
+    .where((row) => row.and({ userId, classId, cancellationUntold: 1 }))
+    .returningAll()
+    .execute();

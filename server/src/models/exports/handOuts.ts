@@ -1,18 +1,6 @@
 import { inSlices, type Db } from "../database/database";
 import type { Tables } from "../tables";
 
-/** The ticks that hold for an order as it is now, by order id. */
-export async function tickIdsOf(db: Db, classId: string): Promise<Map<string, string>> {
-  const rows = await db
-    .selectFrom("handOuts")
-    .innerJoin("orders", "orders.id", "handOuts.orderId")
-    .select(["orderId", "tickId"])
-    .where("classId", "=", classId)
-    .whereRef("handOuts.version", "=", "orders.version")
-    .execute();
-  return new Map(rows.map(({ orderId, tickId }) => [orderId, tickId]));
-}
-
 /** Those of these orders that belong to the class, each with the tick that holds for it. */
 export const ordersAmong = (db: Db, classId: string, ids: string[]) =>
   db

@@ -1,23 +1,65 @@
-import type { ListCount } from "@yearbook/common/rules/printer/lists";
-import type { Db } from "../database/database";
+import type { ListContent, ListText } from "@yearbook/common/rules/printer/lists";
+import { inSlices, type Db } from "../database/database";
 import type { Tables } from "../tables";
 
-export type StoredList = Omit<Tables["printerLists"], "counts"> & { counts: ListCount[] };
+export type StoredList = Omit<Tables["printerLists"], "counts" | "facts"> & ListContent;
 
 /** Newest first. */
-export async function newestLists(db: Db, classId: string, limit: number): Promise<StoredList[]> {
+export async function newestLists(db: Db, roundId: string, limit: number): Promise<StoredList[]> {
   const rows = await db
     .selectFrom("printerLists")
     .selectAll()
-    .where("classId", "=", classId)
+    .where("roundId", "=", roundId)
     .orderBy("number", "desc")
     .limit(limit)
     .execute();
-  return rows.map((row) => ({ ...row, counts: JSON.parse(row.counts) as ListCount[] }));
+  if (rows.length === 0) return [];
+  const texts = await db
+    .selectFrom("listTexts")
+    .selectAll()
+    .where(
+      "listId",
+      "in",
+      rows.map(({ id }) => id),
+    )
+    .orderBy("orderId")
+    .execute();
+  return rows.map((row) => ({
+    ...row,
+    counts: JSON.parse(row.counts),
+    facts: JSON.parse(row.facts),
+    texts: texts.filter(({ listId }) => listId === row.id),
+  }));
 }
 
-export const insertList = (db: Db, list: StoredList) =>
-  db
+export async function insertList(
+  db: Db,
+  {
+    texts,
+    counts,
+    facts,
+    ...list
+  }: Omit<StoredList, "texts"> & { texts: (ListText & { orderId: string })[] },
+): Promise<void> {
+  await db
     .insertInto("printerLists")
-    .values({ ...list, counts: JSON.stringify(list.counts) })
+    .values({ ...list, counts: JSON.stringify(counts), facts: JSON.stringify(facts) })
+    .execute();
+  const rows = texts.map((text) => ({ ...text, listId: list.id }));
+  await inSlices(rows, (slice) => db.insertInto("listTexts").values(slice).execute());
+}
+
+/** The rows stay, so that the next list can tell the printer that a text has gone. */
+export const eraseListedTexts = (db: Db, orders: { id: string } | { userId: string }) =>
+  db
+    .updateTable("listTexts")
+    .set({ text: null })
+    .where(
+      "orderId",
+      "in",
+      db
+        .selectFrom("orders")
+        .select("id")
+        .where((row) => row.and(orders)),
+    )
     .execute();

@@ -20,6 +20,7 @@ import { addMailQueue } from "./018_mail";
 import { allowSeveralCodes } from "./019_signIn";
 import { indexUsage } from "./020_usage";
 import { addTickIds } from "./029_tickIds";
+import { addRounds } from "./021_rounds";
 import { addQuote } from "./022_quote";
 import { addLeaving } from "./028_accounts";
 
@@ -45,7 +46,8 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "018_mail": addMailQueue,
   "019_signIn": allowSeveralCodes,
   "020_usage": indexUsage,
-  "029_tickIds": addTickIds,
+  "021_rounds": addRounds,
   "022_quote": addQuote,
   "028_accounts": addLeaving,
+  "029_tickIds": addTickIds,
 };

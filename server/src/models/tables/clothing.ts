@@ -1,10 +1,12 @@
-import type { Garment, RoundChange } from "@yearbook/common/schemas/clothing";
+import type { Garment } from "@yearbook/common/schemas/clothing";
 import type { Order } from "@yearbook/common/schemas/orders";
+import type { RoundChange } from "@yearbook/common/schemas/rounds";
 
 export interface ClothingTables {
   clothingItems: {
     id: string;
     classId: string;
+    roundId: string;
     name: string;
     garment: Garment;
     priceCents: number;
@@ -15,19 +17,39 @@ export interface ClothingTables {
     articleNumber: string;
     printNote: string;
     minimum: number | null;
+    /** The same for the items of a round that share their minimum. */
+    minimumGroup: string | null;
+    /** JSON, both. */
+    personalText: string | null;
+    sizeTable: string | null;
+    notMade: 0 | 1;
+    readyAt: string | null;
     withdrawn: 0 | 1;
     position: number;
     version: number;
   };
-  clothingRounds: {
+  rounds: {
+    id: string;
     classId: string;
-    deadline: string;
+    number: number;
+    /** Empty for a class's first round, until it is renamed. */
+    name: string;
+    deadline: string | null;
+    quiet: 0 | 1;
+    listedAt: string | null;
+    note: string;
+    contact: string;
+    /** Who entered the contact, which goes with their account. */
+    contactBy: string | null;
+    deliveryDate: string | null;
+    printerNote: string;
     /** When an organiser last sent a reminder. */
     remindedAt: string | null;
   };
   roundChanges: {
     id: string;
     classId: string;
+    roundId: string;
     userId: string | null;
     kind: RoundChange["kind"];
     deadline: string;
@@ -42,7 +64,7 @@ export interface ClothingTables {
   orders: {
     id: string;
     classId: string;
-    /** Exactly one of these two is set. */
+    /** One of these two is set, except that a cancelled order forgets its guest. */
     userId: string | null;
     guestId: string | null;
     /** Null where the owner did it themselves. */
@@ -51,21 +73,16 @@ export interface ClothingTables {
     sizeId: string;
     colourId: string;
     quantity: number;
+    personalText: string | null;
     status: Order["status"];
+    /** An organiser cancelled it, and the next confirmation is to say so. */
+    cancellationUntold: 0 | 1;
     orderedPriceCents: number;
     version: number;
     updatedAt: string;
   };
-  /** Running sums of the active orders, written in the same transaction as they are. */
-  orderCounts: {
-    itemId: string;
-    sizeId: string;
-    colourId: string;
-    stripe: number;
-    quantity: number;
-  };
-  clothingAnswers: {
-    classId: string;
+  roundAnswers: {
+    roundId: string;
     userId: string;
     notOrdering: 0 | 1;
     backPrintChosen: 0 | 1;

@@ -4,20 +4,25 @@ export interface ExportsTables {
   printerLists: {
     id: string;
     classId: string;
+    roundId: string;
     number: number;
     /** A hash of all that the list's files say, which tells whether the next export differs. */
     fingerprint: string;
     /** JSON: pieces per item, size and colour. No person is named. */
     counts: string;
+    /** JSON: what else a printer acts on. */
+    facts: string;
     createdAt: string;
   };
-  printerDetails: {
-    classId: string;
-    contact: string;
-    /** Who entered the contact, which goes with their account. */
-    contactBy: string | null;
-    deliveryDate: string | null;
-    note: string;
+  /** Apart from their list, because a text is erased with its order. */
+  listTexts: {
+    listId: string;
+    orderId: string | null;
+    itemId: string;
+    sizeId: string;
+    colourId: string;
+    quantity: number;
+    text: string | null;
   };
   handOuts: {
     orderId: string;
@@ -31,6 +36,7 @@ export interface ExportsTables {
     id: string;
     classId: string;
     sessionId: string;
+    roundId: string;
     /** JSON. */
     kinds: string;
     language: Language;

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { instantAt, wallClockAt } from "@yearbook/common/rules/wallClock";
-import { deadlineSchema } from "@yearbook/common/schemas/clothing";
+import { deadlineSchema } from "@yearbook/common/schemas/rounds";
 import { View } from "react-native";
 import { showToast } from "../../../hooks/prompts/toast";
 import { DateTimeField } from "../../../components/fields/DateFields";

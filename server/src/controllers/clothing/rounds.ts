@@ -1,0 +1,81 @@
+import type * as api from "@yearbook/common/endpoints/rounds";
+import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
+import { Refusal } from "@yearbook/common/refusals/refusal";
+import { hasClosed } from "@yearbook/common/rules/clothing/deadline";
+import type { ItemOption } from "@yearbook/common/schemas/clothing";
+import { newId } from "../../adapters/ids";
+import { countedItemsOf, insertItem, itemsAmong } from "../../models/clothing/items";
+import { copyBackPrintNames } from "../../models/clothing/roster";
+import { changeRound, deleteRound, insertRound, type RoundRow } from "../../models/clothing/rounds";
+import { placedRoundsOf, roundOf } from "../../views/rounds";
+import { found, type Context, type Controller } from "../call";
+import { clearDeadlineTimers, roundReply, type DeadlineCall } from "./deadline";
+
+export async function startFirstRound({ db }: Context, classId: string): Promise<void> {
+  await insertRound(db, { id: newId(), classId, number: 1, name: "" });
+}
+
+export const listRounds: Controller<typeof api.listRounds> = async (call) => ({
+  items: (await placedRoundsOf(call.db, call.classId)).map((round) => roundReply(call, round)),
+});
+
+const available = (option: ItemOption) => ({ ...option, unavailable: false });
+
+/** What befell an item in its round, such as a colour running out, stays there. */
+async function copyItems({ db }: Context, ids: string[], { id: roundId, classId }: RoundRow) {
+  if (ids.length === 0) return;
+  const originals = await itemsAmong(db, classId, ids);
+  if (originals.length < new Set(ids).size) throw new Refusal("unknown_item");
+  for (const [position, original] of originals.entries()) {
+    await insertItem(db, {
+      ...original,
+      id: newId(),
+      roundId,
+      position,
+      sizeOptions: original.sizeOptions.map(available),
+      colourOptions: original.colourOptions.map(available),
+      withdrawn: false,
+      notMade: false,
+      readyAt: null,
+      version: 1,
+    });
+  }
+}
+
+export const startRound: Controller<typeof api.startRound> = async (call) => {
+  const { db, classId, body, now } = call;
+  const rounds = await placedRoundsOf(db, classId);
+  const last = found(rounds[0]);
+  if (!hasClosed(last.deadline, now)) throw new Refusal("round_not_closed");
+  const limit = CLOTHING_LIMITS.roundsPerClass;
+  if (rounds.length >= limit) throw new Refusal("too_many_rounds", { limit });
+  const round = await insertRound(db, {
+    id: newId(),
+    classId,
+    number: last.number + 1,
+    name: body.name,
+  });
+  await copyItems(call, body.copyItemIds ?? [], round);
+  await copyBackPrintNames(db, last.id, round.id);
+  await clearDeadlineTimers(call);
+  return roundReply(call, { ...round, newest: true });
+};
+
+export const roundById = async (call: DeadlineCall, id?: string) =>
+  roundReply(call, await roundOf(call.db, call.classId, id));
+
+export const updateRound: Controller<typeof api.updateRound> = async (call) => {
+  await changeRound(call.db, call.params.id, call.body);
+  return roundById(call, call.params.id);
+};
+
+export const discardRound: Controller<typeof api.discardRound> = async (call) => {
+  const { db, classId, params } = call;
+  const [newest, earlier] = await placedRoundsOf(db, classId);
+  if (!earlier) throw new Refusal("only_round");
+  const items = await countedItemsOf(db, params.id);
+  if (items.some(({ orderedQuantity }) => orderedQuantity > 0))
+    throw new Refusal("round_has_orders");
+  await deleteRound(db, params.id);
+  if (params.id === newest?.id) await clearDeadlineTimers(call);
+};

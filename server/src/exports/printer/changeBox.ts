@@ -1,0 +1,71 @@
+import { hasChanges, signed, variantName } from "@yearbook/common/rules/printer/lists";
+import type { Language } from "@yearbook/common/schemas/basics";
+import type { ListChanges } from "@yearbook/common/schemas/printer";
+import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
+import type { PrintJob } from "./job";
+import { spellDay, onOneLine, WORDS } from "./words";
+
+const PLAIN: TextStyle = { size: 10 };
+const BOLD: TextStyle = { size: 10, weight: "bold" };
+
+/**
+ * This list's changes, then those of earlier lists that changed anything to print, since the
+ * printer may not have been sent every list.
+ */
+const changeSteps = ({ list, earlierLists }: PrintJob) =>
+  [list, ...earlierLists].flatMap(({ number, changes }) =>
+    changes && (number === list.number || hasChanges(changes)) ? [{ number, ...changes }] : [],
+  );
+
+function spellFact({ kind, subject, from, to }: ListChanges["facts"][number], language: Language) {
+  const words = WORDS[language];
+  const what = [subject, words.facts[kind]].filter(Boolean).join(", ");
+  if (from === null || to === null) return words.factChanged(what);
+  function spell(value: string) {
+    if (!value) return words.none;
+    if (kind === "deliveryDate") return spellDay(value, language);
+    return kind === "minimum" ? value : words.quoted(onOneLine(value));
+  }
+  return words.factChangedTo(what, spell(from), spell(to));
+}
+
+export async function drawChanges(paper: Paper, job: PrintJob): Promise<void> {
+  const words = WORDS[job.language];
+  const steps = changeSteps(job);
+  if (steps.length === 0) return;
+
+  async function line(text: string, style: TextStyle, figure?: string) {
+    const box = { x: PAGE.left + (figure ? 52 : 14), width: PAGE.width - 66 };
+    const height = paper.heightOf(text, box.width, style) + 3;
+    await paper.makeRoom(height);
+    const { y } = paper;
+    // Strips overlap a little, or viewers show hairlines between them.
+    paper.rectangle({ ...PAGE.across, y }, height + 1, { fill: INK.notice });
+    paper.rectangle({ x: PAGE.left, y, width: 3 }, height + 1, { fill: INK.black });
+    if (figure) paper.write(figure, { x: PAGE.left + 6, y, width: 38, align: "right" }, BOLD);
+    paper.write(text, { ...box, y }, style);
+    paper.y += height;
+  }
+
+  const gap = () => line("", { size: 3 });
+  for (const { number, quantities, renamed, texts, facts } of steps) {
+    await gap();
+    if (number === job.list.number)
+      await line(words.changesSince(number - 1), { ...BOLD, size: 12 });
+    else await line(words.earlierChanges(number), BOLD);
+    if (quantities.length === 0) await line(words.sameQuantities, PLAIN);
+    for (const change of quantities)
+      await line(variantName(change), PLAIN, signed(change.difference));
+    for (const { from, to } of renamed) await line(words.renamed(from, to), PLAIN);
+    for (const fact of facts) await line(spellFact(fact, job.language), PLAIN);
+    if (texts.length > 0) await line(`${words.personalTexts}:`, PLAIN);
+    for (const change of texts) {
+      const text = change.text === null ? words.erasedText : words.quoted(change.text);
+      await line(`${text} (${variantName(change)})`, PLAIN, signed(change.difference));
+    }
+  }
+  await gap();
+  await line(words.changesIncluded, { size: 9 });
+  await gap();
+  paper.y += 16;
+}
