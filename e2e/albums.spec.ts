@@ -54,7 +54,7 @@ test("twelve photos are picked at once, and each appears with its progress", asy
   await expect(shown(page, "11 photos")).toBeVisible();
 });
 
-test("a failed photo is retried alone and arrives once; a wrong file says why", async ({
+test("a photo whose reply is lost arrives once; a wrong file says why", async ({
   people,
   open,
 }) => {
@@ -76,15 +76,13 @@ test("a failed photo is retried alone and arrives once; a wrong file says why", 
     { times: 1 },
   );
   await pickFiles(page, "Add photos", [first]);
-  await expect(shown(page, "IMG_1.jpg was not uploaded")).toBeVisible();
+  await expect(shown(page, "1 of 1 uploaded")).toBeVisible();
   await pickFiles(page, "Add photos", [heic, huge, ...others]);
   await expect(shown(page, "HEIC")).toBeVisible();
   await expect(shown(page, "The limit is 15 MB")).toBeVisible();
-  await expect(shown(page, "2 of 5 uploaded")).toBeVisible();
+  await expect(shown(page, "3 of 5 uploaded")).toBeVisible();
   await shot(page, "album-failures");
   await expectAccessible(page);
-  await tap(page, "Try IMG_1.jpg again");
-  await expect(shown(page, "3 of 5 uploaded")).toBeVisible();
   expect((await organiser.call(api.getAlbum, { params: { id } })).photoCount).toBe(3);
 
   const moderating = await open(organiser, `/app/albums/${id}`);

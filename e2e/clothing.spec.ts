@@ -202,7 +202,7 @@ test("offline fails at once, and a lost reply still makes one order", async ({ p
   await expect(shown(page, "You're offline")).toBeVisible();
   await expect(shown(page, "Not confirmed yet")).toBeHidden();
   await page.context().setOffline(false);
-  await expect(shown(page, /^Offline –/)).toBeHidden();
+  await expect(shown(page, "You're offline")).toBeHidden();
   expect(await saved()).toEqual([]);
 
   await page.route(ORDERS, async (route) => {
@@ -210,12 +210,11 @@ test("offline fails at once, and a lost reply still makes one order", async ({ p
     await route.abort();
   });
   await tap(page, /^Order ·/);
-  await expect(shown(page, "Checking again never orders twice.")).toBeVisible();
+  await expect(shown(page, "Not confirmed yet")).toBeVisible();
   await expect(page.getByRole("radio", { name: "L", exact: true })).toBeChecked();
   await shot(page, "clothing-unconfirmed");
   await page.unroute(ORDERS);
-  await tap(page, "Check again");
-  await expect(shown(page, "Ordered: 1 × Hoodie, L, Navy")).toBeVisible();
+  await expect(shown(page, "Ordered: 1 × Hoodie, L, Navy")).toBeVisible({ timeout: 15_000 });
   expect(await saved()).toEqual(["Lena Müller: 1 L Navy"]);
 });
 

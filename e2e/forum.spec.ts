@@ -38,8 +38,9 @@ test("a thread is started, answered, edited and moderated", async ({ people, ope
   await page.getByRole("dialog").getByRole("button", { name: "Delete thread" }).click();
   await expect(shown(page, "No threads yet")).toBeVisible();
   await lena.context().setOffline(false);
-  await expect(shown(lena, /^Not sent/)).toBeVisible();
+  await expect(shown(lena, /^Not saved: Prom/)).toBeVisible();
   await tap(lena, "Back");
+  await tap(lena, /Review$/);
   await expect(shown(lena, "Too late")).toBeVisible();
   await shot(lena, "post-refused");
 });

@@ -15,8 +15,8 @@ test("each kind of failure has its message, and the form keeps its text", async 
       [403, refusalText("not_a_member", "en")],
       [409, refusalText("last_organiser", "en")],
       [429, "Please try again in 5 min."],
-      ["timeout", "The server is taking too long to answer"],
-      ["offline", "You're offline"],
+      ["timeout", "This did not reach the server"],
+      ["offline", "This did not reach the server"],
     ] as const;
     for (const [fault, message] of messages) {
       // A browser repeats a request whose connection was dropped.

@@ -1,4 +1,6 @@
 import { PATH_PARAM, type Endpoint } from "@yearbook/common/endpoints/endpoint";
+import { settleRequest } from "@yearbook/common/endpoints/requests";
+import { getHealth } from "@yearbook/common/endpoints/service";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { AxiosError } from "axios";
 import { http } from "../src/services/api/http";
@@ -25,8 +27,10 @@ export function serve(endpoint: Endpoint, reply?: unknown): SeenRequest[] {
   return seen;
 }
 
-afterEach(() => {
+beforeEach(() => {
   routes = [];
+  serve(getHealth, {});
+  serve(settleRequest, { arrived: false });
 });
 
 http.defaults.adapter = async (config) => {

@@ -15,7 +15,7 @@ import { STACK_SCREENS } from "../src/routes/stackScreens";
 import { connectionStore } from "../src/services/api/connection";
 import { queryClient } from "../src/services/storage/queryClient";
 import { beginSession, endSession } from "../src/services/account/session";
-import { writeQueueStore } from "../src/services/storage/writeQueue";
+import { discardWrites } from "../src/services/writes/writeStore";
 import { i18n } from "../src/translations/i18n";
 
 export * from "./fakeServer";
@@ -68,7 +68,7 @@ afterEach(async () => {
   queryClient.clear();
   goOnline();
   await endSession();
-  await writeQueueStore.save([]);
+  await discardWrites(() => true);
   await AsyncStorage.clear();
 });
 

@@ -22,6 +22,7 @@ declare module "i18next" {
       samples: typeof import("./samples/en").en;
       sponsors: typeof import("./sponsors/en").en;
       texts: typeof import("./texts/en").en;
+      writes: typeof import("./writes/en").en;
       yearbook: typeof import("./yearbook/en").en;
     };
   }

@@ -85,4 +85,5 @@ export const chooseMotto = endpoint({
   access: "member",
   body: z.object({ optionId: idSchema }),
   output: mottoVoteSchema,
+  secret: true,
 });

@@ -23,6 +23,8 @@ export interface Endpoint {
   readonly download?: string;
   /** Set where the call makes a record: the reply is 201. */
   readonly creates?: true;
+  /** A vote: the app keeps no copy of the request, and gives it no idempotency key. */
+  readonly secret?: true;
 }
 
 export const endpoint = <const E extends Endpoint>(definition: E): E => definition;

@@ -65,6 +65,7 @@ export const castBallot = endpoint({
   access: "member",
   body: ballotSchema,
   output: pollSchema,
+  secret: true,
 });
 
 export const getPollResults = endpoint({

@@ -11,6 +11,11 @@ export const mediaRefusals = {
     en: "This file is empty. If it is kept in a cloud, download it to your device first.",
     de: "Diese Datei ist leer. Falls sie in einer Cloud liegt, lade sie zuerst auf dein Gerät.",
   },
+  file_not_kept: {
+    status: 400,
+    en: "The browser did not keep this file. Please pick it again.",
+    de: "Der Browser hat diese Datei nicht behalten. Bitte wähle sie noch einmal aus.",
+  },
   photo_is_heic: {
     status: 415,
     en: "This photo is in the HEIC format. Save it as JPEG, or pick it from your photo library in the app.",

@@ -1,6 +1,7 @@
 import { mdiAlert, mdiRefresh } from "@mdi/js";
 import { View } from "react-native";
-import { canRetry, type PhotoUpload } from "../../hooks/photos/usePhotoUploads";
+import { canRetry, retryWrite } from "../../hooks/api/useWrites";
+import { useUploadProgress, type PhotoUpload } from "../../hooks/photos/usePhotoUploads";
 import { useAlbumsText } from "../../translations/albums";
 import { Touchable } from "../buttons/Touchable";
 import { ProgressBar } from "../feedback/ProgressBar";
@@ -10,15 +11,16 @@ import { PhotoFrame } from "./Photo";
 import { Picture } from "./Picture";
 
 /** Lies along the foot of a photo's frame. */
-export function UploadProgress({ upload: { file, status, progress } }: { upload: PhotoUpload }) {
+export function UploadProgress({ upload: { id, file, status } }: { upload: PhotoUpload }) {
   const t = useAlbumsText();
+  const progress = useUploadProgress(id);
   return (
     <View className="pointer-events-none absolute inset-x-2 bottom-2 rounded-full bg-raised p-0.5">
       <ProgressBar
         label={t("upload.progress", { name: file.name })}
         // The server still has work to do after the last byte.
-        progress={status === "ready" ? 1 : progress * 0.95}
-        tone={status === "ready" ? "success" : "fill"}
+        progress={status === "saved" ? 1 : progress * 0.95}
+        tone={status === "saved" ? "success" : "fill"}
         track="card"
       />
     </View>
@@ -26,15 +28,9 @@ export function UploadProgress({ upload: { file, status, progress } }: { upload:
 }
 
 /** A picked photo on its way, or one that failed, with its own retry. */
-export function UploadTile({
-  upload,
-  onRetry,
-}: {
-  upload: PhotoUpload;
-  onRetry: (key: string) => void;
-}) {
+export function UploadTile({ upload }: { upload: PhotoUpload }) {
   const t = useAlbumsText();
-  const { key, file, status } = upload;
+  const { id, file, status } = upload;
   if (status !== "failed") {
     return (
       <View>
@@ -58,7 +54,7 @@ export function UploadTile({
   return canRetry(upload) ? (
     <Touchable
       aria-label={t("upload.retry", { name: file.name })}
-      onPress={() => onRetry(key)}
+      onPress={() => retryWrite(id)}
       className={box}
     >
       {content}

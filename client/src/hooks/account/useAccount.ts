@@ -6,7 +6,7 @@ import { call } from "../../services/api/http";
 import { queryKeyOf } from "../../services/storage/replyCache";
 import { endSession, userStore } from "../../services/account/session";
 import { endRetiredTokens, retireToken } from "../../services/account/signOut";
-import { discardWrites, writeQueueStore } from "../../services/storage/writeQueue";
+import { discardWrites, writesStore } from "../../services/writes/writeStore";
 import { useAccountText } from "../../translations/account";
 import { useApiMutation } from "../api/useApiMutation";
 import { useMe } from "./useSession";
@@ -24,7 +24,7 @@ export const useDeleteAccount = () => useApiMutation(deleteMe, { onSuccess: leav
 export function useSignOut() {
   const t = useAccountText();
   return async () => {
-    const count = writeQueueStore.get().filter(({ status }) => status !== "saved").length;
+    const count = writesStore.get().filter(({ status }) => status !== "saved").length;
     const question = {
       title: t("settings.unsentTitle"),
       message: t("settings.unsent", { count }),

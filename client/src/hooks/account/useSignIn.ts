@@ -14,6 +14,7 @@ import {
   openedInvitationStore,
 } from "../../services/links/incomingLinks";
 import { serverNow } from "../../services/api/serverClock";
+import { wasDeletedStore } from "../../services/account/deletedAccount";
 import { beginSession, chosenClassStore, wasSignedOutStore } from "../../services/account/session";
 import { currentLanguage } from "../../translations/i18n";
 import { useApiQuery } from "../api/useApiQuery";
@@ -33,6 +34,7 @@ export function usePendingSignIn() {
 }
 
 export const useWasSignedOut = () => useStore(wasSignedOutStore);
+export const useWasDeleted = () => useStore(wasDeletedStore);
 
 export const useInvitation = (code = "") =>
   useApiQuery(getInvitation, { params: { code } }, { enabled: code !== "", persist: false });

@@ -1,16 +1,17 @@
+import { NavigationContext } from "@react-navigation/native";
 import { useMutation } from "@tanstack/react-query";
 import type { Endpoint, OutputOf } from "@yearbook/common/endpoints/endpoint";
-import { useCallback, useRef } from "react";
-import { showToast } from "../prompts/toast";
-import { isRefusal } from "../../services/api/apiError";
-import type { CallArgs } from "../../services/api/callArgs";
-import { call, type CallOptions } from "../../services/api/http";
-import { newKey } from "../../services/api/newKey";
+import { useCallback, useContext, useEffect, useRef } from "react";
+import { isOffline } from "../../services/api/apiError";
+import type { AnyArgs, CallArgs } from "../../services/api/callArgs";
 import { queryClient, refreshAfterWrite } from "../../services/storage/queryClient";
 import { ReplyCache } from "../../services/storage/replyCache";
+import { sendNow, type Label } from "../../services/writes/writes";
+import { showToast } from "../prompts/toast";
 import { useErrorText } from "./useErrorText";
+import { useOnReconnect } from "./useIsOnline";
 
-type Args<E extends Endpoint> = CallArgs<E> & CallOptions;
+type Args<E extends Endpoint> = CallArgs<E> & Label;
 
 interface Options<E extends Endpoint> {
   /** Shows the change before the server has answered. It is taken back on failure. */
@@ -20,34 +21,31 @@ interface Options<E extends Endpoint> {
   inOrder?: boolean;
 }
 
+/** Tells whether the person would see what this component shows. */
+function useIsInView() {
+  const navigation = useContext(NavigationContext);
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+  return useCallback(() => isMounted.current && navigation?.isFocused() !== false, [navigation]);
+}
+
 /**
- * Writes to an endpoint. In a form use `mutateAsync`, whose failure the form shows; from a button
- * use `run`, which shows a failure as a toast and resolves to whether it worked.
+ * Writes to an endpoint, and stays pending until the outcome is known. In a form use `mutateAsync`,
+ * whose failure the form shows; from a button use `run`, which shows a failure as a toast and
+ * resolves to whether it worked. Once the screen is left, a failure becomes a lasting notice.
  */
 export function useApiMutation<E extends Endpoint>(endpoint: E, options: Options<E> = {}) {
   const errorText = useErrorText();
+  const isInView = useIsInView();
   const mutationKey = [endpoint.path];
-  // A POST keeps its key until the server answers, so a double tap or a retry saves once.
-  const unanswered = useRef(new Map<string, string>());
-
-  async function mutationFn(args: Args<E>) {
-    if (endpoint.method !== "POST" || endpoint.access === "public") return call(endpoint, args);
-    const request = JSON.stringify(args);
-    const idempotencyKey = unanswered.current.get(request) ?? newKey();
-    unanswered.current.set(request, idempotencyKey);
-    try {
-      const reply = await call<E>(endpoint, { idempotencyKey, ...args });
-      unanswered.current.delete(request);
-      return reply;
-    } catch (error) {
-      if (isRefusal(error) && error.refusal.status < 500) unanswered.current.delete(request);
-      throw error;
-    }
-  }
 
   const { mutateAsync, isPending, error, variables, data, reset } = useMutation({
     mutationKey,
-    mutationFn,
+    mutationFn: (args: Args<E>) =>
+      sendNow(endpoint, args as AnyArgs, isInView) as Promise<OutputOf<E>>,
     scope: options.inOrder ? { id: endpoint.path } : undefined,
     onMutate(args) {
       const cache = new ReplyCache();
@@ -62,17 +60,18 @@ export function useApiMutation<E extends Endpoint>(endpoint: E, options: Options
       if (!moreFollow) void refreshAfterWrite();
     },
   });
+  useOnReconnect(() => isOffline(error) && reset());
 
   const run = useCallback(
     (args: Args<E>) =>
       mutateAsync(args).then(
         () => true,
         (failure: unknown) => {
-          showToast(errorText(failure), "warn");
+          if (isInView()) showToast(errorText(failure), "warn");
           return false;
         },
       ),
-    [mutateAsync, errorText],
+    [mutateAsync, errorText, isInView],
   );
 
   return { run, mutateAsync, isPending, error, variables, data, reset };

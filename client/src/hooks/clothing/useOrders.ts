@@ -3,6 +3,7 @@ import type { NamedOrder, Order } from "@yearbook/common/schemas/orders";
 import type { ReplyCache } from "../../services/storage/replyCache";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
+import { useWrites, type Write } from "../api/useWrites";
 import { useMe } from "../account/useSession";
 
 const MINE = { query: { whose: "mine" } } as const;
@@ -51,6 +52,14 @@ export const useCancelOrder = () =>
     onSuccess: (_reply, cache, { params }) =>
       changeOrders(cache, (orders) => without(params.id, orders)),
   });
+
+/** Orders, changes and cancellations with no good outcome yet; all, or those of an item or order. */
+export const useOrderWrites = (naming?: string): Write[] =>
+  [
+    ...useWrites(api.placeOrder, naming),
+    ...useWrites(api.updateOrder, naming),
+    ...useWrites(api.cancelOrder, naming),
+  ].filter(({ status }) => status !== "saved");
 
 export const useAnswer = () => useApiQuery(api.getAnswer, {});
 

@@ -4,7 +4,7 @@ import type { ReplyCache } from "../../services/storage/replyCache";
 import { useApiMutation } from "../api/useApiMutation";
 import { olderPage } from "../api/olderPage";
 import { useApiPages, useApiQuery } from "../api/useApiQuery";
-import { useWriteQueue } from "../api/useWriteQueue";
+import { useEnqueue, usePending, type List } from "../api/useWrites";
 
 export const useThreads = () => useApiPages(api.listThreads, {}, olderPage);
 export const usePosts = (id: string) => useApiPages(api.listPosts, { params: { id } }, olderPage);
@@ -16,8 +16,12 @@ export function useThread(id: string) {
   return data ?? listed?.pages.flatMap(({ items }) => items).find((thread) => thread.id === id);
 }
 
-export const useThreadQueue = () => useWriteQueue(api.createThread);
-export const usePostQueue = () => useWriteQueue(api.createPost);
+export const useStartThread = () => useEnqueue(api.createThread);
+export const usePendingThreads = (threads: List) => usePending(api.createThread, threads);
+
+export const useReply = () => useEnqueue(api.createPost);
+export const usePendingPosts = (threadId: string, posts: List) =>
+  usePending(api.createPost, posts, threadId);
 
 export const useDeleteThread = () =>
   useApiMutation(api.deleteThread, {

@@ -1,52 +1,47 @@
 import { deletePhoto } from "@yearbook/common/endpoints/media";
-import { Refusal } from "@yearbook/common/refusals/refusal";
-import { useEffect, useState } from "react";
-import { confirm } from "../prompts/confirm";
-import { showToast } from "../prompts/toast";
-import { isRefusal } from "../../services/api/apiError";
-import {
-  forgetPhotoUploads,
-  isUnderWay,
-  photoUploadsStore,
-  queuePhotos,
-  retryPhoto,
-  type PhotoUpload,
-} from "../../services/photos/photoUploads";
+import { useEffect, useEffectEvent, useState } from "react";
+import type { AnyArgs, CallArgs } from "../../services/api/callArgs";
+import type { UploadEndpoint } from "../../services/files/upload";
 import { pickPhotos } from "../../services/photos/pickPhotos";
+import { progressStore } from "../../services/writes/deliver";
+import type { Write } from "../../services/writes/write";
+import { queueUpload } from "../../services/writes/writes";
+import { discardWrite } from "../../services/writes/writeStore";
 import { useAlbumsText } from "../../translations/albums";
 import { useApiMutation } from "../api/useApiMutation";
-import { useCurrentClass } from "../account/useSession";
+import { isListed, useWrites, type List } from "../api/useWrites";
 import { useStore } from "../device/useStore";
+import { confirm } from "../prompts/confirm";
+import { showToast } from "../prompts/toast";
 
-export { isUnderWay, type PhotoUpload };
+export type PhotoUpload = Write & Required<Pick<Write, "file">>;
 
-/** False where the file itself was refused, which would only happen again. */
-export const canRetry = ({ error }: PhotoUpload) =>
-  !(error instanceof Refusal) &&
-  !isRefusal(
-    error,
-    "too_large",
-    "too_many_pixels",
-    "not_a_photo",
-    "photo_is_heic",
-    "photo_damaged",
-    "empty_file",
-  );
+export const useUploadProgress = (id: string) => useStore(progressStore)[id] ?? 0;
 
-const dismiss = (unwanted: PhotoUpload[]) => forgetPhotoUploads((each) => unwanted.includes(each));
+/** The album or profile that the photos are for, as it was last fetched. */
+interface Place extends List {
+  id?: string;
+  photoIds: string[];
+}
 
-/** Picks photos for an album or a profile, and follows each one's upload. */
-export function usePhotoUploads(place: string, send: PhotoUpload["send"]) {
+/** Picks photos, and follows each one's upload. `unlisted` are those that the place lacks so far. */
+export function usePhotoUploads<E extends UploadEndpoint>(
+  endpoint: E,
+  args: CallArgs<E>,
+  place: Place,
+) {
   const t = useAlbumsText();
-  const classId = useCurrentClass().id;
-  const uploads = useStore(photoUploadsStore).filter((upload) => upload.place === place);
+  const uploads = useWrites(endpoint, place.id, place) as PhotoUpload[];
   const [isDenied, setDenied] = useState(false);
   const [leftOut, setLeftOut] = useState<{ count: number; limit: number }>();
-
-  useEffect(
-    () => () => forgetPhotoUploads((each) => each.place === place && each.status === "ready"),
-    [place],
+  const unlisted = uploads.filter(
+    (upload) => !isListed(upload, place) && !place.photoIds.includes(upload.savedId ?? ""),
   );
+
+  const forgetSaved = useEffectEvent(() => {
+    for (const { id, status } of uploads) if (status === "saved") void discardWrite(id);
+  });
+  useEffect(() => () => forgetSaved(), []);
 
   async function pick(limit: number) {
     const picked = await pickPhotos(limit).catch(() => {
@@ -56,10 +51,10 @@ export function usePhotoUploads(place: string, send: PhotoUpload["send"]) {
     setDenied(picked === "denied");
     if (picked === "denied") return;
     setLeftOut(picked.length > limit ? { count: picked.length - limit, limit } : undefined);
-    queuePhotos(picked.slice(0, limit), { classId, place, send });
+    for (const file of picked.slice(0, limit)) void queueUpload(endpoint, file, args as AnyArgs);
   }
 
-  return { uploads, pick, retry: retryPhoto, dismiss, isDenied, leftOut };
+  return { uploads, unlisted, pick, isDenied, leftOut };
 }
 
 export type PhotoUploads = ReturnType<typeof usePhotoUploads>;

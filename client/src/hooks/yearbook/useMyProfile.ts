@@ -1,59 +1,56 @@
 import * as api from "@yearbook/common/endpoints/profiles";
 import type { Answers } from "@yearbook/common/schemas/profiles";
 import { useMemo } from "react";
-import { refreshAfterWrite } from "../../services/storage/queryClient";
-import { ReplyCache } from "../../services/storage/replyCache";
-import { upload } from "../../services/files/upload";
+import { errorOf, isOnlyHere } from "../../services/writes/write";
+import { discardWrite, discardWrites, findWrite } from "../../services/writes/writeStore";
 import { useApiQuery } from "../api/useApiQuery";
+import { useEnqueue, usePending } from "../api/useWrites";
 import { usePhotoUploads } from "../photos/usePhotoUploads";
-import { useCurrentClass } from "../account/useSession";
-import { useWriteQueue } from "../api/useWriteQueue";
+
+type Draft = { args: { body?: { answers?: Answers } } };
+
+const withDrafts = (answers: Answers | undefined, drafts: Draft[]): Answers =>
+  Object.assign({}, answers, ...drafts.map(({ args }) => args.body?.answers));
 
 /** One's own profile, with the changes that the server does not have yet laid over it. */
 export function useMyProfile() {
   const query = useApiQuery(api.getMyProfile, {});
-  const { pending, enqueue, discard } = useWriteQueue(api.saveMyProfile, {
-    key: () => "profile",
-    merge: (older, newer) => ({
-      ...newer,
-      body: { ...newer.body, answers: { ...older.body?.answers, ...newer.body?.answers } },
-    }),
-  });
+  const pending = usePending(api.saveMyProfile, query);
+  const enqueue = useEnqueue(api.saveMyProfile);
 
   const saved = query.data?.answers;
-  const answers = useMemo(
-    (): Answers => Object.assign({}, saved, ...pending.map(({ args }) => args.body?.answers)),
-    [saved, pending],
-  );
-  const submission = pending.find(({ args, error }) => args.body?.status && !error);
-  const refused = pending.find(({ error }) => error);
+  const answers = useMemo(() => withDrafts(saved, pending), [saved, pending]);
+  const submission = pending.find(({ args, failure }) => args.body?.status && !failure);
+  const refused = pending.find(({ failure }) => failure);
+
+  /** Takes along what has not left the device. Resolves once the changes are safe on it. */
+  async function save(changes: Answers, status?: "submitted") {
+    const replaced = pending.filter(({ id }) => {
+      const now = findWrite(id);
+      return now && isOnlyHere(now);
+    });
+    // An answer of a refused draft may have been changed again by one that has left since.
+    const again = Object.keys(withDrafts({}, replaced)).map((key) => [key, answers[key] ?? ""]);
+    const body = { answers: { ...(Object.fromEntries(again) as Answers), ...changes }, status };
+    await Promise.all([
+      discardWrites((write) => replaced.some(({ id }) => id === write.id)),
+      enqueue({ body }),
+    ]);
+  }
 
   return {
     query,
     answers,
     /** Also while the submission waits for a connection. */
     isHandedIn: query.data?.status === "submitted" || !!submission,
-    isWaiting: pending.some(({ status }) => status === "waiting"),
-    refusal: refused?.error,
-    discardRefused: () => refused && discard(refused.id),
-    /** Resolves once the changes are safe on the device. */
-    save: (changes: Answers, status?: "submitted") =>
-      enqueue({ body: { answers: changes, status } }),
+    isWaiting: pending.some(({ status }) => status === "waiting" || status === "sending"),
+    refusal: refused && errorOf(refused),
+    discardRefused: () => refused && discardWrite(refused.id),
+    save,
   };
 }
 
 export type OwnProfile = ReturnType<typeof useMyProfile>;
 
-export function useProfileUploads() {
-  const classId = useCurrentClass().id;
-  return usePhotoUploads(`profile ${classId}`, async (file, options) => {
-    const photo = await upload(api.uploadProfilePhoto, file, { ...options, params: { classId } });
-    new ReplyCache().update(
-      api.getMyProfile,
-      (profile) => ({ ...profile, photoIds: [...new Set([...profile.photoIds, photo.id])].sort() }),
-      { params: { classId } },
-    );
-    void refreshAfterWrite();
-    return photo;
-  });
-}
+export const useProfileUploads = (profile: { photoIds: string[]; dataUpdatedAt: number }) =>
+  usePhotoUploads(api.uploadProfilePhoto, {}, profile);

@@ -9,6 +9,7 @@ import { OfflineBanner } from "./OfflineBanner";
 import { allowSecondTap } from "../../hooks/screen/secondTap";
 import { useScreenFocus } from "../../hooks/screen/useScreenFocus";
 import { useTextScale } from "../../hooks/screen/useTextScale";
+import { WritesBanner } from "./WritesBanner";
 
 /** The width at which the longest titles just fit at the usual text size. */
 const NARROW = 256;
@@ -53,6 +54,7 @@ export function Header({ title, onBack, action }: Props) {
         </View>
       )}
       {isFocused && <OfflineBanner />}
+      {isFocused && <WritesBanner />}
     </View>
   );
 }

@@ -14,6 +14,7 @@ import {
   signInToDemo,
   useDemoAccounts,
   useInvitation,
+  useWasDeleted,
   useWasSignedOut,
 } from "../../hooks/account/useSignIn";
 import { useSlowCall } from "../../hooks/api/useSlowCall";
@@ -30,6 +31,7 @@ export function EmailStep({ inviteCode }: { inviteCode?: string }) {
   const slowCall = useSlowCall();
   const invitation = useInvitation(inviteCode);
   const wasSignedOut = useWasSignedOut();
+  const wasDeleted = useWasDeleted();
   const publicLinks = useMoreLinks("about");
   const form = useForm(signInRequestSchema, { email: "" }, { guard: false });
   const send = form.submit(async ({ email }) => {
@@ -40,6 +42,7 @@ export function EmailStep({ inviteCode }: { inviteCode?: string }) {
   return (
     <>
       <Greeting title={kit("appName")} text={t("signIn.tagline")} />
+      {wasDeleted && <Notice mood="success" text={t("deletion.done")} />}
       {wasSignedOut && <Notice mood="warn" text={t("signIn.signedOut")} />}
       {!!inviteCode && <InvitedClass inviteCode={inviteCode} />}
       <TextField

@@ -10,10 +10,11 @@ interface Props {
   id: string;
   name: string;
   photoCount: number;
+  mayDelete: boolean;
   onDeleted: () => void;
 }
 
-export function AlbumActions({ id, name, photoCount, onDeleted }: Props) {
+export function AlbumActions({ id, name, photoCount, mayDelete, onDeleted }: Props) {
   const t = useAlbumsText();
   const renameAlbum = useRenameAlbum();
   const deleteAlbum = useDeleteAlbum();
@@ -32,7 +33,9 @@ export function AlbumActions({ id, name, photoCount, onDeleted }: Props) {
   return (
     <>
       <IconButton icon={mdiPencilOutline} label={t("rename")} onPress={() => setRenaming(true)} />
-      <IconButton icon={mdiTrashCanOutline} label={t("deleteAlbum.action")} onPress={remove} />
+      {mayDelete && (
+        <IconButton icon={mdiTrashCanOutline} label={t("deleteAlbum.action")} onPress={remove} />
+      )}
       {isRenaming && (
         <AlbumNameSheet
           title={t("rename")}

@@ -26,14 +26,15 @@ export default function AlbumScreen({ route, navigation }: ScreenProps<"Album">)
   const t = useAlbumsText();
   const albumId = route.params.id;
   const query = useAlbum(albumId);
-  const picked = useAlbumUploads(albumId);
+  const picked = useAlbumUploads(albumId, query);
   const columns = useWindowDimensions().width < 600 ? 3 : 4;
   const { isOrganiser } = useCurrentClass();
-  const isCreator = useMe().id === query.data?.createdBy;
+  const myId = useMe().id;
+  const isCreator = myId === query.data?.createdBy;
 
   const { name, photos = [] } = query.data ?? {};
   const { uploads } = picked;
-  const unfinished = uploads.filter(({ status }) => status !== "ready").reverse();
+  const unfinished = [...picked.unlisted].reverse();
   const cells: (PhotoUpload | AlbumPhoto)[] = [...unfinished, ...photos];
   const add = {
     label: t("addPhotos"),
@@ -42,22 +43,23 @@ export default function AlbumScreen({ route, navigation }: ScreenProps<"Album">)
   };
 
   const photoCount = photos.length;
+  const mayDelete = isOrganiser || photos.every(({ uploaderId }) => uploaderId === myId);
   const action = useMemo(
     () =>
       name !== undefined &&
       (isOrganiser || isCreator) && (
         <AlbumActions
           id={albumId}
-          {...{ name, photoCount }}
+          {...{ name, photoCount, mayDelete }}
           onDeleted={() => navigation.popTo("Albums")}
         />
       ),
-    [albumId, name, photoCount, isOrganiser, isCreator, navigation],
+    [albumId, name, photoCount, mayDelete, isOrganiser, isCreator, navigation],
   );
 
   function renderCell(cell: PhotoUpload | AlbumPhoto, index: number) {
-    if ("file" in cell) return <UploadTile upload={cell} onRetry={picked.retry} />;
-    const upload = uploads.find(({ photoId }) => photoId === cell.id);
+    if ("file" in cell) return <UploadTile upload={cell} />;
+    const upload = uploads.find(({ savedId }) => savedId === cell.id);
     const number = index - unfinished.length + 1;
     return (
       <View>
@@ -75,17 +77,22 @@ export default function AlbumScreen({ route, navigation }: ScreenProps<"Album">)
   }
 
   const limits = t("limits", { count: photosPerBatch, size: sizeInWords(photoBytes) });
-  const done = uploads.length - unfinished.length;
+  const done = uploads.filter(({ status }) => status === "saved").length;
   return (
     <ListScreen
       title={name}
       action={action}
       query={query}
       items={cells}
-      keyOf={(cell) => ("file" in cell ? cell.key : cell.id)}
+      keyOf={(cell) => cell.id}
       columns={columns}
       renderItem={renderCell}
-      header={<UploadNotices photos={picked} />}
+      header={
+        <>
+          {isCreator && !mayDelete && <Caption>{t("deleteAlbum.othersPhotos")}</Caption>}
+          <UploadNotices photos={picked} />
+        </>
+      }
       empty={<EmptyState icon={mdiImageOutline} title={t("noPhotos")} text={limits} action={add} />}
       footer={
         isShowable(query) &&

@@ -3,9 +3,14 @@ import type { Broadcast } from "@yearbook/common/schemas/broadcasts";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { WriteNotices } from "../../components/feedback/WriteNotices";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { confirm } from "../../hooks/prompts/confirm";
-import { useBroadcasts, useDeleteBroadcast } from "../../hooks/messages/useBroadcasts";
+import {
+  useBroadcasts,
+  useDeleteBroadcast,
+  useUnsettledBroadcasts,
+} from "../../hooks/messages/useBroadcasts";
 import { useClassTime } from "../../hooks/account/useClassTime";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
@@ -19,6 +24,7 @@ export default function BroadcastsScreen({ navigation }: ScreenProps<"Broadcasts
   const timeOf = useClassTime();
   const { isOrganiser } = useCurrentClass();
   const query = useBroadcasts();
+  const unsettled = useUnsettledBroadcasts();
   const deletion = useDeleteBroadcast();
   const items = query.data?.pages.flatMap((page) => page.items);
   const askInForum = useForumAction();
@@ -34,7 +40,12 @@ export default function BroadcastsScreen({ navigation }: ScreenProps<"Broadcasts
       query={query}
       items={items}
       keyOf={({ id }) => id}
-      header={<PushOffer />}
+      header={
+        <>
+          <WriteNotices writes={unsettled} />
+          <PushOffer />
+        </>
+      }
       renderItem={(broadcast) => (
         <BroadcastCard
           subject={broadcast.subject}

@@ -5,13 +5,18 @@ import { useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { Notice } from "../../components/feedback/Notice";
 import { QueryView } from "../../components/feedback/QueryView";
+import { WriteNotices } from "../../components/feedback/WriteNotices";
 import { showToast } from "../../hooks/prompts/toast";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/screen/Screen";
 import { Sheet } from "../../components/overlays/Sheet";
 import { Caption } from "../../components/text/Typography";
-import { useBroadcastReach, useSendBroadcast } from "../../hooks/messages/useBroadcasts";
+import {
+  useBroadcastReach,
+  useSendBroadcast,
+  useUnsettledBroadcasts,
+} from "../../hooks/messages/useBroadcasts";
 import { useForm } from "../../hooks/forms/useForm";
 import { useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
@@ -23,6 +28,9 @@ export default function NewBroadcastScreen({ navigation }: ScreenProps<"NewBroad
   const me = useMe();
   const reach = useBroadcastReach();
   const sending = useSendBroadcast();
+  const unsettled = useUnsettledBroadcasts();
+  // Until it is known whether the last one went, another could mail everyone twice.
+  const isHeld = unsettled.some(({ status }) => status === "sending" || status === "unconfirmed");
   const form = useForm(broadcastInputSchema, { subject: "", body: "" });
   const [previewed, setPreviewed] = useState<{ subject: string; body: string }>();
   const leftToday = reach.data?.leftToday;
@@ -34,19 +42,21 @@ export default function NewBroadcastScreen({ navigation }: ScreenProps<"NewBroad
   });
 
   const send = form.submit(async (body) => {
-    const { recipients } = await sending.mutateAsync({ body });
+    const { recipients } = await sending.mutateAsync({ body, about: body.subject });
     setPreviewed(undefined);
     showToast(t("sent", { count: recipients }));
     navigation.popTo("Broadcasts");
   });
 
   return (
-    <Screen footer={<Button label={t("preview")} onPress={preview} />}>
+    <Screen footer={<Button label={t("preview")} disabled={isHeld} onPress={preview} />}>
+      {!previewed && <WriteNotices writes={unsettled} />}
       {leftToday === 0 && <Notice mood="warn" text={t("noneLeft")} />}
-      <TextField form={form} name="subject" label={t("subject")} />
+      <TextField form={form} name="subject" editable={!form.isSubmitting} label={t("subject")} />
       <TextField
         form={form}
         name="body"
+        editable={!form.isSubmitting}
         label={t("body")}
         multiline
         lines={8}
@@ -57,7 +67,12 @@ export default function NewBroadcastScreen({ navigation }: ScreenProps<"NewBroad
         <Sheet
           title={t("preview")}
           onClose={() => setPreviewed(undefined)}
-          footer={<SubmitButton form={form} icon={mdiSend} label={t("send")} onPress={send} />}
+          footer={
+            <>
+              <WriteNotices writes={unsettled.filter(({ status }) => status === "unconfirmed")} />
+              <SubmitButton form={form} icon={mdiSend} label={t("send")} onPress={send} />
+            </>
+          }
         >
           <QueryView query={reach}>
             {({ recipients, pushRecipients }) => (

@@ -1,9 +1,11 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getRound, listItems } from "@yearbook/common/endpoints/clothing";
 import { getAnswer, listOrders, placeOrder } from "@yearbook/common/endpoints/orders";
+import { settleRequest } from "@yearbook/common/endpoints/requests";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { DAY } from "@yearbook/common/rules/durations";
 import { ME, TIMEOUT, goOffline, renderScreen, serve } from "../../../test/render";
+import { sendWrites } from "../../services/writes/sendWrites";
 import ClothingScreen from "./ClothingScreen";
 import { OrderNudge } from "./OrderNudge";
 import NewOrderScreen from "./order/NewOrderScreen";
@@ -59,18 +61,20 @@ test("the tab sums my orders and asks to choose again for a colour that ran out"
   expect(screen.queryByText("I'm not ordering")).toBeNull();
 });
 
-test("after a timeout the same key is sent again, until the server has answered", async () => {
+test("after a timeout the form stays locked, until the server has answered", async () => {
   const lost = serve(placeOrder, TIMEOUT);
+  serve(settleRequest, TIMEOUT);
   await chooseLarge();
   pressOrder();
-  expect(await screen.findByText(/Checking again never orders twice/)).toBeOnTheScreen();
+  expect(await screen.findByText("Not confirmed yet")).toBeOnTheScreen();
   expect(screen.getByRole("radio", { name: "M" })).toBeDisabled();
 
   const answered = serve(placeOrder, ORDER);
-  fireEvent.press(screen.getByRole("button", { name: "Check again" }));
+  serve(settleRequest, { arrived: true });
+  await act(sendWrites);
   expect(await screen.findByText("Opened Tabs")).toBeOnTheScreen();
   const requests = [...lost, ...answered];
-  expect(requests.map(({ body }) => body.colour)).toEqual(["Black", "Black", "Black"]);
+  expect(requests.map(({ body }) => body.colour)).toEqual(["Black", "Black"]);
   expect(new Set(requests.map(({ headers }) => headers["Idempotency-Key"])).size).toBe(1);
 });
 

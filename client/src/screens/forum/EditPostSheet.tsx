@@ -1,39 +1,47 @@
 import { FORUM_LIMITS } from "@yearbook/common/limits/forum";
-import { postInputSchema, type Post } from "@yearbook/common/schemas/forum";
+import { postInputSchema, threadInputSchema } from "@yearbook/common/schemas/forum";
+import type { z } from "zod";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
 import { useForm } from "../../hooks/forms/useForm";
-import { useEditPost } from "../../hooks/messages/useForum";
-import { confirmDiscard } from "../../hooks/forms/useLeaveGuard";
+import { useWhileShown } from "../../hooks/screen/useWhileShown";
 import { useForumText } from "../../translations/forum";
 import { useKitText } from "../../translations/kit";
+import type { Words } from "./UnsentCard";
 
-export function EditPostSheet({ post, onClose }: { post: Post; onClose: () => void }) {
+interface Props {
+  /** With a title, they are those of a thread that is not sent yet. */
+  words: Words;
+  onSave: (words: Words) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function EditPostSheet({ words: { title, body = "" }, onSave, onClose }: Props) {
   const t = useForumText();
   const kit = useKitText();
-  const editing = useEditPost();
-  const form = useForm(postInputSchema, { body: post.body });
-  const save = form.submit(async (body) => {
-    await editing.mutateAsync({ params: { id: post.id }, body });
-    onClose();
+  const schema: z.ZodType<Words, Words> = title ? threadInputSchema : postInputSchema;
+  const form = useForm(schema, { title, body });
+  const close = useWhileShown(onClose);
+  const save = form.submit(async (words) => {
+    await onSave(words);
+    close();
   });
-
-  async function close() {
-    if (!form.formState.isDirty || (await confirmDiscard(kit))) onClose();
-  }
 
   return (
     <Sheet
       title={t("editPost")}
-      onClose={close}
+      onClose={onClose}
       footer={<SubmitButton form={form} label={kit("save")} onPress={save} />}
     >
+      {!!title && (
+        <TextField form={form} name="title" label={t("title")} limit={FORUM_LIMITS.titleLength} />
+      )}
       <TextField
         form={form}
         name="body"
         label={t("firstPost")}
-        hideLabel
+        hideLabel={!title}
         multiline
         limit={FORUM_LIMITS.postLength}
       />

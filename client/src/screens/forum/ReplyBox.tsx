@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { TextField } from "../../components/fields/TextField";
 import { useForm } from "../../hooks/forms/useForm";
+import { useOnRemoval } from "../../hooks/messages/useOnRemoval";
 import { useForumText } from "../../translations/forum";
 
 const MOST_LINES = 4;
@@ -25,6 +26,8 @@ export function ReplyBox({ onSend }: { onSend: (post: { body: string }) => Promi
     await onSend(post);
     form.reset({ body: "" });
   });
+  // It will be refused, and the notice of that keeps the text.
+  useOnRemoval(() => text.trim() && onSend({ body: text }));
   const lines = linesFor(text);
 
   return (

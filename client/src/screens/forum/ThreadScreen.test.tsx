@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createPost, listPosts } from "@yearbook/common/endpoints/forum";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { ME, goOffline, goOnline, renderScreen, serve } from "../../../test/render";
-import { sendQueuedWrites } from "../../services/storage/writeQueue";
+import { sendWrites } from "../../services/writes/sendWrites";
 import ThreadScreen from "./ThreadScreen";
 import { unlisted } from "./unlisted";
 
@@ -40,7 +40,7 @@ test("a reply waits offline, and keeps its text when the server refuses it", asy
   expect(sent).toEqual([]);
 
   act(goOnline);
-  await act(sendQueuedWrites);
+  await act(sendWrites);
   await waitFor(() => expect(screen.getByText("Not sent: The thread was deleted.")).toBeTruthy());
   expect(screen.getByText("Count me in")).toBeTruthy();
 });

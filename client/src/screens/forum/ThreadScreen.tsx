@@ -7,7 +7,14 @@ import { EmptyState } from "../../components/feedback/EmptyState";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { confirm } from "../../hooks/prompts/confirm";
 import { Caption, Heading } from "../../components/text/Typography";
-import { useDeletePost, usePostQueue, usePosts, useThread } from "../../hooks/messages/useForum";
+import {
+  useDeletePost,
+  useEditPost,
+  usePendingPosts,
+  usePosts,
+  useReply,
+  useThread,
+} from "../../hooks/messages/useForum";
 import { useCurrentClass, useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useForumText } from "../../translations/forum";
@@ -16,8 +23,8 @@ import { EditPostSheet } from "./EditPostSheet";
 import { PostCard } from "./PostCard";
 import { ReplyBox } from "./ReplyBox";
 import { unlisted } from "./unlisted";
-import { UnsentCard } from "./UnsentCard";
 import { useListEnd } from "./useListEnd";
+import { useUnsentCards } from "./useUnsentCards";
 
 /** A longer title does not fit the header's two lines. */
 const HEADER_LETTERS = 36;
@@ -29,7 +36,9 @@ export default function ThreadScreen({ navigation, route }: ScreenProps<"Thread"
   const { isOrganiser } = useCurrentClass();
   const thread = useThread(id);
   const query = usePosts(id);
-  const queue = usePostQueue();
+  const pending = usePendingPosts(id, query);
+  const enqueue = useReply();
+  const editPost = useEditPost();
   const { run: deletePost } = useDeletePost();
   const [edited, setEdited] = useState<Post>();
   const pages = query.data?.pages;
@@ -37,17 +46,18 @@ export default function ThreadScreen({ navigation, route }: ScreenProps<"Thread"
 
   const isOwn = ({ authorId }: { authorId: string | null }) => authorId === me.id;
   const unsent = unlisted(
-    queue.pending.filter(({ args }) => args.params.id === id),
+    pending,
     ({ args }) => args.body.body,
     posts.filter(isOwn).map(({ body, createdAt }) => ({ text: body, createdAt })),
   );
+  const { cards, sheet } = useUnsentCards(unsent);
   const isUnanswered = posts.every((post) => post.deleted || isOwn(post));
   const mayDelete = thread && (isOrganiser || (isOwn(thread) && isUnanswered));
   const end = useListEnd<Post>(posts.length, unsent.at(-1)?.id ?? posts.at(-1)?.id);
 
   async function reply(body: { body: string }) {
     end.follow();
-    await queue.enqueue({ params: { id }, body });
+    await enqueue({ params: { id }, body });
   }
 
   const remove = useCallback(
@@ -100,17 +110,20 @@ export default function ThreadScreen({ navigation, route }: ScreenProps<"Thread"
           // Older posts lie above, so the end of the list loads nothing.
           onEndReached: undefined,
           ...end.listProps,
-          ListFooterComponent: (
-            <View className="gap-3 p-1.5">
-              {unsent.map((write) => (
-                <UnsentCard key={write.id} write={write} queue={queue} />
-              ))}
-            </View>
-          ),
+          ListFooterComponent: <View className="gap-3 p-1.5">{cards}</View>,
         }}
         footer={<ReplyBox onSend={reply} />}
       />
-      {edited && <EditPostSheet post={edited} onClose={() => setEdited(undefined)} />}
+      {edited && (
+        <EditPostSheet
+          words={{ body: edited.body }}
+          onSave={({ body = "" }) =>
+            editPost.mutateAsync({ params: { id: edited.id }, body: { body } })
+          }
+          onClose={() => setEdited(undefined)}
+        />
+      )}
+      {sheet}
     </>
   );
 }

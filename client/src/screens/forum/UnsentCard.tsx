@@ -4,32 +4,43 @@ import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
 import { Icon } from "../../components/icons/Icon";
 import { confirm } from "../../hooks/prompts/confirm";
+import { showToast } from "../../hooks/prompts/toast";
 import { Body, Caption, Title } from "../../components/text/Typography";
 import { isRefusal, useErrorText } from "../../hooks/api/useErrorText";
 import { useIsOnline } from "../../hooks/api/useIsOnline";
+import { canRetry, errorOf, recallWrite, retryWrite, type Write } from "../../hooks/api/useWrites";
 import { useForumText } from "../../translations/forum";
 import { useKitText } from "../../translations/kit";
+import { useWritesText } from "../../translations/writes";
 
-interface Props {
-  write: { id: string; error?: unknown; args: { body: { title?: string; body?: string } } };
-  queue: Record<"retry" | "discard", (id: string) => unknown>;
+export interface Words {
+  title?: string;
+  body?: string;
 }
 
-/** A thread or post in the offline queue: waiting, or refused with its text kept. */
-export function UnsentCard({ write: { id, error, args }, queue }: Props) {
+export const wordsOf = ({ args, replacement }: Write) => (replacement ?? args).body as Words;
+
+/** A thread or post that the server does not list yet: waiting, or refused with its text kept. */
+export function UnsentCard({ write, onEdit }: { write: Write; onEdit: (write: Write) => void }) {
   const t = useForumText();
   const kit = useKitText();
+  const writes = useWritesText();
   const errorText = useErrorText();
-  const waiting = useIsOnline() ? t("unsent.sending") : t("unsent.waiting");
-  const { title, body } = args.body;
-  const isThreadGone = isRefusal(error, "not_found");
-  const reason = isThreadGone ? t("unsent.threadGone") : errorText(error);
+  const isOnline = useIsOnline();
+  const { id, status } = write;
+  if (status === "recalled" && !write.replacement) return null;
+
+  const { title, body } = wordsOf(write);
+  const error = errorOf(write);
+  const reason = isRefusal(error, "not_found") ? t("unsent.threadGone") : errorText(error);
   const tone = error ? "warn" : "muted";
+  const progress =
+    status === "saved" ? t("unsent.sent") : isOnline ? writes("sending") : t("unsent.waiting");
 
   async function discard() {
-    const question = { title: t("unsent.title"), message: t("unsent.message") };
-    if (await confirm({ ...question, action: t("unsent.discard"), destructive: true }))
-      queue.discard(id);
+    const question = { title: writes("discardTitle"), message: writes("discardMessage") };
+    if (await confirm({ ...question, action: writes("discard"), destructive: true }))
+      await recallWrite(id).catch((failure: unknown) => showToast(errorText(failure), "warn"));
   }
 
   return (
@@ -37,22 +48,25 @@ export function UnsentCard({ write: { id, error, args }, queue }: Props) {
       <View role="status" className="flex-row items-center gap-1.5">
         <Icon path={error ? mdiAlert : mdiClockOutline} size={16} tone={tone} />
         <Caption tone={tone} className="flex-1 font-bold">
-          {error ? `${t("unsent.refused")}: ${reason}` : waiting}
+          {error ? `${t("unsent.refused")}: ${reason}` : progress}
         </Caption>
       </View>
       {!!title && <Title selectable>{title}</Title>}
       {!!body && <Body selectable>{body}</Body>}
-      {!!error && (
+      {status !== "saved" && (
         <View className="flex-row flex-wrap gap-2">
-          {!isThreadGone && (
+          {error && canRetry(write) && (
             <Button
               compact
               variant="outlined"
               label={kit("retry")}
-              onPress={() => queue.retry(id)}
+              onPress={() => retryWrite(id)}
             />
           )}
-          <Button compact variant="destructive" label={t("unsent.discard")} onPress={discard} />
+          {canRetry(write) && (
+            <Button compact variant="outlined" label={kit("edit")} onPress={() => onEdit(write)} />
+          )}
+          <Button compact variant="destructive" label={writes("discard")} onPress={discard} />
         </View>
       )}
     </Card>

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { listHandOuts, tickHandOuts } from "@yearbook/common/endpoints/printer";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { goOffline, goOnline, renderScreen, serve } from "../../../test/render";
-import { sendQueuedWrites } from "../../services/storage/writeQueue";
+import { sendWrites } from "../../services/writes/sendWrites";
 import HandOutScreen from "./HandOutScreen";
 
 const lena = (namesakeNumber: number) => ({
@@ -38,14 +38,17 @@ test("a tick made offline shows at once, and only its last state is sent", async
   }
   expect(sent).toEqual([]);
   act(goOnline);
-  await act(sendQueuedWrites);
+  await act(sendWrites);
   await waitFor(() => expect(sent).toHaveLength(1));
-  expect(sent[0].body).toEqual({ orders: [{ id: "order-2", version: 3 }], handedOut: true });
+  expect(sent[0].body).toEqual({
+    orders: [{ id: "order-2", version: 3, tickId: expect.any(String) }],
+    handedOut: true,
+  });
 });
 
 test("a refused tick is taken back, and says whose it was", async () => {
   await openList(new Refusal("not_found"));
   fireEvent.press(screen.getByText("Müller, Lena"));
-  await screen.findByText("The tick for Müller, Lena was not saved");
+  await screen.findByText("Not saved: Tick for Müller, Lena");
   expect(screen.getByText("0 of 2 handed out")).toBeTruthy();
 });

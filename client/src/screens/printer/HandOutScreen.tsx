@@ -1,20 +1,21 @@
 import { mdiAccountSearchOutline, mdiCheckAll, mdiPackageVariant } from "@mdi/js";
 import { fullName } from "@yearbook/common/rules/names";
+import type { HandOut } from "@yearbook/common/schemas/printer";
 import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { Notice } from "../../components/feedback/Notice";
 import { ProgressBar } from "../../components/feedback/ProgressBar";
+import { WriteNotices } from "../../components/feedback/WriteNotices";
 import { ChoiceChips } from "../../components/inputs/ChoiceChips";
 import { SearchBox } from "../../components/inputs/SearchBox";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { searchPeople } from "../../components/pickers/searchPeople";
 import { listedName, ParcelCard } from "./ParcelCard";
 import { Caption, Label } from "../../components/text/Typography";
-import { useErrorText } from "../../hooks/api/useErrorText";
 import { isHandedOut, useHandOuts } from "../../hooks/clothing/useHandOuts";
-import { useIsOnline } from "../../hooks/api/useIsOnline";
+import { ignoreSecondTap } from "../../hooks/screen/secondTap";
+import { useLasts } from "../../hooks/screen/useLasts";
 import { useKitText } from "../../translations/kit";
 import { usePrinterText } from "../../translations/printer";
 
@@ -23,22 +24,48 @@ const FILTERS = ["all", "waiting", "done"] as const;
 export default function HandOutScreen() {
   const t = usePrinterText();
   const kit = useKitText();
-  const errorText = useErrorText();
-  const isOnline = useIsOnline();
-  const { query, people = [], toggle, unsent, refused, discard } = useHandOuts();
+  const { query, people = [], setHandedOut, unsent, failed } = useHandOuts();
+  const isLate = useLasts(unsent > 0);
   const [typed, setTyped] = useState("");
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
+  // A tapped card stays where it is until the list is asked for anew, or the next would slide under
+  // the finger.
+  const [tapped, setTapped] = useState<string[]>([]);
+  const [lastTick, setLastTick] = useState<{ personId: string; orderIds: string[] }>();
+
+  function toggle(person: HandOut) {
+    const handedOut = !isHandedOut(person);
+    const orderIds = person.orders.filter((order) => !order.handedOut).map(({ id }) => id);
+    ignoreSecondTap();
+    setTapped([...tapped, person.id]);
+    setLastTick(handedOut ? { personId: person.id, orderIds } : undefined);
+    return setHandedOut(
+      person.orders,
+      handedOut,
+      t("handOut.tickFor", { name: listedName(person) }),
+    );
+  }
+
+  const ticked = people.find((person) => person.id === lastTick?.personId && isHandedOut(person));
+  function undo() {
+    if (!ticked) return;
+    const lines = ticked.orders.filter(({ id }) => lastTick?.orderIds.includes(id));
+    return setHandedOut(lines, false, t("handOut.tickFor", { name: listedName(ticked) }));
+  }
+
+  function show(nextTyped: string, nextFilter: typeof filter) {
+    setTyped(nextTyped);
+    setFilter(nextFilter);
+    setTapped([]);
+  }
 
   const done = people.filter(isHandedOut).length;
   const progress = t("handOut.progress", { done, count: people.length });
   const shown = searchPeople(people, typed.replace(/,/g, " "), fullName).filter(
-    (person) => filter === "all" || isHandedOut(person) === (filter === "done"),
+    (person) =>
+      filter === "all" || tapped.includes(person.id) || isHandedOut(person) === (filter === "done"),
   );
 
-  function showEveryone() {
-    setTyped("");
-    setFilter("all");
-  }
   const nothingHere = typed.trim() ? "noMatch" : filter === "done" ? "noneDone" : "allDone";
   const empty =
     people.length === 0 ? (
@@ -51,45 +78,62 @@ export default function HandOutScreen() {
       <EmptyState
         icon={nothingHere === "allDone" ? mdiCheckAll : mdiAccountSearchOutline}
         title={t(`handOut.${nothingHere}`)}
-        action={{ label: t("handOut.showAll"), variant: "outlined", onPress: showEveryone }}
+        action={{
+          label: t("handOut.showAll"),
+          variant: "outlined",
+          onPress: () => show("", "all"),
+        }}
       />
     );
 
   const pinned = people.length > 0 && (
     <>
       <View className="gap-1.5">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-          <Label>{progress}</Label>
-          {!isOnline && unsent > 0 && <Caption>{t("handOut.unsent", { count: unsent })}</Caption>}
-        </View>
+        <Label>{progress}</Label>
         <ProgressBar progress={done / people.length} label={progress} tone="success" track="card" />
       </View>
-      <SearchBox label={kit("people.search")} value={typed} onChange={setTyped} />
+      <SearchBox
+        label={kit("people.search")}
+        value={typed}
+        onChange={(next) => show(next, filter)}
+      />
     </>
   );
 
-  const header = people.length + refused.length > 0 && (
+  const header = people.length + failed.length > 0 && (
     <>
-      {refused.map(({ id, error, person }) => (
-        <Notice
-          key={id}
-          mood="warn"
-          title={
-            person ? t("handOut.refusedFor", { name: listedName(person) }) : t("handOut.refused")
-          }
-          text={errorText(error)}
-        >
-          <Button compact variant="outlined" label={kit("close")} onPress={() => discard(id)} />
-        </Notice>
-      ))}
+      <WriteNotices writes={failed} />
       <ChoiceChips
         hideLabel
         label={t("handOut.show")}
         choices={FILTERS.map((value) => ({ value, label: t(`handOut.${value}`) }))}
         value={filter}
-        onChange={setFilter}
+        onChange={(next) => show(typed, next)}
       />
     </>
+  );
+
+  // Always there, so that it never appears under a finger.
+  const footer = people.length > 0 && (
+    <View className="flex-row items-center gap-3">
+      <View aria-live="polite" className="flex-1">
+        <Caption numberOfLines={2}>
+          {ticked ? t("handOut.ticked", { name: listedName(ticked) }) : t("handOut.hint")}
+        </Caption>
+        {isLate && (
+          <Caption tone="warn" className="font-bold">
+            {t("handOut.unsent", { count: unsent })}
+          </Caption>
+        )}
+      </View>
+      <Button
+        compact
+        variant="outlined"
+        label={t("handOut.undo")}
+        disabled={!ticked}
+        onPress={undo}
+      />
+    </View>
   );
 
   return (
@@ -103,6 +147,7 @@ export default function HandOutScreen() {
       pinned={pinned}
       header={header}
       empty={empty}
+      footer={footer}
     />
   );
 }

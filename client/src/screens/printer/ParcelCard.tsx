@@ -1,4 +1,3 @@
-import { mdiCheckboxBlankOutline, mdiCheckboxMarked } from "@mdi/js";
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { variantName } from "@yearbook/common/rules/printer/lists";
 import type { HandOut } from "@yearbook/common/schemas/printer";
@@ -6,7 +5,7 @@ import { Text, View } from "react-native";
 import { useMoney } from "../../hooks/account/useMoney";
 import { usePrinterText } from "../../translations/printer";
 import { Touchable } from "../../components/buttons/Touchable";
-import { Icon } from "../../components/icons/Icon";
+import { TickMark } from "../../components/inputs/TickMark";
 import { Body, Caption, Title } from "../../components/text/Typography";
 
 /** Surname first, as the list is sorted. */
@@ -49,11 +48,7 @@ export function ParcelCard({ person, isDone, onToggle }: Props) {
         })}
       </View>
       <View className="items-end gap-1">
-        <Icon
-          path={isDone ? mdiCheckboxMarked : mdiCheckboxBlankOutline}
-          size={32}
-          tone={isDone ? "success" : "muted"}
-        />
+        <TickMark value={isDone} size={32} tone="success" />
         <Caption>{money(person.sumCents)}</Caption>
       </View>
     </Touchable>

@@ -19,7 +19,7 @@ export function AnswerField({ field, form, noteChange }: Props) {
 
   function change(answer: string) {
     bound.onChange(answer);
-    noteChange(key, answer);
+    noteChange(field, answer);
   }
 
   if (type === "choice") {

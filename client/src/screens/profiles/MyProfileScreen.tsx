@@ -27,12 +27,13 @@ function ProfileEditor({ template: { fields, photoSlots }, saved, profile }: Pro
   const t = useProfilesText();
   const errorText = useErrorText();
   const isOnline = useIsOnline();
-  const { form, isUnsaved, noteChange, submit, discardRefused } = useProfileForm(fields, profile);
+  const { form, isUnsaved, savesItself, wasDeleted, noteChange, submit, discardRefused } =
+    useProfileForm(fields, profile);
   const { isHandedIn, isWaiting, refusal } = profile;
   const flawed = fields.find(({ key }) => form.formState.errors[key]);
 
   function savingState() {
-    if (refusal || (isHandedIn && isUnsaved)) return "unsaved";
+    if (refusal || !savesItself) return "unsaved";
     if (isUnsaved) return "saving";
     if (isWaiting) return isOnline ? "saving" : "waiting";
     return isHandedIn ? "visible" : saved.id ? "saved" : "untouched";
@@ -40,6 +41,7 @@ function ProfileEditor({ template: { fields, photoSlots }, saved, profile }: Pro
 
   const footer = (
     <>
+      {wasDeleted && !isHandedIn && <Notice mood="warn" text={t("wasDeleted")} />}
       {refusal && (
         <Notice mood="warn" title={t("notSent")} text={errorText(refusal)}>
           <Button compact variant="outlined" label={t("discardUnsent")} onPress={discardRefused} />
@@ -68,7 +70,11 @@ function ProfileEditor({ template: { fields, photoSlots }, saved, profile }: Pro
 
   return (
     <Screen footer={footer}>
-      <PhotoSlots slots={photoSlots} photoIds={saved.photoIds} />
+      <PhotoSlots
+        slots={photoSlots}
+        photoIds={saved.photoIds}
+        dataUpdatedAt={profile.query.dataUpdatedAt}
+      />
       {fields.map((field) => (
         <AnswerField key={field.key} {...{ field, form, noteChange }} />
       ))}

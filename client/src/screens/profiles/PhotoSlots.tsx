@@ -18,11 +18,17 @@ const Slot = ({ children }: PropsWithChildren) => (
   <View className="w-1/3 max-w-36 p-1">{children}</View>
 );
 
-export function PhotoSlots({ slots, photoIds }: { slots: number; photoIds: string[] }) {
+interface Props {
+  slots: number;
+  photoIds: string[];
+  dataUpdatedAt: number;
+}
+
+export function PhotoSlots({ slots, photoIds, dataUpdatedAt }: Props) {
   const t = useProfilesText();
-  const picked = useProfileUploads();
+  const picked = useProfileUploads({ photoIds, dataUpdatedAt });
   const deletePhoto = useDeletePhoto();
-  const unfinished = picked.uploads.filter(({ status }) => status !== "ready");
+  const unfinished = picked.unlisted;
   const taken = photoIds.length + unfinished.length;
   const free = Math.max(0, slots - taken);
 
@@ -48,8 +54,8 @@ export function PhotoSlots({ slots, photoIds }: { slots: number; photoIds: strin
             </Slot>
           ))}
           {unfinished.map((upload) => (
-            <Slot key={upload.key}>
-              <UploadTile upload={upload} onRetry={picked.retry} />
+            <Slot key={upload.id}>
+              <UploadTile upload={upload} />
             </Slot>
           ))}
           {Array.from({ length: free }, (_, index) => (

@@ -1,4 +1,4 @@
-import { answerProblem } from "@yearbook/common/rules/profileAnswers";
+import { answerLimit, answerProblem } from "@yearbook/common/rules/profileAnswers";
 import type { Answers, ProfileField } from "@yearbook/common/schemas/profiles";
 import { PROFILE_LIMITS } from "@yearbook/common/limits/profiles";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
@@ -37,15 +37,30 @@ export function useProfileForm(fields: ProfileField[], profile: OwnProfile) {
   const typedHere = useRef(new Set<string>());
   const isUnsaved = Object.keys(unsaved).length > 0;
 
+  // When an organiser deletes the profile, what the form holds becomes a new draft.
+  const profileId = profile.query.data?.id;
+  const [knownId, setKnownId] = useState(profileId);
+  const [wasDeleted, setDeleted] = useState(false);
+  if (profileId !== knownId) {
+    setKnownId(profileId);
+    if (knownId) {
+      setDeleted(true);
+      setUnsaved(Object.fromEntries(Object.entries(getValues()).filter(([, answer]) => answer)));
+    }
+  }
+
   // Answers from another device fill the fields that were not touched on this one.
   useEffect(() => {
     for (const { key } of fields) {
       const answer = answers[key] ?? "";
-      if (!typedHere.current.has(key) && getValues(key) !== answer) setValue(key, answer);
+      const isTouched = typedHere.current.has(key) || key in unsaved;
+      if (!isTouched && getValues(key) !== answer) setValue(key, answer);
     }
-  }, [fields, answers, getValues, setValue]);
+  }, [fields, answers, unsaved, getValues, setValue]);
 
-  function noteChange(key: string, answer: string) {
+  function noteChange(field: ProfileField, answer: string) {
+    const { key } = field;
+    if (answer.length > answerLimit(field) || form.formState.errors[key]) void form.trigger(key);
     typedHere.current.add(key);
     setUnsaved((before) => ({ ...before, [key]: answer }));
   }
@@ -71,7 +86,8 @@ export function useProfileForm(fields: ProfileField[], profile: OwnProfile) {
       saveDraft();
     };
   }, []);
-  useLeaveGuard(() => (isHandedIn ? isUnsaved : !Object.entries(unsaved).every(fitsDraft)));
+  const savesItself = isHandedIn ? !isUnsaved : Object.entries(unsaved).every(fitsDraft);
+  useLeaveGuard(() => !savesItself);
 
   function discardRefused() {
     typedHere.current.clear();
@@ -80,7 +96,7 @@ export function useProfileForm(fields: ProfileField[], profile: OwnProfile) {
   }
 
   const submit = form.submit(() => save(unsaved, "submitted"));
-  return { form, isUnsaved, noteChange, submit, discardRefused };
+  return { form, isUnsaved, savesItself, wasDeleted, noteChange, submit, discardRefused };
 }
 
 export type ProfileForm = ReturnType<typeof useProfileForm>;

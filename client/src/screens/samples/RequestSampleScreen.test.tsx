@@ -16,7 +16,7 @@ test("needs a package that is not awaited already, and keeps the address when se
 
   fireEvent.press(screen.getByRole("radio", { name: /Budget/ }));
   fireEvent.press(screen.getByRole("button", { name: "Send request" }));
-  await screen.findByText("You're offline");
+  await screen.findByText(/did not reach the server/);
   expect(sent.map(({ body }) => body)).toEqual([{ line: "budget", address }]);
   expect(screen.getByLabelText("Delivery address")).toHaveDisplayValue(address);
 });

@@ -4,7 +4,7 @@ import { forgetCachedPhotos } from "../photos/photoCache";
 import { queryClient } from "../storage/queryClient";
 import { forgetSavedFiles } from "../files/saveFile";
 import { userStore } from "./session";
-import { discardWrites } from "../storage/writeQueue";
+import { discardWrites } from "../writes/writeStore";
 
 function forgetReplies(ownerId: string) {
   queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(ownerId) });
@@ -15,7 +15,7 @@ function forgetReplies(ownerId: string) {
 
 /**
  * Wipes what belongs to a person who signed out or to a class that they left. Unsent writes outlast
- * an expired token, and go only if someone else signs in.
+ * an expired token and a lost class, since their words are the person's own. They go only if someone else signs in.
  */
 export function wipeDataOfLostAccess() {
   let before = userStore.get();
@@ -27,8 +27,13 @@ export function wipeDataOfLostAccess() {
       void forgetArchive();
     }
     for (const { id } of before?.classes ?? []) if (!classIds.has(id)) forgetReplies(id);
-    if (user)
-      void discardWrites((write) => write.userId !== user.id || !classIds.has(write.classId));
+    if (user) {
+      const isOfLostClass = (classId?: string) => !!classId && !classIds.has(classId);
+      void discardWrites(
+        ({ userId, classId, status }) =>
+          userId !== user.id || (status === "saved" && isOfLostClass(classId)),
+      );
+    }
     before = user;
   });
 }

@@ -10,7 +10,11 @@ export interface RefusalReply {
 /** The one error type of a call to the server. */
 export class ApiError extends Error {
   constructor(
-    readonly kind: "refusal" | "offline" | "timeout",
+    /**
+     * `lost`: a write is known not to have arrived. `unconfirmed`: the same one may have already.
+     * `tooLate`: it arrived before it was discarded or edited.
+     */
+    readonly kind: "refusal" | "offline" | "timeout" | "lost" | "unconfirmed" | "tooLate",
     /** The request left the device but no answer came, so the server may have acted on it. */
     readonly mayHaveArrived: boolean,
     readonly refusal?: RefusalReply,

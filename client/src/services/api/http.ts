@@ -1,5 +1,6 @@
 import { getMe } from "@yearbook/common/endpoints/accounts";
 import { fillPath, type Endpoint, type OutputOf } from "@yearbook/common/endpoints/endpoint";
+import { getHealth } from "@yearbook/common/endpoints/service";
 import axios from "axios";
 import { currentLanguage } from "../../translations/i18n";
 import { ApiError, isRefusal, type RefusalReply } from "./apiError";
@@ -12,6 +13,7 @@ import { SERVER_URL } from "./serverUrl";
 import { currentClass, endSession, tokenStore, wasSignedOutStore } from "../account/session";
 
 const TIMEOUT_MS = 15_000;
+const PROBE_TIMEOUT_MS = 3000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
 
 // There are no cookies, and a browser makes each request wait while axios looks for one.
@@ -107,6 +109,14 @@ export async function send(
 export function call<E extends Endpoint>(endpoint: E, args: CallArgs<E> & CallOptions) {
   const filled = withClass(endpoint, args as AnyArgs, currentClass()?.id);
   return send(endpoint, filled, args) as Promise<OutputOf<E>>;
+}
+
+/** Rejects with "offline" unless the server is, or has just become, within reach. */
+export async function requireConnection() {
+  if (connectionStore.get() === "online") return;
+  await call(getHealth, { timeoutMs: PROBE_TIMEOUT_MS }).catch(() => {
+    throw new ApiError("offline", false);
+  });
 }
 
 /** `call` for an endpoint that answers with a file. */

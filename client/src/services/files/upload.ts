@@ -30,28 +30,40 @@ function formOf(fields: object, { file, uri, name, mimeType }: PickedFile): Form
   return form;
 }
 
-/** `call` for an endpoint that takes a file. */
-export async function upload<E extends UploadEndpoint>(
-  endpoint: E,
+type UploadOptions = Pick<CallOptions, "idempotencyKey" | "onProgress">;
+
+/** `send` for an endpoint that takes a file. */
+export async function sendFile(
+  route: Pick<Endpoint, "method" | "path">,
   file: PickedFile,
-  args: CallArgs<E> & Pick<CallOptions, "idempotencyKey" | "onProgress">,
-): Promise<OutputOf<E>> {
-  requireSizeFor(endpoint, file);
-  const { body = {}, ...rest } = withClass(endpoint, args as AnyArgs, currentClass()?.id);
+  { body = {}, ...rest }: AnyArgs,
+  options: UploadOptions,
+): Promise<unknown> {
   const stalled = new AbortController();
   const watch = () => setTimeout(() => stalled.abort(), STALL_MS);
   let timer = watch();
   function onProgress(share: number) {
     clearTimeout(timer);
     timer = watch();
-    args.onProgress?.(share);
+    options.onProgress?.(share);
   }
   try {
-    const options = { ...args, onProgress, signal: stalled.signal, timeoutMs: 0 };
-    return (await send(endpoint, { ...rest, body: formOf(body, file) }, options)) as OutputOf<E>;
+    const watched = { ...options, onProgress, signal: stalled.signal, timeoutMs: 0 };
+    return await send(route, { ...rest, body: formOf(body, file) }, watched);
   } catch (error) {
     throw stalled.signal.aborted ? new ApiError("timeout", true) : error;
   } finally {
     clearTimeout(timer);
   }
+}
+
+/** `call` for an endpoint that takes a file. */
+export async function upload<E extends UploadEndpoint>(
+  endpoint: E,
+  file: PickedFile,
+  args: CallArgs<E> & UploadOptions,
+) {
+  requireSizeFor(endpoint, file);
+  const filled = withClass(endpoint, args as AnyArgs, currentClass()?.id);
+  return (await sendFile(endpoint, file, filled, args)) as OutputOf<E>;
 }

@@ -5,6 +5,7 @@ import { i18n } from "../../translations/i18n";
 import { cacheIndexStore } from "../storage/cacheStorage";
 import { followChanges } from "../changes/followChanges";
 import { connectionStore } from "../api/connection";
+import { noticeDeletedAccount } from "../account/deletedAccount";
 import { wipeDataOfLostAccess } from "../account/deviceData";
 import { watchDeviceNetwork } from "../api/deviceNetwork";
 import { call } from "../api/http";
@@ -21,7 +22,8 @@ import { startPush } from "../push/push";
 import { clockOffsetStore } from "../api/serverClock";
 import { chosenClassStore, tokenStore, userStore } from "../account/session";
 import { endRetiredTokens, retiredTokensStore } from "../account/signOut";
-import { sendQueuedWrites, writeQueueStore } from "../storage/writeQueue";
+import { sendWrites } from "../writes/sendWrites";
+import { loadWrites } from "../writes/writeStore";
 
 const RETRY_EVERY_MS = 5000;
 
@@ -35,7 +37,6 @@ const SAVED_STORES = [
   hiddenStepsStore,
   clockOffsetStore,
   cacheIndexStore,
-  writeQueueStore,
   arrivalStore,
 ];
 
@@ -48,7 +49,7 @@ function applyLanguage() {
 function sendWhatWaits() {
   if (connectionStore.get() === "disconnected") return;
   void endRetiredTokens();
-  void sendQueuedWrites();
+  void sendWrites();
 }
 
 function followConnection() {
@@ -68,10 +69,11 @@ function followConnection() {
 /** Reads what the device has saved, then starts what runs beside the screens. */
 export async function startServices() {
   // A store that cannot be read keeps its first value, and the app still starts.
-  await Promise.allSettled(SAVED_STORES.map((store) => store.load()));
+  await Promise.allSettled([...SAVED_STORES.map((store) => store.load()), loadWrites()]);
   applyLanguage();
   languageStore.subscribe(applyLanguage);
   wipeDataOfLostAccess();
+  noticeDeletedAccount();
   followConnection();
   followChanges();
   keepAppOnDevice();

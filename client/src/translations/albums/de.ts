@@ -21,6 +21,8 @@ export const de: Translated<typeof en> = {
   toAlbum: "Zurück zum Album",
   deleteAlbum: {
     title: "„{{name}}“ löschen?",
+    othersPhotos:
+      "Andere haben Fotos hinzugefügt, deshalb kann nur das Orga-Team dieses Album löschen.",
     message_zero: "Das Album ist leer.",
     message_one: "Das Foto darin wird für alle endgültig gelöscht.",
     message_other: "Die {{count}} Fotos darin werden für alle endgültig gelöscht.",
@@ -34,10 +36,7 @@ export const de: Translated<typeof en> = {
   upload: {
     progress: "Upload von {{name}}",
     done: "{{done}} von {{count}} hochgeladen",
-    failed_one: "{{name}} wurde nicht hochgeladen",
-    failed_other: "{{count}} Fotos wurden nicht hochgeladen",
     retry: "{{name}} noch einmal versuchen",
-    dismiss: "Weglassen",
     leftOut_one: "Es gehen {{limit}} auf einmal, deshalb wurde das letzte Foto weggelassen.",
     leftOut_other:
       "Es gehen {{limit}} auf einmal, deshalb wurden die letzten {{count}} Fotos weggelassen.",

@@ -18,6 +18,7 @@ export const en = {
   toAlbum: "Back to the album",
   deleteAlbum: {
     title: "Delete “{{name}}”?",
+    othersPhotos: "Classmates have added photos, so only an organiser can delete this album.",
     message_zero: "The album is empty.",
     message_one: "Its photo is deleted for everyone, for good.",
     message_other: "Its {{count}} photos are deleted for everyone, for good.",
@@ -31,10 +32,7 @@ export const en = {
   upload: {
     progress: "Upload of {{name}}",
     done: "{{done}} of {{count}} uploaded",
-    failed_one: "{{name}} was not uploaded",
-    failed_other: "{{count}} photos were not uploaded",
     retry: "Try {{name}} again",
-    dismiss: "Leave out",
     leftOut_one: "You can add {{limit}} at once, so the last photo was left out.",
     leftOut_other: "You can add {{limit}} at once, so the last {{count}} photos were left out.",
     unreadable: "These photos could not be read. Please pick them again.",

@@ -37,12 +37,9 @@ export const de: Translated<typeof en> = {
     action: "Thema löschen",
   },
   unsent: {
-    sending: "Wird gesendet …",
+    sent: "Gesendet",
     waiting: "Wartet auf Verbindung",
     refused: "Nicht gesendet",
     threadGone: "Das Thema wurde gelöscht.",
-    discard: "Verwerfen",
-    title: "Text verwerfen?",
-    message: "Er wurde nicht gesendet und ist sonst nirgends gespeichert.",
   },
 };

@@ -34,12 +34,9 @@ export const en = {
     action: "Delete thread",
   },
   unsent: {
-    sending: "Sending …",
+    sent: "Sent",
     waiting: "Waiting for a connection",
     refused: "Not sent",
     threadGone: "The thread was deleted.",
-    discard: "Discard",
-    title: "Discard this text?",
-    message: "It was not sent and is saved nowhere else.",
   },
 } as const;

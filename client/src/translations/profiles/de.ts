@@ -12,6 +12,8 @@ export const de: Translated<typeof en> = {
   submit: "Abgeben",
   saveChanges: "Änderungen speichern",
   check: "Bitte prüfe „{{label}}“.",
+  wasDeleted:
+    "Das Orga-Team hat deinen Steckbrief gelöscht. Deine Antworten bleiben hier als Entwurf.",
   notSent: "Deine Änderungen wurden nicht gespeichert",
   discardUnsent: "Diese Änderungen verwerfen",
   dateExample: "Zum Beispiel 14.3.2009 oder 14. März 2009",

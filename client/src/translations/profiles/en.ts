@@ -9,6 +9,7 @@ export const en = {
   submit: "Submit",
   saveChanges: "Save changes",
   check: "Please check “{{label}}”.",
+  wasDeleted: "An organiser has deleted your profile. Your answers are kept here as a draft.",
   notSent: "Your changes were not saved",
   discardUnsent: "Discard these changes",
   dateExample: "For example 14.3.2009 or 14 March 2009",

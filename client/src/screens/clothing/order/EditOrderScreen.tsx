@@ -13,11 +13,11 @@ import {
   useAllOrders,
   useCancelOrder,
   useMyOrders,
+  useOrderWrites,
   useUpdateOrder,
 } from "../../../hooks/clothing/useOrders";
 import { useOrdering } from "../../../hooks/clothing/useRound";
 import { useCurrentClass, useMe } from "../../../hooks/account/useSession";
-import { useSureWrite } from "../../../hooks/api/useSureWrite";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
 import { Missing } from "../Missing";
@@ -39,23 +39,23 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
   const [knownVersion, setKnownVersion] = useState(order.version);
   const updateOrder = useUpdateOrder();
   const cancelOrder = useCancelOrder();
-  const write = useSureWrite();
+  const writes = useOrderWrites(order.id);
+  const isFrozen = form.isSubmitting || writes.some(({ status }) => status !== "failed");
   const line = describeOrder(order, item.name);
   const params = { id: order.id };
   const { version } = order;
 
   function finish(message: string) {
     showToast(message);
-    if (navigation.isFocused()) navigation.goBack();
+    navigation.goBack();
   }
 
-  const save = form.submit((choice) =>
-    write.start(async (idempotencyKey) => {
-      const body = { ...choice, itemId: item.id, version, seenPriceCents: item.priceCents };
-      setKnownVersion((await updateOrder.mutateAsync({ params, body, idempotencyKey })).version);
-      finish(t("order.saved"));
-    }),
-  );
+  const save = form.submit(async (choice) => {
+    const body = { ...choice, itemId: item.id, version, seenPriceCents: item.priceCents };
+    const about = t("order.change", { line: describeOrder(choice, item.name) });
+    setKnownVersion((await updateOrder.mutateAsync({ params, body, about })).version);
+    finish(t("order.saved"));
+  });
 
   async function cancel() {
     const isSure = await confirm({
@@ -65,11 +65,8 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
       cancel: t("order.keep"),
       destructive: true,
     });
-    if (!isSure) return;
-    await write.start(async (idempotencyKey) => {
-      await cancelOrder.mutateAsync({ params, query: { version }, idempotencyKey });
-      finish(t("order.cancelled"));
-    });
+    const args = { params, query: { version }, about: t("order.cancellation", { line }) };
+    if (isSure && (await cancelOrder.run(args))) finish(t("order.cancelled"));
   }
 
   // The version that is sent is always one that the person has been shown.
@@ -80,11 +77,19 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
   return (
     <Screen
       title={item.name}
-      footer={<OrderFooter {...{ write, label, warning }} missing={form.missing} onPress={save} />}
+      footer={
+        <OrderFooter
+          {...{ writes, label, warning }}
+          isBusy={isFrozen}
+          error={updateOrder.error}
+          missing={form.missing}
+          onPress={save}
+        />
+      }
     >
       {!isMine && <Heading>{ownerName(order)}</Heading>}
-      <OrderFields item={item} form={form} isFrozen={write.isUncertain} />
-      {isOpen && !write.isUncertain && (
+      <OrderFields item={item} form={form} isFrozen={isFrozen} />
+      {isOpen && !isFrozen && (
         <Button variant="destructive" label={t("order.cancel")} onPress={cancel} />
       )}
     </Screen>

@@ -2,9 +2,8 @@ import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { Notice } from "../../../components/feedback/Notice";
 import { showToast } from "../../../hooks/prompts/toast";
 import { Screen } from "../../../components/screen/Screen";
-import { useMyOrders, usePlaceOrder } from "../../../hooks/clothing/useOrders";
+import { useMyOrders, useOrderWrites, usePlaceOrder } from "../../../hooks/clothing/useOrders";
 import { useCurrentClass } from "../../../hooks/account/useSession";
-import { useSureWrite } from "../../../hooks/api/useSureWrite";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
 import { WithItem } from "../WithItem";
@@ -23,24 +22,23 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
   const form = useOrderForm(item);
   const recipientForm = useRecipientForm((isOrganiser && route.params.whom) || "me");
   const placeOrder = usePlaceOrder();
-  const write = useSureWrite();
+  const writes = useOrderWrites(item.id);
   const earlier = useMyOrders().data?.filter(({ itemId }) => itemId === item.id) ?? [];
-  const isFrozen = write.isUncertain;
+  const isFrozen = form.isSubmitting || writes.some(({ status }) => status !== "failed");
 
   const submit = recipientForm.submit((recipient) =>
-    form.submit((choice) =>
-      write.start(async (idempotencyKey) => {
-        const body = {
-          ...choice,
-          ...ownerOf(recipient),
-          itemId: item.id,
-          seenPriceCents: item.priceCents,
-        };
-        const order = await placeOrder.mutateAsync({ body, idempotencyKey });
-        showToast(t("order.placed", { line: describeOrder(order, item.name) }));
-        if (navigation.isFocused()) navigation.goBack();
-      }),
-    )(),
+    form.submit(async (choice) => {
+      const body = {
+        ...choice,
+        ...ownerOf(recipient),
+        itemId: item.id,
+        seenPriceCents: item.priceCents,
+      };
+      const line = describeOrder(choice, item.name);
+      await placeOrder.mutateAsync({ body, about: line });
+      showToast(t("order.placed", { line }));
+      navigation.goBack();
+    })(),
   );
 
   const missing =
@@ -52,7 +50,14 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
   return (
     <Screen
       title={item.name}
-      footer={<OrderFooter write={write} label={label} missing={missing} onPress={submit} />}
+      footer={
+        <OrderFooter
+          {...{ writes, label, missing }}
+          isBusy={isFrozen}
+          error={placeOrder.error}
+          onPress={submit}
+        />
+      }
     >
       {isOrganiser && <RecipientFields form={recipientForm} isFrozen={isFrozen} />}
       {earlier.length > 0 && !isFrozen && recipientForm.watch("whom") === "me" && (

@@ -1,14 +1,18 @@
-import { mdiCalendarClock, mdiLock, mdiRefresh } from "@mdi/js";
+import { mdiCalendarClock, mdiLock } from "@mdi/js";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../../components/buttons/Button";
 import { Notice } from "../../../components/feedback/Notice";
+import { WriteNotices } from "../../../components/feedback/WriteNotices";
 import { useOrdering } from "../../../hooks/clothing/useRound";
 import { isRefusal, useErrorText } from "../../../hooks/api/useErrorText";
-import type { SureWrite } from "../../../hooks/api/useSureWrite";
+import type { Write } from "../../../hooks/api/useWrites";
 import { useClothingText } from "../../../translations/clothing";
 
 interface Props {
-  write: SureWrite;
+  /** Those about this form's item or order, also from an earlier visit. */
+  writes: Write[];
+  isBusy: boolean;
+  error: unknown;
   label: string;
   onPress: () => unknown;
   /** The choice that is still to be made. */
@@ -18,27 +22,25 @@ interface Props {
 }
 
 /** The order's button, or what stands in its way. */
-export function OrderFooter({ write, label, onPress, missing, warning }: Props) {
+export function OrderFooter({ writes, isBusy, error, label, onPress, missing, warning }: Props) {
   const t = useClothingText();
   const errorText = useErrorText();
   const { phase } = useOrdering();
-  const { isBusy, isUncertain, error } = write;
   // A refusal from before a reopening no longer applies.
-  const [outdatedError, setOutdatedError] = useState<unknown>();
+  const [outdatedError, setOutdatedError] = useState<unknown>(null);
   if (phase === "closed" && error !== outdatedError) setOutdatedError(error);
 
-  // The first attempt may have beaten the deadline, so this outlasts the closing.
-  if (isUncertain) {
-    const text = isBusy ? t("order.checking") : `${errorText(error)}\n${t("order.checkHint")}`;
+  // It may have beaten the deadline, so this outlasts the closing.
+  const unconfirmed = writes.filter(({ status }) => status === "unconfirmed");
+  if (unconfirmed.length > 0) return <WriteNotices writes={unconfirmed} />;
+  const failed = <WriteNotices writes={writes.filter(({ status }) => status === "failed")} />;
+  if (phase === "closed" && !isBusy) {
     return (
       <>
-        <Notice mood="warn" title={t("order.unconfirmed")} text={text} />
-        <Button icon={mdiRefresh} label={t("order.check")} busy={isBusy} onPress={write.check} />
+        {failed}
+        <Notice mood="warn" icon={mdiLock} title={t("round.closed")} />
       </>
     );
-  }
-  if (phase === "closed" && !isBusy) {
-    return <Notice mood="warn" icon={mdiLock} title={t("round.closed")} />;
   }
   if (phase === "notOpened") return <Notice icon={mdiCalendarClock} title={t("round.notOpened")} />;
 
@@ -46,6 +48,7 @@ export function OrderFooter({ write, label, onPress, missing, warning }: Props) 
   const showsError = !!error && error !== outdatedError && !isExplained;
   return (
     <>
+      {failed}
       {!isBusy && warning}
       {!!missing && <Notice mood="warn" text={missing} />}
       {showsError && <Notice mood="warn" text={errorText(error)} />}

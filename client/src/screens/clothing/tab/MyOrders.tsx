@@ -5,8 +5,10 @@ import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { Notice } from "../../../components/feedback/Notice";
 import type { Loadable } from "../../../components/feedback/QueryView";
+import { WriteNotices } from "../../../components/feedback/WriteNotices";
 import { Title } from "../../../components/text/Typography";
 import { useErrorText } from "../../../hooks/api/useErrorText";
+import { useOrderWrites } from "../../../hooks/clothing/useOrders";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
 import { OrderLine, withItems } from "../order/OrderLine";
@@ -18,7 +20,7 @@ interface Props {
   canChange: boolean;
 }
 
-export function MyOrders({ query, items, canChange }: Props) {
+function ConfirmedOrders({ query, items, canChange }: Props) {
   const t = useClothingText();
   const kit = useKitText();
   const errorText = useErrorText();
@@ -46,5 +48,15 @@ export function MyOrders({ query, items, canChange }: Props) {
         trailing={<Title>{money(sum)}</Title>}
       />
     </RowGroup>
+  );
+}
+
+export function MyOrders(props: Props) {
+  const writes = useOrderWrites();
+  return (
+    <>
+      <WriteNotices writes={writes} />
+      <ConfirmedOrders {...props} />
+    </>
   );
 }
