@@ -21,8 +21,10 @@ function connect(file: string): Sqlite.Database {
 function withQuickRows(statement: Sqlite.Statement<unknown[]>): SqliteStatement {
   if (!statement.reader) return statement;
   statement.raw();
-  const names = statement.columns().map(({ name }) => name);
+  let names: string[] | undefined;
   function toRow(cells: unknown) {
+    // Only by running does a statement learn of columns that another connection has added.
+    names ??= statement.columns().map(({ name }) => name);
     const row: Record<string, unknown> = {};
     names.forEach((name, index) => (row[name] = (cells as unknown[])[index]));
     return row;
