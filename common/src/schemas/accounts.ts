@@ -42,7 +42,8 @@ export type Role = z.infer<typeof roleSchema>;
 const currencySchema = z.enum(CURRENCIES);
 
 /** How long the class has been at school when it leaves. Null if it has not said. */
-const schoolYearsSchema = z.literal([10, 12, 13]).nullable();
+export const SCHOOL_YEARS = [10, 12, 13] as const;
+const schoolYearsSchema = z.literal(SCHOOL_YEARS).nullable();
 export type SchoolYears = z.infer<typeof schoolYearsSchema>;
 
 export const newClassSchema = z.object({

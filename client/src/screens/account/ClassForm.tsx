@@ -1,4 +1,4 @@
-import { newClassSchema } from "@yearbook/common/schemas/accounts";
+import { SCHOOL_YEARS, newClassSchema } from "@yearbook/common/schemas/accounts";
 import type { z } from "zod";
 import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
@@ -27,12 +27,13 @@ function nextGraduation() {
 export function ClassForm({ details, action, onSave }: Props) {
   const t = useAccountText();
   const next = nextGraduation();
-  const saved = details ?? { school: "", label: "", year: next };
+  const saved = details ?? { school: "", label: "", year: next, schoolYears: null };
   const years = [...new Set([saved.year, next, next + 1, next + 2, next + 3])].sort();
   const form = useEditForm(newClassSchema, saved, {
     fields: {
       school: t("schoolClass.school"),
       year: t("schoolClass.year"),
+      schoolYears: t("schoolClass.schoolYears"),
       label: t("schoolClass.label"),
     },
   });
@@ -52,6 +53,16 @@ export function ClassForm({ details, action, onSave }: Props) {
         name="year"
         label={t("schoolClass.year")}
         choices={years.map((value) => ({ value, label: String(value) }))}
+      />
+      <ChoiceField
+        form={form}
+        name="schoolYears"
+        label={t("schoolClass.schoolYears")}
+        hint={t("schoolClass.schoolYearsHint")}
+        choices={[
+          ...SCHOOL_YEARS.map((value) => ({ value, label: String(value) })),
+          { value: null, label: t("schoolClass.schoolYearsUnset") },
+        ]}
       />
       <TextField
         form={form}
