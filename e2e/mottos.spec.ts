@@ -56,7 +56,7 @@ test("a student browses, filters, searches and saves", async ({ people, open }) 
 
   await search(page, "Quokka Quartett");
   await shot(page, "archive-empty");
-  await tap(page, "Add as your own idea");
+  await tap(page, "Add it as our idea");
   await expect(page.getByRole("textbox").first()).toHaveValue("Quokka Quartett");
 });
 

@@ -18,6 +18,10 @@ export const POSTER_COLOURS = {
     nature: "#3A6519",
     history: "#74452E",
     literature: "#742C52",
+    party: "#9C1670",
+    school: "#2C5A45",
+    farewell: "#8A3A44",
+    brands: "#7A4A00",
     other: "#4A5568",
   },
 };

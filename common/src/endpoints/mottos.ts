@@ -31,7 +31,7 @@ export const searchMottos = endpoint({
 export const getArchive = endpoint({
   method: "GET",
   path: "/mottos/archive",
-  summary: "Every entry as stored, with {year} and {yy}. No items if `known` is still the version",
+  summary: "Every entry as stored, with its placeholders. No items if `known` is still the version",
   access: "user",
   query: z.object({ known: idSchema.optional() }),
   output: z.object({ version: z.string(), items: z.array(mottoSchema).optional() }),
@@ -49,7 +49,7 @@ export const getMotto = endpoint({
 export const createMotto = endpoint({
   method: "POST",
   path: "/mottos",
-  summary: "Add a motto. Title and description may hold {year} and {yy}",
+  summary: "Add a motto. Title and description may hold {year}, {yy} and {years}",
   access: "operator",
   body: newMottoSchema,
   output: mottoSchema,

@@ -58,8 +58,8 @@ export const mottosRefusals = {
   },
   import_row_tags: {
     status: 400,
-    en: "Row {row}: “{column}” takes up to {count} tags of 1 to {limit} characters, parted by commas.",
-    de: "Zeile {row}: „{column}“ nimmt bis zu {count} Themen mit 1 bis {limit} Zeichen auf, getrennt durch Kommas.",
+    en: "Row {row}: “{column}” takes up to {count} entries of 1 to {limit} characters, parted by commas.",
+    de: "Zeile {row}: „{column}“ nimmt bis zu {count} Einträge mit 1 bis {limit} Zeichen auf, getrennt durch Kommas.",
   },
   import_row_language: {
     status: 400,

@@ -5,17 +5,21 @@ import { flagWord, type Table } from "./table";
 
 /** Each column's English and German heading, then other headings that an import understands. */
 export const MOTTO_COLUMNS = {
-  title: ["Title", "Titel", "Motto", "Abimotto", "Name"],
+  title: ["Title", "Titel", "Motto", "Abimotto", { lastResort: "Name" }],
   description: ["Description", "Beschreibung"],
   tags: ["Tags", "Themen", "Tag", "Themes", "Theme", "Thema", "Schlagwörter", "Schlagworte"],
+  keywords: ["Keywords", "Suchbegriffe", "Keyword", "Stichwörter", "Stichworte", "Suchwörter"],
   language: ["Language", "Sprache"],
   trademark: ["Trademark", "Marke"],
+  classic: ["Classic", "Klassiker"],
   id: ["ID", "ID"],
-} as const satisfies Record<keyof Motto, readonly string[]>;
+} as const satisfies Record<keyof Motto, readonly unknown[]>;
 
 export function mottoCell(motto: Motto, field: keyof Motto, language: Language): string {
   if (field === "tags") return motto.tags.map((tag) => tagLabel(tag, language)).join(", ");
-  return field === "trademark" ? flagWord(motto.trademark, language) : motto[field];
+  const value = motto[field];
+  if (typeof value === "boolean") return flagWord(value, language);
+  return typeof value === "string" ? value : value.join(", ");
 }
 
 export function mottoTable(mottos: readonly Motto[], language: Language): Table {

@@ -9,21 +9,17 @@ export interface Plan {
   changed: { row: number; before: Motto; after: Motto; differing: (keyof MottoFields)[] }[];
   unchanged: number;
   wrong: (RowProblem & { row: number })[];
-  ignoredColumns: string[];
 }
 
 const FIELDS = mottoFieldsSchema.keyof().options;
 
 const comparable = (motto: Motto, field: keyof MottoFields) =>
-  field === "tags" ? motto.tags.map(tagKey).join() : motto[field];
-
-const hasOnlyTitle = ({ cells }: SpreadsheetRow<keyof Motto>) =>
-  Object.values(cells).filter((cell) => String(cell).trim()).length === 1;
+  field === "tags" ? motto.tags.map(tagKey).join() : String(motto[field]);
 
 /** What a file would do. A row means the entry with its ID, or else the one with its title. */
 export function planImport(sheet: Spreadsheet<keyof Motto>, archive: readonly Motto[]): Plan {
-  const { headings, ignoredColumns } = sheet;
-  const plan: Plan = { added: [], changed: [], unchanged: 0, wrong: [], ignoredColumns };
+  const { headings } = sheet;
+  const plan: Plan = { added: [], changed: [], unchanged: 0, wrong: [] };
   const byId = new Map(archive.map((motto) => [motto.id, motto]));
   const byTitle = new Map<string, Motto | "several">();
   for (const motto of archive) {
@@ -37,10 +33,6 @@ export function planImport(sheet: Spreadsheet<keyof Motto>, archive: readonly Mo
     const named = byId.get(String(cells.id ?? "").trim());
     const fields = readMottoRow(sheetRow, headings, named);
     if ("code" in fields) return fields;
-    // Beside full rows, a lone cell is a subheading, a total or a footnote.
-    if (headings.description && hasOnlyTitle(sheetRow)) {
-      return { code: "import_row_empty", details: { column: headings.description } };
-    }
     const titleKey = sameTextKey(fields.title);
     const before = named ?? byTitle.get(titleKey);
     if (before === "several") return { code: "import_row_ambiguous" };

@@ -1,6 +1,7 @@
 import { MOTTO_LIMITS } from "@yearbook/common/limits/mottos";
 import type { RefusalCode, RefusalDetails } from "@yearbook/common/refusals/refusal";
 import { foldText } from "@yearbook/common/rules/mottos/fold";
+import { parseKeywords } from "@yearbook/common/rules/mottos/keywords";
 import { parseTags } from "@yearbook/common/rules/mottos/themes";
 import { cleanLine, cleanParagraphs } from "@yearbook/common/rules/text";
 import { newMottoSchema, type Motto, type MottoFields } from "@yearbook/common/schemas/mottos";
@@ -22,10 +23,13 @@ const NO = /^(no|n|nein|false|falsch|0|-|–|)$/;
 // What the CSV writer puts before a cell that would run as a formula.
 const FORMULA_GUARD = /^'(?=[=+\-@＝＋－＠])/;
 
+const isFlag = (field: keyof MottoFields) => field === "trademark" || field === "classic";
+
 /** A word that is not understood is passed on, for the schema to refuse. */
 function valueOf(field: keyof MottoFields, text: string): unknown {
   if (field === "tags") return parseTags(text);
-  if (field === "trademark") {
+  if (field === "keywords") return parseKeywords(text);
+  if (isFlag(field)) {
     const word = text.toLowerCase();
     return YES.test(word) || (NO.test(word) ? false : text);
   }
@@ -35,12 +39,14 @@ function valueOf(field: keyof MottoFields, text: string): unknown {
 }
 
 function problemWith(field: keyof MottoFields, column: string, value: string): RowProblem {
-  const { titleLength, descriptionLength, tagLength, tagsPerMotto } = MOTTO_LIMITS;
+  const { titleLength, descriptionLength, tagLength, tagsPerMotto, keywordsPerMotto } =
+    MOTTO_LIMITS;
   const details = { column, value: cleanLine(value).slice(0, tagLength) };
   if (field === "language") return { code: "import_row_language", details };
-  if (field === "trademark") return { code: "import_row_flag", details };
-  if (field === "tags") {
-    return { code: "import_row_tags", details: { column, count: tagsPerMotto, limit: tagLength } };
+  if (isFlag(field)) return { code: "import_row_flag", details };
+  if (field === "tags" || field === "keywords") {
+    const count = field === "tags" ? tagsPerMotto : keywordsPerMotto;
+    return { code: "import_row_tags", details: { column, count, limit: tagLength } };
   }
   if (!details.value) return { code: "import_row_empty", details };
   const limit = field === "title" ? titleLength : descriptionLength;
@@ -62,7 +68,10 @@ export function readMottoRow(
     }
     if (cell === undefined) continue;
     const text = cleanParagraphs(cell);
-    const value = valueOf(field, text === stored?.[field] ? text : text.replace(FORMULA_GUARD, ""));
+    const value = valueOf(
+      field,
+      text === String(stored?.[field]) ? text : text.replace(FORMULA_GUARD, ""),
+    );
     if (value !== undefined) given[field] = value;
   }
   const result = newMottoSchema.safeParse(given);

@@ -8,6 +8,8 @@ export interface SpreadsheetRow<Field extends string> {
   row: number;
   /** A field is missing where the file has no such column, or the row ends before it. */
   cells: Partial<Record<Field, GridCell>>;
+  /** Every cell as one line, by column. */
+  texts: string[];
   /** It has text beyond the last heading, so its cells may have slipped. */
   overflows: boolean;
 }
@@ -15,6 +17,8 @@ export interface SpreadsheetRow<Field extends string> {
 export interface Spreadsheet<Field extends string> {
   /** As the file spells them. */
   headings: Partial<Record<Field, string>>;
+  /** Every heading, by column. */
+  names: string[];
   ignoredColumns: string[];
   rows: SpreadsheetRow<Field>[];
 }
@@ -42,10 +46,11 @@ function underHeader<Field extends string>(grid: Grid, { index, fields }: Header
     const texts = cells.map(textOf);
     const repeatsHeader = names.every((name, column) => name === texts[column]);
     if (at <= index || repeatsHeader || !texts.some(Boolean)) return [];
-    return { row: at + 1, cells: byField(cells), overflows: texts.slice(width).some(Boolean) };
+    const overflows = texts.slice(width).some(Boolean);
+    return { row: at + 1, cells: byField(cells), texts, overflows };
   });
   const ignoredColumns = names.filter((name, column) => name && !fields[column]);
-  return { headings: byField(names), ignoredColumns, rows };
+  return { headings: byField(names), names, ignoredColumns, rows };
 }
 
 /** Reads CSV or XLSX, judged by content, into the rows below its header. */

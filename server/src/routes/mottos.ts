@@ -1,7 +1,7 @@
 import * as api from "@yearbook/common/endpoints/mottos";
 import * as browse from "../controllers/mottos/browse";
 import * as curate from "../controllers/mottos/curate";
-import { addShippedMottos } from "../controllers/mottos/shipped";
+import { updateShippedMottos } from "../controllers/mottos/shipped";
 import * as transfer from "../controllers/mottos/transfer";
 import { route, slowRoute, type Feature } from "./route";
 
@@ -18,5 +18,5 @@ export const mottosFeature: Feature = {
     slowRoute(api.importMottos, transfer.importMottos),
   ],
   watch: browse.watchArchive,
-  onStart: ({ db }) => addShippedMottos(db),
+  onStart: ({ db }) => updateShippedMottos(db),
 };

@@ -1,4 +1,5 @@
-import { addIdea } from "@yearbook/common/endpoints/ideas";
+import { updateClass } from "@yearbook/common/endpoints/classes";
+import { addIdea, deleteIdea } from "@yearbook/common/endpoints/ideas";
 import * as api from "@yearbook/common/endpoints/mottos";
 import { MOTTO_LIMITS } from "@yearbook/common/limits/mottos";
 import { expect, test } from "vitest";
@@ -24,6 +25,41 @@ test.each([
   expect((await titles({ q }))[0]).toBe(title);
 });
 
+test.each([
+  ["hary poter", "ABI Potter"],
+  ["Las Vegas", "ABI Vegas"],
+  ["Poker", "ABI Vegas"],
+  ["Fußball", "ABI League"],
+  ["Weltall", "ABInauten"],
+  ["Mafia", "ABI Capone"],
+  ["basketball", "Buzzer Beaters"],
+  ["Döner", "KebABI"],
+  ["Abiletten", "ABIletten"],
+  ["Abicetamol", "ABIcetamol"],
+])("%s has %s among the first five", async (q, title) => {
+  expect(await titles({ q, limit: 5 })).toContain(title);
+});
+
+test.each(
+  "13 Jahre,G9,lustig,Barbie,Fortnite,TikTok,Mallorca,Deutsche Bahn,Realschule,senior,funny,class of 2031,Döner,Anime".split(
+    ",",
+  ),
+)("the first hit for %s has that keyword", async (q) => {
+  const [first] = (await search({ q })).items;
+  expect(first!.keywords.join().toLowerCase()).toContain(q.toLowerCase());
+});
+
+test("second lines count the class's years at school, whichever number is searched", async () => {
+  const { organiser } = await world.people.newClass([]);
+  const line = async () => (await search({ q: "13 Jahre Vegas" }, organiser)).items[0]!.description;
+  expect(await line()).toMatch(/^13 Jahre /);
+  await organiser.call(updateClass, { body: { schoolYears: 12 } });
+  expect(await line()).toMatch(/^12 Jahre /);
+  const idea = await organiser.call(addIdea, { body: { mottoId: "de-abi-potter" } });
+  expect(idea.subline).toMatch(/^12 Jahre /);
+  await organiser.call(deleteIdea, { params: idea });
+});
+
 test("lists, filters and pages, with the total", async () => {
   expect((await search({ q: "", tag: "" })).items).toHaveLength(SHIPPED_MOTTOS.length);
   const english = SHIPPED_MOTTOS.filter((m) => m.language === "en" && m.tags.includes("food"));
@@ -47,7 +83,7 @@ test("each reader sees their class's year, and nobody a placeholder", async () =
   const query = { classId: reader.classId };
   expect((await inTwo.call(api.getMotto, { params: first, query })).title).toBe("ABIpollo 31");
   expect((await reader.refusal(api.searchMottos, { query: { classId } })).status).toBe(403);
-  expect(JSON.stringify(await search({}, operator))).not.toMatch(/\{(year|yy)\}/);
+  expect(JSON.stringify(await search({}, operator))).not.toMatch(/\{(years?|yy)\}/);
 });
 
 test("a created, changed or removed entry shows in the next search", async () => {

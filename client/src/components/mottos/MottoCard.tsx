@@ -49,7 +49,12 @@ export function MottoCard({ motto, found = [], onOpen, trailing, remark }: Props
   const { tagline, designIdea } = splitDescription(motto.description);
   const explanation = linesThatExplain(`${motto.title} ${tagline}`, designIdea, found).join(" ");
   const themes = motto.tags.map((tag) => tagLabel(tag, language));
-  const facts = [...themes, motto.trademark && t("trademark.short"), remark].filter(Boolean);
+  const facts = [
+    motto.classic && t("classic.short"),
+    ...themes,
+    motto.trademark && t("trademark.short"),
+    remark,
+  ].filter(Boolean);
   return (
     <Card flush className="flex-row items-start">
       <Touchable onPress={onOpen} className="flex-1 flex-row gap-3 rounded-2xl p-3">

@@ -1,5 +1,6 @@
 import {
   mdiAirplaneTakeoff,
+  mdiBagPersonal,
   mdiBird,
   mdiBookOpenPageVariant,
   mdiCastle,
@@ -7,13 +8,16 @@ import {
   mdiEmoticonWink,
   mdiFlask,
   mdiGamepadVariant,
+  mdiHandWave,
   mdiLaptop,
   mdiLeaf,
   mdiLightningBolt,
   mdiMovieOpen,
   mdiMusic,
+  mdiPartyPopper,
   mdiPizza,
   mdiStarFourPoints,
+  mdiTag,
   mdiTrophy,
 } from "@mdi/js";
 import { themeOf, type Theme } from "@yearbook/common/rules/mottos/themes";
@@ -35,6 +39,10 @@ const ICONS: Record<Theme | "other", string> = {
   nature: mdiLeaf,
   history: mdiCastle,
   literature: mdiBookOpenPageVariant,
+  party: mdiPartyPopper,
+  school: mdiBagPersonal,
+  farewell: mdiHandWave,
+  brands: mdiTag,
   other: mdiStarFourPoints,
 };
 

@@ -2,7 +2,7 @@ import { useQuery, type QueryKey } from "@tanstack/react-query";
 import { getArchive } from "@yearbook/common/endpoints/mottos";
 import { browsingOrder } from "@yearbook/common/rules/mottos/order";
 import { mottoSearch, type MottoSearch } from "@yearbook/common/rules/mottos/search";
-import { withYear } from "@yearbook/common/rules/mottos/year";
+import { forClass } from "@yearbook/common/rules/mottos/year";
 import type { Motto } from "@yearbook/common/schemas/mottos";
 import {
   forgetArchive,
@@ -49,15 +49,17 @@ interface ClassArchive {
 // Shared by the list and every detail page, since indexing is the one costly step.
 const prepared = new WeakMap<Archive, ClassArchive>();
 
-/** The archive as this class reads it: with its year, and the reader's language first. */
+/** The archive as this class reads it: with its years, and the reader's language first. */
 export function useClassArchive() {
   const query = useStoredArchive();
-  const { id: classId, year } = useCurrentClass();
+  const { id: classId, year, schoolYears } = useCurrentClass();
   const language = useLanguage();
-  const key = `${classId} ${year} ${language}`;
+  const key = `${classId} ${year} ${schoolYears} ${language}`;
   const stored = query.data;
   if (stored && prepared.get(stored)?.key !== key) {
-    const mottos = browsingOrder(stored.items, language, classId).map((m) => withYear(m, year));
+    const mottos = browsingOrder(stored.items, language, classId).map((motto) =>
+      forClass(motto, { year, schoolYears }),
+    );
     prepared.set(stored, { key, mottos, search: mottoSearch(mottos) });
   }
   return { data: stored && prepared.get(stored), error: query.error, refetch: query.refetch };

@@ -13,8 +13,10 @@ const motto = (id: string, title: string, description: string, tag: string): any
   title,
   description,
   tags: [tag],
+  keywords: [],
   language: "de",
   trademark: false,
+  classic: false,
 });
 const ARCHIVE = {
   version: "v1",
@@ -45,11 +47,27 @@ test("names its version to the server, and offers unknown words as an idea", asy
   await screen.findByText("2 mottos");
   await waitFor(() => expect(asked.map(({ query }) => query)).toEqual([{ known: "v1" }]));
   type("Ganz eigen ");
-  fireEvent.press(await screen.findByRole("button", { name: "Add as your own idea" }));
+  fireEvent.press(await screen.findByRole("button", { name: "Add it as our idea" }));
   expect(navigationRef.getCurrentRoute()).toMatchObject({
     name: "IdeaForm",
     params: { text: "Ganz eigen" },
   });
+});
+
+test("opens a copy that 1.1.0 stored, and leads from an empty result to a near theme", async () => {
+  const items = ARCHIVE.items.map((item) => ({ ...item, keywords: undefined, classic: undefined }));
+  await AsyncStorage.setItem(
+    "yearbook.archive.000",
+    JSON.stringify({ version: "v1", parts: 1, items }),
+  );
+  goOffline();
+  await renderScreen(MottoArchiveScreen);
+  await screen.findByText("2 mottos");
+  type("Schnürsenkel kleinlich");
+  await screen.findByText("No motto found");
+  fireEvent.press(screen.getByRole("button", { name: "Science" }));
+  expect(await screen.findByText("1 motto")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Search mottos")).toHaveDisplayValue("");
 });
 
 test("keeps a large archive in parts, trusts only a whole one, and forgets it at sign-out", async () => {

@@ -1,6 +1,7 @@
 import { mdiDiceMultiple, mdiLightbulbOn } from "@mdi/js";
 import type { FlashListRef } from "@shopify/flash-list";
 import { filterHits } from "@yearbook/common/rules/mottos/filter";
+import { nearThemes } from "@yearbook/common/rules/mottos/nearThemes";
 import { mottoOfTheDay, surprise } from "@yearbook/common/rules/mottos/order";
 import type { Hit } from "@yearbook/common/rules/mottos/search";
 import type { Language } from "@yearbook/common/schemas/basics";
@@ -8,6 +9,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Touchable } from "../../components/buttons/Touchable";
+import { Notice } from "../../components/feedback/Notice";
 import { Icon } from "../../components/icons/Icon";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { LanguageChips, TagChips } from "./FilterChips";
@@ -37,6 +39,19 @@ export function MottoArchiveScreen({ navigation, route }: ScreenProps<"Mottos">)
     () => filterHits(matches, { tag, language }),
     [matches, tag, language],
   );
+  const themes = useMemo(
+    () => (data?.mottos.length && matches.length === 0 ? nearThemes(data.search, query) : []),
+    [data, matches, query],
+  );
+  // The box keeps its own text, so that typing never waits for the list; a new key empties it.
+  const [boxKey, setBoxKey] = useState(0);
+  function browseTheme(theme: string) {
+    setBoxKey(boxKey + 1);
+    setQuery("");
+    setTag(theme);
+  }
+  const addAsIdea = () => navigation.navigate("IdeaForm", { text: query.trim() });
+
   const list = useRef<FlashListRef<Hit>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -77,7 +92,7 @@ export function MottoArchiveScreen({ navigation, route }: ScreenProps<"Mottos">)
       action={ideasButton}
       pinned={
         <>
-          <QueryBox onQuery={setQuery} />
+          <QueryBox key={boxKey} onQuery={setQuery} />
           {data && (
             <TagChips mottos={data.mottos} counts={tagCounts} value={tag} onChange={setTag} />
           )}
@@ -90,6 +105,11 @@ export function MottoArchiveScreen({ navigation, route }: ScreenProps<"Mottos">)
               <Touchable onPress={() => open(featured.id)}>
                 <MottoPoster motto={featured} kicker={t("today")} />
               </Touchable>
+            )}
+            {hits[0]?.partly && (
+              <Notice text={t("empty.partly", { query: query.trim() })}>
+                <Button compact variant="outlined" label={t("empty.add")} onPress={addAsIdea} />
+              </Notice>
             )}
             {isBrowsing && hits.length > 0 && (
               <Button icon={mdiDiceMultiple} label={t("surprise")} onPress={surpriseMe} />
@@ -108,6 +128,9 @@ export function MottoArchiveScreen({ navigation, route }: ScreenProps<"Mottos">)
         <NoMottos
           query={query.trim()}
           unfiltered={matches.length}
+          onAdd={addAsIdea}
+          themes={themes}
+          onTheme={browseTheme}
           onUnfilter={() => {
             setTag(undefined);
             setLanguage(undefined);

@@ -1,8 +1,13 @@
-import { mdiArchiveRemoveOutline, mdiDiceMultiple, mdiPencilOutline, mdiTrademark } from "@mdi/js";
+import {
+  mdiArchiveRemoveOutline,
+  mdiDiceMultiple,
+  mdiMedalOutline,
+  mdiPencilOutline,
+  mdiTrademark,
+} from "@mdi/js";
 import { splitDescription } from "@yearbook/common/rules/mottos/description";
 import { surprise } from "@yearbook/common/rules/mottos/order";
 import { similarMottos } from "@yearbook/common/rules/mottos/similar";
-import { tagKey, tagLabel } from "@yearbook/common/rules/mottos/themes";
 import type { Motto } from "@yearbook/common/schemas/mottos";
 import { useMemo } from "react";
 import { View } from "react-native";
@@ -13,18 +18,16 @@ import { Section } from "../../components/cards/Section";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { Notice } from "../../components/feedback/Notice";
 import { QueryView } from "../../components/feedback/QueryView";
-import { Chip } from "../../components/inputs/Chip";
 import { Screen } from "../../components/screen/Screen";
 import { MottoPoster } from "./MottoPoster";
-import { ThemeTile } from "../../components/mottos/ThemeTile";
 import { Body } from "../../components/text/Typography";
 import { useClassArchive } from "../../hooks/mottos/useMottos";
 import type { ScreenProps } from "../../routes/types";
-import { useLanguage } from "../../translations/i18n";
 import { useMottosText } from "../../translations/mottos";
 import { HoodiePreview } from "../ideas/HoodiePreview";
 import { SaveIdeaButton } from "../ideas/SaveIdeaButton";
 import { SaveableMotto } from "./SaveableMotto";
+import { ThemeButtons } from "./ThemeButtons";
 
 const SIMILAR_SHOWN = 4;
 
@@ -35,7 +38,6 @@ interface PageProps extends Pick<ScreenProps<"Motto">, "navigation"> {
 
 function MottoPage({ motto, mottos, navigation }: PageProps) {
   const t = useMottosText();
-  const language = useLanguage();
   const { tagline, designIdea } = splitDescription(motto.description);
   const words = { text: motto.title, subline: tagline };
   const similar = useMemo(() => similarMottos(motto, mottos, SIMILAR_SHOWN), [motto, mottos]);
@@ -48,23 +50,16 @@ function MottoPage({ motto, mottos, navigation }: PageProps) {
       footer={<SaveIdeaButton mottoId={motto.id} title={motto.title} />}
     >
       <MottoPoster motto={motto} />
-      <View className="flex-row flex-wrap gap-2">
-        {motto.tags.map((tag) => (
-          <Chip
-            key={tag}
-            role="button"
-            label={tagLabel(tag, language)}
-            leading={<ThemeTile tags={[tag]} size={24} />}
-            onPress={() => navigation.push("Mottos", { tag: tagKey(tag) })}
-          />
-        ))}
-      </View>
+      <ThemeButtons tags={motto.tags} onOpen={(tag) => navigation.push("Mottos", { tag })} />
       {!!designIdea && (
         <Section title={t("designIdea")}>
           <Card>
             <Body>{designIdea}</Body>
           </Card>
         </Section>
+      )}
+      {motto.classic && (
+        <Notice icon={mdiMedalOutline} title={t("classic.title")} text={t("classic.text")} />
       )}
       {motto.trademark && (
         <Notice icon={mdiTrademark} title={t("trademark.title")} text={t("trademark.text")} />

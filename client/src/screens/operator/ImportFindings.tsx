@@ -14,6 +14,11 @@ const Finding = ({ children }: PropsWithChildren) => (
   <View className="gap-1 px-4 py-3">{children}</View>
 );
 
+const Cells = ({ cells }: Pick<ImportPreview["added"][number], "cells">) =>
+  cells.map(({ column, text }, at) => (
+    <Caption key={at}>{column ? `${column}: ${text}` : text}</Caption>
+  ));
+
 /** What a file would add and change, and what is wrong with it. */
 export function ImportFindings({ preview }: { preview: ImportPreview }) {
   const t = useOperatorText();
@@ -34,6 +39,7 @@ export function ImportFindings({ preview }: { preview: ImportPreview }) {
           />
         ))}
       </View>
+      {preview.looksLikePeople && <Notice mood="warn" text={t("import.people")} />}
       {counts.wrong > 0 && <Notice mood="warn" text={t("import.fixFirst")} />}
       {counts.wrong + counts.added + counts.changed === 0 && <Notice text={t("import.nothing")} />}
       {ignoredColumns.length > 0 && (
@@ -41,9 +47,10 @@ export function ImportFindings({ preview }: { preview: ImportPreview }) {
       )}
       {wrong.length > 0 && (
         <RowGroup title={t("import.wrong")}>
-          {wrong.map(({ row, message }) => (
+          {wrong.map(({ row, message, cells }) => (
             <Finding key={row}>
               <Body>{message}</Body>
+              <Cells cells={cells} />
             </Finding>
           ))}
           {unlisted("wrong")}
@@ -51,16 +58,16 @@ export function ImportFindings({ preview }: { preview: ImportPreview }) {
       )}
       {added.length > 0 && (
         <RowGroup title={t("import.added")}>
-          {added.map(({ row, title, looksLike }) => (
-            <Row
-              key={row}
-              label={title}
-              detail={
-                looksLike
+          {added.map(({ row, title, looksLike, cells }) => (
+            <Finding key={row}>
+              <Label>{title}</Label>
+              <Caption className="font-bold">
+                {looksLike
                   ? t("import.looksLike", { row, title: looksLike })
-                  : t("import.row", { row })
-              }
-            />
+                  : t("import.row", { row })}
+              </Caption>
+              <Cells cells={cells} />
+            </Finding>
           ))}
           {unlisted("added")}
         </RowGroup>

@@ -24,7 +24,7 @@ import { useMottosText } from "../../translations/mottos";
 import { useOperatorText } from "../../translations/operator";
 import { mottoFormSchema, mottoFormValues } from "./mottoForm";
 
-const { titleLength, descriptionLength, tagLength, tagsPerMotto } = MOTTO_LIMITS;
+const { titleLength, descriptionLength, tagLength, tagsPerMotto, keywordsPerMotto } = MOTTO_LIMITS;
 
 interface FormProps {
   id: string | undefined;
@@ -42,7 +42,15 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
   // The form outlasts the entry's removal from the archive.
   const [motto, setMotto] = useState(listed);
   if (listed && listed !== motto) setMotto(listed);
-  const blank: MottoFields = { title: "", description: "", tags: [], language, trademark: false };
+  const blank: MottoFields = {
+    title: "",
+    description: "",
+    tags: [],
+    keywords: [],
+    language,
+    trademark: false,
+    classic: false,
+  };
   const form = useEditForm(mottoFormSchema, motto ?? blank, {
     valuesOf: mottoFormValues,
     fields: {
@@ -50,7 +58,9 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
       description: t("fields.description"),
       tags: t("form.otherTags"),
       language: { label: t("fields.language"), show: (value) => mottosText(`languages.${value}`) },
+      keywords: t("fields.keywords"),
       trademark: t("fields.trademark"),
+      classic: t("fields.classic"),
       themes: {
         label: mottosText("themes"),
         show: (keys) => keys.map((key) => THEMES[key][language]).join(", "),
@@ -59,7 +69,9 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
     explain: ({ path }) =>
       path[0] === "tags"
         ? t("form.tooManyTags", { count: tagsPerMotto, length: tagLength })
-        : undefined,
+        : path[0] === "keywords"
+          ? t("form.tooManyKeywords", { count: keywordsPerMotto, length: tagLength })
+          : undefined,
   });
 
   const findLookAlikes = useMemo(
@@ -131,6 +143,15 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
         hint={t("form.otherTagsHint")}
         optional
       />
+      <TextField
+        form={form}
+        name="keywords"
+        label={t("fields.keywords")}
+        hint={t("form.keywordsHint")}
+        multiline
+        lines={3}
+        optional
+      />
       <ChoiceField
         form={form}
         name="language"
@@ -138,6 +159,7 @@ function MottoForm({ id, mottos, onDone }: FormProps) {
         choices={LANGUAGES.map((value) => ({ value, label: mottosText(`languages.${value}`) }))}
       />
       <ToggleField form={form} name="trademark" label={t("fields.trademark")} />
+      <ToggleField form={form} name="classic" label={t("fields.classic")} />
       {motto && (
         <Button
           variant="destructive"

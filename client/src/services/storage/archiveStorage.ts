@@ -3,11 +3,14 @@ import type { Motto } from "@yearbook/common/schemas/mottos";
 
 export interface Archive {
   version: string;
-  /** As stored, with `{year}` and `{yy}`. */
+  /** As stored, with their placeholders. */
   items: Motto[];
 }
 
-interface Part extends Archive {
+interface Part {
+  version: string;
+  /** Releases up to 1.1.0 stored neither keywords nor the classic mark. */
+  items: (Omit<Motto, "keywords" | "classic"> & Partial<Motto>)[];
   parts: number;
 }
 
@@ -40,5 +43,7 @@ export async function loadArchive(): Promise<Archive | undefined> {
   const [first] = parts;
   if (first?.parts !== parts.length) return undefined;
   if (parts.some(({ version }) => version !== first.version)) return undefined;
-  return { version: first.version, items: parts.flatMap(({ items }) => items) };
+  const stored = parts.flatMap(({ items }) => items);
+  const items = stored.map((motto) => ({ keywords: [], classic: false, ...motto }));
+  return { version: first.version, items };
 }

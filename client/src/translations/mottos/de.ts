@@ -13,9 +13,11 @@ export const de: Translated<typeof en> = {
   ideas: "Ideen",
   ourIdeas: "Unsere Ideen",
   empty: {
-    title: "Das gibt es noch nicht",
-    text: "Kein Motto im Archiv passt zu „{{query}}“. Klingt nach einem Original.",
-    add: "Als eigene Idee hinzufügen",
+    title: "Kein Motto gefunden",
+    text: "Kein Motto im Archiv passt zu „{{query}}“.",
+    add: "Als unsere Idee hinzufügen",
+    nearThemes: "Oder stöbert in einem Thema",
+    partly: "Kein Motto passt ganz zu „{{query}}“. Diese passen zu einem Teil.",
     filteredTitle: "Nichts mit diesen Filtern",
     unfilter_one: "{{count}} Motto ohne Filter zeigen",
     unfilter_other: "{{count}} Mottos ohne Filter zeigen",
@@ -30,6 +32,11 @@ export const de: Translated<typeof en> = {
     title: "Dieses Motto ist nicht mehr im Archiv",
     text: "Wenn euer Jahrgang es gespeichert hat, steht es noch bei euren Ideen.",
     action: "Im Archiv stöbern",
+  },
+  classic: {
+    short: "Klassiker",
+    title: "Ein Klassiker",
+    text: "Dieses Motto hatten schon viele Jahrgänge. Fragt nach, ob eure Schule dabei war, und macht es mit einer eigenen zweiten Zeile zu eurem.",
   },
   trademark: {
     short: "Marke",

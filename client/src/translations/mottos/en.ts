@@ -10,9 +10,11 @@ export const en = {
   ideas: "Ideas",
   ourIdeas: "Our ideas",
   empty: {
-    title: "Nothing like that yet",
-    text: "No motto in the archive matches “{{query}}”. Sounds like an original.",
-    add: "Add as your own idea",
+    title: "No motto found",
+    text: "No motto in the archive matches “{{query}}”.",
+    add: "Add it as our idea",
+    nearThemes: "Or try a theme",
+    partly: "No motto matches all of “{{query}}”. These match a part of it.",
     filteredTitle: "Nothing with these filters",
     unfilter_one: "Show {{count}} motto without filters",
     unfilter_other: "Show {{count}} mottos without filters",
@@ -27,6 +29,11 @@ export const en = {
     title: "This motto has left the archive",
     text: "If your class saved it, it is still among your ideas.",
     action: "Browse the archive",
+  },
+  classic: {
+    short: "Classic",
+    title: "A classic",
+    text: "Many classes have had this motto. Ask whether your school has, and make it yours with a second line of your own.",
   },
   trademark: {
     short: "Trademark",

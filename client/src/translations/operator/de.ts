@@ -12,16 +12,22 @@ export const de: Translated<typeof en> = {
     title: "Titel",
     description: "Beschreibung",
     tags: "Themen",
+    keywords: "Suchbegriffe",
     language: "Sprache",
+    classic: "Ein Klassiker, den viele Jahrgänge hatten",
     trademark: "Spielt auf eine Marke an",
   },
   form: {
-    titleHint: "{year} und {yy} werden zum Abschlussjahr des jeweiligen Jahrgangs.",
+    titleHint:
+      "{year} und {yy} werden zum Abschlussjahr des Jahrgangs, {years} zur Zahl seiner Schuljahre.",
     descriptionHint: "Die erste Zeile steht unter dem Titel. Beschreibe darunter ein Motiv.",
     themesHint: "Das zuerst gewählte Thema gibt dem Motto seine Farbe.",
     otherTags: "Weitere Themen",
     otherTagsHint: "Durch Kommas getrennt.",
     tooManyTags: "Nimm insgesamt höchstens {{count}} Themen mit bis zu {{length}} Zeichen.",
+    keywordsHint:
+      "Unsichtbar, aber durchsucht: Thema, Vorbild und Stimmung, das Wichtigste zuerst. Mit Kommas getrennt.",
+    tooManyKeywords: "Höchstens {{count}} Suchbegriffe mit bis zu {{length}} Zeichen.",
     lookAlikes: "So etwas steht schon im Archiv",
     remove: "Aus dem Archiv entfernen",
     removeTitle: "„{{title}}“ entfernen?",
@@ -46,6 +52,8 @@ export const de: Translated<typeof en> = {
     after: "Nachher: {{text}}",
     more: "… und {{count}} weitere",
     ignored: "Diese Spalten werden nicht importiert: {{columns}}",
+    people:
+      "Das sieht nach einer Personenliste aus, nicht nach Mottos. Alle Jahrgänge würden diese Namen im Archiv sehen.",
     fixFirst:
       "Korrigiere die fehlerhaften Zeilen und wähle die Datei noch einmal. Bis dahin wird nichts importiert.",
     nothing: "Diese Datei ändert nichts am Archiv.",

@@ -16,20 +16,12 @@ export function fieldOf(text: string): Field {
 export const isWordEdge = ({ letters, starts }: Field, at: number): boolean =>
   at === letters.length || starts[at] === "^";
 
-/** Letters that begin inside one word and end in the next are chance, as "sport" in "this portal". */
-export function isReadable(field: Field, { start, end }: Span): boolean {
-  const nextWord = field.starts.indexOf("^", start);
-  return nextWord === start || nextWord < 0 || nextWord >= end;
-}
-
-/** The best place of `term`: at a word's start, or else the first readable one. */
-export function findExactly(field: Field, term: string, anywhere: boolean): Span | undefined {
-  const { letters } = field;
-  let inside: Span | undefined;
-  for (let start = letters.indexOf(term); start >= 0; start = letters.indexOf(term, start + 1)) {
-    const span = { start, end: start + term.length };
-    if (isWordEdge(field, start)) return span;
-    if (!inside && (anywhere || isReadable(field, span))) inside = span;
-  }
-  return inside;
+/** The best place of `term`: at a word's start, or else the first one. */
+export function findExactly(field: Field, term: string): Span | undefined {
+  const first = field.letters.indexOf(term);
+  if (first < 0) return undefined;
+  let start = first;
+  while (start >= 0 && !isWordEdge(field, start)) start = field.letters.indexOf(term, start + 1);
+  if (start < 0) start = first;
+  return { start, end: start + term.length };
 }

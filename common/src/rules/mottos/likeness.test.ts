@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { sameTextKey } from "./fold";
 import { likeness, lookAlikeFinder } from "./likeness";
-import { comingGraduationYear, fillYear } from "./year";
+import { comingGraduationYear, fillYears } from "./year";
 
 const find = lookAlikeFinder(["ABIkalypse", "ABI Vegas", "HawABI", "🎓🎉"], (title) => title);
 
@@ -34,7 +34,8 @@ test("case and spacing make no other text, but an umlaut does", () => {
 });
 
 test("the year fills both placeholders and nothing else", () => {
-  expect(fillYear("{yy} {year} {name}", 2031)).toBe("31 2031 {name}");
+  expect(fillYears("{yy} {year} {years} {name}", { year: 2031 })).toBe("31 2031 13 {name}");
+  expect(fillYears("{years} Jahre", { year: 2031, schoolYears: 12 })).toBe("12 Jahre");
   expect(comingGraduationYear("2027-06-30T00:00:00Z")).toBe(2027);
   expect(comingGraduationYear("2027-09-01T00:00:00Z")).toBe(2028);
 });

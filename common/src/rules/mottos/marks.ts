@@ -23,7 +23,7 @@ const TRAILING_GAP = /[^\p{L}\p{N}\p{M}]+$/u;
 export function markMatches(text: string, found: readonly string[]): TextPart[] {
   if (found.length === 0) return [{ text, marked: false }];
   const field = fieldOf(text);
-  const spans = found.flatMap((piece) => findExactly(field, piece, true) ?? []);
+  const spans = found.flatMap((piece) => findExactly(field, piece) ?? []);
   const parts: TextPart[] = [];
   let done = 0;
   for (const span of spans.sort((a, b) => a.start - b.start)) {

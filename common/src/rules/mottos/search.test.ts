@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { filterHits } from "./filter";
 import { foldText } from "./fold";
 import { markMatches } from "./marks";
+import { nearThemes } from "./nearThemes";
 import { mottoSearch } from "./search";
 import { similarMottos } from "./similar";
 import { typoFinder } from "./typo";
@@ -12,6 +13,7 @@ const motto = (title: string, description = "", tags: string[] = [], language = 
   title,
   description,
   tags,
+  keywords: [],
   language,
   trademark: false,
 });
@@ -35,7 +37,7 @@ test.each([
   ["aib vegas", ["ABI Vegas"]],
   ["abi kalypse", ["ABIkalypse"]],
   ["GROSSE", ["ABIkalypse"]],
-  ["lasvegas", ["Abspann"]],
+  ["lasvegas", ["Abspann", "ABI Vegas"]],
   ["jakcpot", ["ABI Vegas"]],
   ["Serien", ["Abspann", "ABIkalypse"]],
   ["luxury", ["ABI Vegas"]],
@@ -44,10 +46,61 @@ test.each([
   ["%", ["Pens Down"]],
   ["isport", []],
   ["405", []],
-  ["vegas stille", []],
+  ["vegas quokka quartett", []],
   [".*", []],
 ])("%s finds %j", (query, expected) => {
   expect(titles(query)).toEqual(expected);
+});
+
+const about = (title: string, ...keywords: string[]) => ({ ...motto(title), keywords });
+const byTopic = mottoSearch([
+  about("Well Done", "burger"),
+  about("KebABI", "Döner", "Imbiss"),
+  about("Otter Here", "animals", "party"),
+  about("ABIruto", "Anime"),
+  about("ABI Potter", "Harry Potter", "Buch"),
+  about("ABIza", "Strand", "Urlaub", "TikTok"),
+  about("Sandbank", "Tante", "Strand"),
+  about("ABIpfiff", "Fußball", "Kante"),
+]);
+
+test.each([
+  ["Döner", ["KebABI"]],
+  ["Anime", ["ABIruto"]],
+  ["Tante", ["Sandbank"]],
+  ["animal", ["Otter Here"]],
+  ["parties", ["Otter Here"]],
+  ["Bücher", ["ABI Potter"]],
+  ["hary poter", ["ABI Potter"]],
+  ["Fusbal", ["ABIpfiff"]],
+  ["Ball", ["ABIpfiff"]],
+  ["tik tok", ["ABIza"]],
+  ["Strandurlaub", ["ABIza", "Sandbank"]],
+  ["Motto mit Stränden", ["ABIza", "Sandbank"]],
+])("by topic, %s finds %j", (query, expected) => {
+  expect(byTopic(query)).toMatchObject(
+    expected.map((title) => ({ motto: { title }, partly: false })),
+  );
+});
+
+test("where nothing has every word, what has half of them is offered as such", () => {
+  expect(byTopic("Imbiss Quokka")).toMatchObject([{ motto: { title: "KebABI" }, partly: true }]);
+});
+
+test("an empty result leads to the themes of its word's parts", () => {
+  expect(search("Jackpudding")).toEqual([]);
+  expect(nearThemes(search, "Jackpudding")[0]).toBe("travel");
+});
+
+test("similar mottos are first those with a rare keyword in common", () => {
+  const [own, ...others] = [
+    about("A", "funny", "Poker"),
+    about("B", "funny"),
+    about("C", "poker"),
+    about("D", "funny"),
+    about("E"),
+  ];
+  expect(similarMottos(own, others, 5).map(({ title }) => title)).toEqual(["C", "B", "D"]);
 });
 
 test("marks the text as it is written", () => {

@@ -1,25 +1,26 @@
 import type { Motto } from "../../schemas/mottos";
-import { likeness } from "./likeness";
 import { tagKey } from "./themes";
 
-const COMPARED_BY_TITLE = 200;
+/** An entry's first tag is its main one, so two entries can share that too. */
+function subjectsOf({ tags, keywords }: Motto): string[] {
+  const themes = tags.map(tagKey);
+  const main = themes.slice(0, 1).map((theme) => `main:${theme}`);
+  return [...main, ...themes, ...keywords.map((keyword) => keyword.toLowerCase())];
+}
 
-/** Mottos in the same language that share a theme. An entry's first tag is its main one. */
+/** Mottos in the same language that share keywords or themes. What few have counts most. */
 export function similarMottos(motto: Motto, archive: readonly Motto[], limit: number): Motto[] {
-  const own = motto.tags.map(tagKey);
-  const inCommon = (other: Motto) => {
-    const keys = other.tags.map(tagKey);
-    const shared = keys.filter((key) => own.includes(key)).length;
-    return shared && shared + (keys[0] === own[0] ? 0.5 : 0);
-  };
-  return archive
-    .filter((other) => other.id !== motto.id && other.language === motto.language)
-    .map((other) => ({ other, score: inCommon(other) }))
-    .filter(({ score }) => score > 0)
-    .sort((a, b) => b.score - a.score)
-    .slice(0, COMPARED_BY_TITLE)
-    .map(({ other, score }) => ({ other, score: score + likeness(motto.title, other.title) }))
-    .sort((a, b) => b.score - a.score)
+  const sharers = new Map(subjectsOf(motto).map((subject) => [subject, new Set<Motto>()]));
+  for (const other of archive) {
+    if (other.id === motto.id || other.language !== motto.language) continue;
+    for (const subject of subjectsOf(other)) sharers.get(subject)?.add(other);
+  }
+  const scores = new Map<Motto, number>();
+  for (const others of sharers.values()) {
+    for (const other of others) scores.set(other, (scores.get(other) ?? 0) + others.size ** -0.5);
+  }
+  return [...scores]
+    .sort(([, a], [, b]) => b - a)
     .slice(0, limit)
-    .map(({ other }) => other);
+    .map(([other]) => other);
 }

@@ -3,11 +3,15 @@ import { foldText, sameTextKey } from "./fold";
 
 /** The tags that the app has words for. An operator may use any other tag too. */
 export const THEMES = {
+  party: { en: "Party & festivals", de: "Party & Festival" },
   film: { en: "Film & series", de: "Film & Serien" },
   games: { en: "Games", de: "Spiele" },
   travel: { en: "Travel", de: "Reisen" },
   music: { en: "Music", de: "Musik" },
   selfMockery: { en: "Self-mockery", de: "Selbstironie" },
+  school: { en: "School life", de: "Schulalltag" },
+  farewell: { en: "Farewell", de: "Abschied" },
+  brands: { en: "Brands", de: "Marken" },
   mythology: { en: "Mythology", de: "Mythologie" },
   food: { en: "Food", de: "Essen" },
   sport: { en: "Sport", de: "Sport" },

@@ -20,6 +20,10 @@ function endWithOneTypo(text: string, start: number, term: string): number {
   return text.startsWith(rest, at) ? end - 1 : -1;
 }
 
+export const isOneTypoFrom = (word: string, term: string): boolean =>
+  Math.abs(word.length - term.length) <= 1 &&
+  (endWithOneTypo(word, 0, term) === word.length || endWithOneTypo(term, 0, word) === term.length);
+
 /**
  * Finds a term of three or more letters despite one wrong, missing, extra or swapped letter. One
  * typo cannot touch both sides of the middle letter, so only the places of those two are examined.
@@ -30,13 +34,13 @@ export function typoFinder(term: string) {
     { part: term.slice(0, middle), offsets: [0] },
     { part: term.slice(middle + 1), offsets: [middle + 1, middle + 2, middle] },
   ];
-  return (text: string, accepts: (span: Span) => boolean = () => true): Span | undefined => {
+  return (text: string): Span | undefined => {
     for (const { part, offsets } of anchors) {
       for (let at = text.indexOf(part); at >= 0; at = text.indexOf(part, at + 1)) {
         for (const offset of offsets) {
           const start = at - offset;
           const end = endWithOneTypo(text, start, term);
-          if (end >= 0 && accepts({ start, end })) return { start, end };
+          if (end >= 0) return { start, end };
         }
       }
     }

@@ -3,7 +3,7 @@ import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { mottoWords, repeatedIdea } from "@yearbook/common/rules/ideas";
 import { sameTextKey } from "@yearbook/common/rules/mottos/fold";
-import { withYear } from "@yearbook/common/rules/mottos/year";
+import { forClass } from "@yearbook/common/rules/mottos/year";
 import type { Words } from "@yearbook/common/schemas/ideas";
 import { newId } from "../../adapters/ids";
 import { classById } from "../../models/classes";
@@ -66,8 +66,7 @@ async function saveFromArchive(call: MemberContext, mottoId: string) {
   const saved = await ideaSavedFrom(db, classId, mottoId);
   if (saved) return likeInstead(call, saved);
 
-  const { year } = await classById(db, classId);
-  const motto = withYear(found(await mottoById(db, mottoId)), year);
+  const motto = forClass(found(await mottoById(db, mottoId)), await classById(db, classId));
   const row = { ...newRow(call, mottoWords(motto)), mottoId };
   const sameText = await ideasWithTextKey(db, classId, row.textKey);
   const typedBefore = repeatedIdea(sameText, row) ?? sameText.find(({ subline }) => !subline);

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from "node:util";
 import type * as api from "@yearbook/common/endpoints/mottos";
 import { MOTTO_LIMITS } from "@yearbook/common/limits/mottos";
 import { Refusal } from "@yearbook/common/refusals/refusal";
@@ -9,9 +10,10 @@ import * as model from "../../models/mottos";
 import { found, type Context, type Controller } from "../call";
 
 export function newMotto(fields: Partial<MottoFields> & { title: string }): Motto {
-  const { title, description = "", tags = [], trademark = false } = fields;
+  const { title, description = "", tags = [], keywords = [] } = fields;
+  const { trademark = false, classic = false } = fields;
   const language = fields.language ?? likelyLanguage(title, description);
-  return { id: newId(), title, description, tags, language, trademark };
+  return { id: newId(), title, description, tags, keywords, language, trademark, classic };
 }
 
 /** The refusal rolls the transaction back. */
@@ -35,8 +37,10 @@ export const createMotto: Controller<typeof api.createMotto> = async ({ db, body
 export const storedMotto = ({ db }: Context, id = "") => model.mottoById(db, id);
 
 export const updateMotto: Controller<typeof api.updateMotto> = async ({ db, params, body }) => {
-  const motto = { ...found(await model.mottoById(db, params.id)), ...body };
-  await saveWithinLimits(db, [motto]);
+  const before = found(await model.mottoById(db, params.id));
+  const motto = { ...before, ...body };
+  // Saving it unchanged would make it the operator's, which upgrades leave alone.
+  if (!isDeepStrictEqual(motto, before)) await saveWithinLimits(db, [motto]);
   return motto;
 };
 

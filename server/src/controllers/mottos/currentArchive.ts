@@ -1,5 +1,5 @@
 import { mottoSearch, type MottoSearch } from "@yearbook/common/rules/mottos/search";
-import { withYear } from "@yearbook/common/rules/mottos/year";
+import { forClass, type ClassYears } from "@yearbook/common/rules/mottos/year";
 import type { Motto } from "@yearbook/common/schemas/mottos";
 import { LRUCache } from "lru-cache";
 import { allMottos, archiveVersion } from "../../models/mottos";
@@ -9,10 +9,10 @@ export interface Archive {
   version: string;
   /** By title. */
   mottos: Motto[];
-  searchFor(year: number): MottoSearch;
+  searchFor(years: ClassYears): MottoSearch;
 }
 
-const YEARS_KEPT = 6;
+const SEARCHES_KEPT = 6;
 const titleOrder = new Intl.Collator("de");
 const loaded = new WeakMap<Services, Archive>();
 
@@ -26,11 +26,14 @@ export async function currentArchive({ services, db }: Context): Promise<Archive
   const mottos = (await allMottos(db)).sort(
     (a, b) => titleOrder.compare(a.title, b.title) || titleOrder.compare(a.id, b.id),
   );
-  const searches = new LRUCache<number, MottoSearch>({
-    max: YEARS_KEPT,
-    memoMethod: (year) => mottoSearch(mottos.map((motto) => withYear(motto, year))),
+  const searches = new LRUCache<string, MottoSearch, ClassYears>({
+    max: SEARCHES_KEPT,
+    memoMethod: (_key, _stale, { context }) =>
+      mottoSearch(mottos.map((motto) => forClass(motto, context))),
   });
-  const archive = { version, mottos, searchFor: (year: number) => searches.memo(year) };
+  const searchFor = (years: ClassYears) =>
+    searches.memo(`${years.year} ${years.schoolYears}`, { context: years });
+  const archive = { version, mottos, searchFor };
   loaded.set(services, archive);
   return archive;
 }
