@@ -8,6 +8,8 @@ export const CLOTHING_LIMITS = {
   optionNameLength: 40,
   noteLength: 300,
   articleNumberLength: 40,
+  /** Characters of a pasted size table. */
+  pastedTableLength: 5000,
   priceCents: 1_000_000,
   /** The longest that an item can allow. */
   personalTextLength: 40,

@@ -17,7 +17,7 @@ export const setTimer = prepared((db, { classId, kind, subjectId, dueAt }: Timer
 /** With `dueAt`, only a timer that has not been moved since. Says whether there was one. */
 export async function clearTimer(
   db: Db,
-  { classId, kind, subjectId, dueAt }: Omit<Timer, "dueAt"> & Partial<Timer>,
+  { classId, kind, subjectId, dueAt }: Pick<Timer, "classId" | "kind"> & Partial<Timer>,
 ): Promise<boolean> {
   const { numDeletedRows } = await db
     .deleteFrom("timers")

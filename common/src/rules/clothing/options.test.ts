@@ -70,3 +70,22 @@ test("no two options share an id, whatever ids are sent", () => {
     }),
   );
 });
+
+test("a swatch follows a new name, unless it was picked", () => {
+  const [green, picked] = reviseOptions(
+    "colour",
+    [],
+    ["Green", { name: "Blu", swatch: "#123456" }],
+    newId,
+  );
+  const [yellow, blue] = reviseOptions(
+    "colour",
+    [green, picked],
+    [
+      { ...green, name: "Yellow" },
+      { ...picked, name: "Blue" },
+    ],
+    newId,
+  );
+  expect([yellow.swatch, blue.swatch]).toEqual(["#f2c744", "#123456"]);
+});

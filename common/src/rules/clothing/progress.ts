@@ -1,5 +1,5 @@
 import type { Standing } from "../../schemas/orders";
-import type { Grid, NextStep } from "../../schemas/printer";
+import type { Grid, ListChanges, NextStep } from "../../schemas/printer";
 import type { Round } from "../../schemas/rounds";
 
 interface OrderInRound {
@@ -20,7 +20,7 @@ export function standingOf(order: OrderInRound, { listedAt }: Pick<Round, "liste
 
 interface Progress extends Pick<Round, "deadline" | "state" | "listedAt"> {
   grids: readonly Pick<Grid, "pieces" | "shortfall" | "unavailablePieces" | "ready">[];
-  listOutdated: boolean;
+  changesSinceLastList: ListChanges | null;
   piecesToHandOut: number;
 }
 
@@ -30,13 +30,14 @@ export function nextStepOf(round: Progress): NextStep {
   if (round.state === "open") return "collectOrders";
   const ordered = round.grids.filter(({ pieces }) => pieces > 0);
   const isWanted = ordered.length > 0;
-  // Once the delivery has begun, a new list would reach nobody who prints.
   if (isWanted && round.piecesToHandOut === 0) return "done";
-  if (ordered.some(({ ready }) => ready)) return "handOut";
-  if (round.listedAt !== null) {
-    if (round.listOutdated) return "exportAgain";
-    return isWanted ? "announceReady" : "done";
-  }
+  const isDelivered = ordered.some(({ ready }) => ready);
+  // Once the delivery has begun, the printer needs a new list only for other pieces.
+  const changes = round.changesSinceLastList;
+  if (changes && (!isDelivered || changes.quantities.length + changes.texts.length > 0))
+    return "exportAgain";
+  if (isDelivered) return "handOut";
+  if (round.listedAt !== null) return isWanted ? "announceReady" : "done";
   if (ordered.some(({ unavailablePieces }) => unavailablePieces > 0)) return "resolveUnavailable";
   if (ordered.some(({ shortfall }) => shortfall > 0)) return "decideOnMinimum";
   return isWanted ? "export" : "done";

@@ -7,8 +7,10 @@ import { newId } from "../../adapters/ids";
 import { countedItemsOf, insertItem, itemsAmong } from "../../models/clothing/items";
 import { copyBackPrintNames } from "../../models/clothing/roster";
 import { changeRound, deleteRound, insertRound, type RoundRow } from "../../models/clothing/rounds";
+import { clearTimer } from "../../models/timers";
 import { placedRoundsOf, roundOf } from "../../views/rounds";
 import { found, type Context, type Controller } from "../call";
+import { CONFIRMATION_TIMER } from "./confirmation";
 import { clearDeadlineTimers, roundReply, type DeadlineCall } from "./deadline";
 
 export async function startFirstRound({ db }: Context, classId: string): Promise<void> {
@@ -77,5 +79,7 @@ export const discardRound: Controller<typeof api.discardRound> = async (call) =>
   if (items.some(({ orderedQuantity }) => orderedQuantity > 0))
     throw new Refusal("round_has_orders");
   await deleteRound(db, params.id);
-  if (params.id === newest?.id) await clearDeadlineTimers(call);
+  if (params.id !== newest?.id) return;
+  await clearDeadlineTimers(call);
+  await clearTimer(db, { classId, kind: CONFIRMATION_TIMER });
 };

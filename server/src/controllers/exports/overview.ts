@@ -37,7 +37,7 @@ export const getOverview: Controller<typeof api.getOverview> = async (call) => {
       listedAt,
       state: roundState(deadline, now),
       grids,
-      listOutdated: changesSinceLastList !== null,
+      changesSinceLastList,
       piecesToHandOut: pieces - piecesHandedOut,
     }),
     grids,
