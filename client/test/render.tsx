@@ -39,6 +39,7 @@ export const ME: User = {
   firstName: "Lena",
   surname: "Müller",
   displayName: "Lena Müller",
+  correctedNames: [],
   language: "en",
   createdAt: "2027-01-01T12:00:00.000Z",
   isOperator: false,

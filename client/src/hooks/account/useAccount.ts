@@ -1,7 +1,8 @@
 import { useQueries } from "@tanstack/react-query";
-import { deleteMe, updateMe } from "@yearbook/common/endpoints/accounts";
+import { deleteMe, signOut, updateMe } from "@yearbook/common/endpoints/accounts";
 import { listMembers } from "@yearbook/common/endpoints/classes";
 import { confirm } from "../prompts/confirm";
+import { showToast } from "../prompts/toast";
 import { call } from "../../services/api/http";
 import { queryKeyOf } from "../../services/storage/replyCache";
 import { endSession, userStore } from "../../services/account/session";
@@ -9,6 +10,7 @@ import { endRetiredTokens, retireToken } from "../../services/account/signOut";
 import { discardWrites, writesStore } from "../../services/writes/writeStore";
 import { useAccountText } from "../../translations/account";
 import { useApiMutation } from "../api/useApiMutation";
+import { useErrorText } from "../api/useErrorText";
 import { useMe } from "./useSession";
 import { forgetCode } from "./useSignIn";
 
@@ -21,10 +23,12 @@ export const useUpdateMe = () =>
 
 export const useDeleteAccount = () => useApiMutation(deleteMe, { onSuccess: leaveDevice });
 
+const countUnsent = () => writesStore.get().filter(({ status }) => status !== "saved").length;
+
 export function useSignOut() {
   const t = useAccountText();
   return async () => {
-    const count = writesStore.get().filter(({ status }) => status !== "saved").length;
+    const count = countUnsent();
     const question = {
       title: t("settings.unsentTitle"),
       message: t("settings.unsent", { count }),
@@ -35,6 +39,26 @@ export function useSignOut() {
     await retireToken();
     await leaveDevice();
     await endRetiredTokens();
+  };
+}
+
+/** Needs a connection, since the other devices are out of this one's reach. */
+export function useSignOutEverywhere() {
+  const t = useAccountText();
+  const errorText = useErrorText();
+  return async () => {
+    const count = countUnsent();
+    const unsent = count > 0 ? ` ${t("settings.unsent", { count })}` : "";
+    const question = {
+      title: t("settings.everywhereTitle"),
+      message: t("settings.everywhereText") + unsent,
+      action: t("settings.everywhere"),
+      destructive: true,
+    };
+    if (!(await confirm(question))) return;
+    await call(signOut, { body: { everywhere: true } }).then(leaveDevice, (error: unknown) =>
+      showToast(errorText(error), "warn"),
+    );
   };
 }
 

@@ -38,3 +38,12 @@ export function useMemberList() {
 
 export const useUpdateMember = () => useApiMutation(updateMember);
 export const useRemoveMember = () => useApiMutation(removeMember);
+
+export const useLeaveClass = () =>
+  useApiMutation(removeMember, {
+    async onSuccess(_reply, _cache, { params }) {
+      const user = userStore.get();
+      const classes = user?.classes.filter(({ id }) => id !== params.classId) ?? [];
+      if (user) await userStore.save({ ...user, classes });
+    },
+  });

@@ -68,8 +68,10 @@ export function forgetCode() {
 }
 
 export async function signIn(email: string, code: string) {
+  const mailed = mailedCodeStore.get();
+  const linkKey = mailed?.code === code ? mailed.linkKey : undefined;
   const { token, user, joinedClassId, joinRefusal } = await call(verifyCode, {
-    body: { email, code },
+    body: { email, code, linkKey, language: currentLanguage() },
   });
   if (joinRefusal && isRefusalCode(joinRefusal)) {
     showToast(refusalText(joinRefusal, currentLanguage()), "warn");

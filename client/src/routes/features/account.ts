@@ -8,6 +8,7 @@ export type AccountParams = {
   Invitation: undefined;
   Members: undefined;
   Settings: undefined;
+  ChangeAddress: undefined;
   DeleteAccount: undefined;
 };
 
@@ -53,6 +54,12 @@ export const accountScreens: StackScreens<AccountParams> = {
     title: { en: "Settings", de: "Einstellungen" },
     access: "user",
     load: () => import("../../screens/account/SettingsScreen"),
+  },
+  ChangeAddress: {
+    path: "/app/settings/address",
+    title: { en: "Change address", de: "Adresse ändern" },
+    access: "user",
+    load: () => import("../../screens/account/ChangeAddressScreen"),
   },
   DeleteAccount: {
     path: "/app/settings/delete-account",

@@ -1,4 +1,4 @@
-import type { Member } from "@yearbook/common/schemas/accounts";
+import { defaultHeir } from "@yearbook/common/rules/members";
 import { useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
@@ -11,9 +11,6 @@ import { PersonPicker } from "../../components/pickers/PersonPicker";
 import { Body, Title } from "../../components/text/Typography";
 import { useClassesToHandOver, useDeleteAccount } from "../../hooks/account/useAccount";
 import { useAccountText } from "../../translations/account";
-
-const longestStanding = (members: Member[]) =>
-  members.reduce((first, other) => (other.joinedAt < first.joinedAt ? other : first));
 
 export default function DeleteAccountScreen() {
   const t = useAccountText();
@@ -64,7 +61,7 @@ export default function DeleteAccountScreen() {
                 label={t("deletion.successor", { label })}
                 hint={t("deletion.successorHint")}
                 people={others}
-                value={chosen[id] ?? longestStanding(others).userId}
+                value={chosen[id] ?? defaultHeir(others)?.userId}
                 onChange={(userId) => setChosen({ ...chosen, [id]: userId })}
               />
             ),

@@ -1,4 +1,5 @@
 import { signInRequestSchema } from "@yearbook/common/schemas/accounts";
+import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Notice } from "../../components/feedback/Notice";
@@ -21,6 +22,7 @@ import { useSlowCall } from "../../hooks/api/useSlowCall";
 import { useAccountText } from "../../translations/account";
 import { useKitText } from "../../translations/kit";
 import { useMoreLinks } from "../more/useMoreLinks";
+import { EMAIL_INPUT } from "./emailInput";
 import { Greeting } from "./Greeting";
 import { InvitedClass } from "./InvitedClass";
 import { SlowNotice } from "./SlowNotice";
@@ -33,10 +35,16 @@ export function EmailStep({ inviteCode }: { inviteCode?: string }) {
   const wasSignedOut = useWasSignedOut();
   const wasDeleted = useWasDeleted();
   const publicLinks = useMoreLinks("about");
+  const [hadTooMany, setHadTooMany] = useState(false);
   const form = useForm(signInRequestSchema, { email: "" }, { guard: false });
   const send = form.submit(async ({ email }) => {
     if (isRefusal(invitation.error)) await forgetInvitation();
-    await slowCall.watch(() => sendCode(email));
+    await slowCall
+      .watch(() => sendCode(email))
+      .catch((error: unknown) => {
+        setHadTooMany(isRefusal(error, "too_often"));
+        throw error;
+      });
   });
 
   return (
@@ -45,19 +53,23 @@ export function EmailStep({ inviteCode }: { inviteCode?: string }) {
       {wasDeleted && <Notice mood="success" text={t("deletion.done")} />}
       {wasSignedOut && <Notice mood="warn" text={t("signIn.signedOut")} />}
       {!!inviteCode && <InvitedClass inviteCode={inviteCode} />}
+      {isRefusal(invitation.error, "unknown_invitation") ? (
+        <Notice text={t("signIn.replacedLink")} />
+      ) : (
+        !!inviteCode && (
+          <Button compact variant="text" label={t("signIn.dismiss")} onPress={forgetInvitation} />
+        )
+      )}
       <TextField
+        {...EMAIL_INPUT}
         form={form}
         name="email"
         label={t("signIn.email")}
         hint={t("signIn.emailHint")}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
         onSubmitEditing={send}
       />
       <SubmitButton form={form} label={t("signIn.send")} onPress={send} />
+      {hadTooMany && <Notice text={t("signIn.codesSent")} />}
       <SlowNotice retry={slowCall.retry} />
       <DemoAccounts />
       <View className="flex-row flex-wrap justify-center">

@@ -34,7 +34,7 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
     showToast(kit("saved"));
   }
 
-  const change = (body: { role?: Member["role"]; removed?: false }) =>
+  const change = (body: { role?: Member["role"]; removed?: false; nameCorrected?: false }) =>
     update.mutateAsync({ params, body }).then(finish, setFailure);
 
   async function demote() {
@@ -70,6 +70,14 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
     );
   }
 
+  const removeButton = (
+    <Button
+      variant="destructive"
+      label={t("members.remove")}
+      busy={removal.isPending}
+      onPress={remove}
+    />
+  );
   const roleAction =
     member.role === "organiser"
       ? { label: t(isMe ? "members.stepDown" : "members.demote"), onPress: demote }
@@ -77,7 +85,12 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
   return (
     <Sheet title={name} onClose={onClose}>
       {failure !== undefined && <Notice mood="warn" text={errorText(failure)} />}
-      {member.removed ? (
+      {member.hasLeft ? (
+        <>
+          <Caption>{t("members.leftText")}</Caption>
+          {removeButton}
+        </>
+      ) : member.removed ? (
         <Button
           label={t("members.restore")}
           busy={update.isPending}
@@ -91,14 +104,14 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
             label={t("members.rename")}
             onPress={() => setRenaming(true)}
           />
-          {!isMe && (
+          {member.nameCorrected && (
             <Button
-              variant="destructive"
-              label={t("members.remove")}
-              busy={removal.isPending}
-              onPress={remove}
+              variant="outlined"
+              label={t("members.liftCorrection")}
+              onPress={() => change({ nameCorrected: false })}
             />
           )}
+          {!isMe && removeButton}
         </View>
       )}
     </Sheet>

@@ -32,7 +32,7 @@ export default function MembersScreen({ navigation }: ScreenProps<"Members">) {
   const { members, count, sharedNames } = useMemo(() => {
     const all = list.data?.items ?? [];
     const active = all.filter(({ removed }) => !removed);
-    const numbered = all.filter((member) => member.distinctName !== member.displayName);
+    const numbered = active.filter((member) => member.distinctName !== member.displayName);
     return {
       members: [...active, ...all.filter(({ removed }) => removed)],
       count: active.length,
@@ -40,9 +40,9 @@ export default function MembersScreen({ navigation }: ScreenProps<"Members">) {
     };
   }, [list.data]);
 
-  function detailOf({ userId, displayName, role, removed, joinedAt }: Member) {
+  function detailOf({ userId, displayName, role, removed, hasLeft, joinedAt }: Member) {
     const parts = [
-      t(removed ? "members.removed" : `members.${role}`),
+      t(`members.${removed ? (hasLeft ? "left" : "removed") : role}`),
       userId === me.id && t("members.you"),
       sharedNames.has(displayName) &&
         t("members.joined", { date: formatInstant(joinedAt, timeZone, language, "short") }),

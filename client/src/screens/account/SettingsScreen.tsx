@@ -1,4 +1,4 @@
-import { mdiDeleteOutline, mdiLogout } from "@mdi/js";
+import { mdiDeleteOutline, mdiDevices, mdiEmailEditOutline, mdiLogout } from "@mdi/js";
 import { useState } from "react";
 import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
@@ -9,7 +9,7 @@ import { Avatar } from "../../components/icons/Avatar";
 import { ChoiceChips } from "../../components/inputs/ChoiceChips";
 import { Screen } from "../../components/screen/Screen";
 import { Sheet } from "../../components/overlays/Sheet";
-import { useSignOut, useUpdateMe } from "../../hooks/account/useAccount";
+import { useSignOut, useSignOutEverywhere, useUpdateMe } from "../../hooks/account/useAccount";
 import {
   chooseAppearance,
   chooseLanguage,
@@ -20,6 +20,8 @@ import { useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useAccountText } from "../../translations/account";
 import { useKitText } from "../../translations/kit";
+import { CorrectedNames } from "./CorrectedNames";
+import { LeaveClassRow } from "./LeaveClassRow";
 import { NameForm } from "./NameForm";
 
 const APPEARANCES = ["system", "light", "dark"] as const;
@@ -32,6 +34,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">) 
   const languageChoice = useLanguageChoice();
   const updateMe = useUpdateMe();
   const signOut = useSignOut();
+  const signOutEverywhere = useSignOutEverywhere();
   const [isRenaming, setRenaming] = useState(false);
 
   async function changeLanguage(choice: typeof languageChoice) {
@@ -51,7 +54,13 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">) 
           detail={me.email}
           onPress={() => setRenaming(true)}
         />
+        <Row
+          icon={mdiEmailEditOutline}
+          label={t("address.change")}
+          onPress={() => navigation.navigate("ChangeAddress")}
+        />
       </RowGroup>
+      <CorrectedNames />
       <Section title={t("settings.app")}>
         <Card flush className="gap-4 p-4">
           <ChoiceChips
@@ -75,6 +84,15 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">) 
       <RowGroup title={t("more.account")}>
         <Row icon={mdiLogout} label={t("settings.signOut")} trailing={null} onPress={signOut} />
         <Row
+          icon={mdiDevices}
+          label={t("settings.everywhere")}
+          trailing={null}
+          onPress={signOutEverywhere}
+        />
+        {me.classes.length > 0 && (
+          <LeaveClassRow onLeft={() => navigation.reset({ routes: [{ name: "Tabs" }] })} />
+        )}
+        <Row
           icon={mdiDeleteOutline}
           label={t("deletion.action")}
           onPress={() => navigation.navigate("DeleteAccount")}
@@ -82,6 +100,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<"Settings">) 
       </RowGroup>
       {isRenaming && (
         <Sheet title={t("settings.changeName")} onClose={() => setRenaming(false)}>
+          <CorrectedNames />
           <NameForm
             isOwn
             name={me}

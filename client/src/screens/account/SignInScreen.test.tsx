@@ -50,6 +50,23 @@ test("a bad address is caught, and an unreachable server keeps a good one", asyn
   expect(screen.getByLabelText("E-mail address")).toHaveDisplayValue("lena@example.org");
 });
 
+test("a mailed link's key goes with its code", async () => {
+  const tries = serve(verifyCode, SIGNED_IN);
+  openPath("/app/sign-in#email=lena%40example.org&code=042517&key=abc");
+  await renderScreen(SignInScreen, { user: null, language: "de" });
+  fireEvent.press(await screen.findByRole("button", { name: "Anmelden" }));
+  await waitFor(() =>
+    expect(tries[0]?.body).toMatchObject({ code: "042517", linkKey: "abc", language: "de" }),
+  );
+});
+
+test("someone whose codes another has used up is pointed to the mailed link", async () => {
+  serve(requestCode, new Refusal("too_often", { minutes: 9 }));
+  await renderScreen(SignInScreen, { user: null });
+  askForCode("lena@example.org");
+  await screen.findByText(/the link in that mail signs you in/);
+});
+
 test("a demo account signs in with one tap", async () => {
   serve(getServiceInfo, { demoAccounts: [{ email: "orga@example.org", role: "organiser" }] });
   serve(requestCode, { validForMinutes: 10 });
@@ -57,6 +74,6 @@ test("a demo account signs in with one tap", async () => {
   await renderScreen(SignInScreen, { user: null });
   fireEvent.press(await screen.findByRole("button", { name: "Organiser" }));
   await waitFor(() =>
-    expect(tries[0]?.body).toEqual({ email: "orga@example.org", code: "000000" }),
+    expect(tries[0]?.body).toEqual({ email: "orga@example.org", code: "000000", language: "en" }),
   );
 });

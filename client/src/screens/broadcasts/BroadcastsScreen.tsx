@@ -17,6 +17,7 @@ import type { ScreenProps } from "../../routes/types";
 import { useBroadcastsText } from "../../translations/broadcasts";
 import { useForumAction } from "../forum/useForumAction";
 import { BroadcastCard } from "./BroadcastCard";
+import { MailProgress } from "./MailProgress";
 import { PushOffer } from "./PushOffer";
 
 export default function BroadcastsScreen({ navigation }: ScreenProps<"Broadcasts">) {
@@ -61,7 +62,9 @@ export default function BroadcastsScreen({ navigation }: ScreenProps<"Broadcasts
               />
             )
           }
-        />
+        >
+          {broadcast.mails && <MailProgress {...broadcast.mails} />}
+        </BroadcastCard>
       )}
       empty={
         <EmptyState

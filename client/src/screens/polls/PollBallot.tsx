@@ -1,4 +1,5 @@
 import { mdiAccountOutline, mdiClose } from "@mdi/js";
+import { hasName } from "@yearbook/common/rules/members";
 import type { Member } from "@yearbook/common/schemas/accounts";
 import type { Ballot, Poll, Question } from "@yearbook/common/schemas/polls";
 import { useState } from "react";
@@ -121,7 +122,7 @@ export function PollBallot({ poll }: { poll: Poll }) {
             <BallotForm
               poll={poll}
               sent={sent}
-              classmates={items.filter(({ userId }) => userId !== myId)}
+              classmates={items.filter((member) => member.userId !== myId && hasName(member))}
             />
           )}
         </QueryView>

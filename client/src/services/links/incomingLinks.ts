@@ -16,7 +16,11 @@ export const changeArrival = (change: Arrival) =>
   arrivalStore.save({ ...arrivalStore.get(), ...change });
 
 /** The address and code of a mailed link. They are never saved. */
-export const mailedCodeStore = createStore<{ email: string; code: string } | null>(null);
+export const mailedCodeStore = createStore<{
+  email: string;
+  code: string;
+  linkKey?: string;
+} | null>(null);
 
 /** The page that a link asked for. The navigator opens it as soon as the person may see it. */
 export const wantedPathStore = createStore<string | null>(null);
@@ -36,7 +40,8 @@ export function openPath(link: string) {
   searchParams.delete("class");
 
   if (classId) void chosenClassStore.save(classId);
-  if (email && code) mailedCodeStore.set({ email, code });
+  if (email && code)
+    mailedCodeStore.set({ email, code, linkKey: fragment.get("key") ?? undefined });
   if (inviteCode) {
     void changeArrival({ inviteCode });
     openedInvitationStore.set(inviteCode);

@@ -6,6 +6,10 @@ export const de: Translated<typeof en> = {
     signedOut: "Du wurdest abgemeldet. Bitte melde dich neu an.",
     tagline: "Kleidung, Motto und Jahrbuch: Hier bekommt dein Abschlussjahrgang alles geregelt.",
     invited: "Du bist eingeladen",
+    dismiss: "Nicht mein Jahrgang",
+    replacedLink: "Schon im Jahrgang? Dann melde dich einfach an.",
+    codesSent:
+      "Wenn du in den letzten zehn Minuten einen Code bekommen hast, meldet dich der Link in dieser Mail an.",
     email: "E-Mail-Adresse",
     emailHint: "Kein Passwort. Wir schicken dir einen sechsstelligen Code.",
     send: "Code senden",
@@ -58,6 +62,9 @@ export const de: Translated<typeof en> = {
   join: {
     link: "Einladungslink",
     hint: "Füge den Link ein, den dein Orga-Team geteilt hat.",
+    replacedLink:
+      "Dieser Link wurde ersetzt. Du bist schon in {{label}} und brauchst dafür keinen Link.",
+    otherClass: "Für einen anderen Jahrgang frag dessen Orga-Team nach dem aktuellen Link.",
     notALink: "Das ist kein Einladungslink. Er enthält /join/.",
     submit: "Beitreten",
     joined: "Willkommen in {{label}}",
@@ -84,6 +91,9 @@ export const de: Translated<typeof en> = {
     member: "Mitglied",
     organiser: "Orga-Team",
     removed: "Entfernt",
+    left: "Ausgetreten",
+    leftText: "Die Person kann mit dem Einladungslink zurückkommen, außer du entfernst sie.",
+    liftCorrection: "Korrektur aufheben",
     unnamed: "Noch ohne Namen",
     you: "Du",
     joined: "dabei seit {{date}}",
@@ -112,10 +122,33 @@ export const de: Translated<typeof en> = {
     mailLanguage: "Deine Mails behalten ihre Sprache. Wähle erneut, wenn du verbunden bist.",
     app: "App",
     signOut: "Abmelden",
+    corrected:
+      "In {{label}} heißt du {{name}}, weil das Orga-Team deinen Namen korrigiert hat. Es kann das ändern oder aufheben.",
+    everywhere: "Überall abmelden",
+    everywhereTitle: "Auf allen Geräten abmelden?",
+    everywhereText:
+      "Jedes Handy und jeder Browser braucht dann einen neuen Code, auch dieses Gerät.",
     unsentTitle: "Abmelden und Ungesendetes verlieren?",
     unsent_one: "{{count}} Änderung ist noch nicht beim Server. Beim Abmelden wird sie gelöscht.",
     unsent_other:
       "{{count}} Änderungen sind noch nicht beim Server. Beim Abmelden werden sie gelöscht.",
+  },
+  address: {
+    change: "Adresse ändern",
+    current:
+      "Du meldest dich mit {{email}} an. Wechsle die Adresse, bevor du sie verlierst, etwa nach dem Abschluss.",
+    label: "Neue E-Mail-Adresse",
+    hint: "Wir schicken einen sechsstelligen Code dorthin.",
+    sentTo:
+      "Wir haben einen Code an {{email}} geschickt. Gib ihn hier ein, um die Adresse zu bestätigen.",
+    changed: "Du meldest dich jetzt mit {{email}} an",
+  },
+  leaving: {
+    action: "Jahrgang verlassen",
+    title: "{{label}} verlassen?",
+    text: "Du verlierst den Zugang, und dein Steckbrief fehlt im Jahrbuch. Solange bestellt werden kann, werden deine Bestellungen storniert. Deine Beiträge und Stimmen bleiben. Mit dem Einladungslink kommst du zurück.",
+    lastOrganiser: "Du bist allein im Orga-Team. Hol zuerst jemanden dazu.",
+    done: "Du hast {{label}} verlassen",
   },
   deletion: {
     action: "Konto löschen",

@@ -24,11 +24,15 @@ export const de: Translated<typeof en> = {
   send: "Jetzt senden",
   sent_one: "An {{count}} Person gesendet",
   sent_other: "An {{count}} Personen gesendet",
+  waiting_one: "{{count}} E-Mail wartet noch",
+  waiting_other: "{{count}} E-Mails warten noch",
+  failed_one: "{{count}} E-Mail ging nicht raus",
+  failed_other: "{{count}} E-Mails gingen nicht raus",
   deleteThis: "Rundnachricht löschen: {{subject}}",
   delete: {
     title: "Rundnachricht löschen?",
     message:
-      "Sie verschwindet für alle aus dieser Liste. Die E-Mails lassen sich nicht zurückholen.",
+      "Sie verschwindet für alle aus dieser Liste. Wartende E-Mails werden gestoppt, die übrigen lassen sich nicht zurückholen.",
     action: "Rundnachricht löschen",
   },
   push: {

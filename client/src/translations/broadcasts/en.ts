@@ -21,10 +21,15 @@ export const en = {
   send: "Send now",
   sent_one: "Sent to {{count}} person",
   sent_other: "Sent to {{count}} people",
+  waiting_one: "{{count}} e-mail is still waiting",
+  waiting_other: "{{count}} e-mails are still waiting",
+  failed_one: "{{count}} e-mail could not be sent",
+  failed_other: "{{count}} e-mails could not be sent",
   deleteThis: "Delete broadcast: {{subject}}",
   delete: {
     title: "Delete this broadcast?",
-    message: "It will be gone from this list for everyone. The e-mails cannot be called back.",
+    message:
+      "It will be gone from this list for everyone. E-mails that still wait are stopped; the others cannot be called back.",
     action: "Delete broadcast",
   },
   push: {

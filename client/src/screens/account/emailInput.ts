@@ -1,0 +1,7 @@
+export const EMAIL_INPUT = {
+  inputMode: "email",
+  autoComplete: "email",
+  autoCapitalize: "none",
+  autoCorrect: false,
+  enterKeyHint: "send",
+} as const;
