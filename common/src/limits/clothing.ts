@@ -16,6 +16,12 @@ export const CLOTHING_LIMITS = {
   personalTextLabelLength: 40,
   minimum: 10_000,
   piecesPerOrder: 10,
+  /** For one member or guest, in all rounds. Cancelled orders count too. */
+  ordersPerPerson: 500,
+  /** Likewise. It is checked at every `ordersAlwaysAllowed`th order of a person. */
+  ordersPerClass: 10_000,
+  /** Every member can place this many, even once others have filled the class. */
+  ordersAlwaysAllowed: 3,
   guestsPerClass: 200,
   backPrintLength: 40,
   /** A confirmation mail goes out this long after a person's last change. */

@@ -5,6 +5,8 @@ export const CONNECTION_LIMITS = {
   headerSeconds: 30,
   /** A connection on which nothing moves for this long is closed. */
   silenceSeconds: 120,
+  /** Large replies that wait to be read. Past it, the address with the most loses a connection. */
+  unreadReplyBytes: 128 * 2 ** 20,
   /** How long a stopping server waits for the requests in hand. */
   shutdownSeconds: 25,
 } as const;

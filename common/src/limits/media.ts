@@ -2,8 +2,13 @@ export const MEDIA_LIMITS = {
   photoBytes: 15 * 2 ** 20,
   /** A PNG pixel can take eight bytes of memory, a JPEG pixel four. */
   megapixels: { jpeg: 70, png: 35 },
-  /** A process works on one larger photo at a time, which bounds its memory. */
-  largePhotoMegapixels: 25,
+  /**
+   * The memory that reading one photo may take. Only progressive and interlaced files pass it below
+   * the megapixels above: a progressive JPEG from 50, or from 33 with full colour resolution.
+   */
+  photoMemoryBytes: 288 * 2 ** 20,
+  /** A process works on one photo at a time that takes more memory than this. */
+  largePhotoMemoryBytes: 72 * 2 ** 20,
   photoSidePixels: 20_000,
   /** How many photos the app takes from one pick. Each is a request of its own. */
   photosPerBatch: 50,

@@ -187,4 +187,14 @@ export const clothingRefusals = {
     en: "A reminder went out recently. You can send the next one in {hours} h.",
     de: "Es ging gerade erst eine Erinnerung raus. Die nächste kannst du in {hours} Std. senden.",
   },
+  too_many_orders: {
+    status: 409,
+    en: "One person can have at most {limit} orders, cancelled ones included. Change an earlier order instead.",
+    de: "Eine Person kann höchstens {limit} Bestellungen haben, stornierte mitgezählt. Ändere stattdessen eine frühere Bestellung.",
+  },
+  too_many_class_orders: {
+    status: 409,
+    en: "This class has reached its limit of {limit} orders, cancelled ones included. Change an earlier order instead.",
+    de: "Dieser Jahrgang hat die Grenze von {limit} Bestellungen erreicht, stornierte mitgezählt. Ändere stattdessen eine frühere Bestellung.",
+  },
 } satisfies RefusalCatalogue;

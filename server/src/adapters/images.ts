@@ -2,7 +2,7 @@ import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import type { PhotoFormat, PhotoSize } from "@yearbook/common/schemas/media";
 import pLimit from "p-limit";
-import type { Sharp } from "sharp";
+import type { Metadata, Sharp } from "sharp";
 
 const PREVIEW_PIXELS = 1600;
 const THUMBNAIL_PIXELS = 360;
@@ -44,6 +44,22 @@ function requireSaneSize(
   }
 }
 
+/** The upright picture, and beside it whatever a file in several passes needs until its last. */
+function memoryPerPixel({ format, channels, depth, isProgressive, chromaSubsampling }: Metadata) {
+  const picture = channels * (depth === "ushort" ? 2 : 1);
+  if (!isProgressive) return picture;
+  if (format === "png") return 2 * picture;
+  return picture + 2 * (chromaSubsampling === "4:2:0" ? channels / 2 : channels);
+}
+
+function requireMemoryFor(metadata: Metadata): number {
+  const perPixel = memoryPerPixel(metadata);
+  const bytes = metadata.width * metadata.height * perPixel;
+  if (bytes <= MEDIA_LIMITS.photoMemoryBytes) return bytes;
+  const megapixels = Math.floor(MEDIA_LIMITS.photoMemoryBytes / perPixel / 1e6);
+  throw new Refusal("progressive_photo_too_large", { megapixels });
+}
+
 const forPrint = (image: Sharp, format: PhotoFormat) =>
   format === "png"
     ? image.png({ adaptiveFiltering: true })
@@ -65,14 +81,15 @@ export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
   const sharp = await loadSharp();
   // Many phones write JPEGs with harmless warnings. The pixel limit is ours, to name the cause.
   const image = sharp(bytes, { autoOrient: true, failOn: "error", limitInputPixels: false });
-  const { autoOrient: upright } = await image.metadata().catch(damaged);
+  const metadata = await image.metadata().catch(damaged);
+  const upright = metadata.autoOrient;
   requireSaneSize(format, upright);
+  const isLarge = requireMemoryFor(metadata) > MEDIA_LIMITS.largePhotoMemoryBytes;
   async function encode(): Promise<PreparedPhoto> {
     const full = await forPrint(image, format).toBuffer().catch(damaged);
     const preview = await forScreen(sharp(full), PREVIEW_PIXELS, "inside");
     const thumbnail = await forScreen(sharp(preview), THUMBNAIL_PIXELS, "cover");
     return { format, ...upright, sizes: { full, preview, thumbnail } };
   }
-  const isLarge = upright.width * upright.height > MEDIA_LIMITS.largePhotoMegapixels * 1e6;
   return isLarge ? oneAtATime(encode) : encode();
 }

@@ -61,6 +61,8 @@ export interface Download {
   fileName: string;
   body: Buffer | Readable;
   size?: number;
+  /** The memory that a stream holds until it is read, where that is more than a file's. */
+  heldBytes?: number;
   /** Overrides the endpoint's media type. */
   contentType?: string;
   /** For pictures that a page shows; everything else is an attachment. */

@@ -1,9 +1,12 @@
+import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { FORUM_LIMITS } from "@yearbook/common/limits/forum";
 import { PROFILE_LIMITS } from "@yearbook/common/limits/profiles";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sizeInWords } from "@yearbook/common/rules/fileSizes";
 import { countRecords } from "../models/classes";
-import { countWritten, uploadedBytes } from "../models/usage";
+import type { OrderRow } from "../models/clothing/orders";
+import type { Db } from "../models/database/database";
+import { countOrdersOf, countWritten, uploadedBytes } from "../models/usage";
 import type { MemberContext } from "./call";
 
 const WRITTEN = {
@@ -32,6 +35,19 @@ export async function requireRoomToWrite(
   }
   if ((await countRecords(db, table, classId)) >= all.limit) {
     throw new Refusal(all.code, { limit: all.limit });
+  }
+}
+
+/** Counting a whole class's orders takes longer than placing one, so most orders skip that. */
+export async function requireRoomToOrder(db: Db, { classId, userId, guestId }: OrderRow) {
+  const { ordersPerPerson, ordersPerClass, ordersAlwaysAllowed } = CLOTHING_LIMITS;
+  const countOwn = countOrdersOf[userId ? "member" : "guest"];
+  const own = (await countOwn(db, { classId, ownerId: userId ?? guestId ?? "" }))[0]?.count ?? 0;
+  if (own >= ordersPerPerson) throw new Refusal("too_many_orders", { limit: ordersPerPerson });
+  // A guest goes with their last active order, so their own count proves nothing.
+  const isChecked = !userId || (own > 0 && own % ordersAlwaysAllowed === 0);
+  if (isChecked && (await countRecords(db, "orders", classId)) >= ordersPerClass) {
+    throw new Refusal("too_many_class_orders", { limit: ordersPerClass });
   }
 }
 

@@ -14,7 +14,7 @@ export interface ExportContext {
 }
 
 /**
- * Yields the rows of `KIND.csv`, and only reads. It may hold the class's lock, so it awaits only its own
- * queries; the files that it adds to `folder` are read later, one at a time.
+ * Yields the rows of `KIND.csv`, and only reads. The files that it adds to `folder` are read later,
+ * one at a time.
  */
 export type Exporter = (context: ExportContext) => Promise<Table>;

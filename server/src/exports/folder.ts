@@ -6,7 +6,14 @@ export interface StoredFile {
   bytes: number;
 }
 
-export type FileContent = StoredFile | Buffer;
+/** A file that is compressed already, by `pack`. */
+export interface PackedFile {
+  deflated: Buffer[];
+  crc: number;
+  bytes: number;
+}
+
+export type FileContent = StoredFile | PackedFile | Buffer;
 
 export interface ZipEntry {
   path: string;

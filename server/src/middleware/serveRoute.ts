@@ -1,5 +1,6 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
+import { breathe } from "../adapters/breathe";
 import type { Download, Services } from "../controllers/call";
 import type { Db } from "../models/database/database";
 import type { Route } from "../routes/route";
@@ -87,6 +88,7 @@ export function serveRoute(
     const claim = { authorization: headers.authorization, params, query, body } as Claim;
     let json: string;
     if (route.slow || endpoint.method === "GET") {
+      await breathe();
       const result = route.slow
         ? await runSlow(request, claim)
         : await controller(await admit(request, claim, database.read, false));

@@ -1,16 +1,19 @@
 import type { Db } from "./database/database";
+import { inPages } from "./database/paging";
 import type { Tables } from "./tables";
 
 export type CommentRow = Tables["comments"];
 
 /** Oldest first. */
 export const commentsWhere = (db: Db, scope: Partial<CommentRow>) =>
-  db
-    .selectFrom("comments")
-    .selectAll()
-    .where((comment) => comment.and(scope))
-    .orderBy("id")
-    .execute();
+  inPages(
+    2000,
+    "id",
+    db
+      .selectFrom("comments")
+      .selectAll()
+      .where((comment) => comment.and(scope)),
+  );
 
 export const insertComment = (db: Db, row: CommentRow) =>
   db.insertInto("comments").values(row).execute();

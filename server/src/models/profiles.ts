@@ -1,5 +1,6 @@
 import type { Answers } from "@yearbook/common/schemas/profiles";
 import type { Db } from "./database/database";
+import { inPages } from "./database/paging";
 import type { MemberKey } from "./members";
 import type { Tables } from "./tables";
 
@@ -23,7 +24,7 @@ const submitted = (db: Db, classId: string) =>
   db.selectFrom("profiles").where("classId", "=", classId).where("status", "=", "submitted");
 
 export const submittedProfilesOf = async (db: Db, classId: string) =>
-  (await submitted(db, classId).selectAll().execute()).map(decode);
+  (await inPages(100, "id", submitted(db, classId).selectAll())).map(decode);
 
 export const profileCardsOf = (db: Db, classId: string) =>
   submitted(db, classId)

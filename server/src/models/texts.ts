@@ -1,4 +1,5 @@
 import type { Db } from "./database/database";
+import { inPages } from "./database/paging";
 import type { Tables } from "./tables";
 
 export type TextRow = Tables["texts"];
@@ -16,7 +17,7 @@ export const textSummariesOf = (db: Db, classId: string) =>
   summariesOf(db, classId).orderBy("texts.id", "desc").execute();
 
 export const wholeTextsOf = (db: Db, classId: string) =>
-  summariesOf(db, classId).select(["body", "storageKey", "byteSize"]).orderBy("texts.id").execute();
+  inPages(100, "texts.id", summariesOf(db, classId).select(["body", "storageKey", "byteSize"]));
 
 export const textById = (db: Db, id: string) =>
   summaries(db).select("body").where("texts.id", "=", id).executeTakeFirst();

@@ -1,4 +1,5 @@
 import type { Db } from "./database/database";
+import { prepared } from "./database/prepared";
 
 type Uploader = { classId: string } | { uploaderId: string };
 
@@ -15,6 +16,17 @@ export async function uploadedBytes(db: Db, scope: Uploader): Promise<number> {
   }
   return total;
 }
+
+const ordersCounter = (owner: "userId" | "guestId") =>
+  prepared((db, { classId, ownerId }: { classId: string; ownerId: string }) =>
+    db
+      .selectFrom("orders")
+      .select(({ fn }) => fn.countAll<number>().as("count"))
+      .where(owner, "=", ownerId)
+      .$if(owner === "userId", (query) => query.where("classId", "=", classId)),
+  );
+
+export const countOrdersOf = { member: ordersCounter("userId"), guest: ordersCounter("guestId") };
 
 export async function countWritten(
   db: Db,

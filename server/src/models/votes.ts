@@ -141,15 +141,15 @@ export async function scrambleSome(db: Db, pollId: string, afterQuestion: string
   return undefined;
 }
 
-export const voteCounts = async (db: Db, pollIds: readonly string[]) =>
-  pollIds.length === 0
-    ? []
-    : db
-        .selectFrom("votes")
-        .select(({ fn }) => ["questionId", "choiceId", fn.sum<number>("count").as("count")])
-        .where("pollId", "in", pollIds)
-        .groupBy(["questionId", "choiceId"])
-        .execute();
+/** One statement, so that it is right even between two steps of scrambling. */
+export const voteCounts = (db: Db, pollId: string, questionIds?: readonly string[]) =>
+  db
+    .selectFrom("votes")
+    .select(({ fn }) => ["questionId", "choiceId", fn.sum<number>("count").as("count")])
+    .where("pollId", "=", pollId)
+    .$if(questionIds !== undefined, (query) => query.where("questionId", "in", questionIds ?? []))
+    .groupBy(["questionId", "choiceId"])
+    .execute();
 
 /** For each poll that has receipts: how many, and whether one of them is this person's. */
 export const turnouts = async (db: Db, pollIds: readonly string[], userId: string) =>

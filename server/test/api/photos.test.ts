@@ -237,3 +237,17 @@ test.each([
     expect(new Set(statuses)).toEqual(new Set([415]));
   }, PATIENCE);
 });
+
+test("a progressive photo is refused, with its cause, where it would take too much memory", async () => {
+  const { mia, args, upload } = await newAlbum();
+  const progressive = (width: number, height: number) =>
+    sharp({ create: { width, height, channels: 3, background: "teal" } })
+      .jpeg({ progressive: true, chromaSubsampling: "4:4:4" })
+      .toBuffer();
+  expect(await upload(await progressive(600, 400))).toMatchObject({ width: 600 });
+  const { code, message } = await mia.refusal(api.uploadPhoto, args(await progressive(6000, 5700)));
+  expect([code, message]).toEqual([
+    "progressive_photo_too_large",
+    expect.stringContaining("33 megapixels"),
+  ]);
+});

@@ -1,6 +1,7 @@
 import { createClass } from "@yearbook/common/endpoints/classes";
 import * as forum from "@yearbook/common/endpoints/forum";
 import * as media from "@yearbook/common/endpoints/media";
+import { cancelOrder, placeOrder, updateOrder } from "@yearbook/common/endpoints/orders";
 import { createPoll, updatePoll } from "@yearbook/common/endpoints/polls";
 import * as profiles from "@yearbook/common/endpoints/profiles";
 import { createQuote, likeQuote, unlikeQuote } from "@yearbook/common/endpoints/quotes";
@@ -10,7 +11,7 @@ import { POLL_LIMITS } from "@yearbook/common/limits/polls";
 import { PROFILE_LIMITS } from "@yearbook/common/limits/profiles";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { somePhoto } from "../pictures";
-import { one } from "../shop";
+import { one, openShop } from "../shop";
 import { startWorld } from "../world";
 
 // The real limits would take minutes to reach.
@@ -32,6 +33,10 @@ vi.mock("@yearbook/common/limits/general", (load) =>
   lowered(load, "GENERAL_LIMITS", { likesPerClass: 2 }),
 );
 
+vi.mock("@yearbook/common/limits/clothing", (load) =>
+  lowered(load, "CLOTHING_LIMITS", { ordersPerPerson: 5, ordersPerClass: 6 }),
+);
+
 const world = await startWorld();
 
 async function threePeople() {
@@ -47,6 +52,25 @@ async function refusalsOf(mia, tom, endpoint, args) {
   await tom.call(endpoint, args);
   return [own, await tom.refusal(endpoint, args)].map(({ status, code }) => `${status} ${code}`);
 }
+
+test("orders end at a person's limit and the class's, which shuts no classmate out", async () => {
+  const { organiser, students, choice, order } = await openShop(world);
+  const [mia, tom] = students;
+  const refusal = async (by, body = {}) =>
+    (await by.refusal(placeOrder, { body: { ...choice, ...body } })).code;
+  const own = [];
+  while (own.length < 5) own.push(await order(mia));
+  await mia.call(cancelOrder, one(own[0]));
+  expect(await refusal(mia)).toBe("too_many_orders");
+  expect(await refusal(organiser, { userId: mia.userId })).toBe("too_many_orders");
+  await mia.call(updateOrder, { ...one(own[1]), body: { quantity: 2 } });
+
+  for (let count = 0; count < 3; count++) await order(tom);
+  expect(await refusal(tom)).toBe("too_many_class_orders");
+  const guest = { firstName: "Gus", surname: "Gast" };
+  expect(await refusal(organiser, { guest })).toBe("too_many_class_orders");
+  await order(students[2]);
+});
 
 test("threads and posts end at a member's share and at the class's", async () => {
   const [organiser, mia, tom] = await threePeople();

@@ -11,6 +11,7 @@ import { insertOrder, lockedOrder, saveOrder, type OrderRow } from "../../models
 import { takeBackNotOrdering } from "../../models/clothing/roster";
 import { priced } from "../../views/activeOrders";
 import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
+import { requireRoomToOrder } from "../room";
 import { confirmSoon } from "./confirmation";
 import { forgetGuestOf } from "./guests";
 import { orderReply } from "./orderLists";
@@ -55,6 +56,7 @@ export const placeOrder: Controller<typeof api.placeOrder> = async (call) => {
     version: 1,
     updatedAt: now,
   };
+  await requireRoomToOrder(db, order);
   await insertOrder(db, order);
   if (order.userId) await takeBackNotOrdering(db, { roundId, userId: order.userId });
   await confirmSoon(call, order.userId);

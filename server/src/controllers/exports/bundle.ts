@@ -1,15 +1,18 @@
 import type * as api from "@yearbook/common/endpoints/exports";
 import { EXPORT_KINDS, type ExportKind } from "@yearbook/common/schemas/exports";
 import { wallClockAt } from "@yearbook/common/rules/wallClock";
+import { breathe } from "../../adapters/breathe";
 import { downloadName } from "../../exports/downloadName";
-import { Folder } from "../../exports/folder";
+import { Folder, type ZipEntry } from "../../exports/folder";
 import { EXPORTERS } from "../../exports/kinds";
 import { listTitle } from "../../exports/printer/job";
 import { WORDS } from "../../exports/printer/words";
-import { writeZip } from "../../exports/writers/zip";
+import type { Table } from "../../exports/table";
+import { csvPieces } from "../../exports/writers/csv";
+import { heldBytesOf, pack, writeZip } from "../../exports/writers/zip";
 import { classById } from "../../models/classes";
 import { withWorker, type RunTask } from "../../workers/pool";
-import type { Download, Services, SlowController } from "../call";
+import type { Download, SlowController } from "../call";
 import { roundIdIn } from "../clothing/roundMeant";
 import { issueList, type ExportCall } from "./lists";
 
@@ -27,62 +30,73 @@ const BUNDLE_WORDS = {
   },
 };
 
-/** The rows and stored files of every kind but orders. */
-export async function gatherContent(call: ExportCall, kinds: readonly ExportKind[]) {
-  const { db, classId, language, now } = call;
-  const schoolClass = await classById(db, classId);
+/** Reads the rows of every kind but orders, one kind at a time, and gives their stored files. */
+async function readTables(
+  call: ExportCall,
+  kinds: readonly ExportKind[],
+  use?: (kind: ExportKind, table: Table) => Promise<unknown>,
+): Promise<ZipEntry[]> {
   const uploads = new Folder();
-  const tables = [];
+  const { db, classId, language, now } = call;
+  const { timeZone } = await classById(db, classId);
   for (const kind of EXPORT_KINDS) {
     if (kind === "orders" || !kinds.includes(kind)) continue;
+    await breathe();
     const folder = uploads.addFolder(kind);
-    const context = { db, classId, language, now, timeZone: schoolClass.timeZone, folder };
-    tables.push({ kind, table: await EXPORTERS[kind](context) });
+    const table = await EXPORTERS[kind]({ db, classId, language, now, timeZone, folder });
+    await use?.(kind, table);
   }
-  const fileName = downloadName(BUNDLE_WORDS[language].subject, schoolClass, ".zip");
-  return { schoolClass, language, now, tables, uploads: uploads.entries, fileName };
+  return uploads.entries;
 }
 
-/** All of the export that comes from the database, and every refusal. Needs the class's lock. */
-export async function gatherBundle(call: ExportCall, kinds: readonly ExportKind[]) {
-  const job = kinds.includes("orders") ? await issueList(call) : undefined;
-  const content = await gatherContent(call, kinds);
-  if (!job || content.tables.length > 0) return { ...content, job };
-  const words = WORDS[call.language];
-  const subject = `${words.orders} ${listTitle(job)}`;
-  return { ...content, job, fileName: downloadName(subject, job.schoolClass, ".zip") };
-}
+/** It waits for the class's turn like the export, which bounds the rows in memory. */
+export const uploadsOf = (call: ExportCall, kinds: readonly ExportKind[]) =>
+  withWorker(call.classId, () => readTables(call, kinds));
 
-type Bundle = Awaited<ReturnType<typeof gatherBundle>>;
+export const yearbookFileName = async ({ db, classId, language }: ExportCall) =>
+  downloadName(BUNDLE_WORDS[language].subject, await classById(db, classId), ".zip");
 
-async function streamBundle(
-  { files, log }: Services,
-  run: RunTask,
-  bundle: Bundle,
-): Promise<Download> {
-  const { language, job, schoolClass } = bundle;
-  const words = BUNDLE_WORDS[language];
+/** Opens a transaction that has checked access and holds the class's lock. */
+type Locked = <Result>(work: (call: ExportCall) => Promise<Result>) => Promise<Result>;
+
+async function writeBundle(kinds: readonly ExportKind[], locked: Locked, run: RunTask) {
+  // Only the orders must be one snapshot. The rest is read without holding up any write.
+  const { job, ...admitted } = await locked(async (call) => ({
+    ...call,
+    job: kinds.includes("orders") ? await issueList(call) : undefined,
+  }));
+  const { services, language, now, classId } = admitted;
+  const { files, log, database } = services;
+  const call = { ...admitted, db: database.read };
   const root = new Folder();
-  for (const { kind, table } of bundle.tables) {
-    root.addFile(`${kind}.csv`, await run("writeCsv", table, language));
-  }
+  const uploads = await readTables(call, kinds, async (kind, table) =>
+    root.addFile(`${kind}.csv`, await pack(csvPieces(table, language))),
+  );
+  const schoolClass = await classById(call.db, classId);
+  const fileName =
+    job && root.entries.length === 0
+      ? downloadName(`${WORDS[language].orders} ${listTitle(job)}`, schoolClass, ".zip")
+      : await yearbookFileName(call);
+
   const printed = job ? await run("printerFiles", job) : [];
-  const body = writeZip([...root.entries, ...printed, ...bundle.uploads], {
+  const entries = [...root.entries, ...printed, ...uploads];
+  const words = BUNDLE_WORDS[language];
+  const body = writeZip(entries, {
     files,
-    date: wallClockAt(bundle.now, schoolClass.timeZone),
+    date: wallClockAt(now, schoolClass.timeZone),
     reportMissing(missing) {
       log.warn({ err: missing[0]?.error, files: missing.length }, "an export lacks files");
       const lines = [words.missing, "", ...missing.map(({ path }) => path), ""];
       return { path: words.missingFile, content: Buffer.from(lines.join("\r\n")) };
     },
   });
-  return { fileName: bundle.fileName, body };
+  return { fileName, body, heldBytes: heldBytesOf(entries) };
 }
 
-export const exportBundle = (services: Services, classId: string, gather: () => Promise<Bundle>) =>
-  withWorker(classId, async (run) => streamBundle(services, run, await gather()));
+export const exportBundle = (classId: string, kinds: readonly ExportKind[], locked: Locked) =>
+  withWorker(classId, (run): Promise<Download> => writeBundle(kinds, locked, run));
 
 export const createExport: SlowController<typeof api.createExport> = (call) =>
-  exportBundle(call.services, call.classId, () =>
-    call.write((locked) => gatherBundle({ ...locked, roundId: roundIdIn(call) }, call.body.kinds)),
+  exportBundle(call.classId, call.body.kinds, (work) =>
+    call.write((locked) => work({ ...locked, roundId: roundIdIn(call) })),
   );

@@ -12,7 +12,7 @@ import { sessionById } from "../../models/sessions";
 import { deleteExpired } from "../../models/steps";
 import type { Context, SlowController } from "../call";
 import { roundMeant } from "../clothing/roundMeant";
-import { exportBundle, gatherBundle, gatherContent } from "./bundle";
+import { exportBundle, uploadsOf, yearbookFileName } from "./bundle";
 import { closedRound } from "./lists";
 
 const KINDS_WITH_UPLOADS = ["profiles", "texts", "albums"];
@@ -24,7 +24,7 @@ export const createExportLink: SlowController<typeof api.createExportLink> = asy
   const kinds = [...new Set(call.body.kinds)];
   if (kinds.includes("orders")) await closedRound({ ...call, roundId });
   const withUploads = kinds.filter((kind) => KINDS_WITH_UPLOADS.includes(kind));
-  const { uploads, fileName } = await gatherContent(call, withUploads);
+  const uploads = await uploadsOf(call, withUploads);
   const secret = randomToken(32);
   await call.write(({ db, now }) => {
     const expiresAt = later(now, EXPORT_LIMITS.linkSeconds * 1000);
@@ -33,7 +33,7 @@ export const createExportLink: SlowController<typeof api.createExportLink> = asy
   });
   return {
     path: fillPath(api.followDownloadLink.path, { secret }),
-    fileName,
+    fileName: await yearbookFileName(call),
     approximateBytes: sumOf(uploads, ({ content }) =>
       Buffer.isBuffer(content) ? content.length : content.bytes,
     ),
@@ -49,7 +49,7 @@ export const followDownloadLink: SlowController<typeof api.followDownloadLink> =
   if (!link || link.expiresAt <= call.now) throw new Refusal("download_link_spent");
 
   const { classId, roundId, language } = link;
-  const gather = () =>
+  return exportBundle(classId, link.kinds, (work) =>
     call.write(async ({ db }) => {
       await lockClass(db, classId, "class");
       const [session] = await sessionById(db, { id: link.sessionId });
@@ -57,12 +57,9 @@ export const followDownloadLink: SlowController<typeof api.followDownloadLink> =
       const [membership] = await membershipOf(db, { classId, userId: session.userId });
       if (!membership || membership.removed) throw new Refusal("not_a_member");
       if (membership.role !== "organiser") throw new Refusal("organisers_only");
-      return gatherBundle(
-        { services, db, now: services.clock(), classId, roundId, language },
-        link.kinds,
-      );
-    });
-  return exportBundle(services, classId, gather);
+      return work({ services, db, now: services.clock(), classId, roundId, language });
+    }),
+  );
 };
 
 export const forgetExpiredLinks = ({ db, now }: Context) =>

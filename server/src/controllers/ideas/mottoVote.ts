@@ -35,7 +35,7 @@ export async function runningVote({ db, classId, now }: MemberContext) {
 
 async function resultOf({ db, now }: MemberContext, { poll, options }: MottoVoteRow) {
   if (statusAt(poll, now) !== "closed") return null;
-  const counts = new Map((await voteCounts(db, [poll.id])).map((row) => [row.choiceId, row.count]));
+  const counts = new Map((await voteCounts(db, poll.id)).map((row) => [row.choiceId, row.count]));
   const counted = options.map((option) => ({ ...option, count: counts.get(option.id) ?? 0 }));
   return ranked(counted, alphabetically);
 }

@@ -1,5 +1,6 @@
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { statusAt } from "@yearbook/common/rules/polls";
+import { breathe } from "../../adapters/breathe";
 import { rankingPollsOf } from "../../models/polls";
 import { rankingsOf } from "../../views/rankings";
 import type { Exporter } from "../exporter";
@@ -13,15 +14,13 @@ const COLUMNS = {
 export const exportRankings: Exporter = async ({ db, classId, language, now }) => {
   const polls = await rankingPollsOf(db, classId);
   const closed = polls.filter((poll) => statusAt(poll, now) === "closed").reverse();
-  const rows = (await rankingsOf(db, classId, closed)).flatMap(({ pollTitle, text, ranking }) =>
-    ranking.map(({ rank, member, count }) => [
-      pollTitle,
-      text,
-      rank,
-      member.surname,
-      withNamesakeNumber(member.firstName, member.namesakeNumber),
-      count,
-    ]),
-  );
+  const rows = [];
+  for (const { pollTitle, text, ranking } of await rankingsOf(db, classId, closed)) {
+    await breathe();
+    for (const { rank, member, count } of ranking) {
+      const firstName = withNamesakeNumber(member.firstName, member.namesakeNumber);
+      rows.push([pollTitle, text, rank, member.surname, firstName, count]);
+    }
+  }
   return { columns: COLUMNS[language], rows };
 };

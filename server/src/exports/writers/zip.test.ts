@@ -1,10 +1,10 @@
 import { once } from "node:events";
 import { Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
-import { crc32 } from "node:zlib";
+import { crc32, inflateRawSync } from "node:zlib";
 import { unzipSync } from "fflate";
 import { expect, test, vi } from "vitest";
-import { writeZip } from "./zip";
+import { pack, writeZip } from "./zip";
 
 const ENTRIES = ["a", "b", "c"].map((path) => ({ path, content: { storageKey: path, bytes: 0 } }));
 const DATE = { year: 2027, month: 3, day: 28, hours: 23, minutes: 59 };
@@ -41,6 +41,26 @@ test("small and large files keep their order and their bytes", async () => {
   const files = unzipSync(await buffer(zipOf(async (key) => Readable.from(bytesOf(key)))));
   expect(Object.keys(files)).toEqual(["a", "b", "c"]);
   for (const key in files) expect(bytesOf(key).equals(files[key])).toBe(true);
+});
+
+test("every entry can be read from the front, without the directory at the end", async () => {
+  const upload = Buffer.alloc(200_000, "PK\x07\x08");
+  const entries = [
+    { path: "upload", content: { storageKey: "a", bytes: 0 } },
+    { path: "pieces", content: await pack(["one", "", "two"].map((text) => Buffer.from(text))) },
+    { path: "empty", content: Buffer.alloc(0) },
+  ];
+  const files = { open: async () => Readable.from(upload) };
+  let rest = await buffer(writeZip(entries, { files, date: DATE } as any));
+  for (const expected of [upload, Buffer.from("onetwo"), Buffer.alloc(0)]) {
+    expect(rest.readUInt16LE(8), "deflated, so that the data tells its own end").toBe(8);
+    rest = rest.subarray(30 + rest.readUInt16LE(26) + rest.readUInt16LE(28));
+    const { buffer: bytes, engine } = inflateRawSync(rest, { info: true }) as any;
+    expect(bytes.equals(expected)).toBe(true);
+    const descriptor = [0, 4, 8, 12].map((at) => rest.readUInt32LE(engine.bytesWritten + at));
+    expect(descriptor).toEqual([0x08074b50, crc32(bytes), engine.bytesWritten, bytes.length]);
+    rest = rest.subarray(engine.bytesWritten + 16);
+  }
 });
 
 test("a reader who waits holds the writing up", async () => {

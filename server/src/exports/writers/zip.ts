@@ -5,7 +5,7 @@ import { constants, crc32, deflateRaw } from "node:zlib";
 import type { WallClock } from "@yearbook/common/rules/wallClock";
 import { Zip, type ZipInputFile } from "fflate";
 import type { FileStore } from "../../adapters/files/fileStore";
-import type { ZipEntry } from "../folder";
+import type { PackedFile, ZipEntry } from "../folder";
 
 export interface ZipOptions {
   files: FileStore;
@@ -15,13 +15,49 @@ export interface ZipOptions {
   reportMissing(missing: { path: string; error: unknown }[]): { path: string; content: Buffer };
 }
 
-const METHODS = { stored: 0, deflated: 8 };
+// A reader that streams cannot find the end of a merely stored entry, so all are deflated.
+const DEFLATED = 8;
+const LAST_BLOCK = Buffer.from([3, 0]);
 // Some programs misread the UTF-8 names of entries that claim to come from DOS.
 const UNIX_FILE = { os: 3, attrs: 0o100644 << 16 };
-const NO_BYTES = new Uint8Array();
-const PIECE_BYTES = 64 * 1024;
+const PIECE_BYTES = 32 * 1024;
+
+const BUFFER_BYTES = 1024 * 1024;
+const BLOCK_BYTES = 0xffff;
 
 const deflate = promisify(deflateRaw);
+
+/** Pieces that end on a flush can follow one another in a single deflate stream. */
+export async function pack(pieces: Iterable<Buffer>): Promise<PackedFile> {
+  const file: PackedFile = { deflated: [], crc: 0, bytes: 0 };
+  const options = { level: constants.Z_BEST_SPEED, finishFlush: constants.Z_SYNC_FLUSH };
+  for (const piece of pieces) {
+    file.crc = crc32(piece, file.crc);
+    file.bytes += piece.length;
+    file.deflated.push(await deflate(piece, options));
+  }
+  return file;
+}
+
+/** Deflate's uncompressed blocks (RFC 1951, 3.2.4), for uploads, which are compressed already. */
+function* plainBlocks(bytes: Buffer): Generator<Buffer> {
+  for (let at = 0; at < bytes.length; at += BLOCK_BYTES) {
+    const block = bytes.subarray(at, at + BLOCK_BYTES);
+    const header = Buffer.alloc(5);
+    header.writeUInt16LE(block.length, 1);
+    header.writeUInt16LE(block.length ^ 0xffff, 3);
+    yield header;
+    yield block;
+  }
+}
+
+/** About the memory that the ZIP of these entries holds until it is read. */
+export const heldBytesOf = (entries: readonly ZipEntry[]) =>
+  entries
+    .flatMap(({ content }) =>
+      Buffer.isBuffer(content) ? content : "deflated" in content ? content.deflated : [],
+    )
+    .reduce((sum, { length }) => sum + length, 2 * BUFFER_BYTES);
 
 /** Joins headers and small files, each of which would otherwise be a write to the socket. */
 function zipInto(output: PassThrough): Zip {
@@ -54,7 +90,7 @@ export function writeZip(
   entries: readonly ZipEntry[],
   { files, date, reportMissing }: ZipOptions,
 ): Readable {
-  const output = new PassThrough({ highWaterMark: 1024 * 1024 });
+  const output = new PassThrough({ highWaterMark: BUFFER_BYTES });
   const zip = zipInto(output);
   const mtime = new Date(date.year, date.month - 1, date.day, date.hours, date.minutes);
   const readerGone = new AbortController();
@@ -64,8 +100,8 @@ export function writeZip(
     source?.destroy();
   });
 
-  function begin(filename: string, compression: number): ZipInputFile {
-    const entry = { filename, compression, mtime, size: 0, crc: 0, ...UNIX_FILE };
+  function begin(filename: string): ZipInputFile {
+    const entry = { filename, compression: DEFLATED, mtime, size: 0, crc: 0, ...UNIX_FILE };
     zip.add(entry);
     return entry;
   }
@@ -76,28 +112,28 @@ export function writeZip(
     if (output.writableNeedDrain) await once(output, "drain", { signal: readerGone.signal });
   }
 
-  async function addDeflated(path: string, content: Buffer) {
-    const entry = begin(path, METHODS.deflated);
-    entry.size = content.length;
-    entry.crc = crc32(content);
-    await send(entry, await deflate(content, { level: constants.Z_BEST_SPEED }), true);
+  async function addMade(path: string, content: Buffer | PackedFile) {
+    const { deflated, crc, bytes } = Buffer.isBuffer(content) ? await pack([content]) : content;
+    const entry = Object.assign(begin(path), { crc, size: bytes });
+    for (const piece of deflated) await send(entry, piece, false);
+    await send(entry, LAST_BLOCK, true);
   }
 
-  async function addStored(path: string, chunks: AsyncIterable<Buffer>) {
-    const entry = begin(path, METHODS.stored);
+  async function addUpload(path: string, chunks: AsyncIterable<Buffer>) {
+    const entry = begin(path);
     for await (const chunk of chunks) {
       entry.size += chunk.length;
       entry.crc = crc32(chunk, entry.crc);
-      await send(entry, chunk, false);
+      for (const piece of plainBlocks(chunk)) await send(entry, piece, false);
     }
-    await send(entry, NO_BYTES, true);
+    await send(entry, LAST_BLOCK, true);
   }
 
   async function addAll() {
     const missing = [];
     for (const { path, content } of entries) {
-      if (Buffer.isBuffer(content)) {
-        await addDeflated(path, content);
+      if (!("storageKey" in content)) {
+        await addMade(path, content);
         continue;
       }
       try {
@@ -107,12 +143,11 @@ export function writeZip(
         missing.push({ path, error });
         continue;
       }
-      // Uploads are compressed already.
-      await addStored(path, source);
+      await addUpload(path, source);
     }
     if (missing.length > 0) {
       const report = reportMissing(missing);
-      await addDeflated(report.path, report.content);
+      await addMade(report.path, report.content);
     }
     zip.end();
   }

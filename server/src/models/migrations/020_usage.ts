@@ -27,6 +27,9 @@ export async function indexUsage(db: Db): Promise<void> {
   for (const table of ["threads", "posts", "comments"]) {
     await widenIndex(db, table, "authorId", "classId");
   }
+  // These are read in pages.
+  for (const table of ["texts", "profiles", "comments"])
+    await widenIndex(db, table, "classId", "id");
   await addIndex(db, "rateCounts", "resetsAt");
   await addDocumentTimers(db);
 }
