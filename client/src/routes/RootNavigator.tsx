@@ -2,11 +2,13 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
 import { useMemo, useState } from "react";
 import { Platform } from "react-native";
+import { ClassLine } from "./frame/ClassLine";
 import { Header } from "./frame/Header";
 import { HeaderAction } from "./frame/HeaderAction";
 import { OnceFocused } from "./frame/OnceFocused";
 import { ReachableWhenFocused } from "./frame/ReachableWhenFocused";
 import { useFreshUser } from "../hooks/account/useFreshUser";
+import { useLinkedAccount } from "../hooks/account/useLinkedAccount";
 import { useSession } from "../hooks/account/useSession";
 import { ScreenTable } from "../hooks/screen/useScreenLink";
 import SignInScreen from "../screens/account/SignInScreen";
@@ -17,7 +19,7 @@ import { frontScreenRouter } from "./frontScreenRouter";
 import { guardedScreen } from "./guardedScreen";
 import { navigationRef } from "../services/links/navigationRef";
 import { linkingFrom, useIncomingLinks } from "./linking";
-import type { StackScreen } from "./stackScreen";
+import { isOfClass, type StackScreen } from "./stackScreen";
 import { STACK_SCREENS } from "./stackScreens";
 import { TabNavigator } from "./TabNavigator";
 import type { RootParams } from "./types";
@@ -40,14 +42,18 @@ const SCREENS = Object.entries<StackScreen>(STACK_SCREENS).map(([name, screen]) 
   component: guardedScreen(screen),
 }));
 
+const CLASS_SCREENS = new Set<string>(SCREENS.filter(isOfClass).map(({ name }) => name));
+
 const STACK_OPTIONS: StackNavigationOptions = {
   headerMode: "screen",
   // Without it a browser gives lists no height, and they render every row.
   cardStyle: { flex: 1 },
   // In a browser a detached list measures each row as nothing, and so draws all of them too.
   detachPreviousScreen: Platform.OS !== "web",
-  header: ({ options, navigation, back }) => (
-    <Header title={options.title} onBack={back && navigation.goBack} action={<HeaderAction />} />
+  header: ({ options, navigation, route, back }) => (
+    <Header title={options.title} onBack={back && navigation.goBack} action={<HeaderAction />}>
+      {CLASS_SCREENS.has(route.name) && <ClassLine />}
+    </Header>
   ),
 };
 
@@ -60,7 +66,8 @@ export function RootNavigator() {
   const linking = useMemo(() => linkingFrom(home), [home]);
   const [isReady, setReady] = useState(false);
   useFreshUser();
-  useIncomingLinks(isReady && home === "Tabs");
+  const isInLinkedClass = useLinkedAccount(isReady && user !== null);
+  useIncomingLinks(isReady && home === "Tabs" && isInLinkedClass);
 
   return (
     <NavigationContainer

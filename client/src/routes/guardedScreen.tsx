@@ -7,7 +7,7 @@ import { lazyComponent } from "../components/chunks/lazyComponent";
 import { useSession } from "../hooks/account/useSession";
 import { useLanguage } from "../translations/i18n";
 import { useKitText } from "../translations/kit";
-import type { StackScreen } from "./stackScreen";
+import { isOfClass, type StackScreen } from "./stackScreen";
 
 const REASONS = {
   public: "not_signed_in",
@@ -20,7 +20,6 @@ const REASONS = {
 /** Loads a screen for those who may see it, and starts it afresh in another class. */
 export function guardedScreen({ access, load }: Pick<StackScreen, "access" | "load">) {
   const Content = lazyComponent(load as () => Promise<{ default: ComponentType<object> }>);
-  const isOfClass = access === "member" || access === "organiser";
 
   return function Guarded(props: object) {
     const t = useKitText();
@@ -28,7 +27,7 @@ export function guardedScreen({ access, load }: Pick<StackScreen, "access" | "lo
     const { allowed, schoolClass } = useSession();
     if (allowed[access]) {
       return (
-        <ErrorBoundary key={isOfClass ? schoolClass?.id : undefined}>
+        <ErrorBoundary key={isOfClass({ access }) ? schoolClass?.id : undefined}>
           <Content {...props} />
         </ErrorBoundary>
       );

@@ -12,3 +12,6 @@ export interface StackScreen {
 }
 
 export type StackScreens<Params> = Record<keyof Params, StackScreen>;
+
+export const isOfClass = ({ access }: Pick<StackScreen, "access">) =>
+  access === "member" || access === "organiser";

@@ -18,9 +18,11 @@ interface Props {
   title?: string;
   onBack?: () => void;
   action?: ReactNode;
+  /** A line below the title. */
+  children?: ReactNode;
 }
 
-export function Header({ title, onBack, action }: Props) {
+export function Header({ title, onBack, action, children }: Props) {
   const t = useKitText();
   const isFocused = useIsFocused();
   const titleRef = useScreenFocus(isFocused);
@@ -53,6 +55,7 @@ export function Header({ title, onBack, action }: Props) {
           <View className="flex-row items-center">{action}</View>
         </View>
       )}
+      {children}
       {isFocused && <OfflineBanner />}
       {isFocused && <WritesBanner />}
     </View>

@@ -29,7 +29,7 @@ function TemplateEditor({ template, onSaved }: { template: ProfileTemplate; onSa
   const kit = useKitText();
   const setTemplate = useSetTemplate();
   const form = useEditForm(templateInputSchema, template, {
-    fields: { fields: t("template.questions"), photoSlots: t("template.photoSlots") },
+    fields: { fields: t("template.allQuestions"), photoSlots: t("template.photoSlots") },
   });
   const fields = form.watch("fields").map((field) => ({ required: false, ...field }));
   /** The question being edited; one past the last is a new one. */

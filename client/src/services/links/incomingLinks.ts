@@ -1,6 +1,6 @@
 import { APP_PAGES } from "@yearbook/common/rules/links";
 import { watchLinkSource } from "./linkSource";
-import { chosenClassStore } from "../account/session";
+import { chosenClassStore, isInClass } from "../account/session";
 import { createSavedStore, createStore } from "../storage/store";
 
 /** How far someone has come in getting in. It survives a reload and a switch to the mail app. */
@@ -25,6 +25,9 @@ export const mailedCodeStore = createStore<{
 /** The page that a link asked for. The navigator opens it as soon as the person may see it. */
 export const wantedPathStore = createStore<string | null>(null);
 
+/** The class of that page, while it is not known whether the person is in it. */
+export const linkedClassStore = createStore<string | null>(null);
+
 /** The invitation that this tab is still to follow. The saved one would open in all of them. */
 export const openedInvitationStore = createStore<string | null>(null);
 
@@ -39,7 +42,8 @@ export function openPath(link: string) {
   const classId = searchParams.get("class");
   searchParams.delete("class");
 
-  if (classId) void chosenClassStore.save(classId);
+  if (classId && isInClass(classId)) void chosenClassStore.save(classId);
+  else linkedClassStore.set(classId);
   if (email && code)
     mailedCodeStore.set({ email, code, linkKey: fragment.get("key") ?? undefined });
   if (inviteCode) {

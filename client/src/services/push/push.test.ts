@@ -3,11 +3,11 @@ import { getPushSupport, registerPushToken } from "@yearbook/common/endpoints/br
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { ME, NO_CONNECTION, goOnline, serve } from "../../../test/render";
-import { wantedPathStore } from "../links/incomingLinks";
+import { linkedClassStore, wantedPathStore } from "../links/incomingLinks";
 import { askForPush, startPush } from "./push";
 import { pushStateStore } from "./pushState";
 import { connectionStore } from "../api/connection";
-import { beginSession, chosenClassStore } from "../account/session";
+import { beginSession } from "../account/session";
 
 // Has no getExpoPushTokenAsync, so a call to Expo's relay would fail these tests.
 jest.mock("expo-notifications", () => ({
@@ -33,7 +33,7 @@ const permit = (granted: boolean, canAskAgain = true) => {
 
 test("a tap opens its page in its class, also when it starts the app", async () => {
   await startPush();
-  expect([wantedPathStore.get(), chosenClassStore.get()]).toEqual(["/app/clothing", "class-9"]);
+  expect([wantedPathStore.get(), linkedClassStore.get()]).toEqual(["/app/clothing", "class-9"]);
   native.addNotificationResponseReceivedListener.mock.calls[0][0](mockTap("/app/broadcasts"));
   expect(wantedPathStore.get()).toBe("/app/broadcasts");
 });

@@ -32,6 +32,13 @@ export const de: Translated<typeof en> = {
     resent: "Ein neuer Code ist unterwegs",
     otherAddress: "Andere Adresse verwenden",
   },
+  link: {
+    otherAccount: "Dieser Anmeldelink ist für {{email}}",
+    otherClass: "Dieser Link gehört zu einem Jahrgang, in dem du nicht bist",
+    signedInAs: "Du bist als {{email}} angemeldet. Beim Wechseln wirst du hier abgemeldet.",
+    switch: "Konto wechseln",
+    stay: "Angemeldet bleiben",
+  },
   name: {
     title: "Wie heißt du?",
     why: "Dein Jahrgang sieht den Namen, und er steht auf Bestelllisten und im Jahrbuch.",

@@ -27,6 +27,13 @@ export const en = {
     resent: "A new code is on its way",
     otherAddress: "Use another address",
   },
+  link: {
+    otherAccount: "This sign-in link is for {{email}}",
+    otherClass: "This link is for a class that you are not in",
+    signedInAs: "You are signed in as {{email}}. Switching signs you out here.",
+    switch: "Switch account",
+    stay: "Stay signed in",
+  },
   name: {
     title: "What's your name?",
     why: "Your class sees it, and it goes on order lists and into the yearbook.",

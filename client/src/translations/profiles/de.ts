@@ -52,7 +52,7 @@ export const de: Translated<typeof en> = {
       "Füge die Fragen hinzu, die alle beantworten, etwa Spitzname, Geburtstag oder Zukunftspläne.",
     keepsAnswers:
       "Tippe auf eine Frage, um sie zu ändern. Antworten bleiben erhalten: Fügst du eine entfernte Frage wieder hinzu, sind sie wieder da.",
-    questions: "Fragen",
+    allQuestions: "Fragen",
     addQuestion: "Frage hinzufügen",
     editQuestion: "Frage bearbeiten",
     removeQuestion: "Frage entfernen",

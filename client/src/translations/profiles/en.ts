@@ -47,7 +47,7 @@ export const en = {
       "Add the questions that everyone answers, such as a nickname, a birthday or plans for the future.",
     keepsAnswers:
       "Tap a question to change it. Answers are kept: those to a removed question return if you add it again.",
-    questions: "Questions",
+    allQuestions: "Questions",
     addQuestion: "Add question",
     editQuestion: "Edit question",
     removeQuestion: "Remove question",
