@@ -157,6 +157,8 @@ export const de: Translated<typeof en> = {
     down: "{{name}} nach unten",
     availability: "Größen oder Farben als nicht lieferbar markieren",
     withdraw: "Zurückziehen",
+    notDeletable:
+      "Löschen geht nicht, weil der Artikel schon bestellt wurde. Stornierte Bestellungen zählen mit.",
     withdrawDetail: "Keine neuen Bestellungen. Die bisherigen bleiben.",
     offerAgain: "Wieder anbieten",
     deleteTitle: "{{name}} löschen?",

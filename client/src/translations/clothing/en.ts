@@ -152,6 +152,8 @@ export const en = {
     down: "Move {{name}} down",
     availability: "Mark sizes or colours unavailable",
     withdraw: "Withdraw",
+    notDeletable:
+      "This item cannot be deleted, because it has been ordered. Cancelled orders count too.",
     withdrawDetail: "No new orders. Those placed so far stay.",
     offerAgain: "Offer again",
     deleteTitle: "Delete {{name}}?",

@@ -4,6 +4,7 @@ import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { Sheet } from "../../../components/overlays/Sheet";
+import { Caption } from "../../../components/text/Typography";
 import { confirm } from "../../../hooks/prompts/confirm";
 import { useDeleteItem, useUpdateItem } from "../../../hooks/clothing/useCollection";
 import { useClothingText } from "../../../translations/clothing";
@@ -54,7 +55,7 @@ export function ItemActions({ item, onClose }: { item: ClothingItem; onClose: ()
             updateItem.run({ params: { id }, body: { withdrawn: !withdrawn } }),
           )}
         />
-        {item.orderedQuantity === 0 && (
+        {!item.everOrdered && (
           <Row
             icon={mdiDelete}
             tone="accent"
@@ -64,6 +65,7 @@ export function ItemActions({ item, onClose }: { item: ClothingItem; onClose: ()
           />
         )}
       </RowGroup>
+      {item.everOrdered && <Caption className="px-1">{t("collection.notDeletable")}</Caption>}
     </Sheet>
   );
 }
