@@ -9,9 +9,7 @@ const csvOf = (owner: string) =>
 test("a task takes and gives Buffers, and its refusal arrives as one", async () => {
   const bytes = await csvOf("Ä");
   expect(bytes.toString()).toBe("\ufeffa\r\nÄ\r\n");
-  const read = withWorker("a", (run) =>
-    run("readSpreadsheet", bytes, { title: ["Title"] }, "title"),
-  );
+  const read = withWorker("a", (run) => run("examineImport", bytes, [], "en"));
   await expect(read).rejects.toBeInstanceOf(Refusal);
   await expect(read).rejects.toMatchObject({ code: "import_no_header", details: { rows: 30 } });
 });

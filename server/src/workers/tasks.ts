@@ -3,9 +3,9 @@
  * (Buffers, Maps and Dates too, but no functions or class instances), and may throw a Refusal.
  */
 export const TASKS = {
+  examineImport: async () => (await import("../controllers/mottos/importPreview")).examineImport,
   printerFiles: async () => (await import("../exports/printer/files")).printerFiles,
   printerSheet: async () => (await import("../exports/printer/printerSheet")).writePrinterSheet,
-  readSpreadsheet: async () => (await import("../imports/spreadsheet")).readSpreadsheet,
   writeCsv: async () => (await import("../exports/writers/csv")).writeCsv,
   writeXlsx: async () => (await import("../exports/writers/xlsx")).writeXlsx,
 };

@@ -4,9 +4,9 @@ import { foldText } from "@yearbook/common/rules/mottos/fold";
 import { lookAlikeFinder } from "@yearbook/common/rules/mottos/likeness";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { Motto } from "@yearbook/common/schemas/mottos";
-import { mottoCell } from "../../exports/mottoTable";
-import type { Plan } from "../../imports/mottoPlan";
-import type { Spreadsheet } from "../../imports/spreadsheet";
+import { MOTTO_COLUMNS, mottoCell } from "../../exports/mottoTable";
+import { planImport, type Plan } from "../../imports/mottoPlan";
+import { readSpreadsheet, type Spreadsheet } from "../../imports/spreadsheet";
 
 type Sheet = Spreadsheet<keyof Motto>;
 
@@ -19,7 +19,7 @@ const looksLikePeople = ({ headings }: Sheet) =>
   foldText(headings.title ?? "") === "name" && !headings.tags && !headings.description;
 
 /** What a plan would do, for the operator to judge. */
-export function previewOf(sheet: Sheet, plan: Plan, archive: readonly Motto[], language: Language) {
+function previewOf(sheet: Sheet, plan: Plan, archive: readonly Motto[], language: Language) {
   const listed = <Row>(rows: Row[]) => rows.slice(0, MOTTO_LIMITS.previewRows);
   const textsByRow = new Map(sheet.rows.map(({ row, texts }) => [row, texts]));
   const fileRow = (row: number) => ({
@@ -54,4 +54,10 @@ export function previewOf(sheet: Sheet, plan: Plan, archive: readonly Motto[], l
     ignoredColumns: sheet.ignoredColumns,
     looksLikePeople: looksLikePeople(sheet),
   };
+}
+
+export async function examineImport(bytes: Buffer, archive: readonly Motto[], language: Language) {
+  const sheet = await readSpreadsheet(bytes, MOTTO_COLUMNS, "title");
+  const plan = planImport(sheet, archive);
+  return { plan, preview: previewOf(sheet, plan, archive, language) };
 }
