@@ -124,7 +124,7 @@ for (const [name, prepare] of Object.entries<any>(KINDS)) {
     await expect.poll(stored).toContain("Erste");
 
     await tap(second, "Save");
-    await expect(second.getByRole("alert")).toContainText(/Someone else has changed.*Erste/);
+    await expect(second.getByRole("alert")).toContainText(/was changed to:.*Erste/);
     expect(await stored()).not.toContain("Zweite");
     await shot(second, `clash-${name}`);
     await tap(second, "Keep mine");

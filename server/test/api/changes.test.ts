@@ -13,6 +13,8 @@ import { DAY, HOUR } from "@yearbook/common/rules/durations";
 import { expect, test } from "vitest";
 import { fillClass } from "../../../bench/tools/fullClass/fill";
 import { tour } from "../../../bench/tools/fullClass/tour";
+import { noteChange } from "../../src/models/changes";
+import { isPostgres } from "../../src/models/database/database";
 import { ROUTES } from "../../src/routes";
 import { OPERATOR_EMAIL } from "../../src/standIn/standIn";
 import { openPoll } from "../polls";
@@ -96,6 +98,14 @@ test("of a classmate's order, a member learns only the number of pieces", async 
   const rename = () => lena.call(updateAnswer, { body: { backPrintName: "Leni" } });
   expect(await whoHears(rename)).toBe("organiser lena");
   expect(await whoHears(() => world.advance(HOUR).then(world.runJobs))).toBe("");
+});
+
+test.runIf(isPostgres(world.db))("an order waits for no classmate's mark", async () => {
+  const order = await world.services.database.write(async (db) => {
+    await noteChange(db, "organisers", lena);
+    return shop.order(ben);
+  });
+  expect(order.userId).toBe(ben.userId);
 });
 
 test("a vote shows as turnout, and changing it shows to nobody", async () => {

@@ -1,6 +1,8 @@
 import { wordingOf } from "@yearbook/common/rules/edits";
+import { useEffect } from "react";
 import { Platform, ScrollView, View } from "react-native";
 import type { Clash } from "../../hooks/forms/useEditForm";
+import { ignoreSecondTap } from "../../hooks/screen/secondTap";
 import { useKitText } from "../../translations/kit";
 import { Button } from "../buttons/Button";
 import { Notice } from "../feedback/Notice";
@@ -9,6 +11,8 @@ import { Body } from "../text/Typography";
 /** Shows what someone else has put into a field that was changed here too, and asks which holds. */
 export function ClashNotice({ clash: { label, theirs, choose } }: { clash: Clash }) {
   const t = useKitText();
+  // Its buttons take the place of Save, and of those for the clash before.
+  useEffect(ignoreSecondTap, [label]);
   const inWords =
     typeof theirs === "boolean"
       ? t(theirs ? "clash.yes" : "clash.no")

@@ -47,7 +47,7 @@ export const de: Translated<typeof en> = {
     stay: "Weiter bearbeiten",
   },
   clash: {
-    title: "Jemand anderes hat „{{label}}“ geändert in:",
+    title: "„{{label}}“ wurde inzwischen geändert in:",
     theirs: "Übernehmen",
     mine: "Meins behalten",
     empty: "(leer)",

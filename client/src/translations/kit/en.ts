@@ -44,7 +44,7 @@ export const en = {
     stay: "Keep editing",
   },
   clash: {
-    title: "Someone else has changed “{{label}}” to:",
+    title: "Meanwhile, “{{label}}” was changed to:",
     theirs: "Use theirs",
     mine: "Keep mine",
     empty: "(empty)",
