@@ -33,7 +33,6 @@ export async function writeDeadlineCalendar({
     sequence: round.revision,
     stamp: new Date(now),
     start: new Date(round.deadline),
-    end: new Date(round.deadline),
     summary: `${title}: ${round.name || classTitle(schoolClass)}`,
     description: `${body} ${url}`,
     url,

@@ -61,7 +61,9 @@ const textFileLines = (text: string): Line[] =>
 
 const step = fc.record({
   kind: fc.constantFrom(
-    ..."order order order order edit cancel swap drop reprice reopen extend wait export next".split(" "),
+    ..."order order order order edit cancel swap drop reprice reopen extend wait export next".split(
+      " ",
+    ),
   ),
   pick: fc.nat(59),
   choice: fc.record({
@@ -93,7 +95,9 @@ async function check(organiser, students, round: ReturnType<typeof modelOf>) {
   const expected = { pieces: tally(piecesIn(made)), texts: tally(textsIn(made)) };
 
   const before = await organiser.call(getOverview, { query });
-  const zip = openZip(await organiser.download(createExport, { body: { kinds: ["orders"], ...query } }));
+  const zip = openZip(
+    await organiser.download(createExport, { body: { kinds: ["orders"], ...query } }),
+  );
   const overview = await organiser.call(getOverview, { query });
   const itemsOf = async (by, endpoint) => (await by.call(endpoint, { query })).items;
   const named = (row) => ({ ...row, item: round.items.find(({ id }) => id === row.itemId).name });
@@ -105,7 +109,10 @@ async function check(organiser, students, round: ReturnType<typeof modelOf>) {
     ...{ item, size, colour, quantity, personalText },
     sumCents: Math.round(amount * 100),
   });
-  const [csv, sheetRows] = [zip.csv("orders.csv").map(asOrder), workbook.Orders.slice(1).map(asOrder)];
+  const [csv, sheetRows] = [
+    zip.csv("orders.csv").map(asOrder),
+    workbook.Orders.slice(1).map(asOrder),
+  ];
   const sheet = zip.pdf("printer-sheet.pdf");
   const handOutList = zip.pdf("hand-out-list.pdf");
 
@@ -123,15 +130,21 @@ async function check(organiser, students, round: ReturnType<typeof modelOf>) {
     sheet: gridLines(sheet.split("\n").map((line) => line.replace(" *", "").split(" "))),
     handOutList: printedLines(handOutList, /(\d+) × (\w+), (\w+), (\w+)/g),
   };
-  for (const [view, seen] of Object.entries(pieceViews)) expect(tally(seen), view).toEqual(expected.pieces);
+  for (const [view, seen] of Object.entries(pieceViews))
+    expect(tally(seen), view).toEqual(expected.pieces);
   const textViews = {
-    file: zip.names.includes("personal-texts.txt") ? textFileLines(zip.text("personal-texts.txt")) : [],
-    workbook: (workbook["Personal texts"] ?? []).slice(1).map(([item, colour, size, , text]) => [text, item, size, colour, 1]),
+    file: zip.names.includes("personal-texts.txt")
+      ? textFileLines(zip.text("personal-texts.txt"))
+      : [],
+    workbook: (workbook["Personal texts"] ?? [])
+      .slice(1)
+      .map(([item, colour, size, , text]) => [text, item, size, colour, 1]),
     handOutList: printedLines(handOutList, /(\d+) × (\w+), (\w+), (\w+), “(\w+)”/g).map(
       ([item, size, colour, text, count]) => [text, item, size, colour, count],
     ),
   };
-  for (const [view, seen] of Object.entries(textViews)) expect(tally(seen), view).toEqual(expected.texts);
+  for (const [view, seen] of Object.entries(textViews))
+    expect(tally(seen), view).toEqual(expected.texts);
 
   const own = (await Promise.all(students.map((by) => itemsOf(by, orders.listOrders)))).flat();
   const cents = total(made.map(centsOf));
@@ -142,7 +155,8 @@ async function check(organiser, students, round: ReturnType<typeof modelOf>) {
 
   if (before.changesSinceLastList) {
     const newest = sheet.split("Earlier:")[0];
-    const changed = (was: object, pattern: RegExp) => tally([...untallied(was), ...printedLines(newest, pattern)]);
+    const changed = (was: object, pattern: RegExp) =>
+      tally([...untallied(was), ...printedLines(newest, pattern)]);
     expect({
       pieces: changed(round.printed.pieces, /^([+−]\d+) (\w+, \w+, \w+)$/gm),
       texts: changed(round.printed.texts, /^([+−]\d+) “(\w+)” \((.+)\)$/gm),
@@ -158,9 +172,12 @@ async function startClass() {
   const change = (item, body) => organiser.call(clothing.updateItem, { ...one(item), body });
   const collection = async () => (await organiser.call(clothing.listItems)).items;
   await change(hoodie, quoteWith(200));
-  await organiser.call(clothing.createItem, { body: { ...HOODIE, ...quoteWith(200), name: "Polo" } });
+  await organiser.call(clothing.createItem, {
+    body: { ...HOODIE, ...quoteWith(200), name: "Polo" },
+  });
   const rounds = [modelOf(await collection(), 200)];
-  const extend = () => organiser.call(clothing.setDeadline, { body: { deadline: world.in(3 * HOUR) } });
+  const extend = () =>
+    organiser.call(clothing.setDeadline, { body: { deadline: world.in(3 * HOUR) } });
 
   async function play({ kind, pick, choice }) {
     const round = rounds.at(-1);
@@ -182,7 +199,10 @@ async function startClass() {
       const [from, to] = pick < 30 ? item.colourOptions : item.colourOptions.toReversed();
       const params = { id: item.id, optionId: from.id };
       await organiser.call(clothing.setAvailability, { params, body: { unavailable: true } });
-      const reply = await organiser.send(clothing.moveOrders, { params, body: { toOptionId: to.id } });
+      const reply = await organiser.send(clothing.moveOrders, {
+        params,
+        body: { toOptionId: to.id },
+      });
       await organiser.call(clothing.setAvailability, { params, body: { unavailable: !reply.ok } });
       for (const order of reply.ok ? round.confirmed.values() : []) {
         if (order.item === item.name) order.colour = to.name;

@@ -37,9 +37,15 @@ function splitterFor(lines: string[]): (line: string) => string[] {
   return splitAtSpaces;
 }
 
+/** A spreadsheet quotes a cell that has a line break. */
+const QUOTED_CELL = /(^|[\t,;])"([^"]|"")*"(?=[\t,;]|$)/gm;
+
 /** The rows of a pasted table, without empty rows and columns. */
 export function pastedCells(text: string): string[][] {
-  const lines = text.replace(/[^\S\t\r\n]/g, " ").split(/\r\n?|\n/);
+  const lines = text
+    .replace(QUOTED_CELL, (cell) => cell.replace(/[\r\n]+/g, " "))
+    .replace(/[^\S\t\r\n]/g, " ")
+    .split(/\r\n?|\n/);
   const rows = lines
     .map(splitterFor(lines))
     .map((cells) => cells.map(cleanLine))

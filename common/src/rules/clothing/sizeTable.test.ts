@@ -12,6 +12,10 @@ const rows = [
 
 test.each([
   ["a spreadsheet", "Size\tChest\tLength\r\nS\t51\t67.5\r\nM\t56\t70\r\n3XL\t74\t82\r\n"],
+  [
+    "headings of two lines",
+    'Size\t"Chest\n(cm)"\t"Length\n(cm)"\nS\t51\t67.5\nM\t56\t70\n3XL\t74\t82',
+  ],
   ["no header", "s\t51\t67,5\nm\t56\t70\n3xl\t74\t82"],
   [
     "a title, gaps and other columns",
