@@ -36,14 +36,21 @@ test("the operator adds, edits and removes a motto", async ({ people, open }) =>
   await fill(page, "Description", "Wir sind dann mal im Süden.\nEin Schwarm aus Namen.");
   await page.getByRole("checkbox", { name: "Travel" }).click();
   await fill(page, "Other tags", "Herbst; Natur & Tiere");
+  await fill(page, "Keywords", "Storch, Kranich");
+  await page.getByRole("switch", { name: /^A classic/ }).click();
+  await shot(page, "operator-keywords");
   await tap(page, "Save");
-  await fill(page, "Search mottos", "zugvoegel");
+  await fill(page, "Search mottos", "stoerche");
   await expect(shown(page, "Zugvögel {yy}")).toBeVisible();
 
   const inArchive = async () =>
     (await organiser.call(searchMottos, { query: { tag: "herbst" } })).items;
   const [added] = await inArchive();
-  expect(added).toMatchObject({ title: "Zugvögel 27", tags: ["travel", "Herbst", "nature"] });
+  expect(added).toMatchObject({
+    title: "Zugvögel 27",
+    tags: ["travel", "Herbst", "nature"],
+    classic: true,
+  });
   await organiser.call(addIdea, { body: { mottoId: added.id } });
   await page.reload();
   await page.getByRole("checkbox", { name: "Most saved first" }).click();
@@ -86,6 +93,11 @@ test("the operator exports, and imports a file once it is right", async ({ peopl
   await expect(page.getByRole("button", { name: /^Import \d/ })).toHaveCount(0);
   await expectAccessible(page);
   await shot(page, "operator-import");
+
+  await choose(page, "Choose another file", "class.csv", "Name,Email\nLena Vogt,lena@example.org");
+  await expect(shown(page, "This looks like a list of people")).toBeVisible();
+  await expect(shown(page, "Email: lena@example.org")).toBeVisible();
+  await shot(page, "operator-import-people");
 
   await choose(page, "Choose another file", "liste.csv", good);
   await tap(page, "Import 2 mottos");

@@ -14,7 +14,8 @@ export interface Hit {
   partly?: boolean;
 }
 
-const PHRASE_BONUS = 25;
+/** For words that stand side by side. A description weighs little, so it gains more. */
+const PHRASE_BONUS = { titleOrKeyword: 35, description: 55 };
 const MOST_TERMS = 12;
 
 function inAll([first = new Map(), ...others]: Matches[]): Matches {
@@ -54,12 +55,12 @@ function matchQuery(index: SearchIndex, words: string[]): { matches: Matches; pa
 
   const phrase = words.join("");
   matches.forEach((match, { description }) => {
-    if (description.includes(phrase)) match.score += PHRASE_BONUS;
+    if (description.includes(phrase)) match.score += PHRASE_BONUS.description;
   });
   phraseMatches(index, words).forEach(({ score, found }, entry) => {
     const apart = matches.get(entry);
     matches.set(entry, {
-      score: Math.max(score, apart?.score ?? 0) + PHRASE_BONUS,
+      score: Math.max(score, apart?.score ?? 0) + PHRASE_BONUS.titleOrKeyword,
       found: [...found, ...(apart?.found ?? [])],
     });
   });
