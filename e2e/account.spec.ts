@@ -53,6 +53,18 @@ test("a student leaves and comes back; the only organiser cannot", async ({ open
   await expect(shown(page, "Welcome to Q2")).toBeVisible();
 });
 
+test("leaving ends well though its reply is lost", async ({ open, people }) => {
+  const { students } = await people.newClass(["Lena Müller"]);
+  const page = await open(students[0], "/app/settings");
+  const loseReply = (route: any) => route.fetch().then(() => route.abort());
+  await page.route(`**/members/${students[0].userId}`, loseReply, { times: 1 });
+  await tap(page, /Leave class/);
+  await expect(shown(page, "Leave Q2?")).toBeVisible();
+  await tap(page, "Leave class");
+  await expect(shown(page, "You are not in a class yet.")).toBeVisible();
+  await expect(shown(page, /not a member/)).toHaveCount(0);
+});
+
 test("a student sees a corrected name until an organiser lifts it", async ({ open, people }) => {
   const { organiser, students } = await people.newClass(["Lena Mueller"]);
   const params = { userId: students[0].userId };
