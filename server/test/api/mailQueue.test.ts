@@ -1,5 +1,6 @@
 import { requestCode } from "@yearbook/common/endpoints/accounts";
 import * as api from "@yearbook/common/endpoints/broadcasts";
+import { setDeadline } from "@yearbook/common/endpoints/clothing";
 import { MAIL_LIMITS } from "@yearbook/common/limits/mail";
 import { DAY, HOUR, MINUTE } from "@yearbook/common/rules/durations";
 import { afterAll, beforeEach, expect, test } from "vitest";
@@ -161,4 +162,13 @@ test("deleting a broadcast stops the mails that still wait", async () => {
   await small.organiser.call(api.deleteBroadcast, { params: { id } });
   await world.runJobs();
   expect(tried).toEqual([]);
+});
+
+test("a deadline that moves 30 times while mail waits is told once", async () => {
+  const { organiser } = await world.people.newClass(["Lena Müller"]);
+  for (let move = 0; move < 30; move++) {
+    await organiser.call(setDeadline, { body: { deadline: world.in((9 + move) * DAY) } });
+  }
+  await runAfter(HOUR);
+  expect(handedOver.filter(({ isSignIn }) => !isSignIn)).toHaveLength(2);
 });
