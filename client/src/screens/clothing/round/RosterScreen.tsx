@@ -14,6 +14,7 @@ import { ListScreen } from "../../../components/screen/ListScreen";
 import { Caption } from "../../../components/text/Typography";
 import { useOrdering, useRoster, useSendReminder } from "../../../hooks/clothing/useRound";
 import { serverNow } from "../../../hooks/api/useServerNow";
+import { useAccountText } from "../../../translations/account";
 import { useClothingText } from "../../../translations/clothing";
 import { useFormats } from "../useFormats";
 
@@ -50,13 +51,18 @@ function RemindButton({ count, deadline, nextAt }: RemindProps) {
 
 function Person({ name, backPrintName }: Roster["items"][number]) {
   const t = useClothingText();
+  const account = useAccountText();
   const printed =
     backPrintName === null
       ? t("roster.notPrinted")
       : t("roster.printedAs", { name: backPrintName });
   return (
     <Card flush>
-      <Row leading={<Avatar name={name} />} label={name} detail={printed} />
+      <Row
+        leading={<Avatar name={name} />}
+        label={name || account("members.unnamed")}
+        detail={name && printed}
+      />
     </Card>
   );
 }
