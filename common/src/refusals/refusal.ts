@@ -9,6 +9,7 @@ import { ideasRefusals } from "./ideas";
 import { mediaRefusals } from "./media";
 import { mottosRefusals } from "./mottos";
 import { pollsRefusals } from "./polls";
+import { printsRefusals } from "./prints";
 import { profilesRefusals } from "./profiles";
 import { quotesRefusals } from "./quotes";
 import { samplesRefusals } from "./samples";
@@ -19,6 +20,7 @@ export const REFUSALS = {
   ...accountsRefusals,
   ...clothingRefusals,
   ...exportsRefusals,
+  ...printsRefusals,
   ...mottosRefusals,
   ...ideasRefusals,
   ...pollsRefusals,
@@ -36,11 +38,11 @@ export type RefusalDetails = Record<string, string | number | object>;
 
 export const isRefusalCode = (code: string): code is RefusalCode => Object.hasOwn(REFUSALS, code);
 
-export function refusalText(code: RefusalCode, language: Language, details: RefusalDetails = {}) {
-  return REFUSALS[code][language].replace(/\{(\w+)\}/g, (_, name: string) =>
-    String(details[name] ?? ""),
-  );
-}
+export const fillDetails = (sentence: string, details: RefusalDetails): string =>
+  sentence.replace(/\{(\w+)\}/g, (_, name: string) => String(details[name] ?? ""));
+
+export const refusalText = (code: RefusalCode, language: Language, details: RefusalDetails = {}) =>
+  fillDetails(REFUSALS[code][language], details);
 
 /** The one error type for everything the service declines to do. */
 export class Refusal extends Error {

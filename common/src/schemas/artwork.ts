@@ -10,19 +10,19 @@ export const LETTERING_STYLES = [
   "classic",
   "arcade",
 ] as const;
-export const letteringStyle = z.enum(LETTERING_STYLES);
-export type LetteringStyle = z.infer<typeof letteringStyle>;
+export const letteringStyleSchema = z.enum(LETTERING_STYLES);
+export type LetteringStyle = z.infer<typeof letteringStyleSchema>;
 
 export const NAMES_LAYOUTS = ["year", "block"] as const;
-export const namesLayout = z.enum(NAMES_LAYOUTS);
-export type NamesLayout = z.infer<typeof namesLayout>;
+export const namesLayoutSchema = z.enum(NAMES_LAYOUTS);
+export type NamesLayout = z.infer<typeof namesLayoutSchema>;
 
 /** The name's place in the list, then x, y, width and height. */
-const nameBox = z.tuple([z.int(), z.int(), z.int(), z.int(), z.int()]);
-export type NameBox = z.infer<typeof nameBox>;
+const nameBoxSchema = z.tuple([z.int(), z.int(), z.int(), z.int(), z.int()]);
+export type NameBox = z.infer<typeof nameBoxSchema>;
 
 /** A print in one colour, as outlines. Lengths are in hundredths of a millimetre. */
-export const artwork = z.object({
+export const artworkSchema = z.object({
   width: z.int(),
   height: z.int(),
   /** SVG path data that starts at the pen's place. */
@@ -30,7 +30,7 @@ export const artwork = z.object({
   /** Three numbers for each thing drawn: its place in `shapes`, x and y. */
   places: z.array(z.int()),
   /** One for each time that a name appears. */
-  names: z.array(nameBox),
+  names: z.array(nameBoxSchema),
   smallestPt: z.number(),
 });
-export type Artwork = z.infer<typeof artwork>;
+export type Artwork = z.infer<typeof artworkSchema>;

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { EXPORT_LIMITS as LIMITS } from "../limits/exports";
+import { POSITIONS } from "../rules/prints/positions";
 import { idSchema, instantSchema, paragraphs } from "./basics";
 import { itemSchema, optionSchema } from "./clothing";
 
@@ -39,6 +40,7 @@ const factKindSchema = z.enum([
   "printNote",
   "minimum",
   "textLabel",
+  ...POSITIONS.map((position) => `${position}Print` as const),
   "unavailable",
   "motto",
   "deliveryDate",

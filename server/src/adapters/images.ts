@@ -6,6 +6,7 @@ import type { Metadata, Sharp } from "sharp";
 
 const PREVIEW_PIXELS = 1600;
 const THUMBNAIL_PIXELS = 360;
+const PRINT_PREVIEW_PIXELS = 1000;
 
 // Turning a photo upright, or reading a progressive one, takes all its pixels into memory.
 const oneAtATime = pLimit(1);
@@ -76,7 +77,10 @@ const forScreen = (image: Sharp, width: number, fit: "inside" | "cover") =>
 const damaged = () => Promise.reject(new Refusal("photo_damaged"));
 
 /** Upright and in sRGB, with none of the original's metadata: sharp copies none unless asked. */
-export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
+async function prepare<Derived>(
+  bytes: Buffer,
+  derive: (full: Buffer, open: (bytes: Buffer) => Sharp, format: PhotoFormat) => Promise<Derived>,
+) {
   const format = await formatOf(bytes);
   const sharp = await loadSharp();
   // Many phones write JPEGs with harmless warnings. The pixel limit is ours, to name the cause.
@@ -85,11 +89,24 @@ export async function preparePhoto(bytes: Buffer): Promise<PreparedPhoto> {
   const upright = metadata.autoOrient;
   requireSaneSize(format, upright);
   const isLarge = requireMemoryFor(metadata) > MEDIA_LIMITS.largePhotoMemoryBytes;
-  async function encode(): Promise<PreparedPhoto> {
+  async function encode() {
     const full = await forPrint(image, format).toBuffer().catch(damaged);
-    const preview = await forScreen(sharp(full), PREVIEW_PIXELS, "inside");
-    const thumbnail = await forScreen(sharp(preview), THUMBNAIL_PIXELS, "cover");
-    return { format, ...upright, sizes: { full, preview, thumbnail } };
+    return { format, ...upright, ...(await derive(full, sharp, format)) };
   }
   return isLarge ? oneAtATime(encode) : encode();
 }
+
+export const preparePhoto = (bytes: Buffer): Promise<PreparedPhoto> =>
+  prepare(bytes, async (full, open) => {
+    const preview = await forScreen(open(full), PREVIEW_PIXELS, "inside");
+    const thumbnail = await forScreen(open(preview), THUMBNAIL_PIXELS, "cover");
+    return { sizes: { full, preview, thumbnail } };
+  });
+
+/** Its preview keeps the format, so that the cloth shows through a PNG's clear parts. */
+export const preparePrintPicture = (bytes: Buffer) =>
+  prepare(bytes, async (full, open, format) => {
+    const size = { width: PRINT_PREVIEW_PIXELS, height: PRINT_PREVIEW_PIXELS };
+    const smaller = open(full).resize({ ...size, fit: "inside", withoutEnlargement: true });
+    return { full, preview: await smaller.toFormat(format).toBuffer() };
+  });

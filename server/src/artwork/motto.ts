@@ -1,6 +1,8 @@
 import { UNITS_PER_MM } from "@yearbook/common/rules/prints/artwork";
 import type { Artwork } from "@yearbook/common/schemas/artwork";
-import { letterMotto, type Lettering, type Motto } from "./lettering";
+import type { Lettering } from "@yearbook/common/schemas/prints";
+import { letterMotto } from "./lettering";
+import type { Motto } from "./recipe";
 import { Sheet } from "./sheet";
 
 /** The motto, exactly this wide and as tall as its style makes it. */

@@ -3,10 +3,10 @@ import { prepared } from "./database/prepared";
 
 type Uploader = { classId: string } | { uploaderId: string };
 
-/** The bytes of a class's or a person's photos and documents. */
+/** The bytes of a class's or a person's photos, documents and files for prints. */
 export async function uploadedBytes(db: Db, scope: Uploader): Promise<number> {
   let total = 0;
-  for (const table of ["photos", "files"] as const) {
+  for (const table of ["photos", "files", "printFiles"] as const) {
     const { bytes } = await db
       .selectFrom(table)
       .select(({ fn }) => fn.sum<number | null>("byteSize").as("bytes"))

@@ -55,7 +55,10 @@ export const clothingFeature: Feature = {
     route(orderApi.renameGuest, renameGuest, { record: "guests", tells: "organisers" }),
     route(orderApi.orderTotals, orderTotals),
     route(orderApi.getAnswer, roster.getAnswer),
-    route(orderApi.updateAnswer, roster.updateAnswer, { tells: "organisers" }),
+    route(orderApi.updateAnswer, roster.updateAnswer, {
+      // A name shows in the prints.
+      tells: ({ body }) => (body.backPrintName === undefined ? "organisers" : "class"),
+    }),
     route(orderApi.getRoster, roster.getRoster),
     route(orderApi.sendReminder, roster.sendReminder, { tells: "organisers" }),
   ],

@@ -13,6 +13,7 @@ import { ideasFeature } from "./ideas";
 import { mediaFeature } from "./media";
 import { mottosFeature } from "./mottos";
 import { pollsFeature } from "./polls";
+import { printsFeature } from "./prints";
 import { profilesFeature } from "./profiles";
 import { quotesFeature } from "./quotes";
 import { samplesFeature } from "./samples";
@@ -25,6 +26,7 @@ export const FEATURES: Feature[] = [
   accountsFeature,
   clothingFeature,
   exportsFeature,
+  printsFeature,
   mottosFeature,
   pollsFeature,
   ideasFeature,

@@ -4,7 +4,9 @@
  */
 export const TASKS = {
   examineImport: async () => (await import("../controllers/mottos/importPreview")).examineImport,
+  draw: async () => (await import("../artwork/drawing")).draw,
   printerFiles: async () => (await import("../exports/printer/files")).printerFiles,
+  printerPack: async () => (await import("../exports/printer/files")).printerPack,
   printerSheet: async () => (await import("../exports/printer/printerSheet")).writePrinterSheet,
   writeCsv: async () => (await import("../exports/writers/csv")).writeCsv,
   writeXlsx: async () => (await import("../exports/writers/xlsx")).writeXlsx,

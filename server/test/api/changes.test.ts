@@ -96,7 +96,7 @@ test("of a classmate's order, a member learns only the number of pieces", async 
   expect(await whoHears(change(lena, { size: "L" }))).toBe("organiser lena");
   expect(await whoHears(change(organiser, { size: "S" }))).toBe("organiser lena");
   const rename = () => lena.call(updateAnswer, { body: { backPrintName: "Leni" } });
-  expect(await whoHears(rename)).toBe("organiser lena");
+  expect(await whoHears(rename)).toBe("organiser lena ben");
   expect(await whoHears(() => world.advance(HOUR).then(world.runJobs))).toBe("");
 });
 

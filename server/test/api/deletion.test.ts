@@ -17,6 +17,7 @@ import {
 import * as printer from "@yearbook/common/endpoints/printer";
 import * as profiles from "@yearbook/common/endpoints/profiles";
 import * as quotes from "@yearbook/common/endpoints/quotes";
+import { uploadPrintPicture } from "@yearbook/common/endpoints/prints";
 import * as samples from "@yearbook/common/endpoints/samples";
 import { DAY } from "@yearbook/common/rules/durations";
 import { sql } from "kysely";
@@ -70,6 +71,7 @@ async function useEverything(leaver: Caller) {
   await leaver.call(orders.updateAnswer, { body: { backPrintName: "Xaverl" } });
   await leaver.call(printer.updatePrinterDetails, { body: { contact: "Xaver, 0170 1" } });
   await organiser.call(printer.updatePrinterDetails, { body: { note: "Two boxes" } });
+  await leaver.call(uploadPrintPicture, { file: await somePhoto() });
   await leaver.call(clothing.closeRound);
   await leaver.download(printer.createPrinterSheet);
   await leaver.call(printer.tickHandOuts, { body: { orders: [order], handedOut: true } });

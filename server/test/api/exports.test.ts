@@ -29,7 +29,7 @@ test("one ZIP has a CSV for each kind at its top, and every file that a row name
   expect(tables).toEqual(EXPORT_KINDS.map((kind) => `${kind}.csv`));
   for (const table of tables) expect(zip.csv(table).length, table).toBeGreaterThan(0);
 
-  const uploads = zip.names.filter((name) => name.includes("/"));
+  const uploads = zip.names.filter((name) => name.includes("/") && !name.startsWith("artwork/"));
   const cells = tables.flatMap((table) => zip.csv(table).flat()).join();
   expect(uploads.length).toBeGreaterThan(0);
   expect(uploads.filter((path) => !cells.includes(path))).toEqual([]);

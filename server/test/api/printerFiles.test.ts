@@ -44,8 +44,9 @@ test("orders.csv is sorted by surname, in the dialect of the language asked for"
   expect(english.names).toEqual([
     "orders.csv",
     "orders.xlsx",
-    "printer-sheet.pdf",
     "hand-out-list.pdf",
+    "printer-sheet.pdf",
+    "proof.pdf",
     "back-print-names.txt",
   ]);
   expect(english.text("orders.csv")).toMatch(

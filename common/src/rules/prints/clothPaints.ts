@@ -21,11 +21,14 @@ function tint(hex: string, share: number): string {
   return `#${mixed.map((value) => value.toString(16).padStart(2, "0")).join("")}`;
 }
 
-/** Whether white stands out better on it than black, by WCAG's luminance. */
-export function isDark(hex: string): boolean {
+/** As WCAG counts it: from 0 to 1. */
+export function luminanceOf(hex: string): number {
   const [red = 0, green = 0, blue = 0] = channels(hex).map((value) => (value / 255) ** 2.2);
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue < 0.18;
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
+
+/** Whether white stands out better on it than black. */
+export const isDark = (hex: string): boolean => luminanceOf(hex) < 0.18;
 
 export const inkOn = (hex: string) => (isDark(hex) ? "#ffffff" : "#111114");
 

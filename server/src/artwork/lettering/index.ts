@@ -1,5 +1,7 @@
 import { mottoLines } from "@yearbook/common/rules/prints/mottoParts";
 import type { LetteringStyle } from "@yearbook/common/schemas/artwork";
+import type { Lettering } from "@yearbook/common/schemas/prints";
+import type { Motto } from "../recipe";
 import type { Figure } from "../figure";
 import { HAIRLINE } from "../sheet";
 import { arcade } from "./arcade";
@@ -23,18 +25,6 @@ const STYLES: Record<LetteringStyle, Style> = {
   classic,
   arcade,
 };
-
-export interface Lettering {
-  style: LetteringStyle;
-  /** Whether "ABI" stands out. */
-  accent: boolean;
-}
-
-export interface Motto {
-  text: string;
-  subline: string;
-  year: number;
-}
 
 const penOf = ({ style, accent }: Lettering) => ({
   ...STYLES[style].pen,

@@ -40,7 +40,7 @@ export function fillBlock(tags: Tag[], year: number, area: Area): Filling | unde
   const roomy = Math.sqrt(
     (width * Math.min(room, width * 0.9)) / (widthOf(tags) * ROW_HEIGHT * 1.2),
   );
-  const largest = Math.max(leastSize, Math.min(width / 22, roomy));
+  const largest = Math.max(leastSize, Math.min(width / 17, roomy));
   const sizes = [];
   for (let size = largest; size > leastSize; size *= 0.985) sizes.push(size);
 

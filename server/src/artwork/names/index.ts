@@ -1,7 +1,8 @@
 import { PRINT_LIMITS } from "@yearbook/common/limits/prints";
 import { UNITS_PER_MM } from "@yearbook/common/rules/prints/artwork";
 import type { Artwork, NamesLayout } from "@yearbook/common/schemas/artwork";
-import { letterHeading, type Lettering } from "../lettering";
+import type { Lettering } from "@yearbook/common/schemas/prints";
+import { letterHeading } from "../lettering";
 import { Sheet, UNITS_PER_POINT } from "../sheet";
 import { fillBlock } from "./block";
 import { drawSlot, tagOf } from "./tags";

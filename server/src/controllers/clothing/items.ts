@@ -19,6 +19,7 @@ import {
 } from "../../models/clothing/items";
 import { roundOf } from "../../views/rounds";
 import { found, type Context, type Controller, type MemberContext } from "../call";
+import { eraseSpareFiles } from "../prints/files";
 import { carryOrdersAlong } from "./itemChanges";
 import { newestRoundMeant, roundMeant } from "./roundMeant";
 import { shareMinimum } from "./sharedMinimums";
@@ -118,6 +119,7 @@ export const deleteItem: Controller<typeof api.deleteItem> = async (call) => {
   const { id, everOrdered } = await itemReply(call, await itemMeant(call, call.params.id));
   if (everOrdered) throw new Refusal("item_has_orders");
   await deleteItemRow(call.db, id);
+  await eraseSpareFiles(call, call.classId);
 };
 
 export const reorderItems: Controller<typeof api.reorderItems> = async (call) => {

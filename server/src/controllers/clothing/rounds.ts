@@ -11,6 +11,8 @@ import { clearTimer } from "../../models/timers";
 import { placedRoundsOf, roundOf } from "../../views/rounds";
 import { found, type Context, type Controller } from "../call";
 import { CONFIRMATION_TIMER } from "./confirmation";
+import { eraseSpareFiles } from "../prints/files";
+import { copyPrints } from "../prints/prints";
 import { clearDeadlineTimers, roundReply, type DeadlineCall } from "./deadline";
 
 export async function startFirstRound({ db }: Context, classId: string): Promise<void> {
@@ -29,9 +31,10 @@ async function copyItems({ db }: Context, ids: string[], { id: roundId, classId 
   const originals = await itemsAmong(db, classId, ids);
   if (originals.length < new Set(ids).size) throw new Refusal("unknown_item");
   for (const [position, original] of originals.entries()) {
+    const id = newId();
     await insertItem(db, {
       ...original,
-      id: newId(),
+      id,
       roundId,
       position,
       sizeOptions: original.sizeOptions.map(available),
@@ -41,6 +44,7 @@ async function copyItems({ db }: Context, ids: string[], { id: roundId, classId 
       readyAt: null,
       version: 1,
     });
+    await copyPrints(db, original.id, id);
   }
 }
 
@@ -79,6 +83,7 @@ export const discardRound: Controller<typeof api.discardRound> = async (call) =>
   if (items.some(({ orderedQuantity }) => orderedQuantity > 0))
     throw new Refusal("round_has_orders");
   await deleteRound(db, params.id);
+  await eraseSpareFiles(call, classId);
   if (params.id !== newest?.id) return;
   await clearDeadlineTimers(call);
   await clearTimer(db, { classId, kind: CONFIRMATION_TIMER });

@@ -11,9 +11,11 @@ import type { Table } from "../../exports/table";
 import { csvPieces } from "../../exports/writers/csv";
 import { heldBytesOf, pack, writeZip } from "../../exports/writers/zip";
 import { classById } from "../../models/classes";
+import type { BundleKind } from "../../models/exports/downloadLinks";
 import { withWorker, type RunTask } from "../../workers/pool";
 import type { Download, SlowController } from "../call";
 import { roundIdIn } from "../clothing/roundMeant";
+import { printerEntries } from "./drawnJob";
 import { issueList, type ExportCall } from "./lists";
 
 const BUNDLE_WORDS = {
@@ -33,7 +35,7 @@ const BUNDLE_WORDS = {
 /** Reads the rows of every kind but orders, one kind at a time, and gives their stored files. */
 async function readTables(
   call: ExportCall,
-  kinds: readonly ExportKind[],
+  kinds: readonly BundleKind[],
   use?: (kind: ExportKind, table: Table) => Promise<unknown>,
 ): Promise<ZipEntry[]> {
   const uploads = new Folder();
@@ -50,7 +52,7 @@ async function readTables(
 }
 
 /** It waits for the class's turn like the export, which bounds the rows in memory. */
-export const uploadsOf = (call: ExportCall, kinds: readonly ExportKind[]) =>
+export const uploadsOf = (call: ExportCall, kinds: readonly BundleKind[]) =>
   withWorker(call.classId, () => readTables(call, kinds));
 
 export const yearbookFileName = async ({ db, classId, language }: ExportCall) =>
@@ -59,11 +61,12 @@ export const yearbookFileName = async ({ db, classId, language }: ExportCall) =>
 /** Opens a transaction that has checked access and holds the class's lock. */
 type Locked = <Result>(work: (call: ExportCall) => Promise<Result>) => Promise<Result>;
 
-async function writeBundle(kinds: readonly ExportKind[], locked: Locked, run: RunTask) {
+async function writeBundle(kinds: readonly BundleKind[], locked: Locked, run: RunTask) {
+  const forShop = kinds.includes("printerPack");
   // Only the orders must be one snapshot. The rest is read without holding up any write.
   const { job, ...admitted } = await locked(async (call) => ({
     ...call,
-    job: kinds.includes("orders") ? await issueList(call) : undefined,
+    job: forShop || kinds.includes("orders") ? await issueList(call) : undefined,
   }));
   const { services, language, now, classId } = admitted;
   const { files, log, database } = services;
@@ -73,12 +76,13 @@ async function writeBundle(kinds: readonly ExportKind[], locked: Locked, run: Ru
     root.addFile(`${kind}.csv`, await pack(csvPieces(table, language))),
   );
   const schoolClass = await classById(call.db, classId);
+  const subject = forShop ? WORDS[language].printOrder : WORDS[language].orders;
   const fileName =
     job && root.entries.length === 0
-      ? downloadName(`${WORDS[language].orders} ${listTitle(job)}`, schoolClass, ".zip")
+      ? downloadName(`${subject} ${listTitle(job)}`, schoolClass, ".zip")
       : await yearbookFileName(call);
 
-  const printed = job ? await run("printerFiles", job) : [];
+  const printed = job ? await printerEntries(services, run, job, forShop) : [];
   const entries = [...root.entries, ...printed, ...uploads];
   const words = BUNDLE_WORDS[language];
   const body = writeZip(entries, {
@@ -93,7 +97,7 @@ async function writeBundle(kinds: readonly ExportKind[], locked: Locked, run: Ru
   return { fileName, body, heldBytes: heldBytesOf(entries) };
 }
 
-export const exportBundle = (classId: string, kinds: readonly ExportKind[], locked: Locked) =>
+export const exportBundle = (classId: string, kinds: readonly BundleKind[], locked: Locked) =>
   withWorker(classId, (run): Promise<Download> => writeBundle(kinds, locked, run));
 
 export const createExport: SlowController<typeof api.createExport> = (call) =>

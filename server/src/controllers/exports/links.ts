@@ -4,35 +4,50 @@ import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { later } from "@yearbook/common/rules/durations";
+import type { Language } from "@yearbook/common/schemas/basics";
 import { digest, randomToken } from "../../adapters/secrets";
 import { lockClass } from "../../models/classes";
 import * as links from "../../models/exports/downloadLinks";
 import { membershipOf } from "../../models/members";
 import { sessionById } from "../../models/sessions";
 import { deleteExpired } from "../../models/steps";
-import type { Context, SlowController } from "../call";
+import type { Context, MemberContext, SlowController } from "../call";
 import { roundMeant } from "../clothing/roundMeant";
 import { exportBundle, uploadsOf, yearbookFileName } from "./bundle";
 import { closedRound } from "./lists";
 
+interface LinkCall extends MemberContext {
+  language: Language;
+  write(work: (call: Context) => Promise<unknown>): Promise<unknown>;
+}
+
 const KINDS_WITH_UPLOADS = ["profiles", "texts", "albums"];
 
-/** Refuses whatever the download would, because a browser shows no reason for a failed one. */
-export const createExportLink: SlowController<typeof api.createExportLink> = async (call) => {
+/** Gives the link's path. */
+export async function offerLink(
+  call: LinkCall,
+  roundId: string,
+  kinds: links.BundleKind[],
+): Promise<string> {
   const { classId, sessionId, language } = call;
-  const { id: roundId } = await roundMeant(call);
-  const kinds = [...new Set(call.body.kinds)];
-  if (kinds.includes("orders")) await closedRound({ ...call, roundId });
-  const withUploads = kinds.filter((kind) => KINDS_WITH_UPLOADS.includes(kind));
-  const uploads = await uploadsOf(call, withUploads);
   const secret = randomToken(32);
   await call.write(({ db, now }) => {
     const expiresAt = later(now, EXPORT_LIMITS.linkSeconds * 1000);
     const link = { id: digest(secret), classId, roundId, sessionId, kinds, language, expiresAt };
     return links.insertDownloadLink(db, link);
   });
+  return fillPath(api.followDownloadLink.path, { secret });
+}
+
+/** Refuses whatever the download would, because a browser shows no reason for a failed one. */
+export const createExportLink: SlowController<typeof api.createExportLink> = async (call) => {
+  const { id: roundId } = await roundMeant(call);
+  const kinds = [...new Set(call.body.kinds)];
+  if (kinds.includes("orders")) await closedRound({ ...call, roundId });
+  const withUploads = kinds.filter((kind) => KINDS_WITH_UPLOADS.includes(kind));
+  const uploads = await uploadsOf(call, withUploads);
   return {
-    path: fillPath(api.followDownloadLink.path, { secret }),
+    path: await offerLink(call, roundId, kinds),
     fileName: await yearbookFileName(call),
     approximateBytes: sumOf(uploads, ({ content }) =>
       Buffer.isBuffer(content) ? content.length : content.bytes,

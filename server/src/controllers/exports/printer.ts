@@ -11,6 +11,7 @@ import type { MemberKey } from "../../models/members";
 import { withWorker } from "../../workers/pool";
 import type { Context, Controller, SlowController } from "../call";
 import { roundIdIn, roundMeant } from "../clothing/roundMeant";
+import { drawJob } from "./drawnJob";
 import { issueList } from "./lists";
 
 export const updatePrinterDetails: Controller<typeof api.updatePrinterDetails> = async (call) => {
@@ -38,6 +39,6 @@ export const createPrinterSheet: SlowController<typeof api.createPrinterSheet> =
     const subject = `${words.printOrder} ${listTitle(job)}`;
     return {
       fileName: downloadName(subject, job.schoolClass, ".pdf"),
-      body: await run("printerSheet", job),
+      body: await run("printerSheet", await drawJob(run, job)),
     };
   });

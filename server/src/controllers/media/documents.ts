@@ -1,9 +1,8 @@
 import type * as api from "@yearbook/common/endpoints/media";
 import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { cleanLine } from "@yearbook/common/rules/text";
 import { HOUR, later } from "@yearbook/common/rules/durations";
-import { DOCUMENT_FORMATS, type DocumentFormat } from "@yearbook/common/schemas/media";
+import { DOCUMENT_FORMATS } from "@yearbook/common/schemas/media";
 import { documentFormatOf } from "../../adapters/documents";
 import { newId } from "../../adapters/ids";
 import { documentById, insertDocument, unusedDocumentsOf } from "../../models/documents";
@@ -11,16 +10,9 @@ import { setTimer, type Timer } from "../../models/timers";
 import { found } from "../call";
 import type { Context, Controller, MemberContext, SlowController } from "../call";
 import { requireRoomToStore } from "../room";
-import { eraseDocuments, storeProvisionally } from "./storage";
+import { eraseDocuments, storeProvisionally, uploadName } from "./storage";
 
 export const UNUSED_TIMER = "unusedDocument";
-
-/** The name as it was sent, ending in the extension of what the file really is. */
-function documentName(sent: string, format: DocumentFormat): string {
-  const stem = cleanLine(sent).replace(/\.(docx|pdf|txt)$/i, "");
-  const short = [...stem].slice(0, MEDIA_LIMITS.documentNameLength).join("");
-  return `${short || "document"}.${format}`;
-}
 
 async function requireRoom(context: MemberContext, bytes?: number): Promise<void> {
   const { db, userId } = context;
@@ -41,7 +33,7 @@ export const uploadDocument: SlowController<typeof api.uploadDocument> = async (
     byteSize: bytes.length,
     keep: await storeProvisionally(call.services, [[storageKey, bytes]]),
   }));
-  const name = documentName(call.body.name ?? file.name, facts.format);
+  const name = uploadName(call.body.name ?? file.name, facts.format, "document");
   const document = { id, classId, uploaderId: userId, storageKey, name, ...facts };
   return call.write(async (context) => {
     await requireRoom(context, facts.byteSize);

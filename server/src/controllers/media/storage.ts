@@ -1,3 +1,5 @@
+import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
+import { cleanLine } from "@yearbook/common/rules/text";
 import { HOUR, later } from "@yearbook/common/rules/durations";
 import { photoSizeSchema, type PhotoSize } from "@yearbook/common/schemas/media";
 import { deleteDocuments, type DocumentScope } from "../../models/documents";
@@ -9,6 +11,13 @@ import type { Context, Services } from "../call";
 
 export const keyOfSize = (storageKey: string, size: PhotoSize) =>
   size === "full" ? storageKey : `${storageKey}.${size}`;
+
+/** The name as it was sent, ending in the extension of what the file really is. */
+export function uploadName(sent: string, format: string, otherwise: string): string {
+  const stem = cleanLine(sent).replace(/\.(docx|pdf|txt|png|jpe?g|svg|eps|ai)$/i, "");
+  const short = [...stem].slice(0, MEDIA_LIMITS.documentNameLength).join("");
+  return `${short || otherwise}.${format}`;
+}
 
 export const removeFiles = ({ db, now }: Context, files: readonly { storageKey: string }[]) =>
   enqueue(

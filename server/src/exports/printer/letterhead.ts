@@ -5,7 +5,7 @@ import { WORDS } from "./words";
 
 const STAMP_WIDTH = 150;
 
-/** Starts a document with its title, the class and the list's number. Both PDFs open this way. */
+/** Starts a document with its title, the class and the list's number. Every PDF opens this way. */
 export function startPaper(job: PrintJob, title: string) {
   const { schoolClass, roundName, list, language } = job;
   const words = WORDS[language];

@@ -1,11 +1,13 @@
 import { unavailableAmong } from "@yearbook/common/rules/clothing/options";
 import { listCountsOf, type ListFact } from "@yearbook/common/rules/printer/lists";
+import { POSITIONS } from "@yearbook/common/rules/prints/positions";
 import type { Grid } from "@yearbook/common/schemas/printer";
 import { digest } from "../../adapters/secrets";
+import { printKeyOf } from "../../views/prints";
 import { orderedGrids } from "./job";
 import type { Snapshot } from "./snapshot";
 
-function factsOfItem(grid: Grid): ListFact[] {
+function factsOfItem(grid: Grid, { prints }: Snapshot): ListFact[] {
   const about = { subjectId: grid.itemId, subject: grid.name };
   const ordered = [
     ...grid.sizes.filter((_, column) => grid.sizeTotals[column]),
@@ -23,6 +25,17 @@ function factsOfItem(grid: Grid): ListFact[] {
         .sort()
         .join(", "),
     },
+    ...POSITIONS.map((position): ListFact => {
+      const print = prints.find(
+        (each) => each.itemId === grid.itemId && each.position === position,
+      );
+      return {
+        ...about,
+        kind: `${position}Print`,
+        value: print ? digest(printKeyOf(print)) : "",
+        hashed: true,
+      };
+    }),
   ];
 }
 
@@ -30,7 +43,7 @@ function factsOf(snapshot: Snapshot): ListFact[] {
   const { motto, details, backPrints } = snapshot;
   const names = backPrints.map(({ name }) => name).sort();
   return [
-    ...orderedGrids(snapshot).flatMap(factsOfItem),
+    ...orderedGrids(snapshot).flatMap((grid) => factsOfItem(grid, snapshot)),
     { kind: "motto", value: motto },
     { kind: "deliveryDate", value: details.deliveryDate ?? "" },
     { kind: "note", value: details.note },

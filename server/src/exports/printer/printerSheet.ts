@@ -1,6 +1,7 @@
+import { designsOf, printsOnGrid } from "../prints/designs";
 import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
 import { drawChanges } from "./changeBox";
-import { orderedGrids, type PrintJob } from "./job";
+import { orderedGrids, type DrawnJob, type PrintJob } from "./job";
 import { startPaper } from "./letterhead";
 import { personalTextGroups, type TextGroup } from "./personalTexts";
 import { drawGrid } from "./sheetGrid";
@@ -65,15 +66,16 @@ async function drawPersonalTexts(paper: Paper, groups: TextGroup[], words: Words
 }
 
 /** What the print shop needs, and no more: it shows no price, nor who ordered what. */
-export async function writePrinterSheet(job: PrintJob): Promise<Buffer> {
+export async function writePrinterSheet(job: DrawnJob): Promise<Buffer> {
   const words = WORDS[job.language];
   const { paper, finish } = startPaper(job, words.printOrder);
   drawKeyFacts(paper, job, words);
   await drawRemarks(paper, job, words);
   await drawChanges(paper, job);
   const groups = personalTextGroups(job);
+  const designs = designsOf(job);
   for (const grid of orderedGrids(job)) {
-    await drawGrid(paper, grid, words);
+    await drawGrid(paper, grid, printsOnGrid(grid, designs, job), words);
     await drawPersonalTexts(
       paper,
       groups.filter(({ itemId }) => itemId === grid.itemId),

@@ -1,5 +1,7 @@
 import { inBands, sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Grid } from "@yearbook/common/schemas/printer";
+import type { PrintOnGrid } from "../prints/designs";
+import { drawPrintLines, PRINT_HEIGHT } from "../prints/printLines";
 import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
 import { itemFacts, itemWarnings, starred } from "./itemNotes";
 import type { Words } from "./words";
@@ -88,7 +90,12 @@ function tablesOf(paper: Paper, grid: Grid, words: Words) {
 }
 
 /** One item: its name, what the printer must know, and its pieces by colour and size. */
-export async function drawGrid(paper: Paper, grid: Grid, words: Words): Promise<void> {
+export async function drawGrid(
+  paper: Paper,
+  grid: Grid,
+  prints: readonly PrintOnGrid[],
+  words: Words,
+): Promise<void> {
   const tables = tablesOf(paper, grid, words);
   const facts = itemFacts(grid, words);
   const warnings = itemWarnings(grid, words);
@@ -96,6 +103,7 @@ export async function drawGrid(paper: Paper, grid: Grid, words: Words): Promise<
   const height =
     paper.heightOf(grid.name, name.width, HEADING) +
     sumOf([...facts, ...warnings], (text) => paper.heightOf(text, PAGE.width, BOLD)) +
+    prints.length * PRINT_HEIGHT +
     sumOf(tables.flat(), (row) => row.height + 1);
   await paper.makeRoom(Math.min(height, PAGE.bottom / 2));
 
@@ -104,6 +112,7 @@ export async function drawGrid(paper: Paper, grid: Grid, words: Words): Promise<
   paper.write(words.pieces(grid.pieces), { ...PAGE.across, y, align: "right" }, HEADING);
   for (const fact of facts) await paper.flow(fact, PLAIN);
   for (const warning of warnings) await paper.flow(warning, { ...BOLD, colour: INK.warning });
+  await drawPrintLines(paper, prints);
 
   for (const [header, ...rows] of tables) {
     paper.y += 5;

@@ -4,10 +4,12 @@ import { classById, type ClassRow } from "../../models/classes";
 import { classMotto } from "../../models/classMotto";
 import { countsOf } from "../../models/clothing/counts";
 import { itemsOf } from "../../models/clothing/items";
-import { rosterOf } from "../../models/clothing/roster";
 import { keyOf, printerDetailsOf, type RoundRow } from "../../models/clothing/rounds";
 import type { Db } from "../../models/database/database";
 import { activeOrdersOf, type ActiveOrder, type Owner } from "../../views/activeOrders";
+import { backPrintsOf } from "../../views/backPrints";
+import { plannedPrints, type PlannedPrint } from "../../views/prints";
+import { orderedGrids } from "./job";
 
 export interface Parcel {
   owner: Owner;
@@ -27,6 +29,8 @@ export interface Snapshot {
   parcels: Parcel[];
   /** By surname: every member who has not declined, whether they ordered or not. */
   backPrints: { surname: string; firstName: string; name: string }[];
+  /** Of the items that were ordered. */
+  prints: PlannedPrint[];
   pieces: number;
   valueCents: number;
 }
@@ -62,17 +66,22 @@ export async function takeSums(db: Db, roundId: string) {
 }
 
 export async function takeSnapshot(db: Db, round: RoundRow): Promise<Snapshot> {
-  const motto = await classMotto(db, round.classId);
+  const schoolClass = await classById(db, round.classId);
+  const { text = "", subline = "" } = (await classMotto(db, round.classId)) ?? {};
+  const sums = await takeSums(db, round.id);
+  const backPrints = await backPrintsOf(db, round);
+  const itemIds = orderedGrids(sums).map(({ itemId }) => itemId);
   return {
-    schoolClass: await classById(db, round.classId),
+    schoolClass,
     roundName: round.name,
-    motto: [motto?.text, motto?.subline].filter(Boolean).join("\n"),
+    motto: [text, subline].filter(Boolean).join("\n"),
     details: printerDetailsOf(round),
-    ...(await takeSums(db, round.id)),
+    ...sums,
     parcels: parcelsOf(await activeOrdersOf(db, keyOf(round))),
-    backPrints: (await rosterOf(db, keyOf(round))).flatMap(
-      ({ surname, firstName, backPrintName }) =>
-        backPrintName ? [{ surname, firstName, name: backPrintName }] : [],
-    ),
+    backPrints,
+    prints: await plannedPrints(db, itemIds, () => ({
+      motto: { text, subline, year: schoolClass.year },
+      names: backPrints.map(({ name }) => name),
+    })),
   };
 }

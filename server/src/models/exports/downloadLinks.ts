@@ -2,7 +2,10 @@ import type { ExportKind } from "@yearbook/common/schemas/exports";
 import type { Db } from "../database/database";
 import type { Tables } from "../tables";
 
-type DownloadLink = Omit<Tables["downloadLinks"], "kinds"> & { kinds: ExportKind[] };
+/** What a ZIP holds: kinds of the export, or else only the shop's files. */
+export type BundleKind = ExportKind | "printerPack";
+
+type DownloadLink = Omit<Tables["downloadLinks"], "kinds"> & { kinds: BundleKind[] };
 
 export const insertDownloadLink = (db: Db, link: DownloadLink) =>
   db
@@ -20,5 +23,5 @@ export async function takeDownloadLink(db: Db, id: string): Promise<DownloadLink
     .where("id", "=", id)
     .returningAll()
     .executeTakeFirst();
-  return row && { ...row, kinds: JSON.parse(row.kinds) as ExportKind[] };
+  return row && { ...row, kinds: JSON.parse(row.kinds) as BundleKind[] };
 }

@@ -35,6 +35,16 @@ interface Item {
   minimum: number | null;
 }
 
+/** What no item could have then. */
+const NEW_FACTS = {
+  textLabel: "",
+  frontPrint: "",
+  backPrint: "",
+  chestPrint: "",
+  leftSleevePrint: "",
+  rightSleevePrint: "",
+};
+
 /** Lists kept only quantities. Each last one gets today's facts, so that the next change shows. */
 async function addFactsToLastLists(db: Db) {
   const lists = await sql<LastList>`
@@ -52,7 +62,7 @@ async function addFactsToLastLists(db: Db) {
       { kind: "deliveryDate", value: list.deliveryDate ?? "" },
       { kind: "note", value: list.printerNote },
       ...items.rows.flatMap(({ id, name, articleNumber, printNote, minimum }) =>
-        Object.entries({ articleNumber, printNote, minimum, textLabel: "" }).map(
+        Object.entries({ articleNumber, printNote, minimum, ...NEW_FACTS }).map(
           ([kind, value]) => ({ kind, subjectId: id, subject: name, value: String(value ?? "") }),
         ),
       ),

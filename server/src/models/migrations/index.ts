@@ -22,6 +22,7 @@ import { indexUsage } from "./020_usage";
 import { addTickIds } from "./029_tickIds";
 import { addRounds } from "./021_rounds";
 import { addQuote } from "./022_quote";
+import { createPrints } from "./024_prints";
 import { addMottoKeywords } from "./025_mottoKeywords";
 import { addLeaving } from "./028_accounts";
 
@@ -49,6 +50,7 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "020_usage": indexUsage,
   "021_rounds": addRounds,
   "022_quote": addQuote,
+  "024_prints": createPrints,
   "025_mottoKeywords": addMottoKeywords,
   "028_accounts": addLeaving,
   "029_tickIds": addTickIds,

@@ -7,6 +7,7 @@ import type { IdeasTables } from "./ideas";
 import type { MediaTables } from "./media";
 import type { MottosTables } from "./mottos";
 import type { PollsTables } from "./polls";
+import type { PrintsTables } from "./prints";
 import type { ProfilesTables } from "./profiles";
 import type { QuotesTables } from "./quotes";
 import type { SamplesTables } from "./samples";
@@ -19,6 +20,7 @@ export interface Tables
     WorkTables,
     ClothingTables,
     ExportsTables,
+    PrintsTables,
     MottosTables,
     PollsTables,
     IdeasTables,

@@ -37,11 +37,29 @@ function operatorsOf(shape: string): string {
 }
 
 /** Fills the artwork in the current colour. PDFKit's own `path` would parse each glyph anew. */
-export function fillOperators(artwork: Artwork): string {
+function fillOperators(artwork: Artwork): string {
   const shapes = artwork.shapes.map(operatorsOf);
   return mapPlaces(artwork, (shape, x, y) => `q 1 0 0 1 ${x} ${y} cm\n${shapes[shape]}f Q`).join(
     "\n",
   );
+}
+
+/** For drawing an artwork many times in one document, which then holds its outlines once. */
+export function artworkStamp(artwork: Artwork) {
+  let form: PDFKit.PDFKitReference | undefined;
+  return (pdf: PDFKit.PDFDocument, ink: string): void => {
+    if (!form) {
+      form = pdf.ref({
+        Type: "XObject",
+        Subtype: "Form",
+        BBox: [0, 0, artwork.width, artwork.height],
+      });
+      form.end(Buffer.from(fillOperators(artwork)));
+    }
+    const name = `Artwork${form.id}`;
+    pdf.page.xobjects[name] = form;
+    pdf.fillColor(ink).addContent(`/${name} Do`);
+  };
 }
 
 /** Outlines in process black, on a page of the print's size. */

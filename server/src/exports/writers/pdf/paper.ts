@@ -168,6 +168,12 @@ export class Paper {
     if (paint.outline) this.strokeWith(paint.outline, 0.7).rect(x, y, width, height).stroke();
   }
 
+  /** For drawings. What they set or transform ends with them. */
+  draw(paint: (pdf: PDFKit.PDFDocument) => void): void {
+    paint(this.pdf.save());
+    this.pdf.restore();
+  }
+
   /** Starts a new page unless this height still fits. Returns whether it did. */
   async makeRoom(height: number): Promise<boolean> {
     if (this.y + height <= PAGE.bottom || this.y === PAGE.top) return false;

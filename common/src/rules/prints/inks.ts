@@ -1,0 +1,43 @@
+import { paletteSwatch } from "../clothing/options";
+import { inkOn, isDark, luminanceOf, UNDYED } from "./clothPaints";
+
+/** Inks that most shops stock. Any other can be typed. */
+export const INKS = [
+  { swatch: "#ffffff", en: "White", de: "Weiß" },
+  { swatch: "#111114", en: "Black", de: "Schwarz" },
+  { swatch: "#f3ead3", en: "Cream", de: "Creme" },
+  { swatch: "#d4af37", en: "Gold", de: "Gold" },
+  { swatch: "#c4c8cf", en: "Silver", de: "Silber" },
+  { swatch: "#1f2c4d", en: "Navy", de: "Dunkelblau" },
+  { swatch: "#6e1f32", en: "Burgundy", de: "Bordeaux" },
+  { swatch: "#1f4a38", en: "Bottle green", de: "Dunkelgrün" },
+  { swatch: "#c5252f", en: "Red", de: "Rot" },
+  { swatch: "#f2c744", en: "Yellow", de: "Gelb" },
+  { swatch: "#f0b9c6", en: "Pink", de: "Rosa" },
+  { swatch: "#a6cbe8", en: "Sky blue", de: "Hellblau" },
+] as const;
+
+export interface Inks {
+  ink: string;
+  inkOnLight: string | null;
+}
+
+/** Nothing for a name such as "Pantone 1235 C". */
+export function inkSwatch(ink: string): string | undefined {
+  const typed = ink.toLowerCase();
+  if (/^#[0-9a-f]{6}$/.test(typed)) return typed;
+  const stocked = INKS.find(({ en, de }) => [en, de].some((name) => name.toLowerCase() === typed));
+  return stocked?.swatch ?? paletteSwatch(ink);
+}
+
+/** The ink on cloth of this shade, and the colour to draw it in. Cloth of no known shade counts as dark. */
+export function inkFor({ ink, inkOnLight }: Inks, cloth: string | null) {
+  const name = inkOnLight && cloth && !isDark(cloth) ? inkOnLight : ink;
+  return { name, swatch: inkSwatch(name) ?? inkOn(cloth ?? UNDYED) };
+}
+
+/** As WCAG counts it: from 1 to 21. */
+export function contrastOf(a: string, b: string): number {
+  const ratio = (luminanceOf(a) + 0.05) / (luminanceOf(b) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}
