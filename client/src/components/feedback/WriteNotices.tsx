@@ -23,17 +23,17 @@ function wordsOf({ args }: Write) {
 
 interface Props {
   write: Write;
-  /** Those that failed with it and for the same reason, which its buttons then act on. */
+  /** All that share the notice, and that its buttons act on. */
   alike: Write[];
-  title?: string;
 }
 
 /** A write that is under way, unconfirmed or failed, with what can be done about it. */
-function WriteNotice({ write, alike, title }: Props) {
+function WriteNotice({ write, alike }: Props) {
   const t = useWritesText();
   const kit = useKitText();
   const errorText = useErrorText();
-  const { status, about } = write;
+  const { status, file } = write;
+  const about = file ? alike.map((each) => each.file?.name).join(", ") : write.about;
   if (status !== "failed") {
     const isUnconfirmed = status === "unconfirmed";
     return (
@@ -48,17 +48,18 @@ function WriteNotice({ write, alike, title }: Props) {
   }
 
   const words = wordsOf(write);
+  const failure = file
+    ? t("failedFile", { count: alike.length, name: file.name })
+    : about
+      ? t("failedThis", { about })
+      : t("failed");
   async function discard() {
     const question = { title: t("discardTitle"), message: t("discardMessage") };
     if (words && !(await confirm({ ...question, action: t("discard"), destructive: true }))) return;
     alike.forEach(({ id }) => void discardWrite(id));
   }
   return (
-    <Notice
-      mood="warn"
-      title={title ?? (about ? t("failedThis", { about }) : t("failed"))}
-      text={errorText(errorOf(write))}
-    >
+    <Notice mood="warn" title={failure} text={errorText(errorOf(write))}>
       {!!words && (
         <Body selectable className="rounded-xl bg-raised p-3">
           {words}
@@ -79,17 +80,14 @@ function WriteNotice({ write, alike, title }: Props) {
   );
 }
 
-/** One notice for each write, except that photos which failed for one reason share theirs. */
+/** One notice for each write, except that photos in one place and state share theirs. */
 export function WriteNotices({ writes }: { writes: Write[] }) {
-  const t = useWritesText();
   const groups = new Map<string, [Write, ...Write[]]>();
   for (const write of writes.filter(({ status }) => status !== "saved")) {
-    const group = write.file ? JSON.stringify([write.args, write.failure]) : write.id;
+    const group = write.file ? JSON.stringify([write.args, write.status, write.failure]) : write.id;
     groups.set(group, [write, ...(groups.get(group) ?? [])]);
   }
-  return [...groups].map(([group, alike]) => {
-    const [write] = alike;
-    const title = write.file && t("failedFile", { count: alike.length, name: write.file.name });
-    return <WriteNotice key={group} {...{ write, alike, title }} />;
-  });
+  return [...groups].map(([group, alike]) => (
+    <WriteNotice key={group} write={alike[0]} alike={alike} />
+  ));
 }

@@ -21,7 +21,11 @@ export function UploadNotices({ photos }: { photos: PhotoUploads }) {
         </Notice>
       )}
       {photos.leftOut && <Notice mood="warn" text={t("upload.leftOut", photos.leftOut)} />}
-      <WriteNotices writes={photos.uploads.filter(({ status }) => status === "failed")} />
+      <WriteNotices
+        writes={photos.uploads.filter(
+          ({ status }) => status === "failed" || status === "unconfirmed",
+        )}
+      />
     </>
   );
 }

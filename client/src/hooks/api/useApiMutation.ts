@@ -7,6 +7,7 @@ import type { AnyArgs, CallArgs } from "../../services/api/callArgs";
 import { queryClient, refreshAfterWrite } from "../../services/storage/queryClient";
 import { ReplyCache } from "../../services/storage/replyCache";
 import { sendNow, type Label } from "../../services/writes/writes";
+import { watchOpenOverlays } from "../prompts/openOverlays";
 import { showToast } from "../prompts/toast";
 import { useErrorText } from "./useErrorText";
 import { useOnReconnect } from "./useIsOnline";
@@ -44,8 +45,12 @@ export function useApiMutation<E extends Endpoint>(endpoint: E, options: Options
 
   const { mutateAsync, isPending, error, variables, data, reset } = useMutation({
     mutationKey,
-    mutationFn: (args: Args<E>) =>
-      sendNow(endpoint, args as AnyArgs, isInView) as Promise<OutputOf<E>>,
+    mutationFn(args: Args<E>) {
+      // A form in a sheet goes with the sheet, while the screen that writes for it stays.
+      const isSheetOpen = watchOpenOverlays();
+      const isWatching = () => isInView() && isSheetOpen();
+      return sendNow(endpoint, args as AnyArgs, isWatching) as Promise<OutputOf<E>>;
+    },
     scope: options.inOrder ? { id: endpoint.path } : undefined,
     onMutate(args) {
       const cache = new ReplyCache();

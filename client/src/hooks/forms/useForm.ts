@@ -10,7 +10,8 @@ import {
 import type { z } from "zod";
 import { issueText } from "../../translations/issueText";
 import { useKitText } from "../../translations/kit";
-import { useErrorText } from "../api/useErrorText";
+import { isOffline, useErrorText } from "../api/useErrorText";
+import { useOnReconnect } from "../api/useIsOnline";
 import { useLeaveGuard } from "./useLeaveGuard";
 
 export interface FormOptions {
@@ -70,6 +71,7 @@ export function useForm<Input extends FieldValues, Output extends FieldValues>(
 
   const submit = (save: (values: Output) => unknown) => async () => void (await attempt(save));
   const forgetFailure = () => setFailure(undefined);
+  useOnReconnect(() => isOffline(failure) && forgetFailure());
 
   const wholeFormError = (errors as Record<string, FieldError | undefined>).form?.message;
   const errorText = failure === undefined ? wholeFormError : describe(failure);

@@ -5,6 +5,12 @@ import { useStore } from "../device/useStore";
 /** Their ids, from the lowest to the one in front. */
 const openOverlays = createStore<string[]>([]);
 
+/** Gives a check of whether the overlays that are open now still are. */
+export function watchOpenOverlays() {
+  const open = openOverlays.get();
+  return () => open.every((id) => openOverlays.get().includes(id));
+}
+
 export const useFrontOverlay = () => useStore(openOverlays).at(-1);
 
 /** Counts the caller as open, and says whether a later overlay lies over it. */

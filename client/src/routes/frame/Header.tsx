@@ -47,7 +47,7 @@ export function Header({ title, onBack, action, children }: Props) {
             role="heading"
             numberOfLines={2}
             allowFontScaling={false}
-            className={`flex-1 py-1 font-extrabold text-ink web:outline-none ${onBack ? "" : "pl-3"}`}
+            className={`min-w-0 flex-1 py-1 font-extrabold text-ink web:outline-none ${onBack ? "" : "pl-3"}`}
             style={{ fontSize, lineHeight: fontSize * 1.2 }}
           >
             {title}

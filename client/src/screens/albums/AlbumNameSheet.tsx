@@ -2,7 +2,7 @@ import { albumInputSchema } from "@yearbook/common/schemas/media";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm } from "../../hooks/forms/useEditForm";
 import { useWhileShown } from "../../hooks/screen/useWhileShown";
 import { useAlbumsText } from "../../translations/albums";
 import { useKitText } from "../../translations/kit";
@@ -18,9 +18,13 @@ export function AlbumNameSheet({ title, name = "", onSave, onClose }: Props) {
   const t = useAlbumsText();
   const kit = useKitText();
   const close = useWhileShown(onClose);
-  const form = useForm(albumInputSchema, { name }, { guard: false });
-  const save = form.submit(async (body) => {
-    await onSave(body);
+  const form = useEditForm(
+    albumInputSchema,
+    { name },
+    { guard: false, fields: { name: t("name") } },
+  );
+  const save = form.submit(async (body, { whole }) => {
+    await onSave(name ? whole : body);
     close();
   });
   return (

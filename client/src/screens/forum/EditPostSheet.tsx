@@ -4,7 +4,7 @@ import type { z } from "zod";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm, type Edit } from "../../hooks/forms/useEditForm";
 import { useWhileShown } from "../../hooks/screen/useWhileShown";
 import { useForumText } from "../../translations/forum";
 import { useKitText } from "../../translations/kit";
@@ -13,7 +13,7 @@ import type { Words } from "./UnsentCard";
 interface Props {
   /** With a title, they are those of a thread that is not sent yet. */
   words: Words;
-  onSave: (words: Words) => Promise<unknown>;
+  onSave: (words: Words, edit: Edit<Words>) => Promise<unknown>;
   onClose: () => void;
 }
 
@@ -21,10 +21,14 @@ export function EditPostSheet({ words: { title, body = "" }, onSave, onClose }: 
   const t = useForumText();
   const kit = useKitText();
   const schema: z.ZodType<Words, Words> = title ? threadInputSchema : postInputSchema;
-  const form = useForm(schema, { title, body });
+  const form = useEditForm(
+    schema,
+    { title, body },
+    { fields: { title: t("title"), body: t("firstPost") } },
+  );
   const close = useWhileShown(onClose);
-  const save = form.submit(async (words) => {
-    await onSave(words);
+  const save = form.submit(async (words, edit) => {
+    await onSave(words, edit);
     close();
   });
 

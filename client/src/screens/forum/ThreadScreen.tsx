@@ -117,8 +117,8 @@ export default function ThreadScreen({ navigation, route }: ScreenProps<"Thread"
       {edited && (
         <EditPostSheet
           words={{ body: edited.body }}
-          onSave={({ body = "" }) =>
-            editPost.mutateAsync({ params: { id: edited.id }, body: { body } })
+          onSave={({ body = "" }, { whole }) =>
+            editPost.mutateAsync({ params: { id: edited.id }, body: { ...whole, body } })
           }
           onClose={() => setEdited(undefined)}
         />

@@ -13,7 +13,7 @@ import { SERVER_URL } from "./serverUrl";
 import { currentClass, endSession, tokenStore, wasSignedOutStore } from "../account/session";
 
 const TIMEOUT_MS = 15_000;
-const PROBE_TIMEOUT_MS = 3000;
+const PROBE_TIMEOUT_MS = 5000;
 const FILE_TIMEOUT_MS = 10 * 60_000;
 
 // There are no cookies, and a browser makes each request wait while axios looks for one.
@@ -111,12 +111,16 @@ export function call<E extends Endpoint>(endpoint: E, args: CallArgs<E> & CallOp
   return send(endpoint, filled, args) as Promise<OutputOf<E>>;
 }
 
+/** Asks the server even where the device reports no network: iOS can miss the network's return. */
+export async function probeServer() {
+  const reply = await http.get(getHealth.path, { timeout: PROBE_TIMEOUT_MS }).catch(() => null);
+  if (reply?.status === 200) connectionStore.set("online");
+}
+
 /** Rejects with "offline" unless the server is, or has just become, within reach. */
 export async function requireConnection() {
-  if (connectionStore.get() === "online") return;
-  await call(getHealth, { timeoutMs: PROBE_TIMEOUT_MS }).catch(() => {
-    throw new ApiError("offline", false);
-  });
+  if (connectionStore.get() === "unreachable") await probeServer();
+  if (connectionStore.get() !== "online") throw new ApiError("offline", false);
 }
 
 /** `call` for an endpoint that answers with a file. */

@@ -1,5 +1,4 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
-import { getHealth } from "@yearbook/common/endpoints/service";
 import { AppState, Platform } from "react-native";
 import { i18n } from "../../translations/i18n";
 import { cacheIndexStore } from "../storage/cacheStorage";
@@ -8,7 +7,7 @@ import { connectionStore } from "../api/connection";
 import { noticeDeletedAccount } from "../account/deletedAccount";
 import { wipeDataOfLostAccess } from "../account/deviceData";
 import { watchDeviceNetwork } from "../api/deviceNetwork";
-import { call } from "../api/http";
+import { probeServer } from "../api/http";
 import { arrivalStore, watchIncomingLinks } from "../links/incomingLinks";
 import { keepAppOnDevice } from "../chunks/offlineApp";
 import { prefetchInvitation } from "../links/prefetchInvitation";
@@ -59,11 +58,12 @@ function followConnection() {
   );
   onlineManager.subscribe((isOnline) => isOnline && sendWhatWaits());
   watchDeviceNetwork((isConnected) => connectionStore.set(isConnected ? "online" : "disconnected"));
-  setInterval(() => {
-    // The probe's outcome reaches the connection store by itself.
-    if (connectionStore.get() === "unreachable") call(getHealth, {}).catch(() => undefined);
-    else sendWhatWaits();
-  }, RETRY_EVERY_MS);
+  function check() {
+    if (connectionStore.get() === "online") sendWhatWaits();
+    else void probeServer();
+  }
+  setInterval(check, RETRY_EVERY_MS);
+  focusManager.subscribe((isFocused) => isFocused && check());
 }
 
 /** Reads what the device has saved, then starts what runs beside the screens. */

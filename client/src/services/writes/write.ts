@@ -57,9 +57,9 @@ export const errorOf = ({ failure }: Write) =>
 /** Bad input, something gone, too large, the wrong type. */
 const FINAL_STATUSES = [400, 404, 413, 415];
 
-/** False where the same request could only fail again, or would double one that arrived. */
+/** False where it would fail again, as over what has changed since, or double what arrived. */
 export function canRetry({ failure }: Write) {
   if (!failure?.refusal) return failure?.kind !== "tooLate";
   const { status, code } = failure.refusal;
-  return !FINAL_STATUSES.includes(status) && !code.endsWith("_changed");
+  return !FINAL_STATUSES.includes(status) && !code.includes("changed");
 }
