@@ -116,7 +116,7 @@ test("a save that fails after its sheet was closed is told", async ({ people, op
   await tap(page, "Save");
   await expect.poll(() => held).toBeTruthy();
   await tap(page, "Close");
-  await tap(page, "Discard");
+  await expect(page.getByRole("dialog")).toBeHidden();
   await held.fulfill(FULL_DISK);
   await tap(page, /Review$/);
   await tap(page, "Try again");
