@@ -1,7 +1,7 @@
 import type { Motto } from "../../schemas/mottos";
 import { foldWords } from "./fold";
 import { WEIGHTS, searchIndexOf, type SearchIndex } from "./searchIndex";
-import { phraseMatches, termMatches, type Matches } from "./termMatches";
+import { formMatches, phraseMatches, termMatches, type Matches } from "./termMatches";
 import { tagKey } from "./themes";
 import { isFiller } from "./wordForms";
 
@@ -29,28 +29,28 @@ function inAll([first = new Map(), ...others]: Matches[]): Matches {
   return matches;
 }
 
-/** Entries that are about at least half of the terms. A rare term tells more than a common one. */
-function inHalf(perTerm: Matches[], archiveSize: number): Matches {
+/** Entries that are about at least half of the terms, as typed. A rare term tells more than a common one. */
+function inHalf(index: SearchIndex, terms: string[]): Matches {
   const matches: Matches = new Map();
-  for (const each of perTerm) {
-    const rarity = Math.log(1 + archiveSize / each.size);
+  for (const term of terms) {
+    const each = formMatches(index, term);
+    const rarity = Math.log(1 + index.entries.length / each.size);
     each.forEach(({ score, found }, entry) => {
       if (score <= WEIGHTS.tagline) return;
       const before = matches.get(entry) ?? { score: 0, found: [] };
       matches.set(entry, {
         score: before.score + score * rarity,
-        found: [...before.found, found.join("")],
+        found: [...before.found, ...found],
       });
     });
   }
-  return new Map([...matches].filter(([, { found }]) => found.length * 2 >= perTerm.length));
+  return new Map([...matches].filter(([, { found }]) => found.length * 2 >= terms.length));
 }
 
 function matchQuery(index: SearchIndex, words: string[]): { matches: Matches; partly: boolean } {
   const telling = words.filter((word) => !isFiller(word));
   const terms = [...new Set(telling.length > 0 ? telling : words)].slice(0, MOST_TERMS);
-  const perTerm = terms.map((term) => termMatches(index, term, terms.length > 1));
-  const matches = inAll(perTerm);
+  const matches = inAll(terms.map((term) => termMatches(index, term, terms.length > 1)));
   if (words.length === 1) return { matches, partly: false };
 
   const phrase = words.join("");
@@ -65,7 +65,7 @@ function matchQuery(index: SearchIndex, words: string[]): { matches: Matches; pa
     });
   });
   if (matches.size > 0) return { matches, partly: false };
-  return { matches: inHalf(perTerm, index.entries.length), partly: true };
+  return { matches: inHalf(index, terms), partly: true };
 }
 
 export type MottoSearch = (query: string) => readonly Hit[];

@@ -15,7 +15,7 @@ const SHARES = { same: 1, form: 0.9, start: 0.55, end: 0.5, inside: 0.3, typo: 0
 const TITLE_SCORES = { piece: 25, typo: 15, wordStart: 12, wordEnd: 6, whole: 130 };
 
 /** In letters. Below these, a match is chance more often than not. */
-const SHORTEST = { end: 4, inside: 6, typo: 5, freeTypo: 7, half: 3 };
+const SHORTEST = { end: 4, inside: 6, typo: 5, freeTypo: 7, typoInDesign: 9, half: 3 };
 /** A short misspelt term must be this much of a title. */
 const TELLING_SHARE = 0.75;
 
@@ -42,7 +42,7 @@ function addTitle(matches: Matches, entry: Entry, span: Span, base: number) {
 const knownForms = ({ words }: SearchIndex, term: string) =>
   [...wordForms(term)].filter((form) => words.has(form));
 
-function formMatches(index: SearchIndex, term: string): Matches {
+export function formMatches(index: SearchIndex, term: string): Matches {
   const matches: Matches = new Map();
   for (const form of knownForms(index, term)) {
     const piece = form.startsWith(term) ? term : form;
@@ -71,6 +71,8 @@ const withoutDoubles = (word: string) => word.replace(/(.)\1/g, "$1");
 /** Short words have many real neighbours, so they need their first letter and a weighty place. */
 function addMisspeltWords(index: SearchIndex, matches: Matches, term: string) {
   const isLong = term.length >= SHORTEST.freeTypo;
+  const leastWeight =
+    term.length >= SHORTEST.typoInDesign ? 0 : isLong ? WEIGHTS.tagline : WEIGHTS.tag;
   const single = withoutDoubles(term);
   index.words.forEach((weights, word) => {
     const isNear =
@@ -79,7 +81,7 @@ function addMisspeltWords(index: SearchIndex, matches: Matches, term: string) {
         : isLong && isOneTypoFrom(word, term);
     if (!isNear) return;
     weights.forEach((weight, entry) => {
-      if (isLong || weight > WEIGHTS.tagline) keepBest(matches, entry, weight * SHARES.typo, word);
+      if (weight >= leastWeight) keepBest(matches, entry, weight * SHARES.typo, word);
     });
   });
 }

@@ -1,6 +1,6 @@
 // All words here are folded, so "Bücher" arrives as "bucher" and needs no rule for its umlaut.
 
-const ENDINGS = ["", "s", "e", "n", "es", "en", "er", "em", "ern", "in", "innen", "ing", "ed"];
+const ENDINGS = ["", ..."s e n es en er em ern in innen ig isch ing ed".split(" ")];
 /** Anything shorter joins strangers: "Döner" and "done" would share "don". */
 const SHORTEST_STEM = 4;
 
