@@ -18,10 +18,10 @@ export const CLOTHING_LIMITS = {
   piecesPerOrder: 10,
   /** For one member or guest, in all rounds. Cancelled orders count too. */
   ordersPerPerson: 500,
-  /** Likewise. It is checked at every `ordersAlwaysAllowed`th order of a person. */
-  ordersPerClass: 10_000,
+  /** Likewise. It is checked at every second order of a member. */
+  ordersPerClass: 5000,
   /** Every member can place this many, even once others have filled the class. */
-  ordersAlwaysAllowed: 3,
+  ordersAlwaysAllowed: 2,
   guestsPerClass: 200,
   backPrintLength: 40,
   /** A confirmation mail goes out this long after a person's last change. */

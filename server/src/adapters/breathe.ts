@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from "node:timers/promises";
+import { setTimeout as sleep } from "node:timers/promises";
 
 const SLICE_MS = 10;
 let sliceStart: number | undefined;
@@ -16,5 +16,6 @@ function isSliceSpent(): boolean {
  * waits for the next, so that writes get through between pieces however many are waiting.
  */
 export async function breathe(): Promise<void> {
-  while (isSliceSpent()) await nextTurn();
+  // After a timer the loop reads its sockets and commits, before it comes to the next piece.
+  while (isSliceSpent()) await sleep(0);
 }

@@ -42,14 +42,17 @@ export interface ActiveOrder extends TickedOrder {
 const optionIn = (options: ItemOption[], id: string): ItemOption =>
   options.find((option) => option.id === id) ?? { id, name: "", swatch: null, unavailable: false };
 
-export function priced<Row extends OrderRow>(row: Row, item: Item): Row & PricedOrder {
+/** Adds to the row itself: copying thousands of them takes longer than reading them. */
+function addPrices<Row extends OrderRow>(row: Row, item: Item): Row & PricedOrder {
   const size = optionIn(item.sizeOptions, row.sizeId);
   const colour = optionIn(item.colourOptions, row.colourId);
   const unitPriceCents = unitPriceOf(item, size, row.personalText);
   const counts = row.status === "active" && !item.notMade;
   const sumCents = counts ? row.quantity * unitPriceCents : 0;
-  return { ...row, item, size, colour, unitPriceCents, sumCents };
+  return Object.assign(row, { item, size, colour, unitPriceCents, sumCents });
 }
+
+export const priced = <Row extends OrderRow>(row: Row, item: Item) => addPrices({ ...row }, item);
 
 async function ownersOf(db: Db, classId: string): Promise<Owner[]> {
   const members = (await membersOf(db, classId)).map(
@@ -81,7 +84,7 @@ export async function pricedOrdersOf(
   return rows.flatMap((row) => {
     const item = items.get(row.itemId);
     // Outside a transaction, a round may have gone between the queries.
-    return item ? [priced(row, item)] : [];
+    return item ? [addPrices(row, item)] : [];
   });
 }
 

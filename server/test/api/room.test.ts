@@ -65,7 +65,7 @@ test("orders end at a person's limit and the class's, which shuts no classmate o
   expect(await refusal(organiser, { userId: mia.userId })).toBe("too_many_orders");
   await mia.call(updateOrder, { ...one(own[1]), body: { quantity: 2 } });
 
-  for (let count = 0; count < 3; count++) await order(tom);
+  for (let count = 0; count < 2; count++) await order(tom);
   expect(await refusal(tom)).toBe("too_many_class_orders");
   const guest = { firstName: "Gus", surname: "Gast" };
   expect(await refusal(organiser, { guest })).toBe("too_many_class_orders");

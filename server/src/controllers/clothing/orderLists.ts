@@ -11,8 +11,23 @@ import { activeOrdersOf, priced, pricedOrdersOf, type PricedOrder } from "../../
 import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
 import { roundMeant } from "./roundMeant";
 
+/** Field by field, which for a long list is several times as fast as spreading. */
 export const orderReply = (order: PricedOrder): Order => ({
-  ...order,
+  id: order.id,
+  classId: order.classId,
+  userId: order.userId,
+  guestId: order.guestId,
+  itemId: order.itemId,
+  sizeId: order.sizeId,
+  colourId: order.colourId,
+  quantity: order.quantity,
+  personalText: order.personalText,
+  status: order.status,
+  orderedPriceCents: order.orderedPriceCents,
+  unitPriceCents: order.unitPriceCents,
+  sumCents: order.sumCents,
+  version: order.version,
+  updatedAt: order.updatedAt,
   roundId: order.item.roundId,
   size: order.size.name,
   colour: order.colour.name,

@@ -16,6 +16,8 @@ const SIZES_WIDTH = PAGE.width - COLUMN.colour - COLUMN.total;
 const PADDING = 3.5;
 const SWATCH = 10;
 const ROW_HEIGHT = 21;
+/** In larger grids the dashes would take most of the sheet's time and memory. */
+const MOST_CELLS_WITH_DASHES = 200;
 
 interface Row {
   label: string;
@@ -23,6 +25,8 @@ interface Row {
   cells: (string | number)[];
   total: string | number;
   look: "header" | "plain" | "total";
+  /** Leaves its empty cells blank. */
+  isSparse?: boolean;
 }
 
 function layOut(paper: Paper, row: Row, widths: number[]) {
@@ -33,7 +37,7 @@ function layOut(paper: Paper, row: Row, widths: number[]) {
     const width = widths[column] ?? COLUMN.total;
     const box = { x: x + 2, width: width - 4, align: "center" as const };
     x += width;
-    if (cell === 0) return { text: "–", box, style: NONE };
+    if (cell === 0) return { text: row.isSparse ? "" : "–", box, style: NONE };
     return { text: String(cell), box, style: column === widths.length ? BOLD : style };
   });
   const label = { x: PAGE.left + indent, width: COLUMN.colour - indent - 2 };
@@ -65,13 +69,14 @@ function rowsOf(grid: Grid, band: number[], words: Words): Row[] {
     const cells = band.map((column) => quantities[column] ?? 0);
     return { cells, total: sumOf(cells, (cell) => cell) };
   };
+  const isSparse = grid.rows.length * grid.sizes.length > MOST_CELLS_WITH_DASHES;
   const sizes = band.map((column) => starred(grid.sizes[column]!));
   const total = band.length === grid.sizes.length ? words.total : words.sum;
   return [
     { label: words.colour, cells: sizes, total, look: "header" },
     ...grid.rows.map(({ colour, quantities }): Row => {
       const label = starred(colour);
-      return { label, swatch: colour.swatch, ...counted(quantities), look: "plain" };
+      return { label, swatch: colour.swatch, ...counted(quantities), look: "plain", isSparse };
     }),
     { label: total, ...counted(grid.sizeTotals), look: "total" },
   ];
