@@ -13,6 +13,8 @@ interface Props {
 }
 
 const TARGET = { width: 44, height: 44, borderRadius: 22, margin: 0 };
+/** Paper clips the button to its disc, so the keyboard's focus ring has to lie inside that. */
+const FOCUS_RING = { borderRadius: 22, outlineOffset: -2 };
 
 export function IconButton({ icon, label, onPress, tone = "ink", filled, disabled }: Props) {
   const colours = useColours();
@@ -26,6 +28,7 @@ export function IconButton({ icon, label, onPress, tone = "ink", filled, disable
       containerColor={filled ? colours.fill : undefined}
       iconColor={colours[filled ? "on-fill" : tone]}
       style={TARGET}
+      contentStyle={FOCUS_RING}
     />
   );
 }
