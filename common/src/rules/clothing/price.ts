@@ -11,3 +11,14 @@ export const unitPriceOf = (
   item.priceCents +
   (size?.surchargeCents ?? 0) +
   (personalText ? (item.personalText?.surchargeCents ?? 0) : 0);
+
+/** The same for an order, or a form's choice, that names its size by id. */
+export const unitPriceFor = (
+  item: PricedItem & Pick<ClothingItem, "sizeOptions">,
+  { sizeId, personalText }: { sizeId: string; personalText?: string | null },
+): number =>
+  unitPriceOf(
+    item,
+    item.sizeOptions.find(({ id }) => id === sizeId),
+    personalText,
+  );

@@ -51,7 +51,7 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
   }
 
   const save = form.submit(async (choice) => {
-    const body = { ...choice, itemId: item.id, version, seenPriceCents: item.priceCents };
+    const body = { ...choice, itemId: item.id, version, seenPriceCents: form.unitPriceCents };
     const about = t("order.change", { line: describeOrder(choice, item.name) });
     setKnownVersion((await updateOrder.mutateAsync({ params, body, about })).version);
     finish(t("order.saved"));

@@ -32,7 +32,7 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
         ...choice,
         ...ownerOf(recipient),
         itemId: item.id,
-        seenPriceCents: item.priceCents,
+        seenPriceCents: form.unitPriceCents,
       };
       const line = describeOrder(choice, item.name);
       await placeOrder.mutateAsync({ body, about: line });

@@ -1,3 +1,4 @@
+import { unitPriceFor } from "@yearbook/common/rules/clothing/price";
 import { mdiAlert, mdiChevronRight, mdiTagOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
@@ -41,7 +42,8 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
   const unavailable = [...item.sizeOptions, ...item.colourOptions].find(
     (option) => option.unavailable && [order.sizeId, order.colourId].includes(option.id),
   );
-  const prices = { from: money(order.orderedPriceCents), to: money(item.priceCents) };
+  const unitPrice = unitPriceFor(item, order);
+  const prices = { from: money(order.orderedPriceCents), to: money(unitPrice) };
 
   const content = (
     <>
@@ -53,7 +55,7 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
             <Body className="shrink">
               {describeOrder(order, showOwner ? item.name : undefined)}
             </Body>
-            {!showOwner && <Label>{money(order.quantity * item.priceCents)}</Label>}
+            {!showOwner && <Label>{money(order.quantity * unitPrice)}</Label>}
           </View>
           {order.enteredByName !== null && (
             <Caption>{t("line.enteredBy", { name: order.enteredByName })}</Caption>

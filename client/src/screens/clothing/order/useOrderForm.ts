@@ -1,4 +1,5 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
+import { unitPriceFor } from "@yearbook/common/rules/clothing/price";
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
 import { orderChoiceSchema, type Order } from "@yearbook/common/schemas/orders";
 import { z } from "zod";
@@ -38,7 +39,9 @@ export function useOrderForm(item: ClothingItem, order?: Order) {
   const { size, colour } = form.formState.errors;
   // Shown by the button too, as the field may be below the fold.
   const missing = size?.message ?? colour?.message;
-  return { ...form, maxQuantity, missing, sumCents: form.watch("quantity") * item.priceCents };
+  const unitPriceCents = unitPriceFor(item, { ...order, sizeId: form.watch("size") });
+  const sumCents = form.watch("quantity") * unitPriceCents;
+  return { ...form, maxQuantity, missing, unitPriceCents, sumCents };
 }
 
 export type OrderForm = ReturnType<typeof useOrderForm>;

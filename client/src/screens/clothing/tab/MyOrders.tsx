@@ -1,3 +1,4 @@
+import { unitPriceFor } from "@yearbook/common/rules/clothing/price";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import type { NamedOrder } from "@yearbook/common/schemas/orders";
 import { Button } from "../../../components/buttons/Button";
@@ -36,7 +37,11 @@ function ConfirmedOrders({ query, items, canChange }: Props) {
   const lines = withItems(query.data ?? [], items);
   if (lines.length === 0) return null;
 
-  const sum = lines.reduce((cents, { order, item }) => cents + order.quantity * item.priceCents, 0);
+  const sum = lines.reduce(
+    (cents, { order, item }) =>
+      cents + (item.notMade ? 0 : order.quantity * unitPriceFor(item, order)),
+    0,
+  );
   return (
     <RowGroup title={t("tab.myOrders")}>
       {lines.map((line) => (
