@@ -32,6 +32,7 @@ export const de: Translated<typeof en> = {
   errors: {
     offline: "Du bist offline",
     offlineHint: "Das lädt, sobald du wieder verbunden bist.",
+    offlineSignedOut: "Offline – zum Anmelden brauchst du Internet",
     offlineBanner: "Offline – du siehst den letzten Stand",
     timeout: "Der Server braucht zu lange. Bitte versuche es noch einmal.",
     unexpected: "Etwas ist schiefgegangen. Bitte versuche es noch einmal.",

@@ -29,6 +29,7 @@ export const en = {
   errors: {
     offline: "You're offline",
     offlineHint: "This will load as soon as you are connected again.",
+    offlineSignedOut: "Offline – signing in needs a connection",
     offlineBanner: "Offline – showing what was last loaded",
     timeout: "The server is taking too long to answer. Please try again.",
     unexpected: "Something went wrong. Please try again.",
