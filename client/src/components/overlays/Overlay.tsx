@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from "react";
 import { StyleSheet, View } from "react-native";
 import { Modal, Portal } from "react-native-paper";
-import { useIsOverlayCovered } from "../../hooks/prompts/openOverlays";
+import { useFrontOverlay, useOpenOverlay } from "../../hooks/prompts/openOverlays";
 import { useKitText } from "../../translations/kit";
 
 export type OverlayProps = PropsWithChildren<{ label: string; onClose: () => void }>;
@@ -13,7 +13,7 @@ const FULL_HEIGHT = { height: "100%" } as const;
 /** Paper's modal rather than a native one, because iOS shows only one of those at a time. */
 export function Overlay({ onClose, children }: OverlayProps) {
   const t = useKitText();
-  const isCovered = useIsOverlayCovered();
+  const isCovered = useOpenOverlay() !== useFrontOverlay();
   return (
     <Portal>
       <View aria-hidden={isCovered} collapsable={false} style={StyleSheet.absoluteFill}>

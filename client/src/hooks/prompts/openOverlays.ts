@@ -13,12 +13,12 @@ export function watchOpenOverlays() {
 
 export const useFrontOverlay = () => useStore(openOverlays).at(-1);
 
-/** Counts the caller as open, and says whether a later overlay lies over it. */
-export function useIsOverlayCovered() {
+/** Counts the caller as open, and gives its id. */
+export function useOpenOverlay() {
   const id = useId();
   useEffect(() => {
     openOverlays.set([...openOverlays.get(), id]);
     return () => openOverlays.set(openOverlays.get().filter((other) => other !== id));
   }, [id]);
-  return useFrontOverlay() !== id;
+  return id;
 }
