@@ -62,3 +62,12 @@ test("photos are asked for as JPEG, sent three at a time, and retried alone", as
   expect(sent).toHaveLength(6);
   expect(await screen.findAllByRole("button", { name: /^Photo \d/ })).toHaveLength(5);
 });
+
+test("an album with a classmate's photo offers its creator no deletion, and says why", async () => {
+  const photo = { id: "photo-1", uploaderId: "user-2", uploaderName: "Ben" };
+  serve(getAlbum, { id: "album-1", name: "Trip", createdBy: "user-1", photos: [photo] });
+  await renderScreen(AlbumScreen, { params: { id: "album-1" } });
+  await screen.findByText(/only an organiser can delete this album/);
+  await screen.findByRole("button", { name: "Rename album" });
+  expect(screen.queryByRole("button", { name: "Delete album" })).toBeNull();
+});
