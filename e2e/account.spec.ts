@@ -113,7 +113,7 @@ test("a member who taps a replaced link is led to their class", async ({ open, p
   const signedOut = await open(null, `/join/${inviteCode}`);
   await expect(shown(signedOut, /Already in the class/)).toBeVisible();
   await signedOut.context().setOffline(true);
-  await expect(shown(signedOut, "You're offline")).toBeVisible();
+  await expect(shown(signedOut, /signing in needs a connection/)).toBeVisible();
   await expect(shown(signedOut, /last loaded/)).toHaveCount(0);
   await shot(signedOut, "account-replaced-offline");
 });

@@ -16,7 +16,9 @@ export function OfflineBanner() {
       className="flex-row items-center justify-center gap-2 bg-raised px-4 py-1.5"
     >
       <Icon path={mdiCloudOffOutline} size={16} tone="muted" />
-      <Caption className="shrink">{t(user ? "errors.offlineBanner" : "errors.offline")}</Caption>
+      <Caption className="shrink">
+        {t(user ? "errors.offlineBanner" : "errors.offlineSignedOut")}
+      </Caption>
     </View>
   );
 }
