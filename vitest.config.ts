@@ -11,7 +11,11 @@ export default defineConfig({
         test: {
           ...shared,
           name: "unit",
-          include: ["{common,server}/src/**/*.test.ts", "scripts/*.test.ts"],
+          include: [
+            "{common,server}/src/**/*.test.ts",
+            "scripts/*.test.ts",
+            "server/test/mottos/*.test.ts",
+          ],
         },
       },
       { test: { ...shared, name: "sqlite", include: ON_EACH_DATABASE } },
