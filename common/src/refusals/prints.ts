@@ -17,6 +17,11 @@ export const printProblems = {
     en: "A print still lacks its picture. Upload a PNG or JPEG for it.",
     de: "Einem Druck fehlt noch sein Bild. Lade ein PNG oder JPEG dafür hoch.",
   },
+  name_too_tall: {
+    status: 409,
+    en: "The name “{name}” has too many accents on top of each other to fit a row. Correct it in the list of names.",
+    de: "Der Name „{name}“ hat zu viele Akzente übereinander, um in eine Zeile zu passen. Korrigiere ihn in der Namensliste.",
+  },
   names_need_width: {
     status: 409,
     en: "The names would be smaller than {leastPt} pt. Make the print at least {widthMm} mm wide.",

@@ -3,9 +3,12 @@ import { USUAL_SIZES } from "@yearbook/common/rules/prints/positions";
 import type { Drawing, Finding } from "@yearbook/common/schemas/prints";
 import { layOutMotto } from "./motto";
 import { layOutNames } from "./names";
+import { tagOf } from "./names/tags";
 import type { NamesRecipe, Recipe } from "./recipe";
 
 const WIDTH_STEP_MM = 10;
+/** No script needs a name shrunk further than this to fit its row; piled-up accents do. */
+const LEAST_SCALE = 0.5;
 
 function layOut(recipe: NamesRecipe) {
   const { mostWidthMm, mostHeightMm } = USUAL_SIZES[recipe.position];
@@ -17,6 +20,8 @@ function layOut(recipe: NamesRecipe) {
 /** The smallest change that was tried and makes the names fit. A usual size comes first. */
 function adviceFor(recipe: NamesRecipe): Finding {
   const leastPt = PRINT_LIMITS.leastTypePt;
+  const tall = recipe.names.find((name, index) => tagOf(name, index).scale < LEAST_SCALE);
+  if (tall) return { code: "name_too_tall", details: { name: tall } };
   const usual = USUAL_SIZES[recipe.position].mostWidthMm;
   const widest = Math.min(PRINT_LIMITS.mostWidthMm, usual * 1.4);
   for (const most of [usual, widest]) {

@@ -6,6 +6,9 @@ import { HAIRLINE } from "../sheet";
 import type { Area, Filling } from "./filling";
 import { GAP, ROW_HEIGHT, widthOf, type Tag } from "./tags";
 
+/** The share of the width that the emptiest row should fill. */
+const EVEN_ENOUGH = 0.82;
+
 /** The names in their order, in rows of up to `ems` that are as equally full as can be. */
 function breakRows(tags: Tag[], ems: number): Tag[][] | undefined {
   const best = [{ cost: 0, from: 0 }];
@@ -46,7 +49,8 @@ export function fillBlock(tags: Tag[], year: number, area: Area): Filling | unde
 
   let best;
   for (const size of [...sizes, leastSize]) {
-    if (best && size < best.firstSize * 0.88) break;
+    // Smaller type gives more even rows, and is worth more where the rows are still ragged.
+    if (best && size < best.firstSize * (best.emptiest < EVEN_ENOUGH ? 0.55 : 0.88)) break;
     const rows = breakRows(tags, width / size);
     if (!rows || rows.length * ROW_HEIGHT * size > room) continue;
     const emptiest = Math.min(...rows.map(widthOf)) / (width / size);

@@ -62,7 +62,7 @@ export function artworkStamp(artwork: Artwork) {
   };
 }
 
-/** Outlines in process black, on a page of the print's size. */
+/** Outlines in PDF's default black, which prints from the black plate alone, on a page of the print's size. */
 export function writeArtworkPdf(artwork: Artwork, title: string, now: string): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: [artwork.width / UNITS_PER_POINT, artwork.height / UNITS_PER_POINT],
@@ -70,7 +70,7 @@ export function writeArtworkPdf(artwork: Artwork, title: string, now: string): P
     font: "",
     info: { Title: title, Creator: "Yearbook Planner", CreationDate: new Date(now) },
   });
-  pdf.scale(1 / UNITS_PER_POINT).fillColor([0, 0, 0, 100]);
+  pdf.scale(1 / UNITS_PER_POINT);
   pdf.addContent(fillOperators(artwork)).end();
   return buffer(pdf);
 }
