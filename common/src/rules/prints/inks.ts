@@ -1,5 +1,8 @@
 import { paletteSwatch } from "../clothing/options";
+import { PALETTE } from "../clothing/palette";
 import { inkOn, isDark, luminanceOf, UNDYED } from "./clothPaints";
+
+const SAME_AS_CLOTH = ["Navy", "Burgundy", "Bottle green", "Sky blue", "Pink", "Red", "Yellow"];
 
 /** Inks that most shops stock. Any other can be typed. */
 export const INKS = [
@@ -8,13 +11,7 @@ export const INKS = [
   { swatch: "#f3ead3", en: "Cream", de: "Creme" },
   { swatch: "#d4af37", en: "Gold", de: "Gold" },
   { swatch: "#c4c8cf", en: "Silver", de: "Silber" },
-  { swatch: "#1f2c4d", en: "Navy", de: "Dunkelblau" },
-  { swatch: "#6e1f32", en: "Burgundy", de: "Bordeaux" },
-  { swatch: "#1f4a38", en: "Bottle green", de: "Dunkelgrün" },
-  { swatch: "#c5252f", en: "Red", de: "Rot" },
-  { swatch: "#f2c744", en: "Yellow", de: "Gelb" },
-  { swatch: "#f0b9c6", en: "Pink", de: "Rosa" },
-  { swatch: "#a6cbe8", en: "Sky blue", de: "Hellblau" },
+  ...PALETTE.filter(({ en }) => SAME_AS_CLOTH.includes(en)),
 ] as const;
 
 export interface Inks {
