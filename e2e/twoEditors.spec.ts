@@ -1,7 +1,14 @@
 import { getClass, listMembers } from "@yearbook/common/endpoints/classes";
 import * as clothing from "@yearbook/common/endpoints/clothing";
+import { createThread, listPosts } from "@yearbook/common/endpoints/forum";
 import { addIdea, getIdea } from "@yearbook/common/endpoints/ideas";
-import { createText, getText, updateText } from "@yearbook/common/endpoints/media";
+import {
+  createAlbum,
+  createText,
+  getAlbum,
+  getText,
+  updateText,
+} from "@yearbook/common/endpoints/media";
 import { createMotto, getMotto } from "@yearbook/common/endpoints/mottos";
 import { getAnswer, placeOrder } from "@yearbook/common/endpoints/orders";
 import { createPoll, getPoll } from "@yearbook/common/endpoints/polls";
@@ -99,6 +106,18 @@ const KINDS = {
     const read = () => by.call(profiles.getComment, one(comment));
     const enter = (page) => tap(page, /^Edit.*comment/);
     return { path: `/app/profiles/${profile.id}`, enter, both: /^Edit.*comment/, read };
+  },
+  async album(by) {
+    const album = await by.call(createAlbum, { body: { name: "Trip" } });
+    const read = () => by.call(getAlbum, one(album));
+    const enter = (page) => tap(page, "Rename album");
+    return { path: `/app/albums/${album.id}`, enter, both: "Album name", read };
+  },
+  async post(by) {
+    const thread = await by.call(createThread, { body: { title: "Prom", body: "Where?" } });
+    const read = () => by.call(listPosts, one(thread));
+    const enter = (page) => tap(page, /^Edit post/);
+    return { path: `/app/threads/${thread.id}`, enter, both: "Your post", read };
   },
   async "archive motto"(_by, _lena, people) {
     const person = await people.signIn({ email: OPERATOR });
