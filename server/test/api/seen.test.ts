@@ -60,12 +60,14 @@ test("a motto is compared as stored, with its {year}", async () => {
   expect((await operator.call(updateMotto, { ...one(motto), body })).title).toBe(body.title);
 });
 
-test("every edit that answers with its record takes `seen`, unless it is a vote", () => {
+test("every PATCH and PUT with a reply takes `seen`, unless it edits no shared record", () => {
   const unchecked = ROUTES.filter((route) => {
     const { method, body, output } = route.endpoint;
     return ["PATCH", "PUT"].includes(method) && body && output && !editedRecordOf(route, ROUTES);
   });
   expect(unchecked.map(({ endpoint }) => endpoint.path).sort()).toEqual([
+    "/classes/:classId/round/ready",
+    "/me/email",
     "/motto-votes/:id/choice",
     "/polls/:id/votes",
   ]);
