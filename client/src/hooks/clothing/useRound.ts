@@ -19,9 +19,12 @@ function orderingOf(round: Round | undefined): Ordering {
   return { phase: isOpen ? "open" : "closed", deadline: round.deadline };
 }
 
+/** The arguments that name a round. Without an id they mean the newest. */
+export const ofRound = (roundId?: string) => (roundId ? { query: { roundId } } : {});
+
 /** Whether ordering is open by the server's clock. Renders again the moment the deadline passes. */
-export function useOrdering() {
-  const query = useApiQuery(api.getRound, {});
+export function useOrdering(roundId?: string) {
+  const query = useApiQuery(api.getRound, ofRound(roundId));
   const clockOffset = useStore(clockOffsetStore);
   const [wakings, wake] = useReducer((count: number) => count + 1, 0);
   const ordering = orderingOf(query.data);
@@ -38,7 +41,8 @@ export function useOrdering() {
 }
 
 const showsSavedRound = {
-  onSuccess: (round: Round, cache: ReplyCache) => cache.update(api.getRound, () => round),
+  onSuccess: (round: Round, cache: ReplyCache) =>
+    cache.update(api.getRound, (old) => (old.id === round.id ? round : old)),
 };
 
 export const useSetDeadline = () => useApiMutation(api.setDeadline, showsSavedRound);
