@@ -17,6 +17,7 @@ declare module "i18next" {
       operator: typeof import("./operator/en").en;
       polls: typeof import("./polls/en").en;
       printer: typeof import("./printer/en").en;
+      prints: typeof import("./prints/en").en;
       profiles: typeof import("./profiles/en").en;
       quotes: typeof import("./quotes/en").en;
       samples: typeof import("./samples/en").en;

@@ -1,62 +1,37 @@
-import { UNDYED, clothPaints, clothStops, inkOn } from "@yearbook/common/rules/prints/clothPaints";
-import { GARMENT_SHAPES } from "@yearbook/common/rules/prints/garmentShapes";
+import { UNDYED, clothPaints, clothStops } from "@yearbook/common/rules/prints/clothPaints";
+import { BOARD, GARMENT_SHAPES, type Side } from "@yearbook/common/rules/prints/garmentShapes";
+import { inkFor } from "@yearbook/common/rules/prints/inks";
+import { placeOnGarment, sideOf } from "@yearbook/common/rules/prints/positions";
 import type { Garment } from "@yearbook/common/schemas/clothing";
 import { Fragment, memo, useId } from "react";
-import { Platform, View } from "react-native";
-import Svg, { Defs, Ellipse, G, LinearGradient, Path, Stop, Text } from "react-native-svg";
-import { LINE_HEIGHT, MOTTO_AREAS, fitMotto, type PrintArea } from "./fitMotto";
+import { View } from "react-native";
+import Svg, { Defs, Ellipse, G, LinearGradient, Path, Stop } from "react-native-svg";
+import type { DrawnPrint } from "../../hooks/prints/useDrawings";
+import { Photo } from "../photos/Photo";
+import { asPicture, outlineOf } from "./ArtworkView";
 
 interface Props {
   garment: Garment;
   /** The cloth, as `#rrggbb`. */
   swatch?: string | null;
-  /** In points, or as large as fits into a parent that has a height of its own. */
-  size: number | "fill";
-  /** Printed on the front, in an ink that stands out. */
-  motto?: string | null;
+  /** In points. */
+  size: number;
+  side?: Side;
+  /** Those of the other side are left out. */
+  prints?: readonly DrawnPrint[];
   /** What a screen reader says. Without it the drawing is a decoration. */
   label?: string;
 }
 
-const MIRROR = "matrix(-1 0 0 1 200 0)";
-const FONT = Platform.select({ web: "system-ui, sans-serif" });
+const MIRROR = `matrix(-1 0 0 1 ${BOARD} 0)`;
 
-function Print({ motto, area, ink }: { motto: string; area: PrintArea; ink: string }) {
-  const { lines, fontSize } = fitMotto(motto, area);
-  const step = fontSize * LINE_HEIGHT;
-  const firstBaseline = area.y - ((lines.length - 1) * step) / 2 + fontSize * 0.35;
-  return lines.map((line, index) => (
-    <Text
-      key={index}
-      x={area.x}
-      y={firstBaseline + index * step}
-      textAnchor="middle"
-      fontFamily={FONT}
-      fontWeight="800"
-      fontSize={fontSize}
-      fill={ink}
-    >
-      {line}
-    </Text>
-  ));
-}
-
-export const GarmentDrawing = memo(function GarmentDrawing(props: Props) {
-  const { garment, swatch, size, motto, label } = props;
-  const cloth = swatch ?? UNDYED;
+const Cloth = memo(function Cloth(props: { garment: Garment; side: Side; cloth: string }) {
+  const { garment, side, cloth } = props;
   // In a browser all drawings share one space of ids.
   const gradientId = `cloth${useId().replace(/\W/g, "")}`;
   const paints = clothPaints(cloth, `url(#${gradientId})`);
-  const layers = GARMENT_SHAPES[garment].front;
-  const side = size === "fill" ? "100%" : size;
   return (
-    <View
-      className={size === "fill" ? "absolute inset-2" : undefined}
-      {...(label
-        ? { accessible: true, role: "img", "aria-label": label }
-        : { "aria-hidden": true })}
-    >
-      <Svg width={side} height={side} viewBox="0 0 200 200">
+    <>
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
             {clothStops(cloth).map(([offset, colour]) => (
@@ -66,15 +41,66 @@ export const GarmentDrawing = memo(function GarmentDrawing(props: Props) {
         </Defs>
         <Ellipse cx={100} cy={192} rx={56} ry={3.5} fill="#000000" opacity={0.12} />
         <G strokeLinejoin="round" strokeLinecap="round">
-          {layers.map(([paint, path, pair], index) => (
-            <Fragment key={`${garment}${index}`}>
+          {GARMENT_SHAPES[garment][side].map(([paint, path, pair], index) => (
+            <Fragment key={`${garment}${side}${index}`}>
               <Path d={path} {...paints[paint]} />
               {pair && <Path d={path} transform={MIRROR} {...paints[paint]} />}
             </Fragment>
           ))}
         </G>
-        {!!motto && <Print motto={motto} area={MOTTO_AREAS[garment]} ink={inkOn(cloth)} />}
-      </Svg>
-    </View>
+    </>
   );
 });
+
+type PrintProps = Pick<Props, "garment" | "swatch" | "size"> & { print: DrawnPrint };
+
+function Outlines({ garment, swatch = null, print }: PrintProps) {
+  const { artwork } = print;
+  const matrix = artwork && placeOnGarment(garment, print, artwork.width);
+  if (!artwork || !matrix) return null;
+  const transform = `matrix(${matrix.join(" ")})`;
+  return <Path d={outlineOf(artwork)} transform={transform} fill={inkFor(print, swatch).swatch} />;
+}
+
+/** Laid over the drawing, since an image inside an SVG cannot be fetched with a token. */
+function PrintedPicture({ garment, size, print }: PrintProps) {
+  const { picture } = print;
+  const matrix = picture && placeOnGarment(garment, print, picture.width);
+  if (!picture || !matrix) return null;
+  const [cos, sin, , , x, y] = matrix;
+  const points = size / BOARD;
+  const scale = Math.hypot(cos, sin) * points;
+  return (
+    <View
+      style={{
+        position: "absolute",
+        left: x * points,
+        top: y * points,
+        width: picture.width * scale,
+        height: picture.height * scale,
+        transformOrigin: "top left",
+        transform: [{ rotate: `${Math.atan2(sin, cos)}rad` }],
+      }}
+    >
+      <Photo id={picture.id} size="print" fit="contain" />
+    </View>
+  );
+}
+
+export function GarmentDrawing({ side = "front", prints = [], label, ...props }: Props) {
+  const { garment, swatch, size } = props;
+  const shown = prints.filter(({ position }) => sideOf(position) === side);
+  return (
+    <View className="overflow-hidden" {...asPicture(label)}>
+      <Svg width={size} height={size} viewBox={`0 0 ${BOARD} ${BOARD}`}>
+        <Cloth garment={garment} side={side} cloth={swatch ?? UNDYED} />
+        {shown.map((print) => (
+          <Outlines key={print.position} print={print} {...props} />
+        ))}
+      </Svg>
+      {shown.map((print) => (
+        <PrintedPicture key={print.position} print={print} {...props} />
+      ))}
+    </View>
+  );
+}

@@ -1,8 +1,8 @@
 import { mdiImageOutline } from "@mdi/js";
-import type { PhotoSize } from "@yearbook/common/schemas/media";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { usePhotoSource } from "../../hooks/photos/usePhotoSource";
+import type { PhotoKind } from "../../services/photos/photoRequest";
 import { Icon } from "../icons/Icon";
 import { Picture, type PictureProps } from "./Picture";
 
@@ -21,7 +21,7 @@ export function PhotoFrame({
   );
 }
 
-type Props = Omit<PictureProps, "source"> & { id: string; size?: PhotoSize };
+type Props = Omit<PictureProps, "source"> & { id: string; size?: PhotoKind };
 
 /** A stored photo that fills its parent. */
 export function Photo({ id, size = "thumbnail", ...picture }: Props) {

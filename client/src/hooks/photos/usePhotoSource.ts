@@ -1,5 +1,4 @@
-import type { PhotoSize } from "@yearbook/common/schemas/media";
-import { photoRequest } from "../../services/photos/photoRequest";
+import { photoRequest, type PhotoKind } from "../../services/photos/photoRequest";
 
 export interface PhotoSource {
   uri: string;
@@ -7,5 +6,5 @@ export interface PhotoSource {
 }
 
 /** What a `Picture` needs to show a stored photo. Undefined while there is nothing to show. */
-export const usePhotoSource = (id: string, size: PhotoSize): PhotoSource | undefined =>
+export const usePhotoSource = (id: string, size: PhotoKind): PhotoSource | undefined =>
   photoRequest(id, size);

@@ -1,7 +1,6 @@
 import { useQuery } from "@tanstack/react-query";
 import { getPhotoFile } from "@yearbook/common/endpoints/media";
-import type { PhotoSize } from "@yearbook/common/schemas/media";
-import { photoRequest } from "../../services/photos/photoRequest";
+import { photoRequest, type PhotoKind } from "../../services/photos/photoRequest";
 import { queryClient } from "../../services/storage/queryClient";
 import { queryKeyOf } from "../../services/storage/replyCache";
 import type { PhotoSource } from "./usePhotoSource";
@@ -14,7 +13,7 @@ queryClient.getQueryCache().subscribe(({ type, query }) => {
 });
 
 /** An image element sends no token, so the photo is fetched once and kept in memory. */
-export function usePhotoSource(id: string, size: PhotoSize): PhotoSource | undefined {
+export function usePhotoSource(id: string, size: PhotoKind): PhotoSource | undefined {
   const args = { params: { id }, query: { size } };
   return useQuery({
     queryKey: queryKeyOf(getPhotoFile, args),

@@ -1,6 +1,6 @@
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { Backdrop } from "../../components/clothing/Backdrop";
-import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
+import { ItemDrawing } from "../../components/clothing/ItemDrawing";
 
 /** The colour that stands for an item: the one asked for, or else the first that can be had. */
 export const colourToShow = ({ colourOptions }: ClothingItem, colourId?: string | null) =>
@@ -11,11 +11,7 @@ export const colourToShow = ({ colourOptions }: ClothingItem, colourId?: string 
 export function ItemThumb({ item, colourId }: { item: ClothingItem; colourId?: string }) {
   return (
     <Backdrop className="rounded-xl p-1">
-      <GarmentDrawing
-        garment={item.garment}
-        swatch={colourToShow(item, colourId)?.swatch}
-        size={48}
-      />
+      <ItemDrawing item={item} swatch={colourToShow(item, colourId)?.swatch} size={48} />
     </Backdrop>
   );
 }

@@ -1,5 +1,5 @@
-import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
-import { useDeferredValue, useState } from "react";
+import { USUAL_SIZES } from "@yearbook/common/rules/prints/positions";
+import { useState } from "react";
 import { View, useWindowDimensions } from "react-native";
 import { Card } from "../../components/cards/Card";
 import { Backdrop } from "../../components/clothing/Backdrop";
@@ -7,6 +7,7 @@ import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
 import { SwatchButton } from "../../components/clothing/SwatchButton";
 import { Caption, Label } from "../../components/text/Typography";
 import { useCollectionColours } from "../../hooks/clothing/useCollectionColours";
+import { useLettered, type Words } from "../../hooks/prints/useLettering";
 import { useIdeasText } from "../../translations/ideas";
 
 const USUAL_COLOURS = [
@@ -15,11 +16,17 @@ const USUAL_COLOURS = [
   ["grey", "#c9ccd1"],
 ] as const;
 const MARGINS = 64;
+const FRONT_PRINT = {
+  position: "front",
+  widthMm: USUAL_SIZES.front.widthMm,
+  ink: "White",
+  inkOnLight: "Black",
+  picture: null,
+} as const;
 
-/** Any text on the hoodie drawing, in the colours of the class's collection. */
-export function HoodiePreview({ text: typed, maxSize = 300 }: { text: string; maxSize?: number }) {
-  // While someone types, the drawing may lag behind the field.
-  const text = useDeferredValue(typed.trim().slice(0, IDEA_LIMITS.textLength));
+/** Any words lettered on a hoodie, in the colours of the class's collection. */
+export function HoodiePreview({ maxSize = 300, ...words }: Words & { maxSize?: number }) {
+  const { artwork } = useLettered(words);
   const t = useIdeasText();
   const { width } = useWindowDimensions();
   const own = useCollectionColours();
@@ -35,8 +42,8 @@ export function HoodiePreview({ text: typed, maxSize = 300 }: { text: string; ma
           garment="hoodie"
           size={Math.min(maxSize, width - MARGINS)}
           swatch={colour.swatch}
-          motto={text}
-          label={t("hoodie.picture", { colour: colour.name, text })}
+          prints={[{ ...FRONT_PRINT, artwork }]}
+          label={t("hoodie.picture", { colour: colour.name, text: words.text.trim() })}
         />
         <View className="absolute right-2 top-2 max-w-[35%] rounded-xl bg-canvas px-2.5 py-1">
           <Label numberOfLines={1}>{colour.name}</Label>

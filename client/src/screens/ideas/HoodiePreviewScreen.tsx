@@ -8,7 +8,7 @@ export default function HoodiePreviewScreen({ route }: ScreenProps<"HoodiePrevie
   const { text = "", subline = "" } = route.params ?? {};
   return (
     <Screen>
-      <HoodiePreview text={text} maxSize={420} />
+      <HoodiePreview text={text} subline={subline} maxSize={420} />
       <Display className="text-center">{text}</Display>
       {!!subline && (
         <Body tone="muted" className="text-center">

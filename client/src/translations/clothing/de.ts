@@ -98,7 +98,6 @@ export const de: Translated<typeof en> = {
     },
   },
   order: {
-    drawing: "{{item}} in {{colour}}",
     unavailable: "Nicht lieferbar: {{names}}",
     chooseSize: "Wähle eine Größe.",
     chooseColour: "Wähle eine Farbe.",

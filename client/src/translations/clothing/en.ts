@@ -93,7 +93,6 @@ export const en = {
     },
   },
   order: {
-    drawing: "{{item}} in {{colour}}",
     unavailable: "Unavailable: {{names}}",
     chooseSize: "Choose a size.",
     chooseColour: "Choose a colour.",

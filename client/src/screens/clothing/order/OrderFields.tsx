@@ -1,11 +1,10 @@
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
 import { View } from "react-native";
 import { Backdrop } from "../../../components/clothing/Backdrop";
-import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
+import { BothSides } from "../../../components/clothing/BothSides";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { ChoiceField, StepperField } from "../../../components/fields/ChoiceFields";
 import { Label } from "../../../components/text/Typography";
-import { useClassMotto } from "../../../hooks/mottos/useClassMotto";
 import { useClothingText } from "../../../translations/clothing";
 import { colourToShow } from "../ItemThumb";
 import { MinimumProgress } from "../MinimumProgress";
@@ -22,7 +21,6 @@ interface Props {
 export function OrderFields({ item, form, isFrozen }: Props) {
   const t = useClothingText();
   const { money } = useFormats();
-  const motto = useClassMotto();
   const values = form.watch();
   const colour = colourToShow(item, values.colour);
 
@@ -40,13 +38,7 @@ export function OrderFields({ item, form, isFrozen }: Props) {
     <>
       {/* The drawing takes the room that the choices leave, so that they need no scrolling. */}
       <Backdrop className="max-h-80 min-h-36 grow rounded-2xl">
-        <GarmentDrawing
-          garment={item.garment}
-          swatch={colour?.swatch}
-          motto={motto?.text}
-          size="fill"
-          label={t("order.drawing", { item: item.name, colour: colour?.name ?? "" })}
-        />
+        <BothSides item={item} colour={colour} />
         <View className="absolute right-2 top-2 rounded-xl bg-canvas px-2.5 py-1">
           <Label>{money(item.priceCents)}</Label>
         </View>

@@ -5,12 +5,11 @@ import { View, useWindowDimensions } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Section } from "../../../components/cards/Section";
 import { Backdrop } from "../../../components/clothing/Backdrop";
-import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
+import { ItemDrawing } from "../../../components/clothing/ItemDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { Icon } from "../../../components/icons/Icon";
 import { useColumns } from "../../../hooks/screen/useColumns";
 import { Body, Caption, Label, Title } from "../../../components/text/Typography";
-import { useClassMotto } from "../../../hooks/mottos/useClassMotto";
 import { useClothingText } from "../../../translations/clothing";
 import { colourToShow } from "../ItemThumb";
 import { MinimumProgress } from "../MinimumProgress";
@@ -20,12 +19,11 @@ const SWATCHES_SHOWN = 5;
 
 interface CardProps {
   item: ClothingItem;
-  motto?: string;
   isWide: boolean;
   isOpen: boolean;
 }
 
-function ItemCard({ item, motto, isWide, isOpen }: CardProps) {
+function ItemCard({ item, isWide, isOpen }: CardProps) {
   const t = useClothingText();
   const navigation = useNavigation();
   const price = useFormats().money(item.priceCents);
@@ -39,11 +37,10 @@ function ItemCard({ item, motto, isWide, isOpen }: CardProps) {
       onPress={() => navigation.navigate("NewOrder", { itemId: item.id })}
     >
       <Backdrop className={`rounded-xl py-2 ${isWide ? "w-1/2" : ""}`}>
-        <GarmentDrawing
-          garment={item.garment}
+        <ItemDrawing
+          item={item}
           swatch={colourToShow(item)?.swatch}
           size={drawingSize}
-          motto={motto}
         />
       </Backdrop>
       <View className={`gap-1.5 px-1.5 ${isWide ? "flex-1" : "grow"}`}>
@@ -71,7 +68,6 @@ function ItemCard({ item, motto, isWide, isOpen }: CardProps) {
 
 export function ItemGrid({ items, isOpen }: { items: ClothingItem[]; isOpen: boolean }) {
   const t = useClothingText();
-  const motto = useClassMotto();
   const isCramped = useColumns() === 1;
   if (items.length === 0) return null;
   // With an odd number, the first takes a row of its own and no gap is left.
@@ -84,7 +80,7 @@ export function ItemGrid({ items, isOpen }: { items: ClothingItem[]; isOpen: boo
             key={item.id}
             className={`p-1.5 ${isCramped || isWide(index) ? "w-full" : "w-1/2"}`}
           >
-            <ItemCard item={item} motto={motto?.text} isWide={isWide(index)} isOpen={isOpen} />
+            <ItemCard item={item} isWide={isWide(index)} isOpen={isOpen} />
           </View>
         ))}
       </View>

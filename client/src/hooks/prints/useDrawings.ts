@@ -1,0 +1,50 @@
+import { useQueries } from "@tanstack/react-query";
+import type { Endpoint } from "@yearbook/common/endpoints/endpoint";
+import { getDrawing } from "@yearbook/common/endpoints/prints";
+import type { Artwork } from "@yearbook/common/schemas/artwork";
+import type { Drawing, Print } from "@yearbook/common/schemas/prints";
+import { isRefusal } from "../../services/api/apiError";
+import { call } from "../../services/api/http";
+import { queryKeyOf } from "../../services/storage/replyCache";
+
+const TRIES_WHEN_BUSY = 4;
+
+export type DrawnPrint = Pick<Print, "position" | "widthMm" | "ink" | "inkOnLight" | "picture"> & {
+  artwork?: Artwork | null;
+};
+
+/**
+ * A drawing is large, so it is kept under all that it depends on and never fetched again. It stays
+ * off the device, where old ones would pile up with the names that they hold.
+ */
+export const drawingQuery = (
+  endpoint: Endpoint,
+  dependsOn: object,
+  fetchDrawing: (signal: AbortSignal) => Promise<Drawing>,
+) => ({
+  queryKey: queryKeyOf(endpoint, { query: dependsOn }),
+  queryFn: ({ signal }: { signal: AbortSignal }) => fetchDrawing(signal),
+  staleTime: "static" as const,
+  persister: undefined,
+  structuralSharing: false,
+  retry: (failures: number, error: Error) =>
+    failures < TRIES_WHEN_BUSY && isRefusal(error, "files_busy"),
+});
+
+export const savedDrawingQuery = ({ id, drawingKey, source }: Print) => ({
+  ...drawingQuery(getDrawing, { drawingKey }, (signal) =>
+    call(getDrawing, { params: { id }, signal }),
+  ),
+  enabled: source !== "picture",
+});
+
+/** The prints with their artwork, as far as it has arrived. */
+export function useDrawnPrints(prints: readonly Print[]) {
+  // Both sleeves may carry the same drawing.
+  const distinct = [...new Map(prints.map((print) => [print.drawingKey, print])).values()];
+  const drawings = useQueries({ queries: distinct.map(savedDrawingQuery) });
+  return prints.map((print) => ({
+    ...print,
+    ...drawings[distinct.findIndex(({ drawingKey }) => drawingKey === print.drawingKey)]?.data,
+  }));
+}

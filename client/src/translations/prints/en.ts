@@ -1,0 +1,3 @@
+export const en = {
+  pictured: { front: "{{item}} in {{colour}}", back: "{{item}} in {{colour}}, from the back" },
+} as const;
