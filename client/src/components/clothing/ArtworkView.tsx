@@ -15,7 +15,9 @@ export function outlineOf(artwork: Artwork): string {
 
 /** Without a label a drawing is a decoration. */
 export const asPicture = (label?: string) =>
-  label ? ({ accessible: true, role: "img", "aria-label": label } as const) : { "aria-hidden": true };
+  label
+    ? ({ accessible: true, role: "img", "aria-label": label } as const)
+    : { "aria-hidden": true };
 
 interface Props extends PropsWithChildren {
   /** Its room is kept while there is none. */

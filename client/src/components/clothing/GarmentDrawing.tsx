@@ -32,22 +32,22 @@ const Cloth = memo(function Cloth(props: { garment: Garment; side: Side; cloth: 
   const paints = clothPaints(cloth, `url(#${gradientId})`);
   return (
     <>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
-            {clothStops(cloth).map(([offset, colour]) => (
-              <Stop key={offset} offset={offset} stopColor={colour} />
-            ))}
-          </LinearGradient>
-        </Defs>
-        <Ellipse cx={100} cy={192} rx={56} ry={3.5} fill="#000000" opacity={0.12} />
-        <G strokeLinejoin="round" strokeLinecap="round">
-          {GARMENT_SHAPES[garment][side].map(([paint, path, pair], index) => (
-            <Fragment key={`${garment}${side}${index}`}>
-              <Path d={path} {...paints[paint]} />
-              {pair && <Path d={path} transform={MIRROR} {...paints[paint]} />}
-            </Fragment>
+      <Defs>
+        <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+          {clothStops(cloth).map(([offset, colour]) => (
+            <Stop key={offset} offset={offset} stopColor={colour} />
           ))}
-        </G>
+        </LinearGradient>
+      </Defs>
+      <Ellipse cx={100} cy={192} rx={56} ry={3.5} fill="#000000" opacity={0.12} />
+      <G strokeLinejoin="round" strokeLinecap="round">
+        {GARMENT_SHAPES[garment][side].map(([paint, path, pair], index) => (
+          <Fragment key={`${garment}${side}${index}`}>
+            <Path d={path} {...paints[paint]} />
+            {pair && <Path d={path} transform={MIRROR} {...paints[paint]} />}
+          </Fragment>
+        ))}
+      </G>
     </>
   );
 });

@@ -37,11 +37,7 @@ function ItemCard({ item, isWide, isOpen }: CardProps) {
       onPress={() => navigation.navigate("NewOrder", { itemId: item.id })}
     >
       <Backdrop className={`rounded-xl py-2 ${isWide ? "w-1/2" : ""}`}>
-        <ItemDrawing
-          item={item}
-          swatch={colourToShow(item)?.swatch}
-          size={drawingSize}
-        />
+        <ItemDrawing item={item} swatch={colourToShow(item)?.swatch} size={drawingSize} />
       </Backdrop>
       <View className={`gap-1.5 px-1.5 ${isWide ? "flex-1" : "grow"}`}>
         <View>
