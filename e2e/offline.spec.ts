@@ -117,7 +117,7 @@ test("signing out offline clears the device, and ends the token on reconnecting"
   await tap(page, "Back");
   await openTab(page, "More");
   await tap(page, "Settings");
-  await expect(shown(page, "Sign out")).toBeVisible();
+  await expect(shown(page, /^Sign out$/)).toBeVisible();
 
   await page.context().setOffline(true);
   await tap(page, "Sign out");
