@@ -3,7 +3,7 @@ export const EXPORT_LIMITS = {
   linkSeconds: 60,
   contactLength: 200,
   printerNoteLength: 600,
-  /** The newest lists that the overview and the printer sheet tell of. */
+  /** The newest lists that the overview and the printer sheet tell of. Older ones are not kept. */
   listsShown: 20,
   /** Orders that one request ticks off. */
   ticksAtOnce: 1000,

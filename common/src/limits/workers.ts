@@ -5,6 +5,6 @@ export const WORKER_LIMITS = {
   requestsPerClass: 6,
   /** Being served or waiting. One more gets 429. */
   requestsPerProcess: 60,
-  threadHeapBytes: 192 * 1024 * 1024,
+  threadHeapBytes: 256 * 1024 * 1024,
   taskSeconds: 120,
 } as const;

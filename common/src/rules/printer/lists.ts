@@ -40,9 +40,17 @@ export const listCountsOf = (grids: readonly Grid[]): ListCount[] =>
     rows.flatMap(({ colour, quantities }) =>
       sizes.flatMap((size, column) => {
         const quantity = quantities[column] ?? 0;
-        const ids = { itemId, sizeId: size.id, colourId: colour.id };
-        const names = { item: name, size: size.name, colour: colour.name };
-        return quantity > 0 ? [{ ...ids, ...names, quantity }] : [];
+        if (quantity === 0) return [];
+        const [sizeId, colourId] = [size.id, colour.id];
+        return {
+          itemId,
+          sizeId,
+          colourId,
+          item: name,
+          size: size.name,
+          colour: colour.name,
+          quantity,
+        };
       }),
     ),
   );

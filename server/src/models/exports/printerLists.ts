@@ -1,3 +1,4 @@
+import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
 import type { ListContent, ListText } from "@yearbook/common/rules/printer/lists";
 import { inSlices, type Db } from "../database/database";
 import type { Tables } from "../tables";
@@ -47,6 +48,12 @@ export async function insertList(
     .execute();
   const rows = texts.map((text) => ({ ...text, listId: list.id }));
   await inSlices(rows, (slice) => db.insertInto("listTexts").values(slice).execute());
+  // The oldest list that is shown needs the one before it.
+  await db
+    .deleteFrom("printerLists")
+    .where("roundId", "=", list.roundId)
+    .where("number", "=", list.number - EXPORT_LIMITS.listsShown - 1)
+    .execute();
 }
 
 /** The rows stay, so that the next list can tell the printer that a text has gone. */
