@@ -1,14 +1,23 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 const SLICE_MS = 10;
+/** Node accepts one new connection in each turn, so a long turn is followed by many short ones. */
+const REST = { afterMs: 40, forMs: 10 };
+
 let sliceStart: number | undefined;
+let restEnd = 0;
+
+function endTurn(start: number): void {
+  const now = performance.now();
+  if (now - start > REST.afterMs) restEnd = now + REST.forMs;
+  sliceStart = undefined;
+}
 
 function isSliceSpent(): boolean {
-  if (sliceStart === undefined) {
-    sliceStart = performance.now();
-    setImmediate(() => (sliceStart = undefined));
-  }
-  return performance.now() - sliceStart > SLICE_MS;
+  const now = performance.now();
+  if (now < restEnd) return true;
+  if (sliceStart === undefined) setImmediate(endTurn, (sliceStart = now));
+  return now - sliceStart > SLICE_MS;
 }
 
 /**

@@ -82,28 +82,20 @@ function addedUp(votes: readonly (Choice & { count: number })[]) {
   return [...sums.values()];
 }
 
-/** The next questions after `after` whose votes fit one step, and whether they are the last. */
-async function nextQuestions(db: Db, pollId: string, after: string) {
-  const questions = await db
-    .selectFrom("votes")
-    .select(({ fn }) => ["questionId", fn.countAll<number>().as("rows")])
+async function questionsPerStep(db: Db, pollId: string): Promise<number> {
+  const { voters } = await db
+    .selectFrom("voterReceipts")
+    .select(({ fn }) => fn.countAll<number>().as("voters"))
     .where("pollId", "=", pollId)
-    .where("questionId", ">", after)
-    .groupBy("questionId")
-    .orderBy("questionId")
-    .execute();
-  let rows = 0;
-  const ids = questions
-    .filter((question, at) => (rows += question.rows) <= rowsPerStep("votes") || at === 0)
-    .map(({ questionId }) => questionId);
-  return { ids, areLast: ids.length === questions.length };
+    .executeTakeFirstOrThrow();
+  return Math.ceil(rowsPerStep("votes") / (voters || 1));
 }
 
-async function scrambleVotes(db: Db, pollId: string, questionIds: string[]): Promise<void> {
+async function scrambleVotes(db: Db, pollId: string, questionIds?: string[]): Promise<void> {
   const cast = await db
     .deleteFrom("votes")
     .where("pollId", "=", pollId)
-    .where("questionId", "in", questionIds)
+    .$if(questionIds !== undefined, (query) => query.where("questionId", "in", questionIds ?? []))
     .returning(["questionId", "choiceId", "count"])
     .execute();
   const votes = shuffled(addedUp(cast));
@@ -130,13 +122,14 @@ async function scrambleReceipts(db: Db, pollId: string): Promise<void> {
 /**
  * Writes a poll's votes and receipts anew, so that neither row order nor transaction ids pair them.
  * Equal votes become one row with its own random hash: a whole ballot could give its voter away.
- * Does one step, and gives the question to go on after, unless all is done. Needs the class's
- * exclusive lock.
+ * Does one step from the question at `from`, and gives where to go on, unless all is done. Needs the
+ * class's exclusive lock.
  */
-export async function scrambleSome(db: Db, pollId: string, afterQuestion: string) {
-  const { ids, areLast } = await nextQuestions(db, pollId, afterQuestion);
-  if (ids.length > 0) await scrambleVotes(db, pollId, ids);
-  if (!areLast) return ids.at(-1);
+export async function scrambleSome(db: Db, pollId: string, questionIds: string[], from: number) {
+  const to = from + (await questionsPerStep(db, pollId));
+  const isLast = to >= questionIds.length;
+  await scrambleVotes(db, pollId, isLast && from === 0 ? undefined : questionIds.slice(from, to));
+  if (!isLast) return to;
   await scrambleReceipts(db, pollId);
   return undefined;
 }

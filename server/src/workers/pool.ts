@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { deserialize, serialize } from "node:v8";
 import { WORKER_LIMITS } from "@yearbook/common/limits/workers";
 import { Refusal } from "@yearbook/common/refusals/refusal";
@@ -32,6 +33,8 @@ const turns = takingTurns({
 });
 
 const run: RunTask = async (name, ...args) => {
+  // Reading a task's data and copying it both take a while, so other requests come in between.
+  await sleep(0);
   const signal = AbortSignal.timeout(WORKER_LIMITS.taskSeconds * 1000);
   const message = await pool
     .run(serialize([name, args]), { signal })

@@ -112,11 +112,16 @@ test("a large poll is closed at once, counts the same throughout, and ends up sc
       choiceId: students[at % 3 ? 0 : 1].userId,
     }));
   }
+  const voters = Array.from({ length: 5000 }, () => newId());
+  const person = { firstName: "A", surname: "B", language: "en", createdAt: world.now() };
+  await store("users", voters.length, (at) => ({ id: voters[at], email: voters[at], ...person }));
+  await store("voterReceipts", voters.length, (at) => ({ pollId: poll.id, userId: voters[at] }));
   const ranking = ["1. Mia Kurz: 4000", "2. Tom Lang: 2000"];
   expect((await poll.close()).status).toBe("closed");
   expect((await students[0].refusal(deletePoll, poll)).status).toBe(403);
   await expect(poll.vote(organiser, students[0])).rejects.toThrow("poll_closed");
   expect([await poll.ranking(0), await poll.ranking(1)]).toEqual([ranking, ranking]);
+  expect(await stored("votes", { pollId: poll.id })).toHaveLength(6002);
 
   await world.runJobs();
   expect([await poll.ranking(0), await poll.ranking(1)]).toEqual([ranking, ranking]);

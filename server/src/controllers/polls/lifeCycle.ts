@@ -5,7 +5,14 @@ import { keyedDigest } from "../../adapters/secrets";
 import { StartError } from "../../config/startError";
 import { lockClass } from "../../models/classes";
 import { eraseTraces } from "../../models/database/database";
-import { deletePollRow, pollById, savePoll, unsealedPolls, type PollRow } from "../../models/polls";
+import {
+  deletePollRow,
+  pollById,
+  questionsOf,
+  savePoll,
+  unsealedPolls,
+  type PollRow,
+} from "../../models/polls";
 import { clearTimer, setTimer, type Timer } from "../../models/timers";
 import { hasVotes, scrambleSome } from "../../models/votes";
 import type { Context, MemberContext } from "../call";
@@ -31,19 +38,20 @@ export const draftPoll = (
 
 /**
  * Closes the poll at once. A large one has its votes scrambled a few questions at a time, by a timer
- * that names the last question done, and until then is stored like one whose closing time has passed.
+ * that names the next question, and until then is stored like one whose closing time has passed.
  */
-async function seal({ db, now }: Context, poll: PollRow, afterQuestion = ""): Promise<PollRow> {
+async function seal({ db, now }: Context, poll: PollRow, from = 0): Promise<PollRow> {
   const closesAt = poll.closesAt !== null && poll.closesAt < now ? poll.closesAt : now;
   await clearTimer(db, timerOf(poll));
-  const lastDone = await scrambleSome(db, poll.id, afterQuestion);
-  if (lastDone) {
-    await setTimer(db, { ...timerOf(poll), subjectId: `${poll.id} ${lastDone}`, dueAt: now });
+  const questionIds = questionsOf(poll).map(({ id }) => id);
+  const next = await scrambleSome(db, poll.id, questionIds, from);
+  if (next) {
+    await setTimer(db, { ...timerOf(poll), subjectId: `${poll.id} ${next}`, dueAt: now });
   } else {
     eraseTraces(db);
   }
   const sealed = { status: "closed" as const, secretFingerprint: null };
-  const closed = { ...poll, closesAt, ...(!lastDone && sealed) };
+  const closed = { ...poll, closesAt, ...(!next && sealed) };
   await savePoll(db, closed);
   return closed;
 }
@@ -86,9 +94,9 @@ export async function discardPoll({ db }: Context, poll: PollRow): Promise<void>
 }
 
 export async function closeOnTime(context: Context, { subjectId }: Timer): Promise<void> {
-  const [id = "", afterQuestion] = subjectId.split(" ");
+  const [id = "", from = 0] = subjectId.split(" ");
   const poll = await pollById(context.db, id);
-  if (poll?.status === "open") await seal(context, poll, afterQuestion);
+  if (poll?.status === "open") await seal(context, poll, Number(from));
 }
 
 async function openUnderOtherSecret(context: Context): Promise<PollRow[]> {
