@@ -2,7 +2,10 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { StackScreenProps } from "@react-navigation/stack";
 import type { FeatureParams } from "./stackScreens";
 
-export type TabParams = Record<"Start" | "Yearbook" | "Clothing" | "Forum" | "More", undefined>;
+export type TabParams = Record<"Start" | "Yearbook" | "Forum" | "More", undefined> & {
+  /** Without a round, it shows the newest. */
+  Clothing: { roundId?: string } | undefined;
+};
 
 type AllParams = FeatureParams & {
   SignIn: undefined;

@@ -10,7 +10,7 @@ export function DateField<Values extends FieldValues, Output>({
   form,
   name,
   ...picker
-}: Props<Values, Output>) {
+}: Props<Values, Output> & { earliest?: string }) {
   const { value, onChange, error } = useField<string | null, Values, Output>({ form, name });
   return <DatePicker {...{ value, onChange, error }} {...picker} />;
 }

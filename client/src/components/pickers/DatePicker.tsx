@@ -12,13 +12,24 @@ export interface DatePickerProps extends LabelProps {
 }
 
 /** A calendar day, as `YYYY-MM-DD`. */
-export function DatePicker({ value = null, onChange, ...labels }: DatePickerProps) {
+export function DatePicker({
+  value = null,
+  onChange,
+  earliest,
+  ...labels
+}: DatePickerProps & { earliest?: string }) {
   const t = useKitText();
-  const error = labels.error && t("dates.noDate");
+  const error = labels.error && (value ? labels.error : t("dates.noDate"));
   return (
     <Labelled {...labels} error={error}>
       <View className="flex-row items-center gap-2">
-        <DayBox label={labels.label} day={value} error={error} onChange={onChange} />
+        <DayBox
+          label={labels.label}
+          day={value}
+          earliest={earliest}
+          error={error}
+          onChange={onChange}
+        />
         {labels.optional && !!value && (
           <IconButton icon={mdiClose} label={t("clear")} onPress={() => onChange(null)} />
         )}

@@ -1,6 +1,4 @@
-import { mdiContentCopy, mdiShareVariant } from "@mdi/js";
-import { setStringAsync } from "expo-clipboard";
-import { Platform, Share, View } from "react-native";
+import { View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { Button } from "../../components/buttons/Button";
 import { Badge } from "../../components/feedback/Badge";
@@ -10,28 +8,17 @@ import { confirm } from "../../hooks/prompts/confirm";
 import { Body, Caption } from "../../components/text/Typography";
 import { useRenewInvitation } from "../../hooks/account/useClasses";
 import { useCurrentClass } from "../../hooks/account/useSession";
+import { CAN_SHARE, useShareLink } from "../../hooks/device/useShareLink";
 import type { ScreenProps } from "../../routes/types";
 import { useAccountText } from "../../translations/account";
 import { ClassCard } from "./ClassCard";
-
-const CAN_SHARE = Platform.OS !== "web" || "share" in navigator;
 
 export default function InvitationScreen({ navigation }: ScreenProps<"Invitation">) {
   const t = useAccountText();
   const schoolClass = useCurrentClass();
   const { school, label, inviteUrl: url, isOrganiser } = schoolClass;
   const renewal = useRenewInvitation();
-
-  async function copy() {
-    if (await setStringAsync(url)) showToast(t("invitation.copied"));
-    else showToast(t("invitation.notCopied"), "warn");
-  }
-
-  // A browser rejects when its share sheet is closed without a choice.
-  const share = () =>
-    Share.share({ message: t("invitation.message", { school, label, url }) }).catch(
-      (error: Error) => (error.name === "AbortError" ? undefined : copy()),
-    );
+  const { copy, share } = useShareLink(t("invitation.message", { school, label, url }), url);
 
   async function renew() {
     const isConfirmed = await confirm({
@@ -44,8 +31,8 @@ export default function InvitationScreen({ navigation }: ScreenProps<"Invitation
   }
 
   const toClass = () => navigation.popTo("Tabs", { screen: "Yearbook" });
-  const copying = { icon: mdiContentCopy, label: t("invitation.copy"), onPress: copy };
-  const sharing = { icon: mdiShareVariant, label: t("invitation.share"), onPress: share };
+  const copying = { ...copy, label: t("invitation.copy") };
+  const sharing = { ...share, label: t("invitation.share") };
 
   return (
     <Screen

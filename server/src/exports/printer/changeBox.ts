@@ -1,9 +1,8 @@
+import { spellFact, spellText } from "@yearbook/common/rules/printer/changeWords";
 import { hasChanges, signed, variantName } from "@yearbook/common/rules/printer/lists";
-import type { Language } from "@yearbook/common/schemas/basics";
-import type { ListChanges } from "@yearbook/common/schemas/printer";
 import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
 import type { PrintJob } from "./job";
-import { spellDay, onOneLine, WORDS } from "./words";
+import { WORDS } from "./words";
 
 const PLAIN: TextStyle = { size: 10 };
 const BOLD: TextStyle = { size: 10, weight: "bold" };
@@ -16,18 +15,6 @@ const changeSteps = ({ list, earlierLists }: PrintJob) =>
   [list, ...earlierLists].flatMap(({ number, changes }) =>
     changes && (number === list.number || hasChanges(changes)) ? [{ number, ...changes }] : [],
   );
-
-function spellFact({ kind, subject, from, to }: ListChanges["facts"][number], language: Language) {
-  const words = WORDS[language];
-  const what = [subject, words.facts[kind]].filter(Boolean).join(", ");
-  if (from === null || to === null) return words.factChanged(what);
-  function spell(value: string) {
-    if (!value) return words.none;
-    if (kind === "deliveryDate") return spellDay(value, language);
-    return kind === "minimum" ? value : words.quoted(onOneLine(value));
-  }
-  return words.factChangedTo(what, spell(from), spell(to));
-}
 
 export async function drawChanges(paper: Paper, job: PrintJob): Promise<void> {
   const words = WORDS[job.language];
@@ -60,8 +47,7 @@ export async function drawChanges(paper: Paper, job: PrintJob): Promise<void> {
     for (const fact of facts) await line(spellFact(fact, job.language), PLAIN);
     if (texts.length > 0) await line(`${words.personalTexts}:`, PLAIN);
     for (const change of texts) {
-      const text = change.text === null ? words.erasedText : words.quoted(change.text);
-      await line(`${text} (${variantName(change)})`, PLAIN, signed(change.difference));
+      await line(spellText(change, job.language), PLAIN, signed(change.difference));
     }
   }
   await gap();

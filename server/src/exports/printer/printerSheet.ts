@@ -1,3 +1,4 @@
+import { onOneLine, spellDay } from "@yearbook/common/rules/printer/changeWords";
 import { designsOf, printsOnGrid } from "../prints/designs";
 import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
 import { drawChanges } from "./changeBox";
@@ -5,7 +6,7 @@ import { orderedGrids, type DrawnJob, type PrintJob } from "./job";
 import { startPaper } from "./letterhead";
 import { personalTextGroups, type TextGroup } from "./personalTexts";
 import { drawGrid } from "./sheetGrid";
-import { spellDay, onOneLine, WORDS, type Words } from "./words";
+import { WORDS, type Words } from "./words";
 
 const LABEL: TextStyle = { size: 8.5, colour: INK.grey };
 const PLAIN: TextStyle = { size: 10 };

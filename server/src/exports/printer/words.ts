@@ -1,4 +1,4 @@
-import { formatInstant } from "@yearbook/common/rules/timeZones";
+import { CHANGE_WORDS } from "@yearbook/common/rules/printer/changeWords";
 import type { Language } from "@yearbook/common/schemas/basics";
 
 const en = {
@@ -51,28 +51,7 @@ const en = {
   personalText: "Personal text",
   personalTexts: "Personal texts",
   personalised: (count: number, label: string) => `${count} with a personal text: ${label}`,
-  erasedText: "A text that was deleted with its order",
-  quoted: (text: string) => `“${text}”`,
-  none: "none",
-  facts: {
-    articleNumber: "article number",
-    printNote: "print",
-    minimum: "minimum quantity",
-    textLabel: "personal text",
-    frontPrint: "print on the front",
-    backPrint: "print on the back",
-    chestPrint: "print on the chest",
-    leftSleevePrint: "print on the left sleeve",
-    rightSleevePrint: "print on the right sleeve",
-    unavailable: "marked as unavailable",
-    motto: "Motto",
-    deliveryDate: "Wanted delivery",
-    note: "Note",
-    contact: "Contact",
-    backPrintNames: "Names for the back print",
-  },
-  factChanged: (what: string) => `${what}: changed`,
-  factChangedTo: (what: string, from: string, to: string) => `${what}: was ${from}, now ${to}`,
+  quoted: CHANGE_WORDS.en.quoted,
   sharedWith: (items: string) => `It is shared with: ${items}.`,
   sameQuantities: "No quantity has changed.",
   renamed: (from: string, to: string) => `“${from}” is now called “${to}”`,
@@ -133,28 +112,7 @@ const de: typeof en = {
   personalText: "Persönlicher Text",
   personalTexts: "Persönliche Texte",
   personalised: (count, label) => `${count} mit persönlichem Text: ${label}`,
-  erasedText: "Ein Text, der mit seiner Bestellung gelöscht wurde",
-  quoted: (text) => `„${text}“`,
-  none: "keine Angabe",
-  facts: {
-    articleNumber: "Artikelnummer",
-    printNote: "Druck",
-    minimum: "Mindestmenge",
-    textLabel: "persönlicher Text",
-    frontPrint: "Druck vorn",
-    backPrint: "Druck auf dem Rücken",
-    chestPrint: "Druck auf der Brust",
-    leftSleevePrint: "Druck auf dem linken Ärmel",
-    rightSleevePrint: "Druck auf dem rechten Ärmel",
-    unavailable: "nicht lieferbar",
-    motto: "Motto",
-    deliveryDate: "Wunschtermin",
-    note: "Hinweis",
-    contact: "Kontakt",
-    backPrintNames: "Namen für den Rückendruck",
-  },
-  factChanged: (what) => `${what}: geändert`,
-  factChangedTo: (what, from, to) => `${what}: bisher ${from}, jetzt ${to}`,
+  quoted: CHANGE_WORDS.de.quoted,
   sharedWith: (items) => `Sie gilt zusammen mit: ${items}.`,
   sameQuantities: "Keine Menge hat sich geändert.",
   renamed: (from, to) => `„${from}“ heißt jetzt „${to}“`,
@@ -166,9 +124,3 @@ const de: typeof en = {
 
 export const WORDS: Record<Language, typeof en> = { en, de };
 export type Words = typeof en;
-
-/** A day such as "2027-03-28". */
-export const spellDay = (day: string, language: Language): string =>
-  formatInstant(`${day}T00:00Z`, "UTC", language, "date");
-
-export const onOneLine = (text: string): string => text.replace(/\n+/g, " – ");
