@@ -127,9 +127,12 @@ async function scrambleReceipts(db: Db, pollId: string): Promise<void> {
  */
 export async function scrambleSome(db: Db, pollId: string, questionIds: string[], from: number) {
   const to = from + (await questionsPerStep(db, pollId));
-  const isLast = to >= questionIds.length;
-  await scrambleVotes(db, pollId, isLast && from === 0 ? undefined : questionIds.slice(from, to));
-  if (!isLast) return to;
+  if (from === 0 && to >= questionIds.length) {
+    await scrambleVotes(db, pollId);
+  } else if (from < questionIds.length) {
+    await scrambleVotes(db, pollId, questionIds.slice(from, to));
+    return to;
+  }
   await scrambleReceipts(db, pollId);
   return undefined;
 }

@@ -24,7 +24,9 @@ async function thinOutClass(context: Context, classId: string): Promise<boolean>
     rowsUnder("ideaLikes", "subjectId", ofClass("ideas")),
     rowsUnder("votes", "pollId", ofClass("polls")),
     rowsUnder("voterReceipts", "pollId", ofClass("polls")),
-    ...(["comments", "posts", "threads", "texts", "quotes", "outbox"] as const).map(ofClass),
+    ...(["comments", "posts", "threads", "texts", "quotes", "orders", "outbox"] as const).map(
+      ofClass,
+    ),
     profilesWithoutPhotos(classId),
   ];
   return (
