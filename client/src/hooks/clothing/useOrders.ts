@@ -5,20 +5,25 @@ import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
 import { useWrites, type Write } from "../api/useWrites";
 import { useMe } from "../account/useSession";
+import { ofRound } from "./useRound";
 
-const MINE = { query: { whose: "mine" } } as const;
+const mineIn = (roundId?: string) => ({ query: { whose: "mine", roundId } }) as const;
 const itemsOf = ({ items }: { items: NamedOrder[] }) => items;
 
-export const useMyOrders = () => useApiQuery(api.listOrders, MINE, { select: itemsOf });
+export const useMyOrders = (roundId?: string) =>
+  useApiQuery(api.listOrders, mineIn(roundId), { select: itemsOf });
 
 /** Everyone's for an organiser. */
-export const useAllOrders = (enabled = true) =>
-  useApiQuery(api.listOrders, {}, { select: itemsOf, enabled });
+export const useAllOrders = (roundId?: string, enabled = true) =>
+  useApiQuery(api.listOrders, ofRound(roundId), { select: itemsOf, enabled });
+
+/** Also one that is cancelled, or of an earlier round. */
+export const useOrder = (id: string) => useApiQuery(api.getOrder, { params: { id } });
 
 const changeOrders = (
   cache: ReplyCache,
   change: (orders: NamedOrder[]) => NamedOrder[],
-  only?: typeof MINE,
+  only?: ReturnType<typeof mineIn>,
 ) => cache.update(api.listOrders, ({ items }) => ({ items: change(items) }), only);
 
 const without = (id: string, orders: NamedOrder[]) => orders.filter((order) => order.id !== id);
@@ -33,19 +38,29 @@ export function usePlaceOrder() {
       ownerName: me.displayName,
       enteredByName: null,
     };
-    changeOrders(cache, (orders) => [...without(order.id, orders), named], MINE);
+    for (const roundId of [undefined, order.roundId]) {
+      changeOrders(cache, (orders) => [...without(order.id, orders), named], mineIn(roundId));
+    }
     cache.update(api.getAnswer, (answer) => ({ ...answer, state: "ordered" as const }));
   }
   return useApiMutation(api.placeOrder, { onSuccess: showAtOnce });
 }
 
-export const useUpdateOrder = () =>
-  useApiMutation(api.updateOrder, {
+export function useUpdateOrder() {
+  const me = useMe();
+  function changed(order: NamedOrder, saved: Order): NamedOrder {
+    const isOwnChange = saved.userId === me.id && saved.version > order.version;
+    return { ...order, ...saved, enteredByName: isOwnChange ? null : order.enteredByName };
+  }
+  return useApiMutation(api.updateOrder, {
     onSuccess: (saved, cache) =>
       changeOrders(cache, (orders) =>
-        orders.map((order) => (order.id === saved.id ? { ...order, ...saved } : order)),
+        orders.map((order) => (order.id === saved.id ? changed(order, saved) : order)),
       ),
   });
+}
+
+export const useRenameGuest = () => useApiMutation(api.renameGuest);
 
 export const useCancelOrder = () =>
   useApiMutation(api.cancelOrder, {
@@ -61,7 +76,7 @@ export const useOrderWrites = (naming?: string): Write[] =>
     ...useWrites(api.cancelOrder, naming),
   ].filter(({ status }) => status !== "saved");
 
-export const useAnswer = () => useApiQuery(api.getAnswer, {});
+export const useAnswer = (roundId?: string) => useApiQuery(api.getAnswer, ofRound(roundId));
 
 export const useUpdateAnswer = () =>
   useApiMutation(api.updateAnswer, {

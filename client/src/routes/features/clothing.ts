@@ -4,14 +4,15 @@ export type ClothingParams = {
   /** `whom` lets an organiser start with someone else chosen. */
   NewOrder: { itemId: string; whom?: "member" | "guest" };
   EditOrder: { orderId: string };
-  AllOrders: undefined;
+  /** `with` opens the list of personal texts. */
+  AllOrders: { roundId?: string; itemId?: string; with?: "personalText" } | undefined;
   BackPrint: undefined;
   Deadline: undefined;
   Roster: undefined;
-  Collection: undefined;
+  Collection: { roundId?: string } | undefined;
   NewItem: undefined;
-  EditItem: { itemId: string };
-  Availability: { itemId: string };
+  EditItem: { itemId: string; roundId?: string };
+  Availability: { itemId: string; roundId?: string };
 };
 
 export const clothingScreens: StackScreens<ClothingParams> = {

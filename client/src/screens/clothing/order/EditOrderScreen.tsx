@@ -101,7 +101,7 @@ export default function EditOrderScreen({ route }: ScreenProps<"EditOrder">) {
   const { isOrganiser } = useCurrentClass();
   const isIt = ({ id }: NamedOrder) => id === route.params.orderId;
   const mine = useMyOrders();
-  const all = useAllOrders(isOrganiser && !mine.data?.some(isIt));
+  const all = useAllOrders(undefined, isOrganiser && !mine.data?.some(isIt));
   const listed = mine.data?.find(isIt) ?? all.data?.find(isIt);
 
   // A cancelled order leaves the list while this screen may still be waiting to hear so.
