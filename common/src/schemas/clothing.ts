@@ -34,7 +34,7 @@ export const swatchSchema = z
   .toLowerCase()
   .regex(/^#[0-9a-f]{6}$/, "must be a colour such as #1f2a44");
 
-const centsSchema = z.int().min(0).max(LIMITS.priceCents);
+export const centsSchema = z.int().min(0).max(LIMITS.priceCents);
 
 /** With the `id` of an existing option, a new name renames it. */
 export const optionDraftSchema = z.object({

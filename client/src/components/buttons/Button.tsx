@@ -25,6 +25,7 @@ export interface ButtonProps {
   compact?: boolean;
   /** Where the label alone does not say what the button acts on. */
   "aria-label"?: string;
+  "aria-expanded"?: boolean;
   className?: string;
 }
 
@@ -39,6 +40,7 @@ export function Button(props: ButtonProps) {
     <Touchable
       aria-label={props["aria-label"] ?? label}
       aria-busy={busy}
+      aria-expanded={props["aria-expanded"]}
       disabled={disabled}
       onPress={busy ? undefined : onPress}
       className={`flex-row items-center justify-center gap-2 rounded-xl border-2 ${size} ${box} ${disabled && !isFilled ? "opacity-40" : "opacity-100"} ${className ?? ""}`}

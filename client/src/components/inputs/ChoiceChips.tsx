@@ -3,7 +3,7 @@ import { ScrollView, View } from "react-native";
 import { Chip, type ChipProps } from "./Chip";
 import { Labelled, type LabelProps } from "./Labelled";
 
-interface Choice<Value> extends Pick<ChipProps, "label" | "leading" | "disabled"> {
+interface Choice<Value> extends Pick<ChipProps, "label" | "detail" | "leading" | "disabled"> {
   value: Value;
 }
 

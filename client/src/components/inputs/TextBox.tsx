@@ -12,6 +12,8 @@ type InputProps = Pick<
 export interface TextBoxProps extends LabelProps, Omit<InputProps, "maxLength"> {
   /** Shows a counter. Longer text is not cut off: the form's check refuses it. */
   limit?: number;
+  /** What the counter shows, where that is not the length of the text as typed. */
+  used?: number;
   /** The lines that a multiline box shows. */
   lines?: number;
   /** Marks the box whose error is shown by a group around it. */
@@ -42,6 +44,7 @@ export function TextBox(props: TextBoxProps) {
     error,
     invalid = !!error,
     limit,
+    used = props.value?.length ?? 0,
     lines = 4,
     leading,
     trailing,
@@ -49,7 +52,7 @@ export function TextBox(props: TextBoxProps) {
     ...input
   } = props;
   const colours = useColours();
-  const counter = limit === undefined ? undefined : { used: input.value?.length ?? 0, limit };
+  const counter = limit === undefined ? undefined : { used, limit };
   return (
     <Labelled {...{ label, hideLabel, optional, hint, error, counter }}>
       <PaperTextInput

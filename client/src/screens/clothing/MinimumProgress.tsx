@@ -9,11 +9,16 @@ interface Props {
   track?: "card" | "canvas";
 }
 
-export function MinimumProgress({ item: { minimum, orderedQuantity: ordered }, track }: Props) {
+export function MinimumProgress({ item, track }: Props) {
   const t = useClothingText();
-  if (minimum === null) return null;
+  const { minimum, piecesTowardsMinimum: ordered, sharesMinimumWith, notMade } = item;
+  if (minimum === null || notMade) return null;
   const isReached = ordered >= minimum;
-  const label = isReached ? t("minimumReached") : t("minimum", { ordered, minimum });
+  const counted = t(sharesMinimumWith.length > 0 ? "sharedMinimum" : "minimum", {
+    ordered,
+    minimum,
+  });
+  const label = isReached ? t("minimumReached") : counted;
   return (
     <View className="gap-1">
       <ProgressBar

@@ -1,22 +1,48 @@
 import { mdiChevronRight } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { DAY, MINUTE } from "@yearbook/common/rules/durations";
+import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { View } from "react-native";
 import { Card } from "../../components/cards/Card";
 import { Icon } from "../../components/icons/Icon";
 import { Caption, Title } from "../../components/text/Typography";
 import { useCollection } from "../../hooks/clothing/useCollection";
-import { useAnswer } from "../../hooks/clothing/useOrders";
+import { useAnswer, useMyOrders } from "../../hooks/clothing/useOrders";
 import { useOrdering } from "../../hooks/clothing/useRound";
 import { useServerNow } from "../../hooks/api/useServerNow";
 import { useClothingText } from "../../translations/clothing";
 import { ItemThumb } from "./ItemThumb";
+import { hindranceOf } from "./offer";
+import { useUnavailableText, withItems } from "./order/OrderLine";
 import { useFormats } from "./useFormats";
 
 /** Further ahead, a weekday alone could mean this week's. */
 const WEEKDAY_REACH = 6 * DAY;
 
-/** "Order by Friday 20:00", until the person has answered. Otherwise nothing. */
+interface CardProps {
+  item: ClothingItem;
+  title: string;
+  text: string;
+  surface: "accent" | "warn";
+  onPress: () => void;
+}
+
+function NudgeCard({ item, title, text, ...card }: CardProps) {
+  return (
+    <Card {...card}>
+      <View className="flex-row items-center gap-3">
+        <ItemThumb item={item} />
+        <View className="flex-1">
+          <Title>{title}</Title>
+          <Caption>{text}</Caption>
+        </View>
+        <Icon path={mdiChevronRight} tone="muted" />
+      </View>
+    </Card>
+  );
+}
+
+/** What the person still has to do about clothing: order, or choose again. Otherwise nothing. */
 export function OrderNudge() {
   const t = useClothingText();
   const navigation = useNavigation();
@@ -24,23 +50,35 @@ export function OrderNudge() {
   const now = useServerNow(MINUTE);
   const { phase, deadline } = useOrdering();
   const answer = useAnswer().data;
-  const item = useCollection().data?.find(({ withdrawn }) => !withdrawn);
-  if (phase !== "open" || answer?.state !== "noAnswer" || !item) return null;
+  const items = useCollection().data ?? [];
+  const unavailableText = useUnavailableText();
+  const stranded = withItems(useMyOrders().data ?? [], items).find(unavailableText);
+  if (deadline === null) return null;
 
-  const style = Date.parse(deadline) - now < WEEKDAY_REACH ? "weekday" : "short";
+  const by = when(deadline, Date.parse(deadline) - now < WEEKDAY_REACH ? "weekday" : "short");
+  const openTab = () => navigation.navigate("Tabs", { screen: "Clothing" }, { pop: true });
+  if (stranded) {
+    const { item, order } = stranded;
+    const edit = () => navigation.navigate("EditOrder", { orderId: order.id });
+    return (
+      <NudgeCard
+        surface="warn"
+        item={item}
+        title={phase === "open" ? t("nudge.chooseAgain", { when: by }) : t("nudge.askOrganisers")}
+        text={`${item.name}: ${unavailableText(stranded)}`}
+        onPress={phase === "open" ? edit : openTab}
+      />
+    );
+  }
+  const item = items.find((candidate) => !hindranceOf(candidate));
+  if (phase !== "open" || answer?.state !== "noAnswer" || !item) return null;
   return (
-    <Card
+    <NudgeCard
       surface="accent"
-      onPress={() => navigation.navigate("Tabs", { screen: "Clothing" }, { pop: true })}
-    >
-      <View className="flex-row items-center gap-3">
-        <ItemThumb item={item} />
-        <View className="flex-1">
-          <Title>{t("nudge.title", { when: when(deadline, style) })}</Title>
-          <Caption>{t("nudge.text")}</Caption>
-        </View>
-        <Icon path={mdiChevronRight} tone="muted" />
-      </View>
-    </Card>
+      item={item}
+      title={t("nudge.title", { when: by })}
+      text={t("nudge.text")}
+      onPress={openTab}
+    />
   );
 }

@@ -7,13 +7,14 @@ import { Missing } from "./Missing";
 
 interface Props {
   itemId: string;
+  roundId?: string;
   children: (item: ClothingItem) => ReactNode;
 }
 
 /** For a screen about one item: shows why there is none, or else the screen. */
-export function WithItem({ itemId, children }: Props) {
+export function WithItem({ itemId, roundId, children }: Props) {
   const t = useClothingText();
-  const collection = useCollection();
+  const collection = useCollection(roundId);
   const item = collection.data?.find(({ id }) => id === itemId);
   if (item) return children(item);
   return <Missing query={collection} icon={mdiTshirtCrewOutline} title={t("itemGone")} />;

@@ -92,7 +92,7 @@ export function tidyOptions(kind: OptionKind, given: readonly (string | OptionDr
 }
 
 /** A shade that came from the old name follows the new one; a shade that was picked stays. */
-function shadeOf({ name, swatch }: OptionDraft, before?: ItemOption): string | null {
+export function shadeOf({ name, swatch }: OptionDraft, before?: OptionDraft): string | null {
   if (before?.name === name) return swatch ?? before.swatch ?? paletteSwatch(name) ?? null;
   const picked = before && swatch === paletteSwatch(before.name) ? null : swatch;
   return picked ?? paletteSwatch(name) ?? swatch ?? before?.swatch ?? null;

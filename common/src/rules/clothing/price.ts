@@ -22,3 +22,15 @@ export const unitPriceFor = (
     item.sizeOptions.find(({ id }) => id === sizeId),
     personalText,
   );
+
+/** What all pieces of an order cost: nothing if its item is not being made. */
+export const sumOf = (
+  { notMade }: Pick<ClothingItem, "notMade">,
+  quantity: number,
+  unitPriceCents: number,
+): number => (notMade ? 0 : quantity * unitPriceCents);
+
+export const sumFor = (
+  item: ClothingItem,
+  order: Parameters<typeof unitPriceFor>[1] & { quantity: number },
+): number => sumOf(item, order.quantity, unitPriceFor(item, order));

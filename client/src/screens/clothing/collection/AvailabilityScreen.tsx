@@ -69,9 +69,9 @@ function Options({ item, orders }: { item: ClothingItem; orders: NamedOrder[] })
 }
 
 export default function AvailabilityScreen({ route }: ScreenProps<"Availability">) {
-  const query = useAllOrders();
+  const query = useAllOrders(route.params.roundId);
   return (
-    <WithItem itemId={route.params.itemId}>
+    <WithItem {...route.params}>
       {(item) => (
         <Screen title={item.name} onRefresh={() => query.refetch()}>
           <QueryView query={query}>{(orders) => <Options {...{ item, orders }} />}</QueryView>

@@ -10,29 +10,39 @@ import { EmptyState } from "../../../components/feedback/EmptyState";
 import { Icon } from "../../../components/icons/Icon";
 import { ListScreen } from "../../../components/screen/ListScreen";
 import { useCollection, useReorderItems } from "../../../hooks/clothing/useCollection";
+import { useOrdering } from "../../../hooks/clothing/useRound";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
 import { ItemThumb } from "../ItemThumb";
+import { hindranceOf } from "../offer";
 import { useFormats } from "../useFormats";
 import { ItemActions } from "./ItemActions";
 
-export default function CollectionScreen({ navigation }: ScreenProps<"Collection">) {
+export default function CollectionScreen({ navigation, route }: ScreenProps<"Collection">) {
+  const roundId = route.params?.roundId;
   const t = useClothingText();
   const { money } = useFormats();
-  const collection = useCollection();
+  const collection = useCollection(roundId);
+  const isOver = useOrdering(roundId).query.data?.newest === false;
   const reorder = useReorderItems();
-  const [openItem, setOpenItem] = useState<ClothingItem>();
+  const [openId, setOpenId] = useState<string>();
   const items = collection.data ?? [];
+  const openItem = items.find(({ id }) => id === openId);
 
   function move(from: number, to: number) {
     const itemIds = items.map(({ id }) => id);
     itemIds.splice(to, 0, ...itemIds.splice(from, 1));
-    return reorder.run({ body: { itemIds } });
+    return reorder.run({ body: { itemIds, roundId: items[0]?.roundId } });
   }
 
   function renderItem(item: ClothingItem, index: number) {
-    const { name, priceCents, orderedQuantity: pieces, withdrawn } = item;
-    const facts = [withdrawn && t("withdrawn"), money(priceCents), t("pieces", { pieces })];
+    const { name, priceCents, orderedQuantity: pieces } = item;
+    const hindrance = hindranceOf(item);
+    const facts = [
+      hindrance && t(`hindrances.${hindrance}`),
+      money(priceCents),
+      t("pieces", { pieces }),
+    ];
     return (
       <Card flush className="flex-row items-center pr-1">
         <View className="flex-1">
@@ -45,7 +55,7 @@ export default function CollectionScreen({ navigation }: ScreenProps<"Collection
                 <Icon path={mdiDotsVertical} tone="muted" />
               </View>
             }
-            onPress={() => setOpenItem(item)}
+            onPress={() => setOpenId(item.id)}
           />
         </View>
         <View>
@@ -82,14 +92,22 @@ export default function CollectionScreen({ navigation }: ScreenProps<"Collection
           />
         }
         footer={
-          <Button
-            icon={mdiPlus}
-            label={t("collection.add")}
-            onPress={() => navigation.navigate("NewItem")}
-          />
+          !isOver && (
+            <Button
+              icon={mdiPlus}
+              label={t("collection.add")}
+              onPress={() => navigation.navigate("NewItem")}
+            />
+          )
         }
       />
-      {openItem && <ItemActions item={openItem} onClose={() => setOpenItem(undefined)} />}
+      {openItem && (
+        <ItemActions
+          item={openItem}
+          {...{ roundId, isOver }}
+          onClose={() => setOpenId(undefined)}
+        />
+      )}
     </>
   );
 }

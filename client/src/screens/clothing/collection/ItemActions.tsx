@@ -1,4 +1,12 @@
-import { mdiDelete, mdiEye, mdiEyeOff, mdiPackageVariantRemove, mdiPencil } from "@mdi/js";
+import {
+  mdiCancel,
+  mdiDelete,
+  mdiEye,
+  mdiEyeOff,
+  mdiPackageVariantRemove,
+  mdiPencil,
+  mdiUndo,
+} from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { Row } from "../../../components/cards/Row";
@@ -9,14 +17,25 @@ import { confirm } from "../../../hooks/prompts/confirm";
 import { useDeleteItem, useUpdateItem } from "../../../hooks/clothing/useCollection";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
+import { useNotMade } from "./useNotMade";
 
-export function ItemActions({ item, onClose }: { item: ClothingItem; onClose: () => void }) {
+interface Props {
+  item: ClothingItem;
+  roundId?: string;
+  /** A newer round has begun, so the item takes no orders any more. */
+  isOver?: boolean;
+  onClose: () => void;
+}
+
+export function ItemActions({ item, roundId, isOver, onClose }: Props) {
   const t = useClothingText();
   const kit = useKitText();
   const navigation = useNavigation();
   const updateItem = useUpdateItem();
   const deleteItem = useDeleteItem();
-  const { id, name, withdrawn } = item;
+  const toggleNotMade = useNotMade();
+  const { id, name, withdrawn, notMade } = item;
+  const isOnOffer = !isOver && !notMade;
 
   const closeAnd = (action: () => unknown) => () => {
     onClose();
@@ -39,21 +58,32 @@ export function ItemActions({ item, onClose }: { item: ClothingItem; onClose: ()
         <Row
           icon={mdiPencil}
           label={kit("edit")}
-          onPress={closeAnd(() => navigation.navigate("EditItem", { itemId: id }))}
+          onPress={closeAnd(() => navigation.navigate("EditItem", { itemId: id, roundId }))}
         />
+        {isOnOffer && (
+          <Row
+            icon={mdiPackageVariantRemove}
+            label={t("collection.availability")}
+            onPress={closeAnd(() => navigation.navigate("Availability", { itemId: id, roundId }))}
+          />
+        )}
+        {isOnOffer && (
+          <Row
+            icon={withdrawn ? mdiEye : mdiEyeOff}
+            label={t(withdrawn ? "collection.offerAgain" : "collection.withdraw")}
+            detail={withdrawn ? undefined : t("collection.withdrawDetail")}
+            trailing={null}
+            onPress={closeAnd(() =>
+              updateItem.run({ params: { id }, body: { withdrawn: !withdrawn } }),
+            )}
+          />
+        )}
         <Row
-          icon={mdiPackageVariantRemove}
-          label={t("collection.availability")}
-          onPress={closeAnd(() => navigation.navigate("Availability", { itemId: id }))}
-        />
-        <Row
-          icon={withdrawn ? mdiEye : mdiEyeOff}
-          label={t(withdrawn ? "collection.offerAgain" : "collection.withdraw")}
-          detail={withdrawn ? undefined : t("collection.withdrawDetail")}
+          icon={notMade ? mdiUndo : mdiCancel}
+          label={t(notMade ? "notMade.undo.action" : "hindrances.notMade")}
+          detail={notMade ? undefined : t("notMade.detail")}
           trailing={null}
-          onPress={closeAnd(() =>
-            updateItem.run({ params: { id }, body: { withdrawn: !withdrawn } }),
-          )}
+          onPress={closeAnd(() => toggleNotMade(item))}
         />
         {!item.everOrdered && (
           <Row

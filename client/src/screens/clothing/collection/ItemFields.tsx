@@ -4,12 +4,14 @@ import { View } from "react-native";
 import { Touchable } from "../../../components/buttons/Touchable";
 import { Backdrop } from "../../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
+import { MultiChoiceField } from "../../../components/fields/ChoiceFields";
 import { MoneyField, WholeNumberField } from "../../../components/fields/NumberFields";
 import { TextField } from "../../../components/fields/TextField";
 import { Labelled } from "../../../components/inputs/Labelled";
 import { Caption, Heading } from "../../../components/text/Typography";
 import { useClothingText } from "../../../translations/clothing";
 import { ColoursField, SizesField } from "./OptionFields";
+import { QuoteFields } from "./QuoteFields";
 import type { ItemForm } from "./useItemForm";
 
 interface Props {
@@ -48,9 +50,61 @@ function GarmentField({ form, onGarmentChange }: Props) {
   );
 }
 
-export function ItemFields({ form, onGarmentChange }: Props) {
+function MinimumFields({ form }: Props) {
+  const t = useClothingText();
+  const [minimum, shared = []] = useWatch({
+    control: form.control,
+    name: ["minimum", "sharesMinimumWith"],
+  });
+  return (
+    <>
+      <WholeNumberField
+        optional
+        form={form}
+        name="minimum"
+        label={t("item.minimum")}
+        hint={t("item.minimumHint")}
+      />
+      {form.others.length > 0 && (!!minimum || shared.length > 0) && (
+        <MultiChoiceField
+          optional
+          form={form}
+          name="sharesMinimumWith"
+          label={t("item.sharesMinimum")}
+          hint={t("item.sharesMinimumHint")}
+          choices={form.others.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+    </>
+  );
+}
+
+/** What can still change once a newer round has begun. */
+export function DetailFields({ form }: Props) {
   const t = useClothingText();
   const extra = { form, optional: true };
+  return (
+    <>
+      <TextField {...extra} name="fitNote" label={t("item.fitNote")} hint={t("item.fitNoteHint")} />
+      <MinimumFields form={form} />
+      <TextField
+        {...extra}
+        name="articleNumber"
+        label={t("item.articleNumber")}
+        autoCorrect={false}
+      />
+      <TextField
+        {...extra}
+        name="printNote"
+        label={t("item.printNote")}
+        hint={t("item.printNoteHint")}
+      />
+    </>
+  );
+}
+
+export function ItemFields({ form, onGarmentChange }: Props) {
+  const t = useClothingText();
   return (
     <>
       <GarmentField {...{ form, onGarmentChange }} />
@@ -65,25 +119,8 @@ export function ItemFields({ form, onGarmentChange }: Props) {
       <ColoursField form={form} />
       <SizesField form={form} />
       <Heading className="pt-2">{t("item.details")}</Heading>
-      <TextField {...extra} name="fitNote" label={t("item.fitNote")} hint={t("item.fitNoteHint")} />
-      <WholeNumberField
-        {...extra}
-        name="minimum"
-        label={t("item.minimum")}
-        hint={t("item.minimumHint")}
-      />
-      <TextField
-        {...extra}
-        name="articleNumber"
-        label={t("item.articleNumber")}
-        autoCorrect={false}
-      />
-      <TextField
-        {...extra}
-        name="printNote"
-        label={t("item.printNote")}
-        hint={t("item.printNoteHint")}
-      />
+      <QuoteFields form={form} />
+      <DetailFields form={form} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { showToast } from "../../../hooks/prompts/toast";
 import { SubmitButton } from "../../../components/fields/SubmitButton";
 import { Screen } from "../../../components/screen/Screen";
 import { useCreateItem } from "../../../hooks/clothing/useCollection";
+import { useOrdering } from "../../../hooks/clothing/useRound";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
@@ -14,6 +15,7 @@ export default function NewItemScreen({ navigation }: ScreenProps<"NewItem">) {
   const t = useClothingText();
   const kit = useKitText();
   const createItem = useCreateItem();
+  const roundId = useOrdering().query.data?.id;
 
   const suggestionFor = (garment: Garment) => ({
     name: garment === "other" ? "" : t(`garments.${garment}`),
@@ -24,6 +26,7 @@ export default function NewItemScreen({ navigation }: ScreenProps<"NewItem">) {
   const form = useItemForm({}, () => ({
     garment: "hoodie",
     colours: [],
+    sharesMinimumWith: [],
     ...suggestionFor("hoodie"),
   }));
 
@@ -37,7 +40,7 @@ export default function NewItemScreen({ navigation }: ScreenProps<"NewItem">) {
   }
 
   const save = form.submit(async (body) => {
-    await createItem.mutateAsync({ body });
+    await createItem.mutateAsync({ body: { ...body, roundId } });
     showToast(kit("saved"));
     navigation.goBack();
   });

@@ -1,4 +1,4 @@
-import { paletteSwatch } from "@yearbook/common/rules/clothing/options";
+import { findOption, paletteSwatch } from "@yearbook/common/rules/clothing/options";
 import { PALETTE } from "@yearbook/common/rules/clothing/palette";
 import { SIZE_PRESETS } from "@yearbook/common/rules/clothing/sizes";
 import type { OptionDraft } from "@yearbook/common/schemas/clothing";
@@ -9,6 +9,7 @@ import { Chip } from "../../../components/inputs/Chip";
 import { Labelled } from "../../../components/inputs/Labelled";
 import { useClothingText } from "../../../translations/clothing";
 import { useLanguage } from "../../../translations/i18n";
+import { rowFor } from "../order/SizeTableView";
 import { OptionList } from "./OptionList";
 import type { ItemForm } from "./useItemForm";
 
@@ -49,6 +50,15 @@ export function ColoursField({ form: { control } }: { form: ItemForm }) {
 export function SizesField({ form: { control } }: { form: ItemForm }) {
   const t = useClothingText();
   const { field, fieldState } = useController({ control, name: "sizes" });
+  const table = useController({ control, name: "sizeTable" }).field;
+  function renameRow(from: string, size: string) {
+    if (!table.value) return;
+    const renamed = rowFor(table.value, from);
+    const rows = table.value.rows.map((row) => (row === renamed ? { ...row, size } : row));
+    table.onChange({ ...table.value, rows });
+  }
+  /** A size that is there already keeps its surcharge. */
+  const draftOf = (name: string) => ({ ...findOption("size", field.value, name), name });
   const presets = [
     { label: t("item.presets.adults"), names: SIZE_PRESETS.adults },
     { label: t("item.presets.children"), names: SIZE_PRESETS.children },
@@ -64,11 +74,16 @@ export function SizesField({ form: { control } }: { form: ItemForm }) {
             role="radio"
             label={label}
             selected={names.join() === current}
-            onPress={() => field.onChange(names.map((name) => ({ name })))}
+            onPress={() => field.onChange(names.map(draftOf))}
           />
         ))}
       </View>
-      <OptionList kind="size" options={field.value} onChange={field.onChange} />
+      <OptionList
+        kind="size"
+        options={field.value}
+        onChange={field.onChange}
+        onRename={renameRow}
+      />
     </Labelled>
   );
 }

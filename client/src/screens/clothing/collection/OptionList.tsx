@@ -15,10 +15,11 @@ interface Props {
   kind: OptionKind;
   options: OptionDraft[];
   onChange: (options: OptionDraft[]) => void;
+  onRename?: (from: string, to: string) => void;
 }
 
 /** The sizes or colours chosen so far. Each can be renamed or removed, and one's own added. */
-export function OptionList({ kind, options, onChange }: Props) {
+export function OptionList({ kind, options, onChange, onRename }: Props) {
   const t = useClothingText();
   // One past the last means a new one.
   const [editedIndex, setEditedIndex] = useState<number>();
@@ -61,7 +62,11 @@ export function OptionList({ kind, options, onChange }: Props) {
         <OptionSheet
           kind={kind}
           option={options[editedIndex]}
-          onSave={(drafts) => onChange(tidyOptions(kind, replaced(editedIndex, drafts)))}
+          onSave={(drafts) => {
+            const [before, after] = [options[editedIndex], drafts[0]];
+            onChange(tidyOptions(kind, replaced(editedIndex, drafts)));
+            if (before && after && before.name !== after.name) onRename?.(before.name, after.name);
+          }}
           onClose={() => setEditedIndex(undefined)}
         />
       )}

@@ -1,5 +1,5 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
-import { paletteSwatch, type OptionKind } from "@yearbook/common/rules/clothing/options";
+import { shadeOf, type OptionKind } from "@yearbook/common/rules/clothing/options";
 import { line } from "@yearbook/common/schemas/basics";
 import {
   optionNameSchema,
@@ -73,7 +73,9 @@ export function OptionSheet({ kind, option, onSave, onClose }: Props) {
   );
   const save = form.submit(({ name: typed, shade }) => {
     const names = takesSeveral ? splitSizes(typed) : [typed];
-    onSave(names.map((name) => ({ id: option?.id, name, swatch: shade ?? paletteSwatch(name) })));
+    onSave(
+      names.map((name) => ({ ...option, name, swatch: shadeOf({ name, swatch: shade }, option) })),
+    );
     onClose();
   });
   const shade = shadeSchema.safeParse(form.watch("shade")).data;

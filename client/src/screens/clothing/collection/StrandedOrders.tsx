@@ -14,6 +14,7 @@ import { Caption } from "../../../components/text/Typography";
 import { useMoveOrders } from "../../../hooks/clothing/useCollection";
 import { useOrdering } from "../../../hooks/clothing/useRound";
 import { useClothingText } from "../../../translations/clothing";
+import { available } from "../offer";
 import { useOwnerName } from "../order/OrderLine";
 
 export function useOwnerList() {
@@ -35,7 +36,7 @@ export function StrandedOrders({ item, kind, option, orders }: Props) {
   const isOpen = useOrdering().phase === "open";
   const moveOrders = useMoveOrders();
   const names = useOwnerList()(orders);
-  const targets = optionsOf(item, kind).filter(({ unavailable }) => !unavailable);
+  const targets = available(optionsOf(item, kind));
 
   async function moveTo({ id, name }: ItemOption) {
     const isSure = await confirm({
@@ -51,7 +52,6 @@ export function StrandedOrders({ item, kind, option, orders }: Props) {
     <Notice
       mood="warn"
       title={t("availability.remaining", { count: orders.length, name: option.name })}
-      text={names}
     >
       <View className="gap-2 pt-2">
         {isOpen && targets.length > 0 && (
@@ -79,6 +79,7 @@ export function StrandedOrders({ item, kind, option, orders }: Props) {
             />
           </>
         )}
+        <Caption>{names}</Caption>
       </View>
     </Notice>
   );

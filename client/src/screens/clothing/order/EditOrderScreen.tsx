@@ -1,9 +1,9 @@
-import { mdiCancel } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import type { NamedOrder } from "@yearbook/common/schemas/orders";
 import { useState } from "react";
 import { Button } from "../../../components/buttons/Button";
+import { Card } from "../../../components/cards/Card";
 import { Notice } from "../../../components/feedback/Notice";
 import { showToast } from "../../../hooks/prompts/toast";
 import { Screen } from "../../../components/screen/Screen";
@@ -16,16 +16,17 @@ import {
   useOrderWrites,
   useUpdateOrder,
 } from "../../../hooks/clothing/useOrders";
+import { leaveUnasked } from "../../../hooks/forms/useLeaveGuard";
 import { useOrdering } from "../../../hooks/clothing/useRound";
 import { useCurrentClass, useMe } from "../../../hooks/account/useSession";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
-import { Missing } from "../Missing";
 import { WithItem } from "../WithItem";
 import { describeOrder, useFormats } from "../useFormats";
 import { OrderFields } from "./OrderFields";
 import { OrderFooter } from "./OrderFooter";
-import { useOwnerName } from "./OrderLine";
+import { OrderLine, useOwnerName } from "./OrderLine";
+import { UnlistedOrder } from "./UnlistedOrder";
 import { useOrderForm } from "./useOrderForm";
 
 function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
@@ -34,9 +35,9 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
   const { money } = useFormats();
   const ownerName = useOwnerName();
   const isMine = useMe().id === order.userId;
-  const isOpen = useOrdering().phase === "open";
-  const form = useOrderForm(item, order);
-  const [knownVersion, setKnownVersion] = useState(order.version);
+  const { phase } = useOrdering();
+  const isOpen = phase === "open";
+  const form = useOrderForm(item, order, isOpen);
   const updateOrder = useUpdateOrder();
   const cancelOrder = useCancelOrder();
   const writes = useOrderWrites(order.id);
@@ -47,13 +48,13 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
 
   function finish(message: string) {
     showToast(message);
-    navigation.goBack();
+    leaveUnasked(() => navigation.goBack());
   }
 
-  const save = form.submit(async (choice) => {
-    const body = { ...choice, itemId: item.id, version, seenPriceCents: form.unitPriceCents };
+  const save = form.submit(async (choice, { whole }) => {
+    const body = { ...whole, itemId: item.id, seenPriceCents: form.unitPriceCents() };
     const about = t("order.change", { line: describeOrder(choice, item.name) });
-    setKnownVersion((await updateOrder.mutateAsync({ params, body, about })).version);
+    await updateOrder.mutateAsync({ params, body, about });
     finish(t("order.saved"));
   });
 
@@ -69,26 +70,36 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
     if (isSure && (await cancelOrder.run(args))) finish(t("order.cancelled"));
   }
 
-  // The version that is sent is always one that the person has been shown.
-  const warning = version > knownVersion && (
-    <Notice mood="warn" title={t("order.changedElsewhere")} text={t("order.changedTo", { line })} />
-  );
+  const isFixed = (phase === "closed" || item.notMade) && !isFrozen;
   const label = t("order.save", { sum: money(form.sumCents) });
   return (
     <Screen
       title={item.name}
       footer={
         <OrderFooter
-          {...{ writes, label, warning }}
+          {...{ writes, label }}
+          clash={form.clash}
+          hindrance={item.notMade ? t("hindrances.notMade") : undefined}
           isBusy={isFrozen}
-          error={updateOrder.error}
+          error={form.failure}
           missing={form.missing}
           onPress={save}
         />
       }
     >
       {!isMine && <Heading>{ownerName(order)}</Heading>}
-      <OrderFields item={item} form={form} isFrozen={isFrozen} />
+      {isFixed ? (
+        <>
+          {form.formState.isDirty && (
+            <Notice mood="warn" title={t("order.notSaved")} text={t("order.stands")} />
+          )}
+          <Card flush>
+            <OrderLine {...{ order, item }} canChange={false} />
+          </Card>
+        </>
+      ) : (
+        <OrderFields {...{ item, form, isFrozen }} />
+      )}
       {isOpen && !isFrozen && (
         <Button variant="destructive" label={t("order.cancel")} onPress={cancel} />
       )}
@@ -97,9 +108,9 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
 }
 
 export default function EditOrderScreen({ route }: ScreenProps<"EditOrder">) {
-  const t = useClothingText();
+  const { orderId } = route.params;
   const { isOrganiser } = useCurrentClass();
-  const isIt = ({ id }: NamedOrder) => id === route.params.orderId;
+  const isIt = ({ id }: NamedOrder) => id === orderId;
   const mine = useMyOrders();
   const all = useAllOrders(undefined, isOrganiser && !mine.data?.some(isIt));
   const listed = mine.data?.find(isIt) ?? all.data?.find(isIt);
@@ -108,7 +119,6 @@ export default function EditOrderScreen({ route }: ScreenProps<"EditOrder">) {
   const [order, setOrder] = useState(listed);
   if (listed && listed !== order) setOrder(listed);
 
-  if (!order)
-    return <Missing query={isOrganiser ? all : mine} icon={mdiCancel} title={t("order.gone")} />;
+  if (!order) return <UnlistedOrder orderId={orderId} list={isOrganiser ? all : mine} />;
   return <WithItem itemId={order.itemId}>{(item) => <EditOrder {...{ item, order }} />}</WithItem>;
 }

@@ -1,17 +1,20 @@
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
+import { useState } from "react";
 import { Notice } from "../../../components/feedback/Notice";
 import { showToast } from "../../../hooks/prompts/toast";
 import { Screen } from "../../../components/screen/Screen";
 import { useMyOrders, useOrderWrites, usePlaceOrder } from "../../../hooks/clothing/useOrders";
+import { useOrdering } from "../../../hooks/clothing/useRound";
 import { useCurrentClass } from "../../../hooks/account/useSession";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
+import { hindranceOf } from "../offer";
 import { WithItem } from "../WithItem";
 import { describeOrder, useFormats } from "../useFormats";
 import { OrderFields } from "./OrderFields";
 import { OrderFooter } from "./OrderFooter";
 import { RecipientFields, ownerOf, useRecipientForm } from "./RecipientFields";
-import { useOrderForm } from "./useOrderForm";
+import { firstChoice, useOrderForm } from "./useOrderForm";
 
 type Props = ScreenProps<"NewOrder">;
 
@@ -19,7 +22,10 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
   const t = useClothingText();
   const { money } = useFormats();
   const { isOrganiser } = useCurrentClass();
-  const form = useOrderForm(item);
+  const isOpen = useOrdering().phase === "open";
+  const [start] = useState(() => firstChoice(item));
+  const form = useOrderForm(item, start, isOpen);
+  const hindrance = hindranceOf(item);
   const recipientForm = useRecipientForm((isOrganiser && route.params.whom) || "me");
   const placeOrder = usePlaceOrder();
   const writes = useOrderWrites(item.id);
@@ -32,7 +38,7 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
         ...choice,
         ...ownerOf(recipient),
         itemId: item.id,
-        seenPriceCents: form.unitPriceCents,
+        seenPriceCents: form.unitPriceCents(),
       };
       const line = describeOrder(choice, item.name);
       await placeOrder.mutateAsync({ body, about: line });
@@ -53,6 +59,7 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
       footer={
         <OrderFooter
           {...{ writes, label, missing }}
+          hindrance={hindrance && t(`hindrances.${hindrance}`)}
           isBusy={isFrozen}
           error={placeOrder.error}
           onPress={submit}

@@ -1,5 +1,8 @@
+import { mdiChevronUp, mdiRuler } from "@mdi/js";
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
+import { useState } from "react";
 import { View } from "react-native";
+import { Button } from "../../../components/buttons/Button";
 import { Backdrop } from "../../../components/clothing/Backdrop";
 import { BothSides } from "../../../components/clothing/BothSides";
 import { Swatch } from "../../../components/clothing/Swatch";
@@ -9,6 +12,8 @@ import { useClothingText } from "../../../translations/clothing";
 import { colourToShow } from "../ItemThumb";
 import { MinimumProgress } from "../MinimumProgress";
 import { useFormats } from "../useFormats";
+import { PersonalTextField } from "./PersonalTextField";
+import { SizeTableView } from "./SizeTableView";
 import type { OrderForm } from "./useOrderForm";
 
 interface Props {
@@ -20,13 +25,15 @@ interface Props {
 
 export function OrderFields({ item, form, isFrozen }: Props) {
   const t = useClothingText();
-  const { money } = useFormats();
+  const { money, surcharge } = useFormats();
+  const [showsTable, setShowsTable] = useState(false);
   const values = form.watch();
   const colour = colourToShow(item, values.colour);
 
-  const choiceOf = ({ id, name, unavailable }: ItemOption) => ({
+  const choiceOf = ({ id, name, unavailable, surchargeCents }: ItemOption) => ({
     value: id,
     label: name,
+    detail: surcharge(surchargeCents),
     disabled: unavailable || (isFrozen && id !== values.size && id !== values.colour),
   });
   function unavailableIn(options: ItemOption[]) {
@@ -40,7 +47,7 @@ export function OrderFields({ item, form, isFrozen }: Props) {
       <Backdrop className="max-h-80 min-h-36 grow rounded-2xl">
         <BothSides item={item} colour={colour} />
         <View className="absolute right-2 top-2 rounded-xl bg-canvas px-2.5 py-1">
-          <Label>{money(item.priceCents)}</Label>
+          <Label>{money(form.unitPriceCents())}</Label>
         </View>
       </Backdrop>
       <ChoiceField
@@ -58,13 +65,40 @@ export function OrderFields({ item, form, isFrozen }: Props) {
           ),
         }))}
       />
-      <ChoiceField
-        form={form}
-        name="size"
-        label={t("size")}
-        hint={[item.fitNote, unavailableIn(item.sizeOptions)].filter(Boolean).join("\n")}
-        choices={item.sizeOptions.map(choiceOf)}
-      />
+      <View className="gap-1.5">
+        <View className="flex-row flex-wrap items-center justify-between">
+          <Label>{t("size")}</Label>
+          {item.sizeTable && (
+            <Button
+              compact
+              variant="text"
+              className="-my-2 -mr-3"
+              icon={showsTable ? mdiChevronUp : mdiRuler}
+              label={t("sizeTable.title")}
+              aria-expanded={showsTable}
+              onPress={() => setShowsTable(!showsTable)}
+            />
+          )}
+        </View>
+        <ChoiceField
+          hideLabel
+          form={form}
+          name="size"
+          label={t("size")}
+          hint={[item.fitNote, unavailableIn(item.sizeOptions)].filter(Boolean).join("\n")}
+          choices={item.sizeOptions.map(choiceOf)}
+        />
+        {item.sizeTable && showsTable && (
+          <SizeTableView table={item.sizeTable} sizes={item.sizeOptions} chosenId={values.size} />
+        )}
+      </View>
+      {item.personalText && (
+        <PersonalTextField
+          offer={item.personalText}
+          swatch={colour?.swatch}
+          {...{ form, isFrozen }}
+        />
+      )}
       <View className="flex-row flex-wrap items-end gap-x-6 gap-y-3">
         <StepperField
           form={form}

@@ -1,10 +1,12 @@
 import { mdiCalendarClock, mdiLock } from "@mdi/js";
-import { useState, type ReactNode } from "react";
+import { useState } from "react";
 import { Button } from "../../../components/buttons/Button";
 import { Notice } from "../../../components/feedback/Notice";
 import { WriteNotices } from "../../../components/feedback/WriteNotices";
+import { ClashNotice } from "../../../components/fields/ClashNotice";
+import type { Clash } from "../../../hooks/forms/useEditForm";
 import { useOrdering } from "../../../hooks/clothing/useRound";
-import { isRefusal, useErrorText } from "../../../hooks/api/useErrorText";
+import { useErrorText } from "../../../hooks/api/useErrorText";
 import type { Write } from "../../../hooks/api/useWrites";
 import { useClothingText } from "../../../translations/clothing";
 
@@ -17,12 +19,14 @@ interface Props {
   onPress: () => unknown;
   /** The choice that is still to be made. */
   missing?: string;
-  /** Something to read before pressing the button. */
-  warning?: ReactNode;
+  clash?: Clash;
+  /** Why nothing can be ordered or saved, though ordering is open. */
+  hindrance?: string;
 }
 
 /** The order's button, or what stands in its way. */
-export function OrderFooter({ writes, isBusy, error, label, onPress, missing, warning }: Props) {
+export function OrderFooter(props: Props) {
+  const { writes, isBusy, error, label, onPress, missing, clash, hindrance } = props;
   const t = useClothingText();
   const errorText = useErrorText();
   const { phase } = useOrdering();
@@ -34,22 +38,23 @@ export function OrderFooter({ writes, isBusy, error, label, onPress, missing, wa
   const unconfirmed = writes.filter(({ status }) => status === "unconfirmed");
   if (unconfirmed.length > 0) return <WriteNotices writes={unconfirmed} />;
   const failed = <WriteNotices writes={writes.filter(({ status }) => status === "failed")} />;
-  if (phase === "closed" && !isBusy) {
+  const obstacle = phase === "closed" ? t("round.closed") : hindrance;
+  if (obstacle && !isBusy) {
     return (
       <>
         {failed}
-        <Notice mood="warn" icon={mdiLock} title={t("round.closed")} />
+        <Notice mood="warn" icon={mdiLock} title={obstacle} />
       </>
     );
   }
   if (phase === "notOpened") return <Notice icon={mdiCalendarClock} title={t("round.notOpened")} />;
 
-  const isExplained = !!warning && isRefusal(error, "order_changed");
-  const showsError = !!error && error !== outdatedError && !isExplained;
+  if (clash) return <ClashNotice clash={clash} />;
+
+  const showsError = !!error && error !== outdatedError;
   return (
     <>
       {failed}
-      {!isBusy && warning}
       {!!missing && <Notice mood="warn" text={missing} />}
       {showsError && <Notice mood="warn" text={errorText(error)} />}
       <Button label={label} busy={isBusy} onPress={onPress} />

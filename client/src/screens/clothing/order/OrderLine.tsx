@@ -1,6 +1,15 @@
-import { unitPriceFor } from "@yearbook/common/rules/clothing/price";
-import { mdiAlert, mdiChevronRight, mdiTagOutline } from "@mdi/js";
+import {
+  mdiAlert,
+  mdiCancel,
+  mdiCheckCircle,
+  mdiChevronRight,
+  mdiPackageVariantClosed,
+  mdiPrinter,
+  mdiTagOutline,
+} from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
+import { optionById, unavailableAmong } from "@yearbook/common/rules/clothing/options";
+import { sumFor, unitPriceFor } from "@yearbook/common/rules/clothing/price";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import type { NamedOrder } from "@yearbook/common/schemas/orders";
 import { View } from "react-native";
@@ -12,7 +21,7 @@ import { useClothingText } from "../../../translations/clothing";
 import { ItemThumb } from "../ItemThumb";
 import { describeOrder, useFormats } from "../useFormats";
 
-interface Line {
+export interface Line {
   order: NamedOrder;
   item: ClothingItem;
 }
@@ -31,6 +40,26 @@ export function useOwnerName() {
     guestId ? t("line.guest", { name: ownerName }) : ownerName;
 }
 
+/** Says which of an order's size and colour the printer cannot supply, while that still matters. */
+export function useUnavailableText() {
+  const t = useClothingText();
+  return ({ order, item }: Line) => {
+    if (["notMade", "ready", "collected"].includes(order.standing)) return undefined;
+    const options = [order.sizeId, order.colourId].map((id) => optionById(item, id)?.option);
+    const [name, other] = unavailableAmong(...options);
+    return (
+      name && (other ? t("line.bothUnavailable", { name, other }) : t("line.unavailable", { name }))
+    );
+  };
+}
+
+const STANDINGS = {
+  atPrinter: { mood: "info", icon: mdiPrinter },
+  ready: { mood: "success", icon: mdiPackageVariantClosed },
+  collected: { mood: "info", icon: mdiCheckCircle },
+  notMade: { mood: "warn", icon: mdiCancel },
+} as const;
+
 const LAYOUT = "gap-2 rounded-2xl py-3 pl-3 pr-4";
 
 export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolean }) {
@@ -39,11 +68,9 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
   const navigation = useNavigation();
   const { money } = useFormats();
   const ownerName = useOwnerName();
-  const unavailable = [...item.sizeOptions, ...item.colourOptions].find(
-    (option) => option.unavailable && [order.sizeId, order.colourId].includes(option.id),
-  );
-  const unitPrice = unitPriceFor(item, order);
-  const prices = { from: money(order.orderedPriceCents), to: money(unitPrice) };
+  const unavailable = useUnavailableText()(props);
+  const prices = { from: money(order.orderedPriceCents), to: money(unitPriceFor(item, order)) };
+  const { standing = "ordered" } = order;
 
   const content = (
     <>
@@ -55,7 +82,7 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
             <Body className="shrink">
               {describeOrder(order, showOwner ? item.name : undefined)}
             </Body>
-            {!showOwner && <Label>{money(order.quantity * unitPrice)}</Label>}
+            {!showOwner && !item.notMade && <Label>{money(sumFor(item, order))}</Label>}
           </View>
           {order.enteredByName !== null && (
             <Caption>{t("line.enteredBy", { name: order.enteredByName })}</Caption>
@@ -67,14 +94,17 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
           </View>
         )}
       </View>
-      {unavailable && (
+      {!showOwner && standing !== "ordered" && (
+        <Badge {...STANDINGS[standing]} label={t(`line.standings.${standing}`)} />
+      )}
+      {!!unavailable && (
         <Badge
           mood="warn"
           icon={mdiAlert}
-          label={t("line.chooseAgain", { name: unavailable.name })}
+          label={canChange ? t("line.chooseAgain", { unavailable }) : unavailable}
         />
       )}
-      {!showOwner && prices.from !== prices.to && (
+      {!showOwner && !item.notMade && prices.from !== prices.to && (
         <Badge icon={mdiTagOutline} label={t("line.priceChanged", prices)} />
       )}
     </>

@@ -1,12 +1,17 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
-import { unitPriceFor } from "@yearbook/common/rules/clothing/price";
+import { printedLength } from "@yearbook/common/rules/clothing/personalText";
+import { sumFor, unitPriceFor } from "@yearbook/common/rules/clothing/price";
+import { cleanLine } from "@yearbook/common/rules/text";
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
 import { orderChoiceSchema, type Order } from "@yearbook/common/schemas/orders";
 import { z } from "zod";
-import { useForm } from "../../../hooks/forms/useForm";
+import { useEditForm } from "../../../hooks/forms/useEditForm";
+import { useLeaveGuard } from "../../../hooks/forms/useLeaveGuard";
 import { useClothingText } from "../../../translations/clothing";
+import { useKitText } from "../../../translations/kit";
+import { available } from "../offer";
 
-const available = (options: ItemOption[]) => options.filter(({ unavailable }) => !unavailable);
+type Choice = Pick<Order, "sizeId" | "colourId" | "quantity" | "personalText">;
 
 /** The form holds an option's id, which outlasts a rename; the request takes its name. */
 function optionName(options: ItemOption[], text: string) {
@@ -17,31 +22,72 @@ function optionName(options: ItemOption[], text: string) {
     .transform((id) => names.get(id) ?? "");
 }
 
+const nameIn = (options: ItemOption[]) => (optionId: string) =>
+  options.find(({ id }) => id === optionId)?.name ?? "";
+
 /** A new order starts in the first colour, and with no size unless there is only one. */
-export function useOrderForm(item: ClothingItem, order?: Order) {
+export function firstChoice(item: ClothingItem): Choice {
+  const [size, another] = available(item.sizeOptions);
+  return {
+    sizeId: size && !another ? size.id : "",
+    colourId: available(item.colourOptions)[0]?.id ?? "",
+    quantity: 1,
+    personalText: null,
+  };
+}
+
+export function useOrderForm(item: ClothingItem, order: Choice, isOpen: boolean) {
   const t = useClothingText();
-  const sizes = available(item.sizeOptions);
+  const kit = useKitText();
+  const limit = item.personalText?.maxLength ?? 0;
+  // The item may have stopped taking a text since one was typed.
+  const printed = (typed: string) => (item.personalText ? cleanLine(typed) : "");
   const schema = z.object({
     size: optionName(item.sizeOptions, t("order.chooseSize")),
     colour: optionName(item.colourOptions, t("order.chooseColour")),
     quantity: orderChoiceSchema.shape.quantity,
+    personalText: z
+      .string()
+      .transform(printed)
+      .refine((text) => printedLength(text) <= limit, {
+        params: { text: kit("form.tooLong", { limit: String(limit) }) },
+      }),
   });
-  const form = useForm(
-    schema,
-    {
-      size: order?.sizeId ?? (sizes.length === 1 ? sizes[0]?.id : undefined) ?? "",
-      colour: order?.colourId ?? available(item.colourOptions)[0]?.id ?? "",
-      quantity: order?.quantity ?? 1,
+  const form = useEditForm(schema, order, {
+    guard: false,
+    valuesOf: ({ sizeId, colourId, quantity, personalText }) => ({
+      size: sizeId,
+      colour: colourId,
+      quantity,
+      personalText: personalText ?? "",
+    }),
+    fields: {
+      size: { label: t("size"), show: nameIn(item.sizeOptions) },
+      colour: { label: t("colour"), show: nameIn(item.colourOptions) },
+      quantity: { label: t("quantity"), show: String },
+      personalText: item.personalText?.label,
     },
-    { guard: false },
-  );
-  const maxQuantity = item.withdrawn && order ? order.quantity : CLOTHING_LIMITS.piecesPerOrder;
-  const { size, colour } = form.formState.errors;
-  // Shown by the button too, as the field may be below the fold.
-  const missing = size?.message ?? colour?.message;
-  const unitPriceCents = unitPriceFor(item, { ...order, sizeId: form.watch("size") });
-  const sumCents = form.watch("quantity") * unitPriceCents;
-  return { ...form, maxQuantity, missing, unitPriceCents, sumCents };
+  });
+  const { errors, dirtyFields } = form.formState;
+  // A tapped size is no loss, but a typed text is.
+  useLeaveGuard(() => isOpen && !!dirtyFields.personalText && !form.isSubmitting);
+
+  const choiceOf = ({ size, quantity, personalText }: z.input<typeof schema>) => ({
+    sizeId: size,
+    quantity,
+    personalText: printed(personalText),
+  });
+  const shown = choiceOf(form.watch());
+  return {
+    ...form,
+    maxQuantity: item.withdrawn ? order.quantity : CLOTHING_LIMITS.piecesPerOrder,
+    // Shown by the button too, as the field may be below the fold.
+    missing: errors.size?.message ?? errors.colour?.message,
+    printedText: shown.personalText,
+    sumCents: sumFor(item, shown),
+    /** Of the fields as they are now, which a save may have merged with another's change. */
+    unitPriceCents: () => unitPriceFor(item, choiceOf(form.getValues())),
+  };
 }
 
 export type OrderForm = ReturnType<typeof useOrderForm>;

@@ -13,6 +13,7 @@ import { Body, Caption, Label, Title } from "../../../components/text/Typography
 import { useClothingText } from "../../../translations/clothing";
 import { colourToShow } from "../ItemThumb";
 import { MinimumProgress } from "../MinimumProgress";
+import { available, hindranceOf } from "../offer";
 import { useFormats } from "../useFormats";
 
 const SWATCHES_SHOWN = 5;
@@ -28,15 +29,20 @@ function ItemCard({ item, isWide, isOpen }: CardProps) {
   const navigation = useNavigation();
   const price = useFormats().money(item.priceCents);
   const drawingSize = Math.min(200, useWindowDimensions().width / 2 - 44);
-  const colours = item.colourOptions.filter(({ unavailable }) => !unavailable);
+  const colours = available(item.colourOptions);
+  const hindrance = hindranceOf(item);
   return (
     <Card
       flush
       className={`grow gap-2 p-2 ${isWide ? "flex-row items-center" : "pb-3"}`}
-      aria-label={`${item.name}, ${price}`}
-      onPress={() => navigation.navigate("NewOrder", { itemId: item.id })}
+      {...(!hindrance && {
+        "aria-label": `${item.name}, ${price}`,
+        onPress: () => navigation.navigate("NewOrder", { itemId: item.id }),
+      })}
     >
-      <Backdrop className={`rounded-xl py-2 ${isWide ? "w-1/2" : ""}`}>
+      <Backdrop
+        className={`rounded-xl py-2 ${isWide ? "w-1/2" : ""} ${hindrance ? "opacity-50" : "opacity-100"}`}
+      >
         <ItemDrawing item={item} swatch={colourToShow(item)?.swatch} size={drawingSize} />
       </Backdrop>
       <View className={`gap-1.5 px-1.5 ${isWide ? "flex-1" : "grow"}`}>
@@ -50,8 +56,12 @@ function ItemCard({ item, isWide, isOpen }: CardProps) {
           ))}
           {colours.length > SWATCHES_SHOWN && <Caption>+{colours.length - SWATCHES_SHOWN}</Caption>}
         </View>
-        <MinimumProgress item={item} />
-        {isOpen && (
+        {hindrance ? (
+          <Label tone="muted">{t(`hindrances.${hindrance}`)}</Label>
+        ) : (
+          <MinimumProgress item={item} />
+        )}
+        {isOpen && !hindrance && (
           <View className="mt-auto flex-row items-center">
             <Label tone="accent">{t("tab.order")}</Label>
             <Icon path={mdiChevronRight} size={20} tone="accent" />

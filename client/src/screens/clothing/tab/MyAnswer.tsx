@@ -4,12 +4,14 @@ import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { Toggle } from "../../../components/inputs/Toggle";
 import { useUpdateAnswer } from "../../../hooks/clothing/useOrders";
+import { useOrdering } from "../../../hooks/clothing/useRound";
 import { useClothingText } from "../../../translations/clothing";
 
 export function MyAnswer({ answer, canChange }: { answer: Answer; canChange: boolean }) {
   const t = useClothingText();
   const navigation = useNavigation();
   const update = useUpdateAnswer();
+  const roundId = useOrdering().query.data?.id;
   return (
     <RowGroup>
       <Row
@@ -25,7 +27,7 @@ export function MyAnswer({ answer, canChange }: { answer: Answer; canChange: boo
           detail={t("tab.notOrderingDetail")}
           value={answer.state === "notOrdering"}
           disabled={update.isPending}
-          onChange={(notOrdering) => update.run({ body: { notOrdering } })}
+          onChange={(notOrdering) => update.run({ body: { notOrdering, roundId } })}
         />
       )}
     </RowGroup>

@@ -1,19 +1,16 @@
-import { unitPriceFor } from "@yearbook/common/rules/clothing/price";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import type { NamedOrder } from "@yearbook/common/schemas/orders";
 import { Button } from "../../../components/buttons/Button";
-import { Row } from "../../../components/cards/Row";
-import { RowGroup } from "../../../components/cards/RowGroup";
 import { Notice } from "../../../components/feedback/Notice";
 import type { Loadable } from "../../../components/feedback/QueryView";
 import { WriteNotices } from "../../../components/feedback/WriteNotices";
-import { Title } from "../../../components/text/Typography";
 import { useErrorText } from "../../../hooks/api/useErrorText";
 import { useOrderWrites } from "../../../hooks/clothing/useOrders";
+import { useRounds } from "../../../hooks/clothing/useRounds";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
-import { OrderLine, withItems } from "../order/OrderLine";
-import { useFormats } from "../useFormats";
+import { withItems } from "../order/OrderLine";
+import { OrderList } from "./OrderList";
 
 interface Props {
   query: Loadable<NamedOrder[]>;
@@ -21,47 +18,27 @@ interface Props {
   canChange: boolean;
 }
 
-function ConfirmedOrders({ query, items, canChange }: Props) {
-  const t = useClothingText();
+/** Showing nothing would read as "you have not ordered". */
+export function OrdersNotLoaded({ title, query }: { title: string; query: Loadable }) {
   const kit = useKitText();
   const errorText = useErrorText();
-  const { money } = useFormats();
-  // Showing nothing would read as "you have not ordered".
-  if (!query.data && query.error) {
-    return (
-      <Notice mood="warn" title={t("tab.myOrders")} text={errorText(query.error)}>
-        <Button compact variant="outlined" label={kit("retry")} onPress={() => query.refetch()} />
-      </Notice>
-    );
-  }
-  const lines = withItems(query.data ?? [], items);
-  if (lines.length === 0) return null;
-
-  const sum = lines.reduce(
-    (cents, { order, item }) =>
-      cents + (item.notMade ? 0 : order.quantity * unitPriceFor(item, order)),
-    0,
-  );
   return (
-    <RowGroup title={t("tab.myOrders")}>
-      {lines.map((line) => (
-        <OrderLine key={line.order.id} {...line} canChange={canChange} />
-      ))}
-      <Row
-        label={t("tab.total")}
-        detail={t("tab.noPayment")}
-        trailing={<Title>{money(sum)}</Title>}
-      />
-    </RowGroup>
+    <Notice mood="warn" title={title} text={errorText(query.error)}>
+      <Button compact variant="outlined" label={kit("retry")} onPress={() => query.refetch()} />
+    </Notice>
   );
 }
 
-export function MyOrders(props: Props) {
+export function MyOrders({ query, items, canChange }: Props) {
+  const title = useClothingText()("tab.myOrders");
   const writes = useOrderWrites();
+  const lines = withItems(query.data ?? [], items);
+  const round = useRounds().data?.find(({ id }) => id === lines[0]?.item.roundId);
   return (
     <>
       <WriteNotices writes={writes} />
-      <ConfirmedOrders {...props} />
+      {!query.data && !!query.error && <OrdersNotLoaded {...{ title, query }} />}
+      {lines.length > 0 && <OrderList {...{ title, round, lines, canChange }} />}
     </>
   );
 }
