@@ -68,6 +68,8 @@ export type Standing = z.infer<typeof standingSchema>;
 export const namedOrderSchema = orderSchema.extend({
   standing: standingSchema,
   ownerName: z.string(),
+  /** Only on a guest's order. */
+  guest: z.object({ firstName: z.string(), surname: z.string() }).optional(),
   /** The organiser who entered or last changed it for someone else. */
   enteredByName: z.string().nullable(),
 });

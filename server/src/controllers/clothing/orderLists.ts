@@ -65,6 +65,9 @@ const everyonesOrders = async ({ db }: MemberContext, round: RoundRow): Promise<
     Object.assign(orderReply(order), {
       standing: standingOf(order, round),
       ownerName: order.owner.distinctName,
+      guest: order.guestId
+        ? { firstName: order.owner.firstName, surname: order.owner.surname }
+        : undefined,
       enteredByName: order.enteredByName,
     }),
   );

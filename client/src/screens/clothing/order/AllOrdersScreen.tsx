@@ -1,4 +1,6 @@
-import { mdiAccountPlus, mdiFormatListBulleted, mdiMagnify } from "@mdi/js";
+import { mdiAccountPlus, mdiFormatListBulleted, mdiMagnify, mdiPencil } from "@mdi/js";
+import { matchesFilter } from "@yearbook/common/rules/clothing/orderFilter";
+import type { OrderFilter } from "@yearbook/common/schemas/orders";
 import { useState } from "react";
 import { Button } from "../../../components/buttons/Button";
 import { Card } from "../../../components/cards/Card";
@@ -9,28 +11,68 @@ import { SearchBox } from "../../../components/inputs/SearchBox";
 import { ListScreen } from "../../../components/screen/ListScreen";
 import { Sheet } from "../../../components/overlays/Sheet";
 import { searchPeople } from "../../../components/pickers/searchPeople";
+import { Caption } from "../../../components/text/Typography";
 import { useCollection } from "../../../hooks/clothing/useCollection";
 import { useAllOrders } from "../../../hooks/clothing/useOrders";
 import { useOrdering } from "../../../hooks/clothing/useRound";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
 import { ItemThumb } from "../ItemThumb";
-import { OrderLine, withItems } from "./OrderLine";
+import { hindranceOf } from "../offer";
+import { GuestSheet, type Guest } from "./GuestSheet";
+import { OrderFilters } from "./OrderFilters";
+import { OrderLine, withItems, type Line } from "./OrderLine";
+import { TextLine } from "./TextLine";
 
-export default function AllOrdersScreen({ navigation }: ScreenProps<"AllOrders">) {
+export default function AllOrdersScreen({ navigation, route }: ScreenProps<"AllOrders">) {
+  const { roundId, itemId, with: only } = route.params ?? {};
   const t = useClothingText();
-  const orders = useAllOrders();
-  const collection = useCollection();
-  const isOpen = useOrdering().phase === "open";
+  const orders = useAllOrders(roundId);
+  const collection = useCollection(roundId);
+  const isOpen = useOrdering(roundId).phase === "open";
   const [typed, setTyped] = useState("");
+  const [filter, setFilter] = useState<OrderFilter>({ itemId, with: only });
+  const [guest, setGuest] = useState<Guest>();
   const [isChoosing, setChoosing] = useState(false);
   const items = collection.data ?? [];
-  const offered = items.filter(({ withdrawn }) => !withdrawn);
-  const matches = searchPeople(orders.data ?? [], typed, ({ ownerName }) => ownerName);
+  const offered = items.filter((item) => !hindranceOf(item));
+  const all = orders.data ?? [];
+  const named = searchPeople(all, typed, ({ ownerName }) => ownerName);
+  const matches = named.filter((order) => matchesFilter(order, filter));
+  const pieces = matches.reduce((sum, { quantity }) => sum + quantity, 0);
 
-  function orderForSomeone(itemId: string) {
+  function showAll() {
+    setTyped("");
+    setFilter({});
+  }
+
+  function renderLine(line: Line) {
+    const { guest: name, guestId: id, ownerName } = line.order;
+    return (
+      <Card flush>
+        {filter.with ? (
+          <TextLine {...line} canChange={isOpen} />
+        ) : (
+          <OrderLine {...line} showOwner canChange={isOpen} />
+        )}
+        {name && id !== null && !filter.with && (
+          <Button
+            compact
+            variant="text"
+            className="-mt-2 mb-1 max-w-full self-start"
+            icon={mdiPencil}
+            label={t("allOrders.correctName")}
+            aria-label={t("allOrders.correctNameOf", { name: ownerName })}
+            onPress={() => setGuest({ id, ...name })}
+          />
+        )}
+      </Card>
+    );
+  }
+
+  function orderForSomeone(id: string) {
     setChoosing(false);
-    navigation.navigate("NewOrder", { itemId, whom: "member" });
+    navigation.navigate("NewOrder", { itemId: id, whom: "member" });
   }
 
   return (
@@ -39,15 +81,26 @@ export default function AllOrdersScreen({ navigation }: ScreenProps<"AllOrders">
         query={collection.data ? orders : collection}
         items={withItems(matches, items)}
         keyOf={({ order }) => order.id}
-        renderItem={(line) => (
-          <Card flush>
-            <OrderLine {...line} showOwner canChange={isOpen} />
-          </Card>
-        )}
+        renderItem={renderLine}
+        header={
+          all.length > 0 && (
+            <>
+              <OrderFilters {...{ items, filter }} orders={named} onChange={setFilter} />
+              <Caption role="status" className="-mb-1 px-1">
+                {t("availability.orders", { count: matches.length })} ·{" "}
+                {t("allOrders.pieces", { count: pieces })}
+              </Caption>
+            </>
+          )
+        }
         pinned={<SearchBox label={t("allOrders.search")} value={typed} onChange={setTyped} />}
         empty={
-          typed ? (
-            <EmptyState icon={mdiMagnify} title={t("allOrders.noMatch")} />
+          all.length > 0 ? (
+            <EmptyState
+              icon={mdiMagnify}
+              title={t("allOrders.noMatch")}
+              action={{ label: t("allOrders.showAll"), variant: "outlined", onPress: showAll }}
+            />
           ) : (
             <EmptyState
               icon={mdiFormatListBulleted}
@@ -67,6 +120,7 @@ export default function AllOrdersScreen({ navigation }: ScreenProps<"AllOrders">
           )
         }
       />
+      {guest && <GuestSheet guest={guest} onClose={() => setGuest(undefined)} />}
       {isChoosing && (
         <Sheet title={t("allOrders.whichItem")} onClose={() => setChoosing(false)}>
           <RowGroup>
