@@ -1,3 +1,4 @@
+import { CURRENCIES, CURRENCY_SIGNS } from "@yearbook/common/rules/money";
 import { SCHOOL_YEARS, newClassSchema } from "@yearbook/common/schemas/accounts";
 import type { z } from "zod";
 import { ChoiceField } from "../../components/fields/ChoiceFields";
@@ -27,7 +28,14 @@ function nextGraduation() {
 export function ClassForm({ details, action, onSave }: Props) {
   const t = useAccountText();
   const next = nextGraduation();
-  const saved = details ?? { school: "", label: "", year: next, schoolYears: null };
+  const saved = {
+    school: "",
+    label: "",
+    year: next,
+    schoolYears: null,
+    currency: "EUR",
+    ...details,
+  };
   const years = [...new Set([saved.year, next, next + 1, next + 2, next + 3])].sort();
   const form = useEditForm(newClassSchema, saved, {
     fields: {
@@ -35,6 +43,7 @@ export function ClassForm({ details, action, onSave }: Props) {
       year: t("schoolClass.year"),
       schoolYears: t("schoolClass.schoolYears"),
       label: t("schoolClass.label"),
+      currency: t("schoolClass.currency"),
     },
   });
   const save = form.submit(onSave);
@@ -70,6 +79,16 @@ export function ClassForm({ details, action, onSave }: Props) {
         label={t("schoolClass.label")}
         hint={t("schoolClass.labelHint")}
         onSubmitEditing={save}
+      />
+      <ChoiceField
+        form={form}
+        name="currency"
+        label={t("schoolClass.currency")}
+        hint={t(details ? "schoolClass.currencyChangeHint" : "schoolClass.currencyHint")}
+        choices={CURRENCIES.map((value) => ({
+          value,
+          label: [...new Set([CURRENCY_SIGNS[value], value])].join(" "),
+        }))}
       />
     </Screen>
   );

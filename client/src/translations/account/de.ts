@@ -64,6 +64,9 @@ export const de: Translated<typeof en> = {
     label: "Name des Jahrgangs",
     labelHint: "Wie ihr euch nennt, etwa Q2 oder Stufe 13.",
     create: "Jahrgang anlegen",
+    currency: "Währung",
+    currencyHint: "Für Kleidungspreise und Sponsoren.",
+    currencyChangeHint: "Beim Wechsel wird nichts umgerechnet: Aus 30\u00a0€ werden 30\u00a0CHF.",
     switched: "Zu {{label}} gewechselt",
   },
   join: {
