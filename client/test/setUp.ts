@@ -23,6 +23,9 @@ jest.mock("expo-secure-store", () => {
     deleteItemAsync: async (key: string) => void secrets.delete(key),
   };
 });
+jest.mock("expo-localization", () => ({
+  getLocales: () => [{ languageCode: "en", regionCode: "GB" }],
+}));
 jest.mock("expo-screen-orientation", () => ({ OrientationLock: {}, lockAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({ getRandomBytes: require("node:crypto").randomBytes }));
 // Importing it needs native modules that jest-expo lacks on Android.

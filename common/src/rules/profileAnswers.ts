@@ -1,9 +1,8 @@
 import { PROFILE_LIMITS } from "../limits/profiles";
 import { Refusal } from "../refusals/refusal";
-import type { Language } from "../schemas/basics";
 import type { Answers, ProfileField } from "../schemas/profiles";
 import { cleanLine } from "./text";
-import { formatInstant } from "./timeZones";
+import { formatInstant, type DateLocale } from "./timeZones";
 import { readingsOfDate } from "./typedDates";
 
 export const answerLimit = ({ type }: ProfileField): number =>
@@ -25,9 +24,9 @@ export function answerProblem(field: ProfileField, typed = ""): Refusal | undefi
 }
 
 /** An answer as classmates and the export show it: every date in one spelling. */
-export function answerInWords(field: ProfileField, answer: string, language: Language): string {
+export function answerInWords(field: ProfileField, answer: string, locale: DateLocale): string {
   const [day, other] = field.type === "date" ? readingsOfDate(answer) : [];
-  return day && !other ? formatInstant(day, "UTC", language, "date") : answer;
+  return day && !other ? formatInstant(day, "UTC", locale, "date") : answer;
 }
 
 /** Leaves out the answers to fields that are no longer asked. */

@@ -1,11 +1,9 @@
+import { localeTag } from "@yearbook/common/rules/timeZones";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { DatePickerModal, de, enGB, registerTranslation } from "react-native-paper-dates";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { useKitText } from "../../translations/kit";
-
-registerTranslation("en-GB", enGB);
-registerTranslation("de", de);
 
 interface Props {
   day: string | null;
@@ -18,6 +16,8 @@ const YEARS_AHEAD = 3;
 
 export default function CalendarModal({ day, earliest, onPick, onClose }: Props) {
   const t = useKitText();
+  const locale = localeTag(useDateLocale());
+  registerTranslation(locale, locale === localeTag("de") ? de : enGB);
   const date = day ? parseISO(day) : undefined;
   const startDate = earliest ? parseISO(earliest) : undefined;
   // Screen readers reach the list of years even while it is hidden, so it is kept short.
@@ -26,7 +26,7 @@ export default function CalendarModal({ day, earliest, onPick, onClose }: Props)
     <DatePickerModal
       visible
       mode="single"
-      locale={useLanguage() === "de" ? "de" : "en-GB"}
+      locale={locale}
       startWeekOnMonday
       label={t("dates.chooseDate")}
       saveLabel={t("done")}

@@ -3,7 +3,7 @@ import { formatInstant } from "@yearbook/common/rules/timeZones";
 import { parseTime } from "@yearbook/common/rules/typedTimes";
 import { useState } from "react";
 import { View } from "react-native";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { useKitText } from "../../translations/kit";
 import { IconButton } from "../buttons/IconButton";
 import { Icon } from "../icons/Icon";
@@ -20,7 +20,7 @@ type Props = DatePickerProps & { timeZone: string };
 /** An ISO instant, entered on the class's wall clock. Boxes that name no instant give "". */
 export function DateTimePicker({ value = null, onChange, timeZone, ...labels }: Props) {
   const t = useKitText();
-  const language = useLanguage();
+  const locale = useDateLocale();
   const textScale = useTextScale();
   const [draft, setDraft] = useState(() => writeClock(value, timeZone));
   const reading = readClock(draft, timeZone);
@@ -42,7 +42,7 @@ export function DateTimePicker({ value = null, onChange, timeZone, ...labels }: 
     : labels.error;
   const zone = timeZone.replaceAll("_", " ");
   const hint = value
-    ? t("dates.inZone", { when: formatInstant(value, timeZone, language), zone })
+    ? t("dates.inZone", { when: formatInstant(value, timeZone, locale), zone })
     : t("dates.zone", { zone });
   const { label } = labels;
 

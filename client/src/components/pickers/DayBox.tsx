@@ -1,7 +1,7 @@
 import { mdiCalendar } from "@mdi/js";
 import { formatInstant } from "@yearbook/common/rules/timeZones";
 import { useState } from "react";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { useKitText } from "../../translations/kit";
 import { lazyComponent } from "../chunks/lazyComponent";
 import { PickerButton } from "./PickerButton";
@@ -19,14 +19,14 @@ export interface DayBoxProps {
 
 export function DayBox({ label, day, earliest, error, onChange }: DayBoxProps) {
   const t = useKitText();
-  const language = useLanguage();
+  const locale = useDateLocale();
   const [isOpen, setOpen] = useState(false);
   return (
     <>
       <PickerButton
         label={label}
         icon={mdiCalendar}
-        value={day ? formatInstant(`${day}T00:00:00Z`, "UTC", language, "date") : undefined}
+        value={day ? formatInstant(`${day}T00:00:00Z`, "UTC", locale, "date") : undefined}
         placeholder={t("dates.chooseDate")}
         error={error}
         onPress={() => setOpen(true)}

@@ -2,7 +2,7 @@ import { mdiClockOutline, mdiLockOutline } from "@mdi/js";
 import { formatInstant } from "@yearbook/common/rules/timeZones";
 import type { BallotState } from "@yearbook/common/schemas/polls";
 import { View } from "react-native";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { usePollsText } from "../../translations/polls";
 import { Card } from "../cards/Card";
 import { ProgressBar } from "../feedback/ProgressBar";
@@ -19,11 +19,11 @@ const Fact = ({ icon, text }: { icon: string; text: string }) => (
 /** All that anyone may know about a vote before its counts: how many took part, and until when. */
 export function Turnout({ ballot, timeZone }: { ballot: BallotState; timeZone: string }) {
   const t = usePollsText();
-  const language = useLanguage();
+  const locale = useDateLocale();
   const { status, closesAt, voterCount, memberCount } = ballot;
   const isOpen = status === "open";
   const turnout = t(isOpen ? "ballot.turnout" : "ballot.tookPart", { voterCount, memberCount });
-  const when = closesAt && formatInstant(closesAt, timeZone, language, "short");
+  const when = closesAt && formatInstant(closesAt, timeZone, locale, "short");
   return (
     <Card surface="raised">
       <Label>{turnout}</Label>

@@ -3,7 +3,7 @@ import { formatInstant } from "@yearbook/common/rules/timeZones";
 import type { SampleRequest } from "@yearbook/common/schemas/samples";
 import type { PropsWithChildren } from "react";
 import { View } from "react-native";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { useSamplesText } from "../../translations/samples";
 import { Card } from "../cards/Card";
 import { Badge } from "../feedback/Badge";
@@ -20,7 +20,7 @@ type Props = PropsWithChildren<{ request: SampleRequest; timeZone: string; showS
 
 export function SampleCard({ request, timeZone, showSchool, children }: Props) {
   const t = useSamplesText();
-  const date = formatInstant(request.createdAt, timeZone, useLanguage(), "date");
+  const date = formatInstant(request.createdAt, timeZone, useDateLocale(), "date");
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-2">

@@ -1,10 +1,10 @@
 import { formatInstant } from "@yearbook/common/rules/timeZones";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { useCurrentClass } from "./useSession";
 
 /** Gives an instant as day and time on the class's wall clock. */
 export function useClassTime() {
-  const language = useLanguage();
+  const locale = useDateLocale();
   const { timeZone } = useCurrentClass();
-  return (instant: string) => formatInstant(instant, timeZone, language, "short");
+  return (instant: string) => formatInstant(instant, timeZone, locale, "short");
 }

@@ -15,14 +15,14 @@ import { useMemberList } from "../../hooks/account/useClasses";
 import { useCurrentClass, useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useAccountText } from "../../translations/account";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { useKitText } from "../../translations/kit";
 import { MemberSheet } from "./MemberSheet";
 
 export default function MembersScreen({ navigation }: ScreenProps<"Members">) {
   const t = useAccountText();
   const kit = useKitText();
-  const language = useLanguage();
+  const locale = useDateLocale();
   const me = useMe();
   const { isOrganiser, timeZone } = useCurrentClass();
   const list = useMemberList();
@@ -45,7 +45,7 @@ export default function MembersScreen({ navigation }: ScreenProps<"Members">) {
       t(`members.${removed ? (hasLeft ? "left" : "removed") : role}`),
       userId === me.id && t("members.you"),
       sharedNames.has(displayName) &&
-        t("members.joined", { date: formatInstant(joinedAt, timeZone, language, "short") }),
+        t("members.joined", { date: formatInstant(joinedAt, timeZone, locale, "short") }),
     ];
     return parts.filter(Boolean).join(" · ");
   }

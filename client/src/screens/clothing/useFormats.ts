@@ -2,11 +2,13 @@ import { formatInstant } from "@yearbook/common/rules/timeZones";
 import type { Order } from "@yearbook/common/schemas/orders";
 import { useMoney } from "../../hooks/account/useMoney";
 import { useCurrentClass } from "../../hooks/account/useSession";
+import { useDateLocale } from "../../translations/dateLocale";
 import { currentLanguage, useLanguage } from "../../translations/i18n";
 
 /** Money in the person's language, and times on the class's wall clock. */
 export function useFormats() {
   const language = useLanguage();
+  const locale = useDateLocale();
   const { timeZone } = useCurrentClass();
   const money = useMoney();
   return {
@@ -15,7 +17,7 @@ export function useFormats() {
     surcharge: (cents?: number) => (cents ? `+${money(cents)}` : ""),
     measurement: (text: string) => (language === "de" ? text.replaceAll(".", ",") : text),
     when: (instant: string, style?: Parameters<typeof formatInstant>[3]) =>
-      formatInstant(instant, timeZone, language, style),
+      formatInstant(instant, timeZone, locale, style),
   };
 }
 

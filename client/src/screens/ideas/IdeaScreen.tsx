@@ -24,7 +24,7 @@ import { useMottoState } from "../../hooks/mottos/useClassMotto";
 import { useDeleteIdea, useLikeIdea, useMarkIdea } from "../../hooks/mottos/useIdeas";
 import { useCurrentClass, useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { useIdeasText } from "../../translations/ideas";
 import { HoodiePreview } from "./HoodiePreview";
 import { IdeaLoader } from "./IdeaLoader";
@@ -69,7 +69,7 @@ function OrganiserActions({ idea, canDecide }: { idea: Idea; canDecide: boolean 
 function IdeaDetails({ idea }: { idea: Idea }) {
   const { id, text, subline } = idea;
   const t = useIdeasText();
-  const language = useLanguage();
+  const locale = useDateLocale();
   const navigation = useNavigation();
   const { isOrganiser, timeZone } = useCurrentClass();
   const isMine = useMe().id === idea.authorId;
@@ -100,7 +100,7 @@ function IdeaDetails({ idea }: { idea: Idea }) {
           <Caption className="flex-1">
             {t("idea.by", {
               name,
-              date: formatInstant(idea.createdAt, timeZone, language, "date"),
+              date: formatInstant(idea.createdAt, timeZone, locale, "date"),
             })}
           </Caption>
           <IdeaLike idea={idea} onLike={like} />

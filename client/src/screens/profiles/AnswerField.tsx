@@ -3,7 +3,7 @@ import type { Answers, ProfileField } from "@yearbook/common/schemas/profiles";
 import { useField } from "../../components/fields/useField";
 import { ChoiceChips } from "../../components/inputs/ChoiceChips";
 import { TextBox } from "../../components/inputs/TextBox";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { useProfilesText } from "../../translations/profiles";
 import type { ProfileForm } from "./useProfileForm";
 
@@ -11,7 +11,7 @@ type Props = Pick<ProfileForm, "form" | "noteChange"> & { field: ProfileField };
 
 export function AnswerField({ field, form, noteChange }: Props) {
   const t = useProfilesText();
-  const language = useLanguage();
+  const locale = useDateLocale();
   const { key, type, options = [] } = field;
   const bound = useField<string | undefined, Answers, Answers>({ form, name: key });
   const { value = "", error, ref, onBlur } = bound;
@@ -38,7 +38,7 @@ export function AnswerField({ field, form, noteChange }: Props) {
   const box = { ...labels, value, ref, onBlur, onChangeText: change };
   if (type === "long") return <TextBox {...box} multiline limit={answerLimit(field)} />;
   if (type === "short") return <TextBox {...box} />;
-  const understood = answerInWords(field, value, language);
+  const understood = answerInWords(field, value, locale);
   return (
     <TextBox
       {...box}

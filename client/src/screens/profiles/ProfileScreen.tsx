@@ -18,12 +18,12 @@ import {
 } from "../../hooks/yearbook/useProfiles";
 import { useCurrentClass, useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { useProfilesText } from "../../translations/profiles";
 import { Comments } from "./Comments";
 
 function AnswerList({ answers }: { answers: Answers }) {
-  const language = useLanguage();
+  const locale = useDateLocale();
   return (
     <QueryView query={useTemplate()}>
       {({ fields }) => (
@@ -33,7 +33,7 @@ function AnswerList({ answers }: { answers: Answers }) {
             .map((field) => (
               <View key={field.key} className="px-4 py-3">
                 <Caption className="font-bold">{field.label}</Caption>
-                <Body selectable>{answerInWords(field, answers[field.key] ?? "", language)}</Body>
+                <Body selectable>{answerInWords(field, answers[field.key] ?? "", locale)}</Body>
               </View>
             ))}
         </RowGroup>
