@@ -2,10 +2,11 @@ import { z } from "zod";
 import { idSchema } from "../schemas/basics";
 import {
   classMottoSchema,
+  mottoDecisionSchema,
+  mottoPictureQuerySchema,
   mottoStateSchema,
   mottoVoteSchema,
   newMottoVoteSchema,
-  typedWordsSchema,
 } from "../schemas/ideas";
 import { closingTimeSchema } from "../schemas/polls";
 import { endpoint } from "./endpoint";
@@ -23,7 +24,7 @@ export const decideMotto = endpoint({
   path: "/classes/:classId/motto",
   summary: "Set or change the class's motto, and tell the class",
   access: "organiser",
-  body: typedWordsSchema,
+  body: mottoDecisionSchema,
   output: classMottoSchema,
 });
 
@@ -32,6 +33,15 @@ export const clearMotto = endpoint({
   path: "/classes/:classId/motto",
   summary: "Leave the class without a motto",
   access: "organiser",
+});
+
+export const getMottoPicture = endpoint({
+  method: "GET",
+  path: "/classes/:classId/motto/picture",
+  summary: "A poster for the class chat: of any words, the motto, the vote or its winner",
+  access: "member",
+  query: mottoPictureQuerySchema,
+  download: "image/png",
 });
 
 export const openMottoVote = endpoint({
@@ -47,7 +57,7 @@ export const openMottoVote = endpoint({
 export const openRunOff = endpoint({
   method: "POST",
   path: "/motto-votes/:id/run-off",
-  summary: "Open a vote between the ideas that tied for first place",
+  summary: "Open a vote between the top two ideas, where none has a majority",
   access: "organiser",
   body: z.object({ closesAt: closingTimeSchema }).optional(),
   output: mottoVoteSchema,

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { LIKE_ORDERS } from "../rules/likes";
 import { idSchema, listOf } from "../schemas/basics";
-import { ideaChangeSchema, ideaSchema, newIdeaSchema } from "../schemas/ideas";
+import { ideaChangeSchema, ideaRulesSchema, ideaSchema, newIdeaSchema } from "../schemas/ideas";
 import { likesSchema } from "../schemas/likes";
 import { endpoint } from "./endpoint";
 
@@ -35,7 +35,8 @@ export const getIdea = endpoint({
 export const updateIdea = endpoint({
   method: "PATCH",
   path: "/ideas/:id",
-  summary: "The author rewords an idea, which clears its likes; organisers hide or shortlist it",
+  summary:
+    "The author rewords an idea, which clears its likes; organisers approve, hide or shortlist it",
   access: "member",
   body: ideaChangeSchema,
   output: ideaSchema,
@@ -71,4 +72,21 @@ export const unlikeIdea = endpoint({
   summary: "Take a like back",
   access: "member",
   output: likesSchema,
+});
+
+export const getIdeaRules = endpoint({
+  method: "GET",
+  path: "/classes/:classId/idea-rules",
+  summary: "Whether ideas need approval",
+  access: "member",
+  output: ideaRulesSchema,
+});
+
+export const setIdeaRules = endpoint({
+  method: "PUT",
+  path: "/classes/:classId/idea-rules",
+  summary: "Choose whether organisers approve new ideas before the class sees them",
+  access: "organiser",
+  body: ideaRulesSchema,
+  output: ideaRulesSchema,
 });

@@ -16,6 +16,16 @@ export const ideasRefusals = {
     en: "The class is voting on this idea, so it has to stay as it is until the vote is over.",
     de: "Über diese Idee wird gerade abgestimmt. Bis zum Ende muss sie so bleiben.",
   },
+  idea_is_motto: {
+    status: 409,
+    en: "This idea is your class's motto, so only an organiser can delete it.",
+    de: "Diese Idee ist euer Motto, deshalb kann nur das Orga-Team sie löschen.",
+  },
+  idea_awaits_approval: {
+    status: 409,
+    en: "Approve this idea first.",
+    de: "Gib diese Idee zuerst frei.",
+  },
   unknown_idea: {
     status: 400,
     en: "One of these ideas is not on this class's list, or not any more.",
@@ -53,7 +63,12 @@ export const ideasRefusals = {
   },
   no_tie: {
     status: 409,
-    en: "A run-off needs a tie for first place.",
-    de: "Für eine Stichwahl braucht es einen Gleichstand auf Platz 1.",
+    en: "A run-off needs two ideas with votes, and none with a majority.",
+    de: "Für eine Stichwahl braucht es zwei Ideen mit Stimmen, und keine darf die Mehrheit haben.",
+  },
+  motto_vote_past: {
+    status: 409,
+    en: "This is no longer the class's current vote.",
+    de: "Das ist nicht mehr eure aktuelle Abstimmung.",
   },
 } satisfies RefusalCatalogue;

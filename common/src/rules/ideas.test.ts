@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { pendingVote, repeatedIdea, sameWords } from "./ideas";
+import { bringsBack, nearEqualPairs, pendingVote, repeatedIdea, sameWords } from "./ideas";
 import { sortLiked, withLike } from "./likes";
 
 const words = (text, subline = "") => ({ text, subline });
@@ -47,4 +47,24 @@ test("a closed vote is pending until a motto is decided after it", () => {
 test("an idea is the same with the quotes and dashes of another keyboard", () => {
   const typed = (text: string) => ({ text, subline: "" });
   expect(sameWords(typed("That’s „it“ – bye"), typed(`That's "it" - bye`))).toBe(true);
+});
+
+test("punctuation never brings a hidden idea back, but another second line is another idea", () => {
+  const text = fc.stringMatching(/^[b-d][a-z ]{0,12}$/);
+  fc.assert(
+    fc.property(text, text, fc.constantFrom(..."!?.-*🎉"), (one, two, mark) => {
+      expect(bringsBack(words(one, two), words(one + mark, mark + two))).toBe(true);
+      expect(bringsBack(words(one, two), words(one, mark))).toBe(true);
+      expect(bringsBack(words(one), words(one, two))).toBe(true);
+      expect(bringsBack(words(one, two), words(one, `${two} too`))).toBe(false);
+    }),
+  );
+  expect(bringsBack(words("🍑"), words("🎓"))).toBe(false);
+});
+
+test("near-equal wordings are paired, and puns that only share ABI are not", () => {
+  const list = ["ABI Vegas", "Out of Office", "ABIkalypse", "Out of the office"].map((text) =>
+    words(text),
+  );
+  expect(nearEqualPairs(list)).toEqual([[list[1], list[3]]]);
 });

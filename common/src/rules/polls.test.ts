@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { leaders, ranked, statusAt, topThree, withQuestionIds } from "./polls";
+import { leaders, ranked, runOffEntries, statusAt, topThree, withQuestionIds } from "./polls";
 
 const byName = (a, b) => a.name - b.name;
 const entries = fc
@@ -58,6 +58,24 @@ test("a question's id is unique, and never passes to other words", () => {
         expect(before.find((old) => old.id === id)?.text ?? text).toBe(text);
       }
       expect(withQuestionIds(first, before, newId)).toEqual(before);
+    }),
+  );
+});
+
+test("a run-off is offered exactly where votes were cast and none has a majority", () => {
+  fc.assert(
+    fc.property(fc.array(fc.nat(9), { maxLength: 8 }), (counts) => {
+      const entries = runOffEntries(
+        ranked(
+          counts.map((count) => ({ count })),
+          () => 0,
+        ),
+      );
+      const [first = 0, second = 0] = counts.toSorted((a, b) => b - a);
+      const total = counts.reduce((sum, count) => sum + count, 0);
+      const wanted =
+        first > 0 && first <= total / 2 ? counts.filter((count) => count >= second) : [];
+      expect(entries.map(({ count }) => count).sort()).toEqual(wanted.sort());
     }),
   );
 });

@@ -28,6 +28,15 @@ export const leaders = <Entry extends { rank: number; count: number }>(
   ranking: readonly Entry[],
 ): Entry[] => ranking.filter(({ rank, count }) => rank === 1 && count > 0);
 
+/** The top two and whatever ties with them; none where one entry has over half of the votes. */
+export function runOffEntries<Entry extends { rank: number; count: number }>(
+  ranking: readonly Entry[],
+): Entry[] {
+  const total = ranking.reduce((sum, { count }) => sum + count, 0);
+  if (ranking.some(({ count }) => count * 2 > total)) return [];
+  return ranking.filter(({ rank, count }) => rank <= 2 && count > 0);
+}
+
 /** A reworded question gets a new id, so that a ballot filled in before cannot count for it. */
 export function withQuestionIds(
   texts: readonly { text: string }[],

@@ -19,19 +19,23 @@ export const newIdeaSchema = typedWordsSchema
   .refine((idea) => idea.mottoId ?? idea.text, "must give mottoId or text");
 
 export const ideaChangeSchema = typedWordsSchema
-  .extend({ hidden: z.boolean(), shortlisted: z.boolean() })
+  .extend({ hidden: z.boolean(), shortlisted: z.boolean(), awaitsApproval: z.literal(false) })
   .partial();
 
 export const ideaSchema = wordsSchema.extend({
   id: z.string(),
   classId: z.string(),
-  /** Both are null once the author's account is deleted. */
+  /** Both are null once the author's account is deleted, and for classmates until approval. */
   authorId: z.string().nullable(),
   authorName: z.string().nullable(),
   mottoId: z.string().nullable(),
   /** The archive entries of the ideas that were merged into this one. */
   mergedMottoIds: z.array(z.string()),
+  /** The same entries, with the words that they had when they were saved. */
+  mergedMottos: z.array(wordsSchema.extend({ mottoId: z.string() })),
   hidden: z.boolean(),
+  /** Until then only organisers see it, and those who added these words. */
+  awaitsApproval: z.boolean(),
   shortlisted: z.boolean(),
   createdAt: instantSchema,
   ...likesSchema.shape,
@@ -52,7 +56,9 @@ export type MottoOption = z.infer<typeof optionSchema>;
 
 export const mottoVoteSchema = ballotStateSchema.extend({
   isRunOff: z.boolean(),
+  /** Without the ideas that were hidden or deleted since, as is the result. */
   options: z.array(optionSchema),
+  withdrawnCount: z.int(),
   /** Best first; null until the vote has closed. */
   result: z.array(optionSchema.extend({ rank: z.int(), count: z.int() })).nullable(),
 });
@@ -61,9 +67,30 @@ export type MottoVote = z.infer<typeof mottoVoteSchema>;
 export const classMottoSchema = wordsSchema.extend({ decidedAt: instantSchema });
 export type ClassMotto = z.infer<typeof classMottoSchema>;
 
+export const mottoDecisionSchema = typedWordsSchema.extend({
+  /** The idea that the words are from. It must still be on the list. */
+  ideaId: idSchema.optional(),
+});
+
+export const ideaRulesSchema = z.object({
+  /** Whether organisers approve students' ideas before the class sees them. */
+  needsApproval: z.boolean(),
+});
+export type IdeaRules = z.infer<typeof ideaRulesSchema>;
+
+export const mottoPictureQuerySchema = z
+  .object({
+    shows: z.enum(["words", "motto", "vote", "winner"]),
+    ...typedWordsSchema.partial().shape,
+  })
+  .refine(({ shows, text }) => shows !== "words" || text, { path: ["text"], error: "is needed" });
+export type MottoPictureQuery = z.infer<typeof mottoPictureQuerySchema>;
+
 export const mottoStateSchema = z.object({
   motto: classMottoSchema.nullable(),
-  /** The latest vote, open or closed. */
+  /** The latest vote, open or closed. None once it, or the motto that came of it, was removed. */
   vote: mottoVoteSchema.nullable(),
+  /** How many ideas await the caller's approval; 0 for students. */
+  awaitingCount: z.int(),
 });
 export type MottoState = z.infer<typeof mottoStateSchema>;

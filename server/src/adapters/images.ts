@@ -110,3 +110,9 @@ export const preparePrintPicture = (bytes: Buffer) =>
     const smaller = open(full).resize({ ...size, fit: "inside", withoutEnlargement: true });
     return { full, preview: await smaller.toFormat(format).toBuffer() };
   });
+
+/** For pictures that the server has drawn itself. */
+export async function svgToPng(svg: string): Promise<Buffer> {
+  const sharp = await loadSharp();
+  return sharp(Buffer.from(svg)).png().toBuffer();
+}

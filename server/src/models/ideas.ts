@@ -1,4 +1,4 @@
-import type { Db } from "./database/database";
+import { inSlices, type Db } from "./database/database";
 import { prepared } from "./database/prepared";
 import { likesOn } from "./likes";
 import type { MemberKey } from "./members";
@@ -33,6 +33,26 @@ export const ideaSavedFrom = (db: Db, classId: string, mottoId: string) =>
 export const ideasMergedInto = (db: Db, id: string) =>
   db.selectFrom("ideas").selectAll().where("mergedIntoId", "=", id).execute();
 
+const hiddenIds = (db: Db, classId: string) =>
+  db.selectFrom("ideas").select("id").where("classId", "=", classId).where("hidden", "=", 1);
+
+/** With those that were merged into one. */
+export const hiddenIdeasOf = (db: Db, classId: string) =>
+  inClass(db, classId)
+    .where((idea) => idea("hidden", "=", 1).or("mergedIntoId", "in", hiddenIds(db, classId)))
+    .execute();
+
+/** Those of the ideas that still exist and are not hidden, nor merged into one that is. */
+export const unhiddenIdeas = (db: Db, classId: string, ids: readonly string[]) =>
+  inClass(db, classId)
+    .where("id", "in", ids)
+    .where("hidden", "=", 0)
+    .where("awaitsApproval", "=", 0)
+    .where((idea) =>
+      idea("mergedIntoId", "is", null).or("mergedIntoId", "not in", hiddenIds(db, classId)),
+    )
+    .execute();
+
 export const ideaCounts = (db: Db, { classId, userId }: MemberKey) =>
   db
     .selectFrom("ideas")
@@ -40,6 +60,10 @@ export const ideaCounts = (db: Db, { classId, userId }: MemberKey) =>
       fn.countAll<number>().as("all"),
       fn.countAll<number>().filterWhere("authorId", "=", userId).as("own"),
       fn.countAll<number>().filterWhere("shortlisted", "=", 1).as("shortlisted"),
+      fn
+        .countAll<number>()
+        .filterWhere((idea) => idea.and({ awaitsApproval: 1, hidden: 0, mergedIntoId: null }))
+        .as("awaiting"),
     ])
     .where("classId", "=", classId)
     .executeTakeFirstOrThrow();
@@ -52,8 +76,15 @@ export const saveIdea = (db: Db, row: IdeaRow) =>
 export const deleteIdeaRow = (db: Db, id: string) =>
   db.deleteFrom("ideas").where("id", "=", id).execute();
 
-export const forgetMergedInto = (db: Db, id: string) =>
-  db.deleteFrom("ideas").where("mergedIntoId", "=", id).execute();
+/** Makes them ideas of their own again, and no more visible than the one that stood for them. */
+export const unmergeIdeas = (db: Db, ids: readonly string[], kept: IdeaRow) =>
+  inSlices(ids, (slice) =>
+    db
+      .updateTable("ideas")
+      .set({ mergedIntoId: null, ...(kept.hidden === 1 && { hidden: 1 }) })
+      .where("id", "in", slice)
+      .execute(),
+  );
 
 /** Takes along what was merged into it before, so that no chain forms. */
 export const markMerged = (db: Db, id: string, mergedIntoId: string) =>

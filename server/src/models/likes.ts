@@ -75,7 +75,7 @@ export function likesOn(likeTable: LikeTable, subjectTable: ClassRecordTable) {
     db.deleteFrom(table).where("subjectId", "=", subjectId).where("userId", "=", userId),
   );
 
-  async function requireWithinLimit(db: Db, like: LikeRow): Promise<void> {
+  async function requireWithinLimit(db: Db, like: Pick<LikeRow, "subjectId">): Promise<void> {
     const limit = GENERAL_LIMITS.likesPerClass;
     const [{ count } = { count: 0 }] = await countInClassOf(db, like);
     if (count > limit) throw new Refusal("too_many_likes", { limit });
@@ -100,7 +100,7 @@ export function likesOn(likeTable: LikeTable, subjectTable: ClassRecordTable) {
       return of(db, like);
     },
     /** Someone who liked both records counts once. */
-    async move(db: Db, fromId: string, toId: string): Promise<void> {
+    async copy(db: Db, fromId: string, toId: string): Promise<void> {
       const likers = db
         .selectFrom(table)
         .select([sql.val(toId).as("subjectId"), "userId"])
@@ -111,7 +111,7 @@ export function likesOn(likeTable: LikeTable, subjectTable: ClassRecordTable) {
         .expression(likers)
         .onConflict((conflict) => conflict.doNothing())
         .execute();
-      await clear(db, fromId);
+      await requireWithinLimit(db, { subjectId: toId });
     },
   };
 }

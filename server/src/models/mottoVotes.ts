@@ -15,6 +15,7 @@ async function newestWhere(db: Db, column: "id" | "classId", value: string) {
     .selectAll("polls")
     .select(["options", "isRunOff"])
     .where(`mottoVotes.${column}`, "=", value)
+    .$if(column === "classId", (query) => query.where("isPast", "=", 0))
     .orderBy("mottoVotes.id", "desc")
     .limit(1)
     .executeTakeFirst();
@@ -36,5 +37,15 @@ export const insertMottoVote = (db: Db, { poll, options, isRunOff }: MottoVoteRo
       classId: poll.classId,
       options: JSON.stringify(options),
       isRunOff: isRunOff ? 1 : 0,
+      isPast: 0,
     })
+    .execute();
+
+/** Neither this vote nor an earlier one of its class counts as the latest any more. */
+export const markPast = (db: Db, { id, classId }: PollRow) =>
+  db
+    .updateTable("mottoVotes")
+    .set({ isPast: 1 })
+    .where("classId", "=", classId)
+    .where("id", "<=", id)
     .execute();

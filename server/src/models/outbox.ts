@@ -44,6 +44,9 @@ export const deleteEntriesOnTopic = (db: Db, classId: string, topic: string, use
       .execute(),
   );
 
+export const deleteTopic = (db: Db, classId: string, topic: string) =>
+  db.deleteFrom("outbox").where("classId", "=", classId).where("topic", "=", topic).execute();
+
 interface Turn {
   kind: OutboxKind;
   now: string;

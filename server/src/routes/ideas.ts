@@ -1,10 +1,12 @@
 import * as mottoApi from "@yearbook/common/endpoints/classMotto";
 import * as api from "@yearbook/common/endpoints/ideas";
 import { addIdea } from "../controllers/ideas/adding";
+import { getIdeaRules, setIdeaRules } from "../controllers/ideas/approval";
 import * as changing from "../controllers/ideas/changing";
 import * as motto from "../controllers/ideas/classMotto";
 import { getIdea, listIdeas, rereadIdea, setLike } from "../controllers/ideas/listing";
 import * as voting from "../controllers/ideas/mottoVote";
+import { getMottoPicture } from "../controllers/ideas/picture";
 import { route, slowRoute, type Feature } from "./route";
 
 const idea = { record: "ideas" } as const;
@@ -20,7 +22,10 @@ export const ideasFeature: Feature = {
     route(api.mergeIdea, changing.mergeIdea, idea),
     route(api.likeIdea, setLike(true), { ...idea, lock: "shared" }),
     route(api.unlikeIdea, setLike(false), { ...idea, lock: "shared" }),
+    route(api.getIdeaRules, getIdeaRules),
+    route(api.setIdeaRules, setIdeaRules),
     route(mottoApi.getMottoState, motto.getMottoState),
+    slowRoute(mottoApi.getMottoPicture, getMottoPicture),
     route(mottoApi.decideMotto, motto.decideMotto),
     route(mottoApi.clearMotto, motto.clearMotto),
     route(mottoApi.openMottoVote, voting.openMottoVote),

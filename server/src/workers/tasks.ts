@@ -5,6 +5,7 @@
 export const TASKS = {
   examineImport: async () => (await import("../controllers/mottos/importPreview")).examineImport,
   draw: async () => (await import("../artwork/drawing")).draw,
+  drawPoster: async () => (await import("../artwork/poster")).drawPoster,
   printerFiles: async () => (await import("../exports/printer/files")).printerFiles,
   printerPack: async () => (await import("../exports/printer/files")).printerPack,
   printerSheet: async () => (await import("../exports/printer/printerSheet")).writePrinterSheet,

@@ -104,7 +104,7 @@ test("the ideas on the ballot stay as they are until the closing time", async ()
   await world.advance(HOUR);
   expect((await zoe.refusal(api.chooseMotto, choosing(vote, ideaIds[1]))).code).toBe("poll_closed");
   await zoe.call(deleteIdea, { params });
-  expect(standing((await zoe.call(api.getMottoState)).vote)[0]).toBe("1. Alpha: 1");
+  expect(standing((await zoe.call(api.getMottoState)).vote)).toEqual(["1. Beta: 0", "1. Gamma: 0"]);
 });
 
 test("a motto vote is no ranking poll, and can be cancelled", async () => {

@@ -1,44 +1,39 @@
 import type * as api from "@yearbook/common/endpoints/ideas";
 import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { mottoWords, repeatedIdea } from "@yearbook/common/rules/ideas";
+import { mottoWords, sameWords } from "@yearbook/common/rules/ideas";
 import { sameTextKey } from "@yearbook/common/rules/mottos/fold";
 import { forClass } from "@yearbook/common/rules/mottos/year";
 import type { Words } from "@yearbook/common/schemas/ideas";
 import { newId } from "../../adapters/ids";
 import { classById } from "../../models/classes";
 import {
-  ideaById,
   ideaCounts,
   ideaLikes,
   ideaSavedFrom,
-  ideasWithTextKey,
   insertIdea,
+  saveIdea,
   type IdeaRow,
 } from "../../models/ideas";
 import { mottoById } from "../../models/mottos";
 import { found, type Controller, type MemberContext } from "../call";
+import { awaitsApproval } from "./approval";
 import { presentIdea } from "./listing";
+import { keptIdea, namesakes, repeatOrRefuse } from "./repeats";
 
-const newRow = ({ classId, userId, now }: MemberContext, words: Words): IdeaRow => ({
+const newRow = async (call: MemberContext, words: Words): Promise<IdeaRow> => ({
   id: newId(),
-  classId,
-  authorId: userId,
+  classId: call.classId,
+  authorId: call.userId,
   ...words,
   textKey: sameTextKey(words.text),
   mottoId: null,
   mergedIntoId: null,
   hidden: 0,
+  awaitsApproval: await awaitsApproval(call),
   shortlisted: 0,
-  createdAt: now,
+  createdAt: call.now,
 });
-
-/** The idea that stands for this one: itself, unless it was merged. Refuses a hidden one. */
-export async function keptIdea({ db }: MemberContext, idea: IdeaRow): Promise<IdeaRow> {
-  const kept = idea.mergedIntoId ? found(await ideaById(db, idea.mergedIntoId)) : idea;
-  if (kept.hidden) throw new Refusal("idea_hidden");
-  return kept;
-}
 
 async function add(call: MemberContext, row: IdeaRow) {
   const { all, own } = await ideaCounts(call.db, call);
@@ -49,30 +44,48 @@ async function add(call: MemberContext, row: IdeaRow) {
   return { ...(await presentIdea(call, row)), isNew: true };
 }
 
+/** A merged idea gets the like too, in case it returns. */
 async function likeInstead(call: MemberContext, repeated: IdeaRow) {
   const kept = await keptIdea(call, repeated);
-  await ideaLikes.set(call.db, { subjectId: kept.id, userId: call.userId }, true);
+  for (const subjectId of new Set([kept.id, repeated.id])) {
+    await ideaLikes.set(call.db, { subjectId, userId: call.userId }, true);
+  }
   return { ...(await presentIdea(call, kept)), isNew: false };
 }
 
+const addsSecondLine = (words: Words, idea: IdeaRow) =>
+  words.subline !== "" && sameWords({ ...words, subline: "" }, idea);
+
 async function addOwn(call: MemberContext, words: Words) {
-  const row = newRow(call, words);
-  const repeated = repeatedIdea(await ideasWithTextKey(call.db, call.classId, row.textKey), words);
-  return repeated ? likeInstead(call, repeated) : add(call, row);
+  const repeated = await repeatOrRefuse(call, words);
+  if (!repeated) return add(call, await newRow(call, words));
+  const wasSavedAsLike = repeated.mottoId && !repeated.hidden;
+  if (!wasSavedAsLike || !addsSecondLine(words, await keptIdea(call, repeated))) {
+    return likeInstead(call, repeated);
+  }
+  // Saving it from the archive liked the bare title. Spelt out, its second line is wanted.
+  const separate = { ...repeated, mergedIntoId: null };
+  await saveIdea(call.db, separate);
+  return { ...(await likeInstead(call, separate)), isNew: true };
 }
 
 async function saveFromArchive(call: MemberContext, mottoId: string) {
   const { db, classId } = call;
   const saved = await ideaSavedFrom(db, classId, mottoId);
-  if (saved) return likeInstead(call, saved);
+  const motto = await mottoById(db, mottoId);
+  const words = motto ? mottoWords(forClass(motto, await classById(db, classId))) : found(saved);
+  if (saved && sameWords(saved, words)) return likeInstead(call, saved);
+  // The entry or the class's year has changed since. The earlier idea stays, as words of its own.
+  if (saved) await saveIdea(db, { ...saved, mottoId: null });
 
-  const motto = forClass(found(await mottoById(db, mottoId)), await classById(db, classId));
-  const row = { ...newRow(call, mottoWords(motto)), mottoId };
-  const sameText = await ideasWithTextKey(db, classId, row.textKey);
-  const typedBefore = repeatedIdea(sameText, row) ?? sameText.find(({ subline }) => !subline);
+  const row = { ...(await newRow(call, words)), mottoId };
+  const typedBefore =
+    (await repeatOrRefuse(call, words)) ??
+    (await namesakes(call, words)).find(({ subline }) => !subline);
   if (!typedBefore) return add(call, row);
-  await insertIdea(db, { ...row, mergedIntoId: typedBefore.mergedIntoId ?? typedBefore.id });
-  return likeInstead(call, typedBefore);
+  const merged = { ...row, mergedIntoId: typedBefore.mergedIntoId ?? typedBefore.id };
+  await insertIdea(db, merged);
+  return likeInstead(call, merged);
 }
 
 export const addIdea: Controller<typeof api.addIdea> = (call) => {

@@ -1,18 +1,18 @@
 import type * as api from "@yearbook/common/endpoints/ideas";
 import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { inOneLine, repeatedIdea, sameWords } from "@yearbook/common/rules/ideas";
+import { inOneLine, sameWords } from "@yearbook/common/rules/ideas";
 import { sameTextKey } from "@yearbook/common/rules/mottos/fold";
 import type { Words } from "@yearbook/common/schemas/ideas";
 import {
   deleteIdeaRow,
-  forgetMergedInto,
   ideaCounts,
   ideaLikes,
+  ideasMergedInto,
   ideasWithIds,
-  ideasWithTextKey,
   markMerged,
   saveIdea,
+  unmergeIdeas,
   type IdeaRow,
 } from "../../models/ideas";
 import {
@@ -22,35 +22,51 @@ import {
   type Controller,
   type MemberContext,
 } from "../call";
-import { keptIdea } from "./adding";
+import { awaitsApproval } from "./approval";
 import { isListed, presentIdea, visibleIdea } from "./listing";
-import { runningVote } from "./mottoVote";
-
-async function requireOutsideVote(call: MemberContext, idea: IdeaRow): Promise<void> {
-  const vote = await runningVote(call);
-  if (vote?.options.some(({ id }) => id === idea.id)) throw new Refusal("idea_in_vote");
-}
+import { keptIdea, repeatOrRefuse } from "./repeats";
+import { requireOutsideVote, withdraw } from "./withdrawing";
 
 /** New words make it a new idea: likes, merges and the shortlist were given to the old ones. */
 async function reworded(call: MemberContext, idea: IdeaRow, words: Words): Promise<IdeaRow> {
-  const { db, classId } = call;
+  const { db } = call;
   requireAuthor(call, idea.authorId);
   await requireOutsideVote(call, idea);
   if (sameWords(idea, words)) return { ...idea, ...words };
 
-  await forgetMergedInto(db, idea.id);
-  const textKey = sameTextKey(words.text);
-  const others = (await ideasWithTextKey(db, classId, textKey)).filter(({ id }) => id !== idea.id);
-  const repeated = repeatedIdea(others, words);
+  const isOther = ({ id, mergedIntoId }: IdeaRow) => ![id, mergedIntoId].includes(idea.id);
+  const repeated = await repeatOrRefuse(call, words, isOther);
   if (repeated) {
     throw new Refusal("idea_exists", { text: inOneLine(await keptIdea(call, repeated)) });
   }
   await ideaLikes.clear(db, idea.id);
-  return { ...idea, ...words, textKey, mottoId: null, shortlisted: 0 };
+  const [same] = await returnMerged(call, idea, (merged) => sameWords(merged, words));
+  if (same) await ideaLikes.copy(db, same.id, idea.id);
+  return {
+    ...idea,
+    ...words,
+    textKey: sameTextKey(words.text),
+    mottoId: null,
+    shortlisted: 0,
+    awaitsApproval: await awaitsApproval(call),
+  };
+}
+
+/** Lists the ideas that were merged into this one again. Gives those that stay merged. */
+async function returnMerged(
+  { db }: MemberContext,
+  idea: IdeaRow,
+  stays: (merged: IdeaRow) => boolean,
+) {
+  const merged = await ideasMergedInto(db, idea.id);
+  const ids = merged.filter((each) => !stays(each)).map(({ id }) => id);
+  await unmergeIdeas(db, ids, idea);
+  return merged.filter(stays);
 }
 
 async function requireRoomOnShortlist(call: MemberContext, idea: IdeaRow): Promise<void> {
   if (idea.hidden) throw new Refusal("idea_hidden");
+  if (idea.awaitsApproval) throw new Refusal("idea_awaits_approval");
   const limit = IDEA_LIMITS.shortlistMax;
   const { shortlisted } = await ideaCounts(call.db, call);
   if (!idea.shortlisted && shortlisted >= limit) throw new Refusal("shortlist_full", { limit });
@@ -63,9 +79,13 @@ export const updateIdea: Controller<typeof api.updateIdea> = async (call) => {
     const words = { text: text ?? idea.text, subline: subline ?? idea.subline };
     idea = await reworded(call, idea, words);
   }
+  if (call.body.awaitsApproval === false) {
+    requireOrganiser(call);
+    idea = { ...idea, awaitsApproval: 0 };
+  }
   if (hidden !== undefined) {
     requireOrganiser(call);
-    if (hidden) await requireOutsideVote(call, idea);
+    if (hidden) await withdraw(call, idea);
     idea = hidden ? { ...idea, hidden: 1, shortlisted: 0 } : { ...idea, hidden: 0 };
   }
   if (shortlisted !== undefined) {
@@ -80,7 +100,11 @@ export const updateIdea: Controller<typeof api.updateIdea> = async (call) => {
 export const deleteIdea: Controller<typeof api.deleteIdea> = async (call) => {
   const idea = await visibleIdea(call);
   requireAuthorOrOrganiser(call, idea.authorId);
-  await requireOutsideVote(call, idea);
+  // An organiser's deletion is a verdict on the idea in all its wordings; an author's is not.
+  if (idea.authorId === call.userId) {
+    await returnMerged(call, idea, ({ authorId }) => authorId === call.userId);
+  }
+  await withdraw(call, idea);
   await deleteIdeaRow(call.db, idea.id);
 };
 
@@ -91,7 +115,7 @@ export const mergeIdea: Controller<typeof api.mergeIdea> = async (call) => {
   const [target] = (await ideasWithIds(db, classId, [body.intoId])).filter(isListed);
   if (!target) throw new Refusal("unknown_idea");
   await requireOutsideVote(call, idea);
-  await ideaLikes.move(db, idea.id, target.id);
+  await ideaLikes.copy(db, idea.id, target.id);
   await markMerged(db, idea.id, target.id);
   const kept = { ...target, shortlisted: target.shortlisted || idea.shortlisted };
   await saveIdea(db, kept);

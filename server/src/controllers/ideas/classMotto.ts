@@ -3,32 +3,48 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sameWords } from "@yearbook/common/rules/ideas";
 import { mottoDecided } from "../../data/mail/motto";
 import { classMotto, deleteClassMotto, saveClassMotto } from "../../models/classMotto";
-import { latestMottoVote } from "../../models/mottoVotes";
-import type { Controller } from "../call";
-import { announce } from "./announce";
-import { presentVote, runningVote } from "./mottoVote";
+import { ideaCounts, unhiddenIdeas } from "../../models/ideas";
+import { latestMottoVote, markPast } from "../../models/mottoVotes";
+import type { Controller, MemberContext } from "../call";
+import { announce, unannounce } from "./announce";
+import { currentVote, runningVote } from "./mottoVote";
+import { repeatOrRefuse } from "./repeats";
 
 export const getMottoState: Controller<typeof api.getMottoState> = async (call) => {
-  const { db, classId } = call;
-  const vote = await latestMottoVote(db, classId);
+  const { db, classId, role } = call;
   return {
     motto: (await classMotto(db, classId)) ?? null,
-    vote: vote ? await presentVote(call, vote) : null,
+    vote: await currentVote(call),
+    awaitingCount: role === "organiser" ? (await ideaCounts(db, call)).awaiting : 0,
   };
 };
 
 export const decideMotto: Controller<typeof api.decideMotto> = async (call) => {
-  const { db, classId, body, now } = call;
+  const { db, classId, now } = call;
+  const { text, subline = "", ideaId } = call.body;
   if (await runningVote(call)) throw new Refusal("motto_vote_open");
-  const before = await classMotto(db, classId);
-  const motto = { text: body.text, subline: body.subline ?? "", decidedAt: now };
-  await saveClassMotto(db, classId, motto);
-  if (!before || !sameWords(before, motto)) {
-    await announce(call, { page: "ideas", wordings: mottoDecided(motto) });
+  const motto = { text, subline, decidedAt: now };
+  await repeatOrRefuse(call, motto);
+  if (ideaId && (await unhiddenIdeas(db, classId, [ideaId])).length === 0) {
+    throw new Refusal("unknown_idea");
   }
+  const before = await classMotto(db, classId);
+  await saveClassMotto(db, classId, motto);
+  if (!before || !sameWords(before, motto)) await announce(call, "motto", mottoDecided(motto));
   return motto;
 };
 
-export const clearMotto: Controller<typeof api.clearMotto> = async ({ db, classId }) => {
+/** A vote from before the decision would otherwise seem to await one again. */
+export async function removeMotto(call: MemberContext, { keepsVote }: { keepsVote: boolean }) {
+  const { db, classId } = call;
+  const motto = await classMotto(db, classId);
+  if (!motto) return;
   await deleteClassMotto(db, classId);
-};
+  await unannounce(call, "motto");
+  if (keepsVote || (await runningVote(call))) return;
+  const vote = await latestMottoVote(db, classId);
+  if (vote && vote.poll.createdAt <= motto.decidedAt) await markPast(db, vote.poll);
+}
+
+export const clearMotto: Controller<typeof api.clearMotto> = (call) =>
+  removeMotto(call, { keepsVote: false });

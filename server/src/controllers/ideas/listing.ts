@@ -6,34 +6,55 @@ import { ideaById, ideaLikes, ideasMergedInto, ideasOf, type IdeaRow } from "../
 import { nameLookup, shownName } from "../../models/members";
 import { found, type Controller, type MemberContext } from "../call";
 
-export const isListed = (idea: IdeaRow) => !idea.mergedIntoId && !idea.hidden;
+export const isListed = (idea: IdeaRow) =>
+  !idea.mergedIntoId && !idea.hidden && !idea.awaitsApproval;
 
-const visibleTo = ({ role }: MemberContext, idea: IdeaRow) =>
-  role === "organiser" ? !idea.mergedIntoId : isListed(idea);
+const isUnapprovedOfOther = ({ role, userId }: MemberContext, idea: IdeaRow) =>
+  idea.awaitsApproval === 1 && role !== "organiser" && idea.authorId !== userId;
+
+/** Only by adding the same words can a student have liked an idea that awaits approval. */
+const visibleTo = (call: MemberContext, idea: IdeaRow, { liked }: Pick<Likes, "liked">) =>
+  !idea.mergedIntoId &&
+  (call.role === "organiser" || !idea.hidden) &&
+  (liked || !isUnapprovedOfOther(call, idea));
 
 export async function visibleIdea(call: MemberContext & { params: { id: string } }) {
-  const idea = await ideaById(call.db, call.params.id);
-  return found(idea && visibleTo(call, idea) ? idea : undefined);
+  const { db, userId, params } = call;
+  const idea = found(await ideaById(db, params.id));
+  const likes = idea.awaitsApproval
+    ? await ideaLikes.of(db, { subjectId: idea.id, userId })
+    : { liked: false };
+  return found(visibleTo(call, idea, likes) ? idea : undefined);
 }
 
-const present = (
+function present(
+  call: MemberContext,
   row: IdeaRow,
   authorName: string | null,
   likes: Likes,
   merged: readonly IdeaRow[] = [],
-): Idea => ({
-  authorName,
-  ...row,
-  ...likes,
-  hidden: row.hidden === 1,
-  shortlisted: row.shortlisted === 1,
-  mergedMottoIds: merged.flatMap(({ mottoId }) => mottoId ?? []),
-});
+): Idea {
+  const mergedMottos = merged.flatMap(({ mottoId, text, subline, hidden }) =>
+    mottoId && !hidden ? { mottoId, text, subline } : [],
+  );
+  return {
+    authorName,
+    ...row,
+    ...(isUnapprovedOfOther(call, row) && { authorId: null, authorName: null }),
+    ...likes,
+    hidden: row.hidden === 1,
+    awaitsApproval: row.awaitsApproval === 1,
+    shortlisted: row.shortlisted === 1,
+    mergedMottos,
+    mergedMottoIds: mergedMottos.map(({ mottoId }) => mottoId),
+  };
+}
 
-export async function presentIdea({ db, classId, userId }: MemberContext, row: IdeaRow) {
+export async function presentIdea(call: MemberContext, row: IdeaRow) {
+  const { db, classId, userId } = call;
   const authorName = await shownName(db, classId, row.authorId);
   const likes = await ideaLikes.of(db, { subjectId: row.id, userId });
-  return present(row, authorName, likes, await ideasMergedInto(db, row.id));
+  return present(call, row, authorName, likes, await ideasMergedInto(db, row.id));
 }
 
 export const getIdea: Controller<typeof api.getIdea> = async (call) =>
@@ -53,8 +74,8 @@ export const listIdeas: Controller<typeof api.listIdeas> = async (call) => {
       merged.set(row.mergedIntoId, [...(merged.get(row.mergedIntoId) ?? []), row]);
   }
   const items = rows
-    .filter((row) => visibleTo(call, row))
-    .map((row) => present(row, nameOf(row.authorId), likesOf(row.id), merged.get(row.id)));
+    .filter((row) => visibleTo(call, row, likesOf(row.id)))
+    .map((row) => present(call, row, nameOf(row.authorId), likesOf(row.id), merged.get(row.id)));
   return { items: sortLiked(items, query.sort) };
 };
 

@@ -1,23 +1,25 @@
 import type * as api from "@yearbook/common/endpoints/classMotto";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { inOneLine } from "@yearbook/common/rules/ideas";
+import { inOneLine, sameWords } from "@yearbook/common/rules/ideas";
 import { compareText } from "@yearbook/common/rules/names";
-import { leaders, ranked, statusAt } from "@yearbook/common/rules/polls";
+import { ranked, runOffEntries, statusAt } from "@yearbook/common/rules/polls";
 import type { MottoOption, MottoVote } from "@yearbook/common/schemas/ideas";
 import { voteOpened } from "../../data/mail/motto";
 import { classById } from "../../models/classes";
-import { ideasWithIds } from "../../models/ideas";
+import { ideasWithIds, unhiddenIdeas } from "../../models/ideas";
 import {
   insertMottoVote,
   latestMottoVote,
+  markPast,
   mottoVoteById,
   type MottoVoteRow,
 } from "../../models/mottoVotes";
+import type { PollRow } from "../../models/polls";
 import { voteCounts } from "../../models/votes";
 import { found, type Controller, type MemberContext, type SlowController } from "../call";
 import { ballotStates, cast, ownChoices, requireOpen } from "../polls/ballot";
 import { discardPoll, draftPoll, steerPoll } from "../polls/lifeCycle";
-import { announce } from "./announce";
+import { announce, unannounce } from "./announce";
 import { isListed } from "./listing";
 
 /** To the ballot, a motto vote is a poll with this one question. */
@@ -33,17 +35,39 @@ export async function runningVote({ db, classId, now }: MemberContext) {
   return vote && statusAt(vote.poll, now) === "open" ? vote : undefined;
 }
 
-async function resultOf({ db, now }: MemberContext, { poll, options }: MottoVoteRow) {
+/** The options whose idea the class may still see. They follow a correction of its capitals. */
+async function standingOptions({ db, classId }: MemberContext, { options }: MottoVoteRow) {
+  const ideas = await unhiddenIdeas(
+    db,
+    classId,
+    options.map(({ id }) => id),
+  );
+  return options.flatMap((option) => {
+    const idea = ideas.find(({ id }) => id === option.id);
+    if (!idea) return [];
+    return sameWords(idea, option) ? { ...option, text: idea.text, subline: idea.subline } : option;
+  });
+}
+
+async function resultOf({ db, now }: MemberContext, poll: PollRow, options: MottoOption[]) {
   if (statusAt(poll, now) !== "closed") return null;
   const counts = new Map((await voteCounts(db, poll.id)).map((row) => [row.choiceId, row.count]));
   const counted = options.map((option) => ({ ...option, count: counts.get(option.id) ?? 0 }));
   return ranked(counted, alphabetically);
 }
 
-export async function presentVote(call: MemberContext, vote: MottoVoteRow): Promise<MottoVote> {
-  const { poll, options, isRunOff } = vote;
+async function presentVote(call: MemberContext, vote: MottoVoteRow): Promise<MottoVote> {
+  const { poll, isRunOff } = vote;
   const stateOf = await ballotStates(call, [poll]);
-  return { ...stateOf(poll), options, isRunOff, result: await resultOf(call, vote) };
+  const options = await standingOptions(call, vote);
+  const withdrawnCount = vote.options.length - options.length;
+  const result = await resultOf(call, poll, options);
+  return { ...stateOf(poll), options, withdrawnCount, isRunOff, result };
+}
+
+export async function currentVote(call: MemberContext): Promise<MottoVote | null> {
+  const vote = await latestMottoVote(call.db, call.classId);
+  return vote ? presentVote(call, vote) : null;
 }
 
 async function open(
@@ -62,7 +86,7 @@ async function open(
   await insertMottoVote(db, vote);
   const { timeZone } = await classById(db, classId);
   const wordings = voteOpened({ options, isRunOff, closesAt: poll.closesAt }, timeZone);
-  await announce(call, { page: "mottoVote", wordings });
+  await announce(call, "mottoVote", wordings);
   return presentVote(call, vote);
 }
 
@@ -74,11 +98,14 @@ export const openMottoVote: Controller<typeof api.openMottoVote> = async (call) 
 };
 
 export const openRunOff: Controller<typeof api.openRunOff> = async (call) => {
-  const result = await resultOf(call, await voteMeant(call));
-  if (!result) throw new Refusal("poll_not_closed");
-  const tied = leaders(result);
-  if (tied.length < 2) throw new Refusal("no_tie");
-  return open(call, tied, { closesAt: call.body?.closesAt, isRunOff: true });
+  const vote = await currentVote(call);
+  if (vote?.id !== call.params.id) {
+    throw new Refusal(vote?.status === "open" ? "motto_vote_open" : "motto_vote_past");
+  }
+  if (!vote.result) throw new Refusal("poll_not_closed");
+  const best = runOffEntries(vote.result);
+  if (best.length === 0) throw new Refusal("no_tie");
+  return open(call, best, { closesAt: call.body?.closesAt, isRunOff: true });
 };
 
 export const updateMottoVote: Controller<typeof api.updateMottoVote> = async (call) => {
@@ -86,8 +113,13 @@ export const updateMottoVote: Controller<typeof api.updateMottoVote> = async (ca
   return presentVote(call, { ...vote, poll: await steerPoll(call, vote.poll, call.body) });
 };
 
-export const deleteMottoVote: Controller<typeof api.deleteMottoVote> = async (call) =>
-  discardPoll(call, (await voteMeant(call)).poll);
+export const deleteMottoVote: Controller<typeof api.deleteMottoVote> = async (call) => {
+  const { poll } = await voteMeant(call);
+  const latest = await latestMottoVote(call.db, call.classId);
+  if (latest?.poll.id === poll.id) await unannounce(call, "mottoVote");
+  await markPast(call.db, poll);
+  await discardPoll(call, poll);
+};
 
 export const getMottoChoice: Controller<typeof api.getMottoChoice> = async (call) => {
   const [choice] = await ownChoices(call, (await voteMeant(call)).poll);

@@ -12,11 +12,11 @@ export function voteOpened(
   const de = closesAt ? formatInstant(closesAt, timeZone, "de") : "zum Ende der Abstimmung";
   return {
     en: {
-      subject: isRunOff ? "It's a tie: vote in the motto run-off" : "Vote for your class's motto",
+      subject: isRunOff ? "Vote in the motto run-off" : "Vote for your class's motto",
       body: `You have one secret vote, and can change it until ${en}.\n\n${list}`,
     },
     de: {
-      subject: isRunOff ? "Gleichstand: Stichwahl um euer Motto" : "Stimm über euer Motto ab",
+      subject: isRunOff ? "Stichwahl um euer Motto" : "Stimm über euer Motto ab",
       body: `Du hast eine geheime Stimme und kannst sie bis ${de} ändern.\n\n${list}`,
     },
   };

@@ -24,6 +24,7 @@ import { addRounds } from "./021_rounds";
 import { addQuote } from "./022_quote";
 import { createPrints } from "./024_prints";
 import { addMottoKeywords } from "./025_mottoKeywords";
+import { addIdeaApproval } from "./026_ideaApproval";
 import { addLeaving } from "./028_accounts";
 
 /** In order. A released migration never changes; add a new one. */
@@ -52,6 +53,7 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "022_quote": addQuote,
   "024_prints": createPrints,
   "025_mottoKeywords": addMottoKeywords,
+  "026_ideaApproval": addIdeaApproval,
   "028_accounts": addLeaving,
   "029_tickIds": addTickIds,
 };
