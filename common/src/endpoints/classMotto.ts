@@ -1,5 +1,4 @@
 import { z } from "zod";
-import { idSchema } from "../schemas/basics";
 import {
   classMottoSchema,
   mottoDecisionSchema,
@@ -8,7 +7,12 @@ import {
   mottoVoteSchema,
   newMottoVoteSchema,
 } from "../schemas/ideas";
-import { closingTimeSchema } from "../schemas/polls";
+import {
+  choiceSchema,
+  closingTimeSchema,
+  ownChoiceSchema,
+  voteChangeSchema,
+} from "../schemas/polls";
 import { endpoint } from "./endpoint";
 
 export const getMottoState = endpoint({
@@ -69,7 +73,7 @@ export const updateMottoVote = endpoint({
   path: "/motto-votes/:id",
   summary: "Move the closing time, or close the vote for good",
   access: "organiser",
-  body: z.object({ status: z.literal("closed").optional(), closesAt: closingTimeSchema }),
+  body: voteChangeSchema,
   output: mottoVoteSchema,
 });
 
@@ -85,7 +89,7 @@ export const getMottoChoice = endpoint({
   path: "/motto-votes/:id/choice",
   summary: "The caller's own choice; null once the vote has closed",
   access: "member",
-  output: z.object({ optionId: z.string().nullable() }),
+  output: ownChoiceSchema,
 });
 
 export const chooseMotto = endpoint({
@@ -93,7 +97,7 @@ export const chooseMotto = endpoint({
   path: "/motto-votes/:id/choice",
   summary: "Cast or change the caller's one vote",
   access: "member",
-  body: z.object({ optionId: idSchema }),
+  body: choiceSchema,
   output: mottoVoteSchema,
   secret: true,
 });

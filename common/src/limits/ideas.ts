@@ -6,6 +6,6 @@ export const IDEA_LIMITS = {
   ideasPerMember: 200,
   shortlistMin: 2,
   shortlistMax: 8,
-  /** Votes opened and mottos decided in a class. Each sends everyone a mail. */
+  /** Motto and design votes opened, and mottos decided in a class. Each sends everyone a mail. */
   announcementsPerDay: 20,
 } as const;

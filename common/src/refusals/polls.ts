@@ -47,4 +47,14 @@ export const pollsRefusals = {
     en: "A class's polls hold at most {limit} questions in all. Delete a poll first.",
     de: "In die Umfragen eines Jahrgangs passen insgesamt höchstens {limit} Fragen. Lösche zuerst eine Umfrage.",
   },
+  unknown_design_option: {
+    status: 400,
+    en: "This option is not part of the vote.",
+    de: "Diese Möglichkeit steht nicht zur Abstimmung.",
+  },
+  too_many_design_votes: {
+    status: 409,
+    en: "A class can have up to {limit} design votes. Delete one first.",
+    de: "Ein Jahrgang kann bis zu {limit} Design-Abstimmungen haben. Lösche zuerst eine.",
+  },
 } satisfies RefusalCatalogue;

@@ -8,6 +8,7 @@ export const APP_PAGES = {
   sampleRequests: "/app/operator/samples",
   ideas: "/app/ideas",
   mottoVote: "/app/motto-vote",
+  designVotes: "/app/clothing/votes",
   broadcasts: "/app/broadcasts",
 } as const;
 export type AppPage = keyof typeof APP_PAGES;

@@ -21,6 +21,14 @@ export const ballotStateSchema = z.object({
 });
 export type BallotState = z.infer<typeof ballotStateSchema>;
 
+/** These three serve any vote between options: on the motto, or on a design. */
+export const voteChangeSchema = z.object({
+  status: z.literal("closed").optional(),
+  closesAt: closingTimeSchema,
+});
+export const choiceSchema = z.object({ optionId: idSchema });
+export const ownChoiceSchema = z.object({ optionId: z.string().nullable() });
+
 export const newPollSchema = z.object({
   title: line(POLL_LIMITS.titleLength),
   questions: z

@@ -15,12 +15,12 @@ export const pollById = async (db: Db, id: string): Promise<PollRow | undefined>
   (await pollRows(db, { id }))[0];
 
 /** Newest first. */
-export const rankingPollsOf = (db: Db, classId: string) =>
+export const pollsOf = (db: Db, classId: string, kind: PollRow["kind"]) =>
   db
     .selectFrom("polls")
     .selectAll()
     .where("classId", "=", classId)
-    .where("kind", "=", "ranking")
+    .where("kind", "=", kind)
     .orderBy("id", "desc")
     .execute();
 

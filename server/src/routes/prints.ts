@@ -12,7 +12,7 @@ export const printsFeature: Feature = {
   routes: [
     route(api.listPrints, prints.listPrints),
     route(api.getPrint, prints.getPrint, { record: "prints" }),
-    route(api.setPrint, prints.setPrint, { record: "clothingItems" }),
+    route(api.setPrint, prints.setPrint, { record: "clothingItems", reread: prints.rereadPrint }),
     route(api.removePrint, prints.removePrint, { record: "clothingItems" }),
     slowRoute(api.getDrawing, drawings.getDrawing, { record: "prints" }),
     slowRoute(api.previewPrint, drawings.previewPrint),

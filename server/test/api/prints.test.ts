@@ -231,3 +231,17 @@ test("a picture outlasts its uploader, and goes with the class", async () => {
   await students[0].call(deleteMe);
   expect(await isStored(classId, picture.id)).toBe(false);
 });
+
+test("a print that someone else has changed since it was read is not overwritten", async () => {
+  const { organiser, item } = await openShop(world);
+  await print(organiser, item, "front", { source: "motto", widthMm: 200 });
+  const edit = (widthMm) => ({
+    params: { id: item.id, position: "front" },
+    body: { source: "motto", widthMm, seen: { widthMm: 200 } } as const,
+  });
+  expect((await organiser.call(api.setPrint, edit(210))).widthMm).toBe(210);
+  expect(await organiser.refusal(api.setPrint, edit(220))).toMatchObject({
+    code: "changed_meanwhile",
+    details: { current: { widthMm: 210 } },
+  });
+});

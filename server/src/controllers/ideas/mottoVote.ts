@@ -2,7 +2,7 @@ import type * as api from "@yearbook/common/endpoints/classMotto";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { inOneLine, sameWords } from "@yearbook/common/rules/ideas";
 import { compareText } from "@yearbook/common/rules/names";
-import { ranked, runOffEntries, statusAt } from "@yearbook/common/rules/polls";
+import { runOffEntries, statusAt } from "@yearbook/common/rules/polls";
 import type { MottoOption, MottoVote } from "@yearbook/common/schemas/ideas";
 import { voteOpened } from "../../data/mail/motto";
 import { classById } from "../../models/classes";
@@ -14,16 +14,12 @@ import {
   mottoVoteById,
   type MottoVoteRow,
 } from "../../models/mottoVotes";
-import type { PollRow } from "../../models/polls";
-import { voteCounts } from "../../models/votes";
 import { found, type Controller, type MemberContext, type SlowController } from "../call";
-import { ballotStates, cast, ownChoices, requireOpen } from "../polls/ballot";
+import { ballotStates } from "../polls/ballot";
 import { discardPoll, draftPoll, steerPoll } from "../polls/lifeCycle";
+import { chooseOption, countedOptions, ownOption } from "../polls/oneChoice";
 import { announce, unannounce } from "./announce";
 import { isListed } from "./listing";
-
-/** To the ballot, a motto vote is a poll with this one question. */
-const QUESTION = "motto";
 
 const alphabetically = (a: MottoOption, b: MottoOption) => compareText(inOneLine(a), inOneLine(b));
 
@@ -49,19 +45,12 @@ async function standingOptions({ db, classId }: MemberContext, { options }: Mott
   });
 }
 
-async function resultOf({ db, now }: MemberContext, poll: PollRow, options: MottoOption[]) {
-  if (statusAt(poll, now) !== "closed") return null;
-  const counts = new Map((await voteCounts(db, poll.id)).map((row) => [row.choiceId, row.count]));
-  const counted = options.map((option) => ({ ...option, count: counts.get(option.id) ?? 0 }));
-  return ranked(counted, alphabetically);
-}
-
 async function presentVote(call: MemberContext, vote: MottoVoteRow): Promise<MottoVote> {
   const { poll, isRunOff } = vote;
   const stateOf = await ballotStates(call, [poll]);
   const options = await standingOptions(call, vote);
   const withdrawnCount = vote.options.length - options.length;
-  const result = await resultOf(call, poll, options);
+  const result = await countedOptions(call, { poll, options }, alphabetically);
   return { ...stateOf(poll), options, withdrawnCount, isRunOff, result };
 }
 
@@ -121,17 +110,12 @@ export const deleteMottoVote: Controller<typeof api.deleteMottoVote> = async (ca
   await discardPoll(call, poll);
 };
 
-export const getMottoChoice: Controller<typeof api.getMottoChoice> = async (call) => {
-  const [choice] = await ownChoices(call, (await voteMeant(call)).poll);
-  return { optionId: choice?.choiceId ?? null };
-};
+export const getMottoChoice: Controller<typeof api.getMottoChoice> = async (call) =>
+  ownOption(call, (await voteMeant(call)).poll);
 
 export const chooseMotto: SlowController<typeof api.chooseMotto> = ({ write }) =>
   write(async (call) => {
     const vote = await voteMeant(call);
-    const choiceId = call.body.optionId;
-    requireOpen(call, vote.poll);
-    if (!vote.options.some(({ id }) => id === choiceId)) throw new Refusal("unknown_motto_option");
-    await cast(call, vote.poll, [{ questionId: QUESTION, choiceId }]);
+    await chooseOption(call, vote, "unknown_motto_option");
     return presentVote(call, vote);
   });

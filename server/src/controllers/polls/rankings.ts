@@ -5,7 +5,7 @@ import { statusAt, withQuestionIds } from "@yearbook/common/rules/polls";
 import type { Poll } from "@yearbook/common/schemas/polls";
 import { newId } from "../../adapters/ids";
 import { countMembers } from "../../models/members";
-import { pollById, questionsOf, rankingPollsOf, type PollRow } from "../../models/polls";
+import { pollById, questionsOf, pollsOf, type PollRow } from "../../models/polls";
 import { deleteSurplus, rowsWith } from "../../models/steps";
 import { hasVotes } from "../../models/votes";
 import { rankingsOf } from "../../views/rankings";
@@ -32,7 +32,7 @@ const presentOne = async (context: MemberContext, poll: PollRow) =>
   found((await present(context, [poll]))[0]);
 
 export const listPolls: Controller<typeof api.listPolls> = async (call) => {
-  const polls = await rankingPollsOf(call.db, call.classId);
+  const polls = await pollsOf(call.db, call.classId, "ranking");
   const visible = polls.filter((poll) => visibleTo(call, poll));
   return { items: await present(call, visible) };
 };
@@ -54,7 +54,7 @@ function requireRoomFor(count: number, others: readonly PollRow[]): void {
 export const createPoll: Controller<typeof api.createPoll> = async (call) => {
   const { db, classId, body } = call;
   const limit = POLL_LIMITS.pollsPerClass;
-  const others = await rankingPollsOf(db, classId);
+  const others = await pollsOf(db, classId, "ranking");
   if (others.length >= limit) throw new Refusal("too_many_polls", { limit });
   requireRoomFor(body.questions.length, others);
   const questions = JSON.stringify(withQuestionIds(body.questions, [], newId));
@@ -73,7 +73,7 @@ export const updatePoll: Controller<typeof api.updatePoll> = async (call) => {
     if (await hasVotes(db, poll.id)) throw new Refusal("poll_has_votes");
   }
   if (body.questions && body.questions.length > questionsOf(poll).length) {
-    const others = (await rankingPollsOf(db, poll.classId)).filter(({ id }) => id !== poll.id);
+    const others = (await pollsOf(db, poll.classId, "ranking")).filter(({ id }) => id !== poll.id);
     requireRoomFor(body.questions.length, others);
   }
   const edited = { ...poll, title: body.title ?? poll.title, questions };

@@ -1,23 +1,21 @@
 import { inOneLine } from "@yearbook/common/rules/ideas";
-import { formatInstant } from "@yearbook/common/rules/timeZones";
 import type { MottoVote, Words } from "@yearbook/common/schemas/ideas";
 import type { Wordings } from "./frame";
+import { callToVote } from "./votes";
 
 export function voteOpened(
   { options, isRunOff, closesAt }: Pick<MottoVote, "options" | "isRunOff" | "closesAt">,
   timeZone: string,
 ): Wordings {
-  const list = options.map((option) => `• ${inOneLine(option)}`).join("\n");
-  const en = closesAt ? formatInstant(closesAt, timeZone, "en") : "the vote is closed";
-  const de = closesAt ? formatInstant(closesAt, timeZone, "de") : "zum Ende der Abstimmung";
+  const { en, de } = callToVote(options.map(inOneLine), closesAt, timeZone);
   return {
     en: {
       subject: isRunOff ? "Vote in the motto run-off" : "Vote for your class's motto",
-      body: `You have one secret vote, and can change it until ${en}.\n\n${list}`,
+      body: en,
     },
     de: {
       subject: isRunOff ? "Stichwahl um euer Motto" : "Stimm über euer Motto ab",
-      body: `Du hast eine geheime Stimme und kannst sie bis ${de} ändern.\n\n${list}`,
+      body: de,
     },
   };
 }

@@ -1,7 +1,7 @@
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { statusAt } from "@yearbook/common/rules/polls";
 import { breathe } from "../../adapters/breathe";
-import { rankingPollsOf } from "../../models/polls";
+import { pollsOf } from "../../models/polls";
 import { rankingsOf } from "../../views/rankings";
 import type { Exporter } from "../exporter";
 
@@ -12,7 +12,7 @@ const COLUMNS = {
 
 /** Closed polls only: the counts of an open one are secret from organisers too. */
 export const exportRankings: Exporter = async ({ db, classId, language, now }) => {
-  const polls = await rankingPollsOf(db, classId);
+  const polls = await pollsOf(db, classId, "ranking");
   const closed = polls.filter((poll) => statusAt(poll, now) === "closed").reverse();
   const rows = [];
   for (const { pollTitle, text, ranking } of await rankingsOf(db, classId, closed)) {

@@ -26,6 +26,7 @@ import { createPrints } from "./024_prints";
 import { addMottoKeywords } from "./025_mottoKeywords";
 import { addIdeaApproval } from "./026_ideaApproval";
 import { addLeaving } from "./028_accounts";
+import { createDesignVotes } from "./030_designVotes";
 
 /** In order. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -56,4 +57,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "026_ideaApproval": addIdeaApproval,
   "028_accounts": addLeaving,
   "029_tickIds": addTickIds,
+  "030_designVotes": createDesignVotes,
 };

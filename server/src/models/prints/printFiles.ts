@@ -33,9 +33,17 @@ const isSpare = (now: string) => (file: ExpressionBuilder<Tables, "printFiles">)
         ),
       ),
     ),
+    file.not(
+      file.exists(
+        file
+          .selectFrom("designOptions")
+          .select("designOptions.id")
+          .whereRef("pictureId", "=", "printFiles.id"),
+      ),
+    ),
   ]);
 
-/** Those that no print has, or waits to get. */
+/** Those that no print or vote has, or waits to get. */
 export const deleteSpareFiles = (db: Db, classId: string, now: string) =>
   db
     .deleteFrom("printFiles")

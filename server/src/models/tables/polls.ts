@@ -1,10 +1,11 @@
+import type { DesignOption } from "@yearbook/common/schemas/designVotes";
 import type { PollStatus } from "@yearbook/common/schemas/polls";
 
 export interface PollsTables {
   polls: {
     id: string;
     classId: string;
-    kind: "ranking" | "motto";
+    kind: "ranking" | "motto" | "design";
     title: string;
     /** JSON: `{id, text}` for each question of a ranking. */
     questions: string;
@@ -15,11 +16,12 @@ export interface PollsTables {
     secretFingerprint: string | null;
     createdAt: string;
   };
+  designOptions: DesignOption & { classId: string; pollId: string; place: number };
   votes: {
     pollId: string;
     voterHash: string;
     questionId: string;
-    /** The nominee's user id, or the id of an option of a motto vote. */
+    /** The nominee's user id, or the id of an option of a motto or design vote. */
     choiceId: string;
     /** 1 while the poll is open. Closing merges equal votes into one row. */
     count: number;
