@@ -1,6 +1,7 @@
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { listItems } from "@yearbook/common/endpoints/clothing";
+import { listDesignVotes } from "@yearbook/common/endpoints/designVotes";
 import { PATH_PARAM, type Access } from "@yearbook/common/endpoints/endpoint";
 import { listThreads } from "@yearbook/common/endpoints/forum";
 import { listIdeas } from "@yearbook/common/endpoints/ideas";
@@ -75,6 +76,8 @@ const IDS: Record<string, ReturnType<typeof firstOf>> = {
   profiles: firstOf(listProfiles, (profile, person) => !isOwn(profile, person)),
   texts: firstOf(listTexts, isOwn),
   threads: firstOf(listThreads),
+  votes: firstOf(listDesignVotes),
+  prints: async () => "front",
   sponsors: firstOf(listSponsors),
 };
 

@@ -3,6 +3,7 @@ import { accountScreens, type AccountParams } from "./features/account";
 import { albumsScreens, type AlbumsParams } from "./features/albums";
 import { broadcastsScreens, type BroadcastsParams } from "./features/broadcasts";
 import { clothingScreens, type ClothingParams } from "./features/clothing";
+import { designVotesScreens, type DesignVotesParams } from "./features/designVotes";
 import { exportsScreens, type ExportsParams } from "./features/exports";
 import { forumScreens, type ForumParams } from "./features/forum";
 import { ideasScreens, type IdeasParams } from "./features/ideas";
@@ -10,6 +11,7 @@ import { mottosScreens, type MottosParams } from "./features/mottos";
 import { operatorScreens, type OperatorParams } from "./features/operator";
 import { pollsScreens, type PollsParams } from "./features/polls";
 import { printerScreens, type PrinterParams } from "./features/printer";
+import { printsScreens, type PrintsParams } from "./features/prints";
 import { profilesScreens, type ProfilesParams } from "./features/profiles";
 import { quotesScreens, type QuotesParams } from "./features/quotes";
 import { samplesScreens, type SamplesParams } from "./features/samples";
@@ -23,6 +25,7 @@ export type FeatureParams = AboutParams &
   AlbumsParams &
   BroadcastsParams &
   ClothingParams &
+  DesignVotesParams &
   ExportsParams &
   ForumParams &
   IdeasParams &
@@ -30,6 +33,7 @@ export type FeatureParams = AboutParams &
   OperatorParams &
   PollsParams &
   PrinterParams &
+  PrintsParams &
   ProfilesParams &
   QuotesParams &
   SamplesParams &
@@ -43,6 +47,7 @@ export const STACK_SCREENS: StackScreens<FeatureParams> = {
   ...albumsScreens,
   ...broadcastsScreens,
   ...clothingScreens,
+  ...designVotesScreens,
   ...exportsScreens,
   ...forumScreens,
   ...ideasScreens,
@@ -50,6 +55,7 @@ export const STACK_SCREENS: StackScreens<FeatureParams> = {
   ...operatorScreens,
   ...pollsScreens,
   ...printerScreens,
+  ...printsScreens,
   ...profilesScreens,
   ...quotesScreens,
   ...samplesScreens,

@@ -9,6 +9,7 @@ declare module "i18next" {
       albums: typeof import("./albums/en").en;
       broadcasts: typeof import("./broadcasts/en").en;
       clothing: typeof import("./clothing/en").en;
+      designVotes: typeof import("./designVotes/en").en;
       exports: typeof import("./exports/en").en;
       forum: typeof import("./forum/en").en;
       ideas: typeof import("./ideas/en").en;

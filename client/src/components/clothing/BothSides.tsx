@@ -1,20 +1,30 @@
+import { mdiMagnifyPlusOutline } from "@mdi/js";
+import { useNavigation } from "@react-navigation/native";
 import { SIDES } from "@yearbook/common/rules/prints/garmentShapes";
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
 import { useState } from "react";
 import { View } from "react-native";
-import { useItemPrints } from "../../hooks/prints/usePrints";
+import { useItemParams, useItemPrints } from "../../hooks/prints/usePrints";
 import { usePrintsText } from "../../translations/prints";
+import { Touchable } from "../buttons/Touchable";
+import { Icon } from "../icons/Icon";
 import { ItemDrawing } from "./ItemDrawing";
 
-/** Fills a parent that has a height of its own with an item's front, and its back if that is printed. */
+const EDGE = 8;
+
+/** Fills its parent with an item's front, and its back if that is printed. A tap leads closer. */
 export function BothSides({ item, colour }: { item: ClothingItem; colour?: ItemOption }) {
   const t = usePrintsText();
+  const navigation = useNavigation();
+  const params = useItemParams(item);
   const { data: prints = [] } = useItemPrints(item);
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const sides = prints.some(({ position }) => position === "back") ? SIDES : ["front" as const];
   return (
-    <View
-      className="absolute inset-2 flex-row items-center justify-center"
+    <Touchable
+      aria-label={t("lookCloser", { item: item.name })}
+      onPress={() => navigation.navigate("Garment", { ...params, colourId: colour?.id })}
+      className="absolute inset-0 flex-row items-center justify-center rounded-2xl"
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
     >
       {sides.map((side) => (
@@ -23,10 +33,13 @@ export function BothSides({ item, colour }: { item: ClothingItem; colour?: ItemO
           item={item}
           side={side}
           swatch={colour?.swatch}
-          size={Math.min(room.height, room.width / sides.length)}
+          size={Math.max(0, Math.min(room.height - 2 * EDGE, (room.width - EDGE) / sides.length))}
           label={t(`pictured.${side}`, { item: item.name, colour: colour?.name ?? "" })}
         />
       ))}
-    </View>
+      <View className="absolute bottom-2 right-2 rounded-full bg-canvas p-1.5">
+        <Icon path={mdiMagnifyPlusOutline} size={20} />
+      </View>
+    </Touchable>
   );
 }

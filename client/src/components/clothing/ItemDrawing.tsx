@@ -1,5 +1,4 @@
 import type { Side } from "@yearbook/common/rules/prints/garmentShapes";
-import { sideOf } from "@yearbook/common/rules/prints/positions";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { useDrawnPrints } from "../../hooks/prints/useDrawings";
 import { useItemPrints } from "../../hooks/prints/usePrints";
@@ -16,6 +15,6 @@ interface Props {
 /** One side of an item with its real prints. Only that side's drawings are fetched. */
 export function ItemDrawing({ item, side = "front", ...drawing }: Props) {
   const { data: all = [] } = useItemPrints(item);
-  const prints = useDrawnPrints(all.filter(({ position }) => sideOf(position) === side));
+  const { prints } = useDrawnPrints(all, [side]);
   return <GarmentDrawing garment={item.garment} side={side} prints={prints} {...drawing} />;
 }

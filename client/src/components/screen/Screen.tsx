@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { Platform, RefreshControl, ScrollView, View } from "react-native";
 import { COLUMN, ScreenFrame, usePullToRefresh, type FrameProps } from "./ScreenFrame";
 import { useFieldInView } from "../../hooks/screen/useFieldInView";
@@ -8,17 +8,20 @@ type Props = PropsWithChildren<
     onRefresh?: () => unknown;
     /** A narrow column in the middle, for a short form under a `Display` heading. */
     centred?: boolean;
+    /** Stays above the part that scrolls, such as a preview of what the fields change. */
+    pinned?: ReactNode;
   }
 >;
 
 /** A scrolling page whose children are spaced evenly. For long lists use `ListScreen`. */
-export function Screen({ onRefresh, centred, children, ...frame }: Props) {
+export function Screen({ onRefresh, centred, pinned, children, ...frame }: Props) {
   const pull = usePullToRefresh(onRefresh);
   const { scrollRef, contentRef, handlers } = useFieldInView();
   const canPull = onRefresh && Platform.OS !== "web";
   const column = centred ? "w-full max-w-md justify-center self-center px-6" : COLUMN;
   return (
     <ScreenFrame {...frame}>
+      {!!pinned && <View className={`${COLUMN} py-2`}>{pinned}</View>}
       <ScrollView
         ref={scrollRef}
         {...handlers}

@@ -1,7 +1,9 @@
 import { useQueries } from "@tanstack/react-query";
 import type { Endpoint } from "@yearbook/common/endpoints/endpoint";
 import { getDrawing } from "@yearbook/common/endpoints/prints";
-import type { Artwork } from "@yearbook/common/schemas/artwork";
+import type { Side } from "@yearbook/common/rules/prints/garmentShapes";
+import { sideOf } from "@yearbook/common/rules/prints/positions";
+import type { Artwork, NameBox } from "@yearbook/common/schemas/artwork";
 import type { Drawing, Print } from "@yearbook/common/schemas/prints";
 import { isRefusal } from "../../services/api/apiError";
 import { call } from "../../services/api/http";
@@ -11,6 +13,8 @@ const TRIES_WHEN_BUSY = 4;
 
 export type DrawnPrint = Pick<Print, "position" | "widthMm" | "ink" | "inkOnLight" | "picture"> & {
   artwork?: Artwork | null;
+  /** Names to ring. */
+  marks?: NameBox[];
 };
 
 /**
@@ -31,20 +35,25 @@ export const drawingQuery = (
     failures < TRIES_WHEN_BUSY && isRefusal(error, "files_busy"),
 });
 
-export const savedDrawingQuery = ({ id, drawingKey, source }: Print) => ({
+const savedDrawingQuery = ({ id, drawingKey, source }: Print) => ({
   ...drawingQuery(getDrawing, { drawingKey }, (signal) =>
     call(getDrawing, { params: { id }, signal }),
   ),
   enabled: source !== "picture",
 });
 
-/** The prints with their artwork, as far as it has arrived. */
-export function useDrawnPrints(prints: readonly Print[]) {
+/** The prints of these sides with their artwork, as far as it has arrived. */
+export function useDrawnPrints(all: readonly Print[], sides: readonly Side[]) {
+  const prints = all.filter(({ position }) => sides.includes(sideOf(position)));
   // Both sleeves may carry the same drawing.
   const distinct = [...new Map(prints.map((print) => [print.drawingKey, print])).values()];
   const drawings = useQueries({ queries: distinct.map(savedDrawingQuery) });
-  return prints.map((print) => ({
-    ...print,
-    ...drawings[distinct.findIndex(({ drawingKey }) => drawingKey === print.drawingKey)]?.data,
-  }));
+  return {
+    prints: prints.map((print) => ({
+      ...print,
+      ...drawings[distinct.findIndex(({ drawingKey }) => drawingKey === print.drawingKey)]?.data,
+    })),
+    isLoading: drawings.some(({ isLoading }) => isLoading),
+    failed: drawings.find(({ error }) => error),
+  };
 }

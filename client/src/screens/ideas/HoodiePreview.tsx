@@ -4,7 +4,7 @@ import { View, useWindowDimensions } from "react-native";
 import { Card } from "../../components/cards/Card";
 import { Backdrop } from "../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
-import { SwatchButton } from "../../components/clothing/SwatchButton";
+import { ColourRow } from "../../components/clothing/ColourRow";
 import { Caption, Label } from "../../components/text/Typography";
 import { useCollectionColours } from "../../hooks/clothing/useCollectionColours";
 import { useLettered, type Words } from "../../hooks/prints/useLettering";
@@ -30,7 +30,7 @@ export function HoodiePreview({ maxSize = 300, ...words }: Words & { maxSize?: n
   const t = useIdeasText();
   const { width } = useWindowDimensions();
   const own = useCollectionColours();
-  const colours = own?.length
+  const colours: { name: string; swatch: string }[] = own?.length
     ? own
     : USUAL_COLOURS.map(([key, swatch]) => ({ name: t(`hoodie.${key}`), swatch }));
   const [picked, pick] = useState<string>();
@@ -49,22 +49,13 @@ export function HoodiePreview({ maxSize = 300, ...words }: Words & { maxSize?: n
           <Label numberOfLines={1}>{colour.name}</Label>
         </View>
       </Backdrop>
-      <View
-        role="radiogroup"
-        aria-label={t("hoodie.colour")}
-        className="flex-row flex-wrap justify-center"
-      >
-        {colours.map(({ name, swatch }) => (
-          <SwatchButton
-            key={name}
-            role="radio"
-            label={name}
-            swatch={swatch}
-            selected={name === colour.name}
-            onPress={() => pick(name)}
-          />
-        ))}
-      </View>
+      <ColourRow
+        centred
+        label={t("hoodie.colour")}
+        colours={colours}
+        chosen={colour}
+        onChoose={({ name }) => pick(name)}
+      />
       {own?.length === 0 && <Caption className="pb-1 text-center">{t("hoodie.standIns")}</Caption>}
     </Card>
   );

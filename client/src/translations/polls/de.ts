@@ -10,6 +10,9 @@ export const de: Translated<typeof en> = {
     openEnded: "Läuft, bis das Orga-Team sie beendet",
     secret:
       "Deine Stimme ist geheim, und du kannst sie bis dahin ändern. Vorher sieht niemand den Stand.",
+    cast: "Stimme abgeben",
+    change: "Stimme ändern",
+    yours: "Deine Stimme ist abgegeben",
     organisers: "Für das Orga-Team",
     closingTime: "Ende",
     changeTime: "Ende ändern",

@@ -4,6 +4,7 @@ import {
   mdiEye,
   mdiEyeOff,
   mdiPackageVariantRemove,
+  mdiPaletteOutline,
   mdiPencil,
   mdiUndo,
 } from "@mdi/js";
@@ -17,6 +18,7 @@ import { confirm } from "../../../hooks/prompts/confirm";
 import { useDeleteItem, useUpdateItem } from "../../../hooks/clothing/useCollection";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
+import { usePrintsText } from "../../../translations/prints";
 import { useNotMade } from "./useNotMade";
 
 interface Props {
@@ -29,6 +31,7 @@ interface Props {
 
 export function ItemActions({ item, roundId, isOver, onClose }: Props) {
   const t = useClothingText();
+  const prints = usePrintsText();
   const kit = useKitText();
   const navigation = useNavigation();
   const updateItem = useUpdateItem();
@@ -59,6 +62,11 @@ export function ItemActions({ item, roundId, isOver, onClose }: Props) {
           icon={mdiPencil}
           label={kit("edit")}
           onPress={closeAnd(() => navigation.navigate("EditItem", { itemId: id, roundId }))}
+        />
+        <Row
+          icon={mdiPaletteOutline}
+          label={prints("editPrints")}
+          onPress={closeAnd(() => navigation.navigate("Prints", { itemId: id, roundId }))}
         />
         {isOnOffer && (
           <Row

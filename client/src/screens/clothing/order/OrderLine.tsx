@@ -17,6 +17,7 @@ import { Touchable } from "../../../components/buttons/Touchable";
 import { Badge } from "../../../components/feedback/Badge";
 import { Icon } from "../../../components/icons/Icon";
 import { Body, Caption, Label } from "../../../components/text/Typography";
+import { useItemParams } from "../../../hooks/prints/usePrints";
 import { useClothingText } from "../../../translations/clothing";
 import { ItemThumb } from "../ItemThumb";
 import { describeOrder, useFormats } from "../useFormats";
@@ -72,6 +73,13 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
   const prices = { from: money(order.orderedPriceCents), to: money(unitPriceFor(item, order)) };
   const { standing = "ordered" } = order;
 
+  const itemParams = useItemParams(item);
+  const leadsOn = canChange || !showOwner;
+  const open = () =>
+    canChange
+      ? navigation.navigate("EditOrder", { orderId: order.id })
+      : navigation.navigate("Garment", { ...itemParams, colourId: order.colourId });
+
   const content = (
     <>
       <View className="flex-row items-center gap-3">
@@ -88,7 +96,7 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
             <Caption>{t("line.enteredBy", { name: order.enteredByName })}</Caption>
           )}
         </View>
-        {canChange && (
+        {leadsOn && (
           <View className="-mx-2">
             <Icon path={mdiChevronRight} tone="muted" />
           </View>
@@ -109,11 +117,8 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
       )}
     </>
   );
-  return canChange ? (
-    <Touchable
-      className={LAYOUT}
-      onPress={() => navigation.navigate("EditOrder", { orderId: order.id })}
-    >
+  return leadsOn ? (
+    <Touchable className={LAYOUT} onPress={open}>
       {content}
     </Touchable>
   ) : (

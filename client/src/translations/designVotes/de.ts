@@ -1,0 +1,37 @@
+import type { Translated } from "../defineTexts";
+import type { en } from "./en";
+
+export const de: Translated<typeof en> = {
+  title: "Design-Abstimmungen",
+  invite: "Den Jahrgang wählen lassen",
+  inviteDetail: "Geheim über Designs oder Farben abstimmen",
+  emptyTitle: "Noch keine Abstimmung",
+  emptyText: "Das Orga-Team kann den Jahrgang zwischen Designs oder Farben wählen lassen.",
+  create: "Neue Abstimmung",
+  gone: "Diese Abstimmung wurde gelöscht",
+  open: "Jetzt abstimmen",
+  voted: "Du hast abgestimmt",
+  closed: "Ergebnis ansehen",
+  winner: "Die meisten Stimmen",
+  tie: "Gemeinsam auf Platz 1",
+  nobody: "Niemand hat abgestimmt",
+  result: "Ergebnis",
+  delete: "Abstimmung löschen",
+  deleteTitle: "Diese Abstimmung löschen?",
+  deleteText: "Ihre Stimmen und Bilder werden mit gelöscht.",
+  form: {
+    question: "Frage",
+    placeholder: "Welche Farbe soll der Hoodie haben?",
+    option: "Vorschlag {{number}}",
+    remove: "Vorschlag {{number}} entfernen",
+    add: "Vorschlag hinzufügen",
+    picture: "Bild hinzufügen",
+    pictureFor: "Bild hinzufügen zu Vorschlag {{number}}",
+    noPicture: "Bild entfernen",
+    noPictureFor: "Bild entfernen von Vorschlag {{number}}",
+    closesAt: "Ende der Abstimmung",
+    repeated: "Zwei Vorschläge haben denselben Text.",
+    final: "Alle bekommen eine Nachricht. Die Vorschläge lassen sich danach nicht mehr ändern.",
+    submit: "Abstimmung starten",
+  },
+};
