@@ -1,5 +1,6 @@
 import type { Language } from "../schemas/basics";
 import { accountsRefusals } from "./accounts";
+import { backPrintRefusals } from "./backPrint";
 import { broadcastsRefusals } from "./broadcasts";
 import { clothingRefusals } from "./clothing";
 import { exportsRefusals } from "./exports";
@@ -21,6 +22,7 @@ export const REFUSALS = {
   ...clothingRefusals,
   ...exportsRefusals,
   ...printsRefusals,
+  ...backPrintRefusals,
   ...mottosRefusals,
   ...ideasRefusals,
   ...pollsRefusals,

@@ -4,6 +4,7 @@ export const APP_PAGES = {
   yearbook: "/app/yearbook",
   clothing: "/app/clothing",
   orderOverview: "/app/clothing/overview",
+  backPrint: "/app/clothing/back-print",
   samples: "/app/samples",
   sampleRequests: "/app/operator/samples",
   ideas: "/app/ideas",

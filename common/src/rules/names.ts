@@ -9,7 +9,7 @@ let dictionaryOrder: Intl.Collator | undefined;
 const LEADING_PARTICLES =
   /^(?:(?:von|vom|van|de|del|della|den|der|des|di|da|das|do|dos|du|la|le|zu|zum|zur|ten|ter|te|und|af|av|al|el|bin|ben|'t) |[dl]['’]|[ae]l-)+(?=.)/;
 
-const filedUnder = (surname: string) => surname.replace(LEADING_PARTICLES, "");
+export const filedUnder = (surname: string) => surname.replace(LEADING_PARTICLES, "");
 
 export const compareText = (a: string, b: string): number =>
   (dictionaryOrder ??= new Intl.Collator("de", { numeric: true })).compare(a, b);

@@ -100,8 +100,9 @@ export const backPrintNameSchema = line(LIMITS.backPrintLength);
 
 export const answerSchema = z.object({
   state: answerStateSchema,
-  /** The person's full name until they choose another. Null if they declined. */
+  /** The person's name in the list's style, until they choose another. Null if it is not printed. */
   backPrintName: z.string().nullable(),
+  /** They have confirmed, changed or declined it. */
   backPrintChosen: z.boolean(),
 });
 export type Answer = z.infer<typeof answerSchema>;
@@ -111,6 +112,8 @@ export const answerChangeSchema = z
     ...roundChoice,
     notOrdering: z.boolean(),
     backPrintName: backPrintNameSchema.nullable(),
+    /** Confirms the name as it stands. */
+    backPrintChosen: z.literal(true),
   })
   .partial();
 

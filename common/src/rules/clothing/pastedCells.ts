@@ -6,7 +6,7 @@ const cellPattern = (separator: string) =>
     "g",
   );
 
-const splitAt = (separator: string) => (line: string) =>
+export const splitAt = (separator: string) => (line: string) =>
   Array.from(` ${line}`.matchAll(cellPattern(separator)), ([, quoted, plain = ""]) =>
     quoted === undefined ? plain : quoted.replace(/""/g, '"'),
   );
@@ -41,15 +41,15 @@ function splitterFor(lines: string[]): (line: string) => string[] {
 const QUOTED_CELL = /(^|[\t,;])"([^"]|"")*"(?=[\t,;]|$)/gm;
 
 /** The rows of a pasted table, without empty rows and columns. */
-export function pastedCells(text: string): string[][] {
+export function pastedCells(text: string, chooseSplitter = splitterFor): string[][] {
   const lines = text
     .replace(QUOTED_CELL, (cell) => cell.replace(/[\r\n]+/g, " "))
     .replace(/[^\S\t\r\n]/g, " ")
     .split(/\r\n?|\n/);
   const rows = lines
-    .map(splitterFor(lines))
+    .map(chooseSplitter(lines))
     .map((cells) => cells.map(cleanLine))
     .filter((cells) => cells.some(Boolean));
-  const isUsed = (column: number) => rows.some((cells) => cells[column]);
-  return rows.map((cells) => cells.filter((_, column) => isUsed(column)));
+  const used = new Set(rows.flatMap((cells) => cells.flatMap((cell, column) => (cell ? column : []))));
+  return rows.map((cells) => cells.filter((_, column) => used.has(column)));
 }

@@ -1,4 +1,5 @@
 import type { FactKind, Grid, ListChanges } from "../../schemas/printer";
+import { changedNames, type SentName } from "../backPrint/changes";
 import { variantOf, type Variant } from "./grids";
 
 /** Pieces of one item, size and colour, as they were called then. */
@@ -33,6 +34,7 @@ export interface ListContent {
   counts: readonly ListCount[];
   facts: readonly ListFact[];
   texts: readonly ListText[];
+  names: readonly SentName[];
 }
 
 export const listCountsOf = (grids: readonly Grid[]): ListCount[] =>
@@ -122,7 +124,7 @@ export function changesBetween(before: ListContent, after: ListContent): ListCha
       text: line.text,
       difference,
     })),
-    facts: changedFacts(before.facts, after.facts),
+    facts: [...changedFacts(before.facts, after.facts), ...changedNames(before.names, after.names)],
   };
 }
 
