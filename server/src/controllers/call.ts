@@ -14,6 +14,8 @@ export interface Hooks {
   /** After the migrations. May throw a StartError. */
   onStart?(context: Context): Promise<void>;
   onClassCreated?(context: Context, classId: string): Promise<void>;
+  /** Someone joined, left, was removed or restored, or may have a new name. */
+  onMemberChanged?(context: Context, member: MemberKey): Promise<void>;
   onMemberRemoved?(context: Context, member: MemberKey): Promise<void>;
   /** Once for each class the person ever joined, before their rows go by cascade. */
   onAccountDeleted?(context: Context, member: MemberKey): Promise<void>;
@@ -102,6 +104,10 @@ type Reply<E extends Endpoint> = E["download"] extends string
 
 export type Controller<E extends Endpoint> = (call: Call<E>) => Promise<Reply<E>>;
 export type SlowController<E extends Endpoint> = (call: SlowCall<E>) => Promise<Reply<E>>;
+
+export async function memberChanged(context: Context, member: MemberKey): Promise<void> {
+  for (const hooks of context.services.hooks) await hooks.onMemberChanged?.(context, member);
+}
 
 export function found<Row>(row: Row | undefined | null): Row {
   if (row === undefined || row === null) throw new Refusal("not_found");

@@ -65,6 +65,13 @@ export type MemberRow = Awaited<ReturnType<typeof membersOf>>[number];
 export const activeMembersOf = async (db: Db, classId: string) =>
   (await membersOf(db, classId)).filter((member) => !member.removed);
 
+/** Everyone who joined, or just one of them. */
+export const memberNamesOf = (db: Db, classId: string, userId?: string) =>
+  inOrderOfJoining(db, classId)
+    .select("removed")
+    .$if(userId !== undefined, (query) => query.where("userId", "=", userId!))
+    .execute();
+
 const nameRows = prepared((db, { classId }: { classId: string }) => inOrderOfJoining(db, classId));
 
 function lookupAmong(rows: Awaited<ReturnType<typeof nameRows>>) {

@@ -57,7 +57,8 @@ export const clothingFeature: Feature = {
     route(orderApi.getAnswer, roster.getAnswer),
     route(orderApi.updateAnswer, roster.updateAnswer, {
       // A name shows in the prints.
-      tells: ({ body }) => (body.backPrintName === undefined ? "organisers" : "class"),
+      tells: ({ body }) =>
+        body.backPrintName !== undefined || body.backPrintChosen ? "class" : "organisers",
     }),
     route(orderApi.getRoster, roster.getRoster),
     route(orderApi.sendReminder, roster.sendReminder, { tells: "organisers" }),

@@ -5,6 +5,7 @@ import { getChanges } from "../controllers/changes";
 import { settleRequest } from "../controllers/requests";
 import { getHealth, getServiceInfo } from "../controllers/service";
 import { accountsFeature } from "./accounts";
+import { backPrintFeature } from "./backPrint";
 import { broadcastsFeature } from "./broadcasts";
 import { clothingFeature } from "./clothing";
 import { exportsFeature } from "./exports";
@@ -27,6 +28,7 @@ export const FEATURES: Feature[] = [
   clothingFeature,
   exportsFeature,
   printsFeature,
+  backPrintFeature,
   mottosFeature,
   pollsFeature,
   ideasFeature,

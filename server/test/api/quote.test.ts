@@ -192,6 +192,7 @@ test.skipIf(!hasPdfToText)(`the box of changes has old and new ${NEEDS_PDFTOTEXT
       "Hoodie, article number: was “HD-280”, now “HD-300”",
       "Wanted delivery: was none, now 4 May 2090",
       "Names for the back print: changed",
+      "Names for the back print: was “Ben Zimmer”, now “Benny”",
       "Personal texts:",
       "+1 “Lenchi” (Hoodie, M, Navy)",
       "−1 “Leni” (Hoodie, M, Navy)",

@@ -9,10 +9,11 @@ interface Proofread {
   accountName: string | null;
 }
 
-const EMOJI = /[\p{Extended_Pictographic}\u{1f1e6}-\u{1f1ff}\u20e3]/u;
+const EMOJI = /\p{Extended_Pictographic}|[\u{1f1e6}-\u{1f1ff}]|\u20e3/u;
 
 // Georgian has no capitals in names, though Unicode counts its letters as lower case.
-const isLowerCase = (name: string) => /(?![\u10d0-\u10ff])\p{Ll}/u.test(name) && !/\p{Lu}/u.test(name);
+const isLowerCase = (name: string) =>
+  /(?![\u10d0-\u10ff])\p{Ll}/u.test(name) && !/\p{Lu}/u.test(name);
 const isUpperCase = (name: string) =>
   name.split(" ").some((word) => /\p{Lu}{3}/u.test(word) && !/^[IVX]+$/.test(word)) ||
   (/\p{Lu}{2}/u.test(name) && !/\p{Ll}/u.test(name));

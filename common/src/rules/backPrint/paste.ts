@@ -64,7 +64,10 @@ function orderOf(rows: readonly PastedRow[], known: readonly Known[]) {
   const ofForm = (form: PastedRow["form"]) => named.filter((row) => row.form === form);
   const [form = "plain"] = (["headed", "columns", "comma", "plain"] as const)
     .filter((each) => ofForm(each).length > 0)
-    .sort((a, b) => Number(b === "columns") - Number(a === "columns") || ofForm(b).length - ofForm(a).length);
+    .sort(
+      (a, b) =>
+        Number(b === "columns") - Number(a === "columns") || ofForm(b).length - ofForm(a).length,
+    );
   const usual = usualOrder(form);
   if (form === "headed") return { form, order: usual, example: null, isAmbiguous: false };
   const pairs = ofForm(form).flatMap((row) => {
@@ -93,7 +96,9 @@ function matcherAmong(known: readonly Known[]) {
   const same = new Map<string, Known[]>();
   const alike = new Map<string, Known>();
   for (const person of known) {
-    for (const key of new Set([fullName(person), person.name, person.accountName ?? ""].map(nameKey))) {
+    for (const key of new Set(
+      [fullName(person), person.name, person.accountName ?? ""].map(nameKey),
+    )) {
       same.set(key, [...(same.get(key) ?? []), person]);
     }
     for (const key of [...likeKeys(person), looseKey(person.name)]) alike.set(key, person);

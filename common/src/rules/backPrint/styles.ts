@@ -6,7 +6,7 @@ export interface SpelledName extends PersonName {
   /** What someone typed in place of the person's name. */
   spelling: string | null;
   /** It was typed while a short style was on, so it is short already. */
-  verbatim: boolean;
+  verbatim: 0 | 1;
 }
 
 /** The parts that a style may shorten. A nickname has none. */
@@ -45,7 +45,7 @@ function formsOf(person: SpelledName, style: NameStyle): string[] {
 /** Each name in the style. Different people who would look alike get more of their surname. */
 export function styledNames(people: readonly SpelledName[], style: NameStyle): string[] {
   const ladders = people.map((person) => formsOf(person, style));
-  for (let isSettled = style === "full"; !isSettled; ) {
+  for (let isSettled = style === "full"; !isSettled;) {
     const bearers = new Map<string, Set<string>>();
     for (const forms of ladders) {
       const key = nameKey(forms[0]!);

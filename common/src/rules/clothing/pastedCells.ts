@@ -50,6 +50,8 @@ export function pastedCells(text: string, chooseSplitter = splitterFor): string[
     .map(chooseSplitter(lines))
     .map((cells) => cells.map(cleanLine))
     .filter((cells) => cells.some(Boolean));
-  const used = new Set(rows.flatMap((cells) => cells.flatMap((cell, column) => (cell ? column : []))));
+  const used = new Set(
+    rows.flatMap((cells) => cells.flatMap((cell, column) => (cell ? column : []))),
+  );
   return rows.map((cells) => cells.filter((_, column) => used.has(column)));
 }

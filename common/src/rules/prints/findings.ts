@@ -48,6 +48,14 @@ const DOUBTS = {
     en: "{count} of these are in a colour or size that is unavailable.",
     de: "{count} davon in einer Farbe oder Größe, die nicht lieferbar ist.",
   },
+  names_doubtful: {
+    en: "Names to look at in the list of names: {count}.",
+    de: "Namen in der Namensliste, die ihr ansehen solltet: {count}.",
+  },
+  names_missing: {
+    en: "Members who came after the closing and are not on the list of names: {count}.",
+    de: "Mitglieder, die nach Bestellschluss kamen und nicht auf der Namensliste stehen: {count}.",
+  },
   nothing_ordered: { en: "Nothing has been ordered.", de: "Es wurde nichts bestellt." },
   contact_missing: {
     en: "The sheet names nobody whom the shop can ask.",

@@ -7,7 +7,7 @@ import { newId } from "../../adapters/ids";
 import { randomToken } from "../../adapters/secrets";
 import { classById, classesOf, insertClass, saveClass, type ClassRow } from "../../models/classes";
 import { saveMembership, type MemberKey } from "../../models/members";
-import type { Context, Controller, MemberContext } from "../call";
+import { memberChanged, type Context, type Controller, type MemberContext } from "../call";
 
 const DEFAULTS = { timeZone: "Europe/Berlin", currency: "EUR", schoolYears: null } as const;
 
@@ -19,12 +19,14 @@ export const describeClass = ({ services }: Context, row: ClassRow, role: Role):
   inviteUrl: services.settings.publicUrl + invitationPath(row.inviteCode),
 });
 
-export async function addMember({ db, now }: Context, member: MemberKey, role: Role) {
+export async function addMember(context: Context, member: MemberKey, role: Role) {
+  const { db, now } = context;
   const limit = ACCOUNT_LIMITS.classesPerPerson;
   if ((await classesOf(db, member.userId)).length >= limit) {
     throw new Refusal("too_many_classes", { limit });
   }
   await saveMembership(db, { id: newId(), ...member, role, joinedAt: now });
+  await memberChanged(context, member);
 }
 
 export const createClass: Controller<typeof api.createClass> = async (call) => {

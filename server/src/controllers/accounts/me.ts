@@ -1,10 +1,10 @@
 import type * as api from "@yearbook/common/endpoints/accounts";
 import { fullName } from "@yearbook/common/rules/names";
 import type { User } from "@yearbook/common/schemas/accounts";
-import { classesOf } from "../../models/classes";
-import { nameCorrectionsOf } from "../../models/members";
+import { classesOf, holdClass } from "../../models/classes";
+import { classIdsEverJoined, nameCorrectionsOf } from "../../models/members";
 import { updateUser, userById, type UserRow } from "../../models/users";
-import type { Context, Controller } from "../call";
+import { memberChanged, type Context, type Controller } from "../call";
 import { describeClass } from "./classes";
 
 export async function describeUser(context: Context, user: UserRow): Promise<User> {
@@ -26,8 +26,15 @@ export const getMe: Controller<typeof api.getMe> = async (call) =>
   describeUser(call, await userById(call.db, call.userId));
 
 export const updateMe: Controller<typeof api.updateMe> = async (call) => {
-  const user = { ...(await userById(call.db, call.userId)), ...call.body };
+  const { db, userId } = call;
+  const before = await userById(db, userId);
+  const user = { ...before, ...call.body };
   const { firstName, surname, language } = user;
-  await updateUser(call.db, user.id, { firstName, surname, language });
+  await updateUser(db, userId, { firstName, surname, language });
+  const isRenamed = firstName !== before.firstName || surname !== before.surname;
+  for (const classId of isRenamed ? await classIdsEverJoined(db, userId) : []) {
+    await holdClass(db, classId);
+    await memberChanged(call, { classId, userId });
+  }
   return describeUser(call, user);
 };

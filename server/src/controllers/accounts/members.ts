@@ -2,7 +2,7 @@ import type * as api from "@yearbook/common/endpoints/classes";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { compareNames } from "@yearbook/common/rules/names";
 import { membersOf, updateMembership, type MemberRow } from "../../models/members";
-import { found, requireOrganiser, type Controller } from "../call";
+import { found, memberChanged, requireOrganiser, type Controller } from "../call";
 import { requireRoom } from "./invitations";
 
 const memberIn = (members: MemberRow[], userId: string) =>
@@ -32,6 +32,7 @@ export const updateMember: Controller<typeof api.updateMember> = async (call) =>
   if (member.removed && !removed) await requireRoom(db, classId);
   if (body.role === "member") requireAnotherOrganiser(members, member.userId);
   await updateMembership(db, params, { ...lifted, ...change, removed: removed ? 1 : 0 });
+  await memberChanged(call, params);
   return memberIn(await membersOf(db, classId), member.userId);
 };
 
@@ -45,5 +46,6 @@ export const removeMember: Controller<typeof api.removeMember> = async (call) =>
   // The role goes too, so that every organiser is an active member and a restored one starts plain.
   await updateMembership(db, params, { removed: 1, hasLeft: isLeaving ? 1 : 0, role: "member" });
   if (removed) return;
+  await memberChanged(call, params);
   for (const hooks of services.hooks) await hooks.onMemberRemoved?.(call, params);
 };

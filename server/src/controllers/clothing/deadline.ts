@@ -20,6 +20,7 @@ import {
 import { activeMembersOf, nameLookup } from "../../models/members";
 import { clearTimer, setTimer, type Timer } from "../../models/timers";
 import { roundOf, type PlacedRound } from "../../views/rounds";
+import { followClass } from "../backPrint/following";
 import type { Context, Controller, MemberContext } from "../call";
 import { DEADLINE_NEWS, tellOfChange } from "./notices";
 import { newestRoundMeant, roundMeant } from "./roundMeant";
@@ -74,6 +75,7 @@ async function changeDeadline(
   const classKnows = roundState(round.deadline, now) === "open" && !round.quiet;
   const change = { deadline, quiet: notify || classKnows ? 0 : 1 } as const;
   await changeRound(db, round.id, change);
+  if (kind === "reopened") await followClass(call, { ...round, ...change });
   await insertRoundChange(db, {
     id: newId(),
     ...keyOf(round),

@@ -7,15 +7,22 @@ import { reminderMail } from "../../data/mail/round";
 import { answerOf, rosterOf, saveAnswer } from "../../models/clothing/roster";
 import { changeRound, keyOf, type RoundRow } from "../../models/clothing/rounds";
 import type { Timer } from "../../models/timers";
+import { nameAnswersOf } from "../../views/backPrints";
 import { roundOf } from "../../views/rounds";
-import { found, type Context, type Controller } from "../call";
+import { chooseOwnName } from "../backPrint/spelling";
+import { found, type Context, type Controller, type MemberContext } from "../call";
 import { notify, type Notice } from "../notify";
 import { waitDetails } from "../rates";
 import { DEADLINE_NEWS, tellOfChange } from "./notices";
 import { openDeadline, roundMeant } from "./roundMeant";
 
+const answerIn = async ({ db, userId }: MemberContext, round: RoundRow) => ({
+  ...found(await answerOf(db, { ...keyOf(round), userId })),
+  ...(await nameAnswersOf(db, round, userId))(userId),
+});
+
 export const getAnswer: Controller<typeof api.getAnswer> = async (call) =>
-  found(await answerOf(call.db, { ...keyOf(await roundMeant(call)), userId: call.userId }));
+  answerIn(call, await roundMeant(call));
 
 export const updateAnswer: Controller<typeof api.updateAnswer> = async (call) => {
   const { db, userId, body, now } = call;
@@ -26,11 +33,11 @@ export const updateAnswer: Controller<typeof api.updateAnswer> = async (call) =>
   if (notOrdering && found(await answerOf(db, key)).state === "ordered") {
     throw new Refusal("still_has_orders");
   }
-  await saveAnswer(db, key, {
-    ...(notOrdering !== undefined && { notOrdering: notOrdering ? 1 : 0 }),
-    ...(backPrintName !== undefined && { backPrintChosen: 1, backPrintName }),
-  });
-  return found(await answerOf(db, key));
+  if (notOrdering !== undefined) await saveAnswer(db, key, { notOrdering: notOrdering ? 1 : 0 });
+  if (backPrintName !== undefined || body.backPrintChosen) {
+    await chooseOwnName(db, round, userId, backPrintName);
+  }
+  return answerIn(call, round);
 };
 
 function nextReminderAt(remindedAt: string | null, now: string): string | null {
@@ -41,8 +48,9 @@ function nextReminderAt(remindedAt: string | null, now: string): string | null {
 export const getRoster: Controller<typeof api.getRoster> = async (call) => {
   const round = await roundMeant(call);
   const roster = await rosterOf(call.db, keyOf(round));
+  const nameOf = await nameAnswersOf(call.db, round);
   return {
-    items: roster.map((entry) => ({ ...entry, name: entry.distinctName })),
+    items: roster.map((entry) => ({ ...entry, ...nameOf(entry.userId), name: entry.distinctName })),
     nextReminderAt: nextReminderAt(round.remindedAt, call.now),
   };
 };

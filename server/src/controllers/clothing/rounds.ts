@@ -5,18 +5,19 @@ import { hasClosed } from "@yearbook/common/rules/clothing/deadline";
 import type { ItemOption } from "@yearbook/common/schemas/clothing";
 import { newId } from "../../adapters/ids";
 import { countedItemsOf, insertItem, itemsAmong } from "../../models/clothing/items";
-import { copyBackPrintNames } from "../../models/clothing/roster";
 import { changeRound, deleteRound, insertRound, type RoundRow } from "../../models/clothing/rounds";
 import { clearTimer } from "../../models/timers";
 import { placedRoundsOf, roundOf } from "../../views/rounds";
+import { followClass } from "../backPrint/following";
 import { found, type Context, type Controller } from "../call";
 import { CONFIRMATION_TIMER } from "./confirmation";
 import { eraseSpareFiles } from "../prints/files";
 import { copyPrints } from "../prints/prints";
 import { clearDeadlineTimers, roundReply, type DeadlineCall } from "./deadline";
 
-export async function startFirstRound({ db }: Context, classId: string): Promise<void> {
-  await insertRound(db, { id: newId(), classId, number: 1, name: "" });
+export async function startFirstRound(context: Context, classId: string): Promise<void> {
+  const round = { id: newId(), classId, number: 1, name: "", nameStyle: "full" } as const;
+  await followClass(context, await insertRound(context.db, round));
 }
 
 export const listRounds: Controller<typeof api.listRounds> = async (call) => ({
@@ -60,9 +61,10 @@ export const startRound: Controller<typeof api.startRound> = async (call) => {
     classId,
     number: last.number + 1,
     name: body.name,
+    nameStyle: last.nameStyle,
   });
   await copyItems(call, body.copyItemIds ?? [], round);
-  await copyBackPrintNames(db, last.id, round.id);
+  await followClass(call, round, last);
   await clearDeadlineTimers(call);
   return roundReply(call, { ...round, newest: true });
 };
@@ -85,6 +87,7 @@ export const discardRound: Controller<typeof api.discardRound> = async (call) =>
   await deleteRound(db, params.id);
   await eraseSpareFiles(call, classId);
   if (params.id !== newest?.id) return;
+  await followClass(call, earlier);
   await clearDeadlineTimers(call);
   await clearTimer(db, { classId, kind: CONFIRMATION_TIMER });
 };

@@ -9,6 +9,7 @@ import { orderedGrids } from "../../exports/printer/job";
 import { takeSums } from "../../exports/printer/snapshot";
 import type { RoundRow } from "../../models/clothing/rounds";
 import type { Db } from "../../models/database/database";
+import { listedNamesOf } from "../../views/backPrints";
 import { printsOfItems } from "../../views/printMaterial";
 import { positionsOn } from "../../views/prints";
 import { drawFor } from "../../workers/drawings";
@@ -74,6 +75,13 @@ export const checkPrinterPack: SlowController<typeof api.checkPrinterPack> = asy
     if (shortfall > 0) note({ code: "below_minimum", details: { count: shortfall } }, grid);
     if (unavailablePieces > 0)
       note({ code: "pieces_unavailable", details: { count: unavailablePieces } }, grid);
+  }
+  if (prints.some(({ source }) => source === "names")) {
+    const names = await listedNamesOf(call.db, round);
+    const doubtful = names.filter(({ doubts }) => doubts.length > 0).length;
+    const late = names.filter(({ omitted }) => omitted === "late").length;
+    if (doubtful > 0) note({ code: "names_doubtful", details: { count: doubtful } });
+    if (late > 0) note({ code: "names_missing", details: { count: late } });
   }
   if (!round.contact) note({ code: "contact_missing" });
   if (!round.deliveryDate) note({ code: "delivery_missing" });

@@ -40,15 +40,13 @@ function factsOfItem(grid: Grid, { prints }: Snapshot): ListFact[] {
 }
 
 function factsOf(snapshot: Snapshot): ListFact[] {
-  const { motto, details, backPrints } = snapshot;
-  const names = backPrints.map(({ name }) => name).sort();
+  const { motto, details } = snapshot;
   return [
     ...orderedGrids(snapshot).flatMap((grid) => factsOfItem(grid, snapshot)),
     { kind: "motto", value: motto },
     { kind: "deliveryDate", value: details.deliveryDate ?? "" },
     { kind: "note", value: details.note },
     { kind: "contact", value: digest(details.contact), hashed: true },
-    { kind: "backPrintNames", value: digest(names.join("\n")), hashed: true },
   ];
 }
 
@@ -56,6 +54,7 @@ function factsOf(snapshot: Snapshot): ListFact[] {
 export const listContentOf = (snapshot: Snapshot) => ({
   counts: listCountsOf(snapshot.grids),
   facts: factsOf(snapshot),
+  names: snapshot.backPrints,
   texts: snapshot.parcels.flatMap(({ orders }) =>
     orders.flatMap(({ id: orderId, itemId, sizeId, colourId, quantity, personalText: text }) =>
       text ? [{ orderId, itemId, sizeId, colourId, quantity, text }] : [],

@@ -27,8 +27,8 @@ export interface Snapshot {
   grids: Grid[];
   /** By surname. */
   parcels: Parcel[];
-  /** By surname: every member who has not declined, whether they ordered or not. */
-  backPrints: { surname: string; firstName: string; name: string }[];
+  /** The round's list of names, by surname. */
+  backPrints: { id: string; surname: string; firstName: string; name: string }[];
   /** Of the items that were ordered. */
   prints: PlannedPrint[];
   pieces: number;

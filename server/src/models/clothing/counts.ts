@@ -33,24 +33,17 @@ export const countsOf = prepared((db, { roundId }: { roundId: string }) =>
 );
 
 /** One row: the people who get something, and the names on the back. */
-export const headcountsOf = prepared((db, { classId, roundId }: RoundKey) => {
+export const headcountsOf = prepared((db, { roundId }: RoundKey) => {
   const people = countedOrders(db, roundId).select(({ fn }) =>
     fn.count<number>(fn.coalesce("userId", "guestId")).distinct().as("count"),
   );
-  const declined = db
-    .selectFrom("roundAnswers")
-    .select("userId")
-    .where("roundId", "=", roundId)
-    .where("backPrintChosen", "=", 1)
-    .where("backPrintName", "is", null);
   const names = db
-    .selectFrom("memberships")
-    .innerJoin("users", "users.id", "memberships.userId")
+    .selectFrom("backPrintNames")
     .select(({ fn }) => fn.countAll<number>().as("count"))
-    .where("classId", "=", classId)
-    .where("removed", "=", 0)
-    .where(({ fn }) => sql<boolean>`${fn.coalesce("memberships.surname", "users.surname")} <> ''`)
-    .where("userId", "not in", declined);
+    .where("roundId", "=", roundId)
+    .where("admitted", "=", 1)
+    .where("omitted", "is", null)
+    .where(sql<boolean>`coalesce(spelling, "firstName" || surname) <> ''`);
   return db.selectNoFrom([people.$asScalar().as("people"), names.$asScalar().as("backPrintNames")]);
 });
 

@@ -1,4 +1,4 @@
-import { compareNames, fullName } from "@yearbook/common/rules/names";
+import { compareNames } from "@yearbook/common/rules/names";
 import type { AnswerState } from "@yearbook/common/schemas/orders";
 import type { Db } from "../database/database";
 import type { Tables } from "../tables";
@@ -12,19 +12,14 @@ type AnswerKey = Pick<AnswerRow, "roundId" | "userId">;
 function answersIn(db: Db, { classId, roundId }: RoundKey) {
   return db
     .selectFrom("memberships")
-    .innerJoin("users", "users.id", "memberships.userId")
     .leftJoin("roundAnswers", (join) =>
       join
         .on("roundAnswers.roundId", "=", roundId)
         .onRef("roundAnswers.userId", "=", "memberships.userId"),
     )
-    .select(({ fn, selectFrom }) => [
+    .select(({ selectFrom }) => [
       "memberships.userId",
       "notOrdering",
-      "backPrintChosen",
-      "backPrintName",
-      fn.coalesce("memberships.firstName", "users.firstName").as("firstName"),
-      fn.coalesce("memberships.surname", "users.surname").as("surname"),
       selectFrom("orders")
         .select("orders.id")
         .whereRef("orders.userId", "=", "memberships.userId")
@@ -52,18 +47,13 @@ const answerRows = prepared((db, key: RoundKey & AnswerKey) =>
 function toAnswer(row: Awaited<ReturnType<typeof answerRows>>[number]) {
   const unordered = row.notOrdering ? "notOrdering" : "noAnswer";
   const state: AnswerState = row.someOrderId ? "ordered" : unordered;
-  const backPrintChosen = row.backPrintChosen === 1;
-  return {
-    state,
-    backPrintChosen,
-    backPrintName: backPrintChosen ? row.backPrintName : fullName(row),
-  };
+  return { state };
 }
 
 export const answerOf = async (db: Db, key: RoundKey & AnswerKey) =>
   (await answerRows(db, key)).map(toAnswer)[0];
 
-/** Every active member by surname, with their answer and their name for the back print. */
+/** Every active member by surname, with their answer. */
 export async function rosterOf(db: Db, round: RoundKey) {
   const answers = new Map(
     (await answersIn(db, round).execute()).map((row) => [row.userId, toAnswer(row)]),
@@ -77,7 +67,7 @@ export async function rosterOf(db: Db, round: RoundKey) {
 export const saveAnswer = (db: Db, { roundId, userId }: AnswerKey, change: Partial<AnswerRow>) =>
   db
     .insertInto("roundAnswers")
-    .values({ roundId, userId, notOrdering: 0, backPrintChosen: 0, backPrintName: null, ...change })
+    .values({ roundId, userId, notOrdering: 0, ...change })
     .onConflict((conflict) =>
       conflict.columns(["roundId", "userId"]).doUpdateSet({ userId, ...change }),
     )
@@ -91,23 +81,3 @@ export const takeBackNotOrdering = prepared((db, { roundId, userId }: AnswerKey)
     .where("userId", "=", userId)
     .where("notOrdering", "=", 1),
 );
-
-/** Nobody has to spell their name again for the next round. */
-export const copyBackPrintNames = (db: Db, fromRoundId: string, toRoundId: string) =>
-  db
-    .insertInto("roundAnswers")
-    .columns(["roundId", "userId", "notOrdering", "backPrintChosen", "backPrintName"])
-    .expression(
-      db
-        .selectFrom("roundAnswers")
-        .select(({ val, lit }) => [
-          val(toRoundId).as("roundId"),
-          "userId",
-          lit(0).as("notOrdering"),
-          "backPrintChosen",
-          "backPrintName",
-        ])
-        .where("roundId", "=", fromRoundId)
-        .where("backPrintChosen", "=", 1),
-    )
-    .execute();

@@ -25,7 +25,10 @@ export const roundsOf = prepared((db, { classId }: { classId: string }) =>
   db.selectFrom("rounds").selectAll().where("classId", "=", classId).orderBy("number", "desc"),
 );
 
-export const insertRound = (db: Db, round: Pick<RoundRow, "id" | "classId" | "number" | "name">) =>
+export const insertRound = (
+  db: Db,
+  round: Pick<RoundRow, "id" | "classId" | "number" | "name" | "nameStyle">,
+) =>
   db
     .insertInto("rounds")
     .values({ ...round, quiet: 0, note: "", contact: "", printerNote: "" })

@@ -2,6 +2,7 @@ import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
 import type { ListContent, ListText } from "@yearbook/common/rules/printer/lists";
 import { inSlices, type Db } from "../database/database";
 import type { Tables } from "../tables";
+import { insertSentNames, sentNamesSince } from "./sentNames";
 
 export type StoredList = Omit<Tables["printerLists"], "counts" | "facts"> & ListContent;
 
@@ -25,11 +26,13 @@ export async function newestLists(db: Db, roundId: string, limit: number): Promi
     )
     .orderBy("orderId")
     .execute();
+  const namesOf = await sentNamesSince(db, roundId, rows.at(-1)!.number);
   return rows.map((row) => ({
     ...row,
     counts: JSON.parse(row.counts),
     facts: JSON.parse(row.facts),
     texts: texts.filter(({ listId }) => listId === row.id),
+    names: namesOf(row.number),
   }));
 }
 
@@ -39,6 +42,7 @@ export async function insertList(
     texts,
     counts,
     facts,
+    names,
     ...list
   }: Omit<StoredList, "texts"> & { texts: (ListText & { orderId: string })[] },
 ): Promise<void> {
@@ -48,6 +52,7 @@ export async function insertList(
     .execute();
   const rows = texts.map((text) => ({ ...text, listId: list.id }));
   await inSlices(rows, (slice) => db.insertInto("listTexts").values(slice).execute());
+  await insertSentNames(db, list, names);
   // The oldest list that is shown needs the one before it.
   await db
     .deleteFrom("printerLists")

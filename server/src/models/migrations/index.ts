@@ -22,6 +22,7 @@ import { indexUsage } from "./020_usage";
 import { addTickIds } from "./029_tickIds";
 import { addRounds } from "./021_rounds";
 import { addQuote } from "./022_quote";
+import { addNameLists } from "./023_names";
 import { createPrints } from "./024_prints";
 import { addMottoKeywords } from "./025_mottoKeywords";
 import { addIdeaApproval } from "./026_ideaApproval";
@@ -52,6 +53,7 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "020_usage": indexUsage,
   "021_rounds": addRounds,
   "022_quote": addQuote,
+  "023_names": addNameLists,
   "024_prints": createPrints,
   "025_mottoKeywords": addMottoKeywords,
   "026_ideaApproval": addIdeaApproval,

@@ -1,3 +1,4 @@
+import type { NameStyle } from "@yearbook/common/schemas/backPrint";
 import type { Garment } from "@yearbook/common/schemas/clothing";
 import type { Order } from "@yearbook/common/schemas/orders";
 import type { RoundChange } from "@yearbook/common/schemas/rounds";
@@ -45,6 +46,7 @@ export interface ClothingTables {
     printerNote: string;
     /** When an organiser last sent a reminder. */
     remindedAt: string | null;
+    nameStyle: NameStyle;
   };
   roundChanges: {
     id: string;
@@ -85,8 +87,5 @@ export interface ClothingTables {
     roundId: string;
     userId: string;
     notOrdering: 0 | 1;
-    backPrintChosen: 0 | 1;
-    /** Once chosen, null means declined. */
-    backPrintName: string | null;
   };
 }

@@ -1,4 +1,5 @@
 import type { AccountsTables } from "./accounts";
+import type { BackPrintTables } from "./backPrint";
 import type { BroadcastsTables } from "./broadcasts";
 import type { ClothingTables } from "./clothing";
 import type { ExportsTables } from "./exports";
@@ -21,6 +22,7 @@ export interface Tables
     ClothingTables,
     ExportsTables,
     PrintsTables,
+    BackPrintTables,
     MottosTables,
     PollsTables,
     IdeasTables,
