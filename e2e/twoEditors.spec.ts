@@ -5,6 +5,7 @@ import { addIdea, getIdea } from "@yearbook/common/endpoints/ideas";
 import {
   createAlbum,
   createText,
+  deleteText,
   getAlbum,
   getText,
   updateText,
@@ -223,4 +224,30 @@ test("an open form follows what was not touched, and sends only what was", async
   const sent = page.waitForRequest((request) => request.method() === "PATCH");
   await tap(page, "Save");
   expect((await sent).postDataJSON()).toEqual({ title: "Roma", seen: { title: "Paris" } });
+});
+
+test("a form takes no more while it saves, and keeps its text when its record goes", async ({
+  people,
+  open,
+}) => {
+  const { organiser } = await people.newClass([]);
+  const text = await organiser.call(createText, { body: TEXT });
+  const page = await open(organiser, `/app/texts/${text.id}/edit`);
+  const title = page.getByRole("textbox", { name: "Title" });
+  await fill(page, "Title", "Roma");
+  const held = new Promise<any>((hold) =>
+    page.route(`**/texts/${text.id}`, (route) =>
+      route.request().method() === "PATCH" ? hold(route) : route.continue(),
+    ),
+  );
+  await tap(page, "Save");
+  const save = await held;
+  await title.pressSequentially("!");
+  await expect(title).toHaveValue("Roma");
+
+  await organiser.call(deleteText, one(text));
+  await save.continue();
+  await expect(shown(page, /Copy what you typed/)).toBeVisible();
+  await expect(title).toHaveValue("Roma");
+  await shot(page, "record-gone");
 });

@@ -1,8 +1,11 @@
 import { mdiAlertOutline, mdiCloudOffOutline } from "@mdi/js";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
 import { isOffline, isRefusal, useErrorText } from "../../hooks/api/useErrorText";
+import { UnsavedFields, useUnsavedWithin } from "../../hooks/forms/unsavedFields";
 import { useKitText } from "../../translations/kit";
 import { EmptyState } from "./EmptyState";
+import { Notice } from "./Notice";
 import { Spinner } from "./Spinner";
 
 /** The part of a query that the kit needs. */
@@ -50,9 +53,30 @@ interface Props<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A spinner, the failure with a retry, or the content. */
+function GoneNotice() {
+  const t = useKitText();
+  return (
+    <View className="bg-canvas px-4 py-2">
+      <Notice mood="warn" text={t("errors.goneWhileTyping")} />
+    </View>
+  );
+}
+
+/** A spinner, the failure with a retry, or the content. Typed text outlasts a record that goes. */
 export function QueryView<Data>({ query, children }: Props<Data>) {
-  if (isShowable(query)) return children(query.data as Data);
+  const { hasUnsaved, watchers } = useUnsavedWithin();
+  const [wasKept, setWasKept] = useState(false);
+  const isGone = query.data !== undefined && !isShowable(query);
+  const isKept = isGone && (wasKept || hasUnsaved());
+  if (isKept !== wasKept) setWasKept(isKept);
+  if (isKept || isShowable(query)) {
+    return (
+      <UnsavedFields value={watchers}>
+        {isKept && <GoneNotice />}
+        {children(query.data as Data)}
+      </UnsavedFields>
+    );
+  }
   if (query.error) return <LoadFailure error={query.error} onRetry={() => query.refetch()} />;
   return <Spinner />;
 }

@@ -1,9 +1,9 @@
 import { NavigationContext } from "@react-navigation/native";
-import { useContext, useEffect, useEffectEvent, useState } from "react";
+import { useContext, useEffect, useEffectEvent } from "react";
 import { confirmDiscard } from "../../hooks/forms/useLeaveGuard";
 import { useKitText } from "../../translations/kit";
 import { Dialog, type DialogProps } from "./Dialog";
-import { UnsavedInSheet } from "./unsavedInSheet";
+import { UnsavedFields, useUnsavedWithin } from "../../hooks/forms/unsavedFields";
 
 /** Its action looks like any other `goBack`, such as the one after a save. */
 const isBrowserBack = () => globalThis.event?.type === "popstate";
@@ -14,9 +14,9 @@ const isBrowserBack = () => globalThis.event?.type === "popstate";
  */
 export function Sheet({ onClose, children, ...props }: DialogProps) {
   const t = useKitText();
-  const [unsaved] = useState(() => new Set<string>());
+  const { hasUnsaved, watchers } = useUnsavedWithin();
   async function close() {
-    if (unsaved.size === 0 || (await confirmDiscard(t))) onClose();
+    if (!hasUnsaved() || (await confirmDiscard(t))) onClose();
   }
 
   // As on Android, a browser's back button closes only the sheet.
@@ -36,7 +36,7 @@ export function Sheet({ onClose, children, ...props }: DialogProps) {
 
   return (
     <Dialog {...props} onClose={close}>
-      <UnsavedInSheet value={unsaved}>{children}</UnsavedInSheet>
+      <UnsavedFields value={watchers}>{children}</UnsavedFields>
     </Dialog>
   );
 }

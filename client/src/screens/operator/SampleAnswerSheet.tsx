@@ -11,7 +11,7 @@ import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
-import { useForm } from "../../hooks/forms/useForm";
+import { useEditForm } from "../../hooks/forms/useEditForm";
 import { useAnswerSample } from "../../hooks/clothing/useSamples";
 import { useKitText } from "../../translations/kit";
 import { useSamplesText } from "../../translations/samples";
@@ -21,23 +21,32 @@ interface Props {
   onClose: () => void;
 }
 
-export function SampleAnswerSheet({ request: { id, school, status, note }, onClose }: Props) {
+export function SampleAnswerSheet({ request, onClose }: Props) {
+  const { id, school, status, note } = request;
   const t = useSamplesText();
   const kit = useKitText();
   const answer = useAnswerSample();
   const isAnswered = status !== "requested";
   const close = useWhileShown(onClose);
-  const form = useForm(sampleAnswerSchema, { status: isAnswered ? status : "shipped", note });
+  const form = useEditForm(sampleAnswerSchema, request, {
+    valuesOf: ({ status, note }) => ({ status: status === "requested" ? "shipped" : status, note }),
+    fields: {
+      status: {
+        label: t("operator.status"),
+        show: (value) => (value ? t(`statuses.${value}`) : ""),
+      },
+      note: t("operator.note"),
+    },
+  });
   // A tracking number belongs to "shipped", and a reason to "rejected".
-  const { watch, getFieldState, resetField } = form;
+  const { watch, getFieldState, setValue } = form;
   const chosen = watch("status");
   useEffect(() => {
-    if (!isAnswered || getFieldState("note").isDirty) return;
-    resetField("note", { defaultValue: chosen === status ? note : "" });
-  }, [chosen, isAnswered, status, note, getFieldState, resetField]);
-  const save = form.submit(async (values) => {
-    const body = { ...values, seen: { status, note } };
-    await answer.mutateAsync({ params: { id }, body });
+    if (isAnswered && !getFieldState("note").isDirty)
+      setValue("note", chosen === status ? note : "");
+  }, [chosen, isAnswered, status, note, getFieldState, setValue]);
+  const save = form.submit(async (_, { whole }) => {
+    await answer.mutateAsync({ params: { id }, body: whole });
     showToast(kit("saved"));
     close();
   });

@@ -44,6 +44,7 @@ export function CommentForm({ label, action, text = "", onSave, onClose }: Props
         multiline
         lines={3}
         limit={PROFILE_LIMITS.commentLength}
+        openWhileSaving
         autoFocus={!!text}
       />
       <SubmitButton form={form} label={action} onPress={save} />

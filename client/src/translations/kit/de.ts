@@ -39,6 +39,7 @@ export const de: Translated<typeof en> = {
     crashed: "Diese Seite ist abgestürzt",
     crashedHint: "Alles Gespeicherte ist sicher. Versuche es erneut oder geh zurück.",
     notLoaded: "Das konnte nicht geladen werden",
+    goneWhileTyping: "Das gibt es nicht mehr. Kopiere deinen Text, wenn du ihn behalten willst.",
     notAllowed: "Diese Seite ist nicht für dich",
   },
   leave: {

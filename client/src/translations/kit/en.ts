@@ -36,6 +36,7 @@ export const en = {
     crashed: "This page stopped working",
     crashedHint: "Everything that you saved is safe. Try again, or go back.",
     notLoaded: "This could not be loaded",
+    goneWhileTyping: "This is no longer there. Copy what you typed if you want to keep it.",
     notAllowed: "This page is not for you",
   },
   leave: {
