@@ -7,8 +7,9 @@ import { recallWrite } from "../../services/writes/writes";
 import { writesStore } from "../../services/writes/writeStore";
 import { useApiQuery } from "../api/useApiQuery";
 import { useEnqueue, usePending, type WriteTo } from "../api/useWrites";
+import { ofRound } from "./useRound";
 
-type Line = HandOut["orders"][number];
+export type Line = HandOut["orders"][number];
 
 export const isHandedOut = ({ orders }: HandOut) => orders.every((order) => order.handedOut);
 
@@ -33,8 +34,8 @@ function cancelUnsent(orders: Line[], handedOut: boolean) {
 }
 
 /** Who gets what, with the ticks that are still on their way to the server already shown. */
-export function useHandOuts() {
-  const query = useApiQuery(listHandOuts, {});
+export function useHandOuts(roundId?: string) {
+  const query = useApiQuery(listHandOuts, ofRound(roundId));
   const pending = usePending(tickHandOuts, query);
   const enqueue = useEnqueue(tickHandOuts);
 
@@ -60,7 +61,7 @@ export function useHandOuts() {
       version,
       tickId: handedOut ? newKey() : tickId,
     }));
-    if (orders.length > 0) await enqueue({ body: { orders, handedOut }, about });
+    if (orders.length > 0) await enqueue({ ...ofRound(roundId), body: { orders, handedOut }, about });
   }
 
   return {

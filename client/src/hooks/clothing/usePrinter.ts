@@ -3,12 +3,13 @@ import * as api from "@yearbook/common/endpoints/printer";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
 import { useDownload } from "../api/useDownload";
+import { ofRound } from "./useRound";
 
-export const useOverview = (enabled = true) => useApiQuery(api.getOverview, {}, { enabled });
+export const useOverview = (roundId?: string, enabled = true) => useApiQuery(api.getOverview, ofRound(roundId), { enabled });
 
 export const useSavePrinterDetails = () =>
   useApiMutation(api.updatePrinterDetails, {
-    onSuccess: (details, cache) => cache.update(api.getOverview, (old) => ({ ...old, details })),
+    onSuccess: (details, cache, { body }) => cache.update(api.getOverview, (old) => old.roundId === body?.roundId ? { ...old, details } : old),
   });
 
 export const useOrderExport = () => useDownload(createExport);

@@ -50,5 +50,5 @@ export const useCloseRound = () => useApiMutation(api.closeRound, showsSavedRoun
 export const useReopenRound = () => useApiMutation(api.reopenRound, showsSavedRound);
 export const useRoundChanges = () => useApiQuery(api.listRoundChanges, {});
 
-export const useRoster = () => useApiQuery(getRoster, {});
+export const useRoster = (enabled = true) => useApiQuery(getRoster, {}, { enabled });
 export const useSendReminder = () => useApiMutation(sendReminder);

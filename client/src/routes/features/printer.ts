@@ -1,10 +1,15 @@
 import { APP_PAGES } from "@yearbook/common/rules/links";
 import type { StackScreens } from "../stackScreen";
 
+/** Without a round, a screen shows the newest. */
+type OfRound = { roundId?: string } | undefined;
+
 export type PrinterParams = {
-  OrderOverview: undefined;
-  PrinterDetails: undefined;
-  HandOut: undefined;
+  OrderOverview: OfRound;
+  PrinterDetails: OfRound;
+  Ready: OfRound;
+  HandOut: OfRound;
+  NewRound: undefined;
 };
 
 export const printerScreens: StackScreens<PrinterParams> = {
@@ -19,6 +24,18 @@ export const printerScreens: StackScreens<PrinterParams> = {
     title: { en: "Contact and delivery", de: "Kontakt und Lieferung" },
     access: "organiser",
     load: () => import("../../screens/printer/PrinterDetailsScreen"),
+  },
+  Ready: {
+    path: "/app/clothing/ready",
+    title: { en: "Ready to collect", de: "Abholbereit" },
+    access: "organiser",
+    load: () => import("../../screens/rounds/ReadyScreen"),
+  },
+  NewRound: {
+    path: "/app/clothing/new-order",
+    title: { en: "New order", de: "Neue Runde" },
+    access: "organiser",
+    load: () => import("../../screens/rounds/NewRoundScreen"),
   },
   HandOut: {
     path: "/app/clothing/hand-out",

@@ -23,7 +23,7 @@ export default function ExportCentreScreen() {
   const offered = EXPORT_KINDS.filter((kind) => kind !== "orders" || isClosed);
   const chosen = offered.filter((kind) => ticked.includes(kind));
   const hasOrders = chosen.includes("orders");
-  const acceptsUnavailable = useUnavailableWarning(useOverview(hasOrders).data);
+  const acceptsUnavailable = useUnavailableWarning(useOverview(undefined, hasOrders).data);
   const hasAll = chosen.length === offered.length;
 
   function choose(kinds: readonly ExportKind[]) {

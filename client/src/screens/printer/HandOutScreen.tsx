@@ -1,5 +1,4 @@
 import { mdiAccountSearchOutline, mdiCheckAll, mdiPackageVariant } from "@mdi/js";
-import { fullName } from "@yearbook/common/rules/names";
 import type { HandOut } from "@yearbook/common/schemas/printer";
 import { useState } from "react";
 import { View } from "react-native";
@@ -13,45 +12,48 @@ import { ListScreen } from "../../components/screen/ListScreen";
 import { searchPeople } from "../../components/pickers/searchPeople";
 import { listedName, ParcelCard } from "./ParcelCard";
 import { Caption, Label } from "../../components/text/Typography";
-import { isHandedOut, useHandOuts } from "../../hooks/clothing/useHandOuts";
+import { isHandedOut, useHandOuts, type Line } from "../../hooks/clothing/useHandOuts";
+import { useOverview } from "../../hooks/clothing/usePrinter";
+import { useRoundName } from "../../hooks/clothing/useRounds";
 import { ignoreSecondTap } from "../../hooks/screen/secondTap";
 import { useLasts } from "../../hooks/screen/useLasts";
+import type { ScreenProps } from "../../routes/types";
 import { useKitText } from "../../translations/kit";
 import { usePrinterText } from "../../translations/printer";
 
 const FILTERS = ["all", "waiting", "done"] as const;
 
-export default function HandOutScreen() {
+export default function HandOutScreen({ route }: ScreenProps<"HandOut">) {
   const t = usePrinterText();
   const kit = useKitText();
-  const { query, people = [], setHandedOut, unsent, failed } = useHandOuts();
+  const roundId = route.params?.roundId;
+  const { query, people = [], setHandedOut, unsent, failed } = useHandOuts(roundId);
+  const overview = useOverview(roundId).data;
+  const roundName = useRoundName(overview?.roundId);
+  const isPartDelivery = overview?.grids.some(({ ready }) => ready);
+  const awaited = isPartDelivery ? overview?.grids.filter(({ ready }) => !ready) : undefined;
+  const awaitedIds = awaited?.map(({ itemId }) => itemId) ?? [];
   const isLate = useLasts(unsent > 0);
   const [typed, setTyped] = useState("");
   const [filter, setFilter] = useState<(typeof FILTERS)[number]>("all");
   // A tapped card stays where it is until the list is asked for anew, or the next would slide under
   // the finger.
   const [tapped, setTapped] = useState<string[]>([]);
-  const [lastTick, setLastTick] = useState<{ personId: string; orderIds: string[] }>();
+  const [lastTicked, setLastTicked] = useState<string[]>([]);
 
-  function toggle(person: HandOut) {
-    const handedOut = !isHandedOut(person);
-    const orderIds = person.orders.filter((order) => !order.handedOut).map(({ id }) => id);
+  const save = (person: HandOut, lines: Line[], handedOut: boolean) =>
+    setHandedOut(lines, handedOut, t("handOut.tickFor", { name: listedName(person) }));
+
+  function tick(person: HandOut, lines: Line[], handedOut: boolean) {
     ignoreSecondTap();
     setTapped([...tapped, person.id]);
-    setLastTick(handedOut ? { personId: person.id, orderIds } : undefined);
-    return setHandedOut(
-      person.orders,
-      handedOut,
-      t("handOut.tickFor", { name: listedName(person) }),
-    );
+    setLastTicked(lines.filter((line) => handedOut && !line.handedOut).map(({ id }) => id));
+    return save(person, lines, handedOut);
   }
 
-  const ticked = people.find((person) => person.id === lastTick?.personId && isHandedOut(person));
-  function undo() {
-    if (!ticked) return;
-    const lines = ticked.orders.filter(({ id }) => lastTick?.orderIds.includes(id));
-    return setHandedOut(lines, false, t("handOut.tickFor", { name: listedName(ticked) }));
-  }
+  const isLastTick = ({ id, handedOut }: Line) => handedOut && lastTicked.includes(id);
+  const ticked = people.find(({ orders }) => orders.some(isLastTick));
+  const undo = () => ticked && save(ticked, ticked.orders.filter(isLastTick), false);
 
   function show(nextTyped: string, nextFilter: typeof filter) {
     setTyped(nextTyped);
@@ -61,7 +63,7 @@ export default function HandOutScreen() {
 
   const done = people.filter(isHandedOut).length;
   const progress = t("handOut.progress", { done, count: people.length });
-  const shown = searchPeople(people, typed.replace(/,/g, " "), fullName).filter(
+  const shown = searchPeople(people, typed, listedName).filter(
     (person) =>
       filter === "all" || tapped.includes(person.id) || isHandedOut(person) === (filter === "done"),
   );
@@ -89,7 +91,7 @@ export default function HandOutScreen() {
   const pinned = people.length > 0 && (
     <>
       <View className="gap-1.5">
-        <Label>{progress}</Label>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2"><Label>{progress}</Label>{!!roundName && <Caption numberOfLines={1} className="shrink">{roundName}</Caption>}</View>
         <ProgressBar progress={done / people.length} label={progress} tone="success" track="card" />
       </View>
       <SearchBox
@@ -142,7 +144,7 @@ export default function HandOutScreen() {
       items={shown}
       keyOf={(person) => person.id}
       renderItem={(person) => (
-        <ParcelCard person={person} isDone={isHandedOut(person)} onToggle={() => toggle(person)} />
+        <ParcelCard person={person} awaitedIds={awaitedIds} onTick={(lines, handedOut) => tick(person, lines, handedOut)} />
       )}
       pinned={pinned}
       header={header}

@@ -5,6 +5,7 @@ import {
   mdiTableLarge,
   mdiTrayArrowDown,
 } from "@mdi/js";
+import { spellDay } from "@yearbook/common/rules/printer/changeWords";
 import { formatInstant } from "@yearbook/common/rules/timeZones";
 import { useEffect, useEffectEvent } from "react";
 import { Button } from "../../components/buttons/Button";
@@ -25,12 +26,12 @@ import { usePrinterText } from "../../translations/printer";
 import { OverviewSummary } from "./OverviewSummary";
 import { usePrinterActions } from "./usePrinterActions";
 
-export default function OrderOverviewScreen({ navigation }: ScreenProps<"OrderOverview">) {
+export default function OrderOverviewScreen({ navigation, route }: ScreenProps<"OrderOverview">) {
   const t = usePrinterText();
   const language = useLanguage();
   const { timeZone } = useCurrentClass();
-  const query = useOverview();
-  const { phase, deadline, query: round } = useOrdering();
+  const query = useOverview(route.params?.roundId);
+  const { phase, deadline, query: round } = useOrdering(route.params?.roundId);
   const isClosed = phase === "closed";
   const actions = usePrinterActions(query.data);
 
@@ -65,7 +66,7 @@ export default function OrderOverviewScreen({ navigation }: ScreenProps<"OrderOv
     <Screen footer={footer} onRefresh={() => Promise.all([query.refetch(), round.refetch()])}>
       <QueryView query={query}>
         {(overview) => {
-          const { grids, lists, details } = overview;
+          const { roundId, grids, lists, details } = overview;
           if (grids.length === 0) {
             const toCollection = () =>
               navigation.navigate("Tabs", { screen: "Clothing" }, { pop: true });
@@ -81,20 +82,20 @@ export default function OrderOverviewScreen({ navigation }: ScreenProps<"OrderOv
           const { contact, deliveryDate } = details;
           const given = [
             contact.split("\n")[0],
-            deliveryDate && formatInstant(`${deliveryDate}T00:00:00Z`, "UTC", language, "date"),
+            deliveryDate && spellDay(deliveryDate, language),
           ];
           return (
             <>
               <OverviewSummary overview={overview} phase={phase} />
               {grids.map((grid) => (
-                <GridCard key={grid.itemId} grid={grid} />
+                <GridCard key={grid.itemId} grid={grid} roundId={roundId} />
               ))}
               <RowGroup title={t("export.title")}>
                 <Row
                   icon={mdiCardAccountPhoneOutline}
                   label={t("export.details")}
                   detail={given.filter(Boolean).join(" · ") || t("export.noDetails")}
-                  onPress={() => navigation.navigate("PrinterDetails")}
+                  onPress={() => navigation.navigate("PrinterDetails", { roundId })}
                 />
                 {isClosed && (
                   <Row
@@ -108,7 +109,7 @@ export default function OrderOverviewScreen({ navigation }: ScreenProps<"OrderOv
                   icon={mdiPackageVariant}
                   label={t("export.handOut")}
                   detail={t("export.handOutDetail")}
-                  onPress={() => navigation.navigate("HandOut")}
+                  onPress={() => navigation.navigate("HandOut", { roundId })}
                 />
               </RowGroup>
               <Caption className="px-1">

@@ -7,8 +7,9 @@ import { Button } from "../../components/buttons/Button";
 import { Badge } from "../../components/feedback/Badge";
 import { Notice } from "../../components/feedback/Notice";
 import { ChangeLines } from "./ChangeLines";
-import { Body, Caption, Display } from "../../components/text/Typography";
+import { Body, Caption, Display, Label } from "../../components/text/Typography";
 import type { Ordering } from "../../hooks/clothing/useRound";
+import { useRoundName } from "../../hooks/clothing/useRounds";
 import { usePrinterText } from "../../translations/printer";
 import { unavailablePieces } from "./usePrinterActions";
 
@@ -24,10 +25,13 @@ export function OverviewSummary({ overview, phase }: Props) {
   const [newest] = overview.lists;
   const changes = overview.changesSinceLastList;
   const lacking = unavailablePieces(overview);
+  const { roundId } = overview;
+  const roundName = useRoundName(roundId);
   const navigation = useNavigation();
   return (
     <>
       <View className="gap-1 px-1">
+        {!!roundName && <Label tone="muted">{roundName}</Label>}
         <Display>{t("pieces", { count: overview.pieces })}</Display>
         <Body tone="muted">{`${t("people", { count: overview.people })} · ${value}`}</Body>
         <View className="mt-1 flex-row flex-wrap gap-2">
@@ -60,7 +64,7 @@ export function OverviewSummary({ overview, phase }: Props) {
                 compact
                 variant="outlined"
                 label={t("unavailable.review", { name })}
-                onPress={() => navigation.navigate("Availability", { itemId })}
+                onPress={() => navigation.navigate("Availability", { itemId, roundId })}
               />
             ))}
         </Notice>

@@ -1,22 +1,31 @@
 import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
-import { printerDetailsSchema, type PrinterDetails } from "@yearbook/common/schemas/printer";
+import { printerDetailsSchema, type Overview } from "@yearbook/common/schemas/printer";
 import { QueryView } from "../../components/feedback/QueryView";
 import { DateField } from "../../components/fields/DateFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
+import { dayOf, today } from "../../components/pickers/typedClock";
 import { Screen } from "../../components/screen/Screen";
 import { Body } from "../../components/text/Typography";
+import { useCurrentClass } from "../../hooks/account/useSession";
 import { useEditForm } from "../../hooks/forms/useEditForm";
 import { useOverview, useSavePrinterDetails } from "../../hooks/clothing/usePrinter";
 import type { ScreenProps } from "../../routes/types";
 import { useKitText } from "../../translations/kit";
 import { usePrinterText } from "../../translations/printer";
 
-function DetailsForm({ details, onSaved }: { details: PrinterDetails; onSaved: () => void }) {
+function DetailsForm({ overview, onSaved }: { overview: Overview; onSaved: () => void }) {
+  const { details, roundId } = overview;
   const t = usePrinterText();
   const kit = useKitText();
   const saveDetails = useSavePrinterDetails();
-  const form = useEditForm(printerDetailsSchema, details, {
+  const earliest = dayOf(today(useCurrentClass().timeZone));
+  // A date that has passed since it was saved must not hold up other changes.
+  const schema = printerDetailsSchema.refine(
+    ({ deliveryDate: day }) => !day || day >= earliest || day === details.deliveryDate,
+    { path: ["deliveryDate"], params: { text: t("details.inPast") } },
+  );
+  const form = useEditForm(schema, details, {
     fields: {
       contact: t("details.contact"),
       deliveryDate: t("details.deliveryDate"),
@@ -24,7 +33,7 @@ function DetailsForm({ details, onSaved }: { details: PrinterDetails; onSaved: (
     },
   });
   const save = form.submit(async (_, { changes }) => {
-    await saveDetails.mutateAsync({ body: changes });
+    await saveDetails.mutateAsync({ body: { ...changes, roundId } });
     onSaved();
   });
   return (
@@ -39,7 +48,7 @@ function DetailsForm({ details, onSaved }: { details: PrinterDetails; onSaved: (
         lines={3}
         limit={EXPORT_LIMITS.contactLength}
       />
-      <DateField form={form} name="deliveryDate" label={t("details.deliveryDate")} optional />
+      <DateField form={form} name="deliveryDate" label={t("details.deliveryDate")} earliest={earliest} optional />
       <TextField
         form={form}
         name="note"
@@ -54,10 +63,10 @@ function DetailsForm({ details, onSaved }: { details: PrinterDetails; onSaved: (
   );
 }
 
-export default function PrinterDetailsScreen({ navigation }: ScreenProps<"PrinterDetails">) {
+export default function PrinterDetailsScreen({ navigation, route }: ScreenProps<"PrinterDetails">) {
   return (
-    <QueryView query={useOverview()}>
-      {({ details }) => <DetailsForm details={details} onSaved={navigation.goBack} />}
+    <QueryView query={useOverview(route.params?.roundId)}>
+      {(overview) => <DetailsForm overview={overview} onSaved={navigation.goBack} />}
     </QueryView>
   );
 }

@@ -27,6 +27,7 @@ export function usePrinterActions(overview?: Overview) {
   const everything = useOrderExport();
   const sheet = usePrinterSheet();
   const acceptsUnavailable = useUnavailableWarning(overview);
+  const body = { roundId: overview?.roundId };
 
   const askingFirst = (download: () => Promise<boolean>) => async () => {
     if (!(await acceptsUnavailable())) return;
@@ -34,9 +35,9 @@ export function usePrinterActions(overview?: Overview) {
   };
 
   return {
-    exportAll: askingFirst(() => everything.run({ body: { kinds: ["orders"] } })),
+    exportAll: askingFirst(() => everything.run({ body: { ...body, kinds: ["orders"] } })),
     isExporting: everything.isPending,
-    shareSheet: askingFirst(() => sheet.run({})),
+    shareSheet: askingFirst(() => sheet.run({ body })),
     isSharingSheet: sheet.isPending,
   };
 }

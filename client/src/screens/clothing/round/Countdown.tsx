@@ -1,14 +1,18 @@
 import { mdiAlarm, mdiClockOutline } from "@mdi/js";
+import { wallClockAt } from "@yearbook/common/rules/wallClock";
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { secondsToHours } from "date-fns/secondsToHours";
 import { secondsToMinutes } from "date-fns/secondsToMinutes";
 import { Text, View } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Icon } from "../../../components/icons/Icon";
+import { timeOf, today } from "../../../components/pickers/typedClock";
+import { useCurrentClass } from "../../../hooks/account/useSession";
 import { useColumns } from "../../../hooks/screen/useColumns";
 import { Caption, Label } from "../../../components/text/Typography";
 import { useServerNow } from "../../../hooks/api/useServerNow";
 import { useClothingText } from "../../../translations/clothing";
+import { useRoundsText } from "../../../translations/rounds";
 import { useFormats } from "../useFormats";
 
 const CALM = {
@@ -20,6 +24,7 @@ const CALM = {
 } as const;
 const URGENCY = {
   closesIn: CALM,
+  tomorrow: CALM,
   lastDay: { ...CALM, surface: "accent", tone: "accent", figure: "text-accent" },
   lastHour: {
     surface: "accent",
@@ -36,6 +41,8 @@ const TABULAR = { fontVariant: ["tabular-nums" as const] };
 /** Follows the server's clock. On the last day it turns red and counts seconds. */
 export function Countdown({ deadline, onPress }: { deadline: string; onPress?: () => void }) {
   const t = useClothingText();
+  const rounds = useRoundsText();
+  const { timeZone } = useCurrentClass();
   const { when } = useFormats();
   const isCramped = useColumns() === 1;
   const now = useServerNow();
@@ -49,7 +56,9 @@ export function Countdown({ deadline, onPress }: { deadline: string; onPress?: (
     { value: seconds % 60, unit: t("round.seconds") },
   ];
   const shown = days > 0 ? parts.slice(0, -1) : parts.slice(1);
-  const urgency = days > 0 ? "closesIn" : hours > 0 ? "lastDay" : "lastHour";
+  const clock = wallClockAt(deadline, timeZone);
+  const day = clock.day === today(timeZone).day ? "lastDay" : "tomorrow";
+  const urgency = days > 0 ? "closesIn" : hours > 0 ? day : "lastHour";
   const look = URGENCY[urgency];
 
   return (
@@ -57,7 +66,7 @@ export function Countdown({ deadline, onPress }: { deadline: string; onPress?: (
       <View className="flex-row items-center gap-2">
         <Icon path={days > 0 ? mdiClockOutline : mdiAlarm} size={20} tone={look.tone} />
         <Label tone={look.tone} className="flex-1">
-          {t(`round.${urgency}`)}
+          {urgency === "tomorrow" ? rounds("deadline.tomorrow", { time: timeOf(clock) }) : t(`round.${urgency}`)}
         </Label>
       </View>
       <View
@@ -77,7 +86,7 @@ export function Countdown({ deadline, onPress }: { deadline: string; onPress?: (
           </View>
         ))}
       </View>
-      <Caption>{when(deadline)}</Caption>
+      <Caption>{when(deadline, "zoned")}</Caption>
     </Card>
   );
 }

@@ -1,29 +1,39 @@
 import { useNavigation } from "@react-navigation/native";
 import { instantAt, wallClockAt } from "@yearbook/common/rules/wallClock";
-import { deadlineSchema } from "@yearbook/common/schemas/rounds";
+import { deadlineSchema, type Round } from "@yearbook/common/schemas/rounds";
+import { useState } from "react";
 import { View } from "react-native";
 import { showToast } from "../../../hooks/prompts/toast";
 import { DateTimeField } from "../../../components/fields/DateFields";
 import { SubmitButton } from "../../../components/fields/SubmitButton";
 import { Chip } from "../../../components/inputs/Chip";
+import { Toggle } from "../../../components/inputs/Toggle";
 import { EVENING, today } from "../../../components/pickers/typedClock";
 import { Caption } from "../../../components/text/Typography";
 import { useSetDeadline, type Ordering } from "../../../hooks/clothing/useRound";
 import { useEditForm } from "../../../hooks/forms/useEditForm";
 import { useCurrentClass } from "../../../hooks/account/useSession";
 import { useClothingText } from "../../../translations/clothing";
+import { useRoundsText } from "../../../translations/rounds";
 import { useFormats } from "../useFormats";
 
-export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Ordering }) {
+export function DeadlineForm({ ordering, round }: { ordering: Ordering; round: Round }) {
+  const { phase, deadline } = ordering;
+  const rounds = useRoundsText();
   const t = useClothingText();
   const { when } = useFormats();
   const { timeZone } = useCurrentClass();
   const setDeadline = useSetDeadline();
   const navigation = useNavigation();
   const isOpen = phase === "open";
-  const round = { deadline, state: isOpen ? "open" : "closed" };
+  const isQuiet = isOpen && round.quiet;
+  const [choice, setChoice] = useState<boolean>();
+  // A class that knows of a deadline always hears when it moves.
+  const mayKeepQuiet = isQuiet || phase === "closed";
+  const notify = !mayKeepQuiet || (choice ?? !isQuiet);
+  const record = { deadline, state: isOpen ? "open" : "closed" };
   const show = (instant: string) => (instant ? when(instant, "short") : t("round.closed"));
-  const form = useEditForm(deadlineSchema, round, {
+  const form = useEditForm(deadlineSchema, record, {
     // Starting from the deadline, a change of the time alone keeps its day.
     valuesOf: (saved) => ({ deadline: (saved.state === "open" && saved.deadline) || "" }),
     fields: { deadline: { label: t("round.deadline"), show } },
@@ -31,7 +41,8 @@ export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Orde
 
   // Whole days on the wall clock, so that 20:00 stays 20:00 when the clocks change.
   function pickDaysAhead(days: number) {
-    const start = isOpen ? wallClockAt(deadline, timeZone) : { ...today(timeZone), ...EVENING };
+    const from = isOpen && (form.getValues("deadline") || deadline);
+    const start = from ? wallClockAt(from, timeZone) : { ...today(timeZone), ...EVENING };
     const later = { ...start, day: start.day + days };
     const instant = instantAt(later, timeZone) ?? instantAt({ ...later, ...EVENING }, timeZone);
     form.setValue("deadline", instant ?? "", { shouldDirty: true, shouldValidate: true });
@@ -44,7 +55,8 @@ export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Orde
     : [3, 7, 14].map((days) => ({ days, label: t("round.inDays", { count: days }) }));
 
   const save = form.submit(async (_, { whole: body }) => {
-    await setDeadline.mutateAsync({ body });
+    await setDeadline.mutateAsync({ body: { ...body, notify, roundId: round.id } });
+    setChoice(undefined);
     showToast(t("round.saved", { when: when(body.deadline, "short") }));
     // The tab shows what comes after opening.
     if (deadline === null) navigation.goBack();
@@ -64,13 +76,17 @@ export function DeadlineForm({ ordering: { phase, deadline } }: { ordering: Orde
           <Chip key={days} role="button" label={label} onPress={() => pickDaysAhead(days)} />
         ))}
       </View>
+      {mayKeepQuiet && (
+        <Toggle label={rounds("deadline.notify")} detail={rounds(notify ? "deadline.notifyOn" : "deadline.notifyOff")} value={notify} onChange={setChoice} />
+      )}
       <SubmitButton
+        variant={deadline === null || form.formState.isDirty ? "filled" : "outlined"}
         form={form}
         label={t(`round.${verb}`)}
-        disabled={isOpen && !form.formState.isDirty}
+        disabled={isOpen && !form.formState.isDirty && !(isQuiet && notify)}
         onPress={save}
       />
-      <Caption className="text-center">{t("round.told")}</Caption>
+      {!mayKeepQuiet && <Caption className="text-center">{t("round.told")}</Caption>}
     </View>
   );
 }

@@ -1,6 +1,5 @@
 import { mdiCalendarClock, mdiLock } from "@mdi/js";
 import { View } from "react-native";
-import { Button } from "../../../components/buttons/Button";
 import { Card } from "../../../components/cards/Card";
 import { Notice } from "../../../components/feedback/Notice";
 import { Icon } from "../../../components/icons/Icon";
@@ -41,10 +40,6 @@ export function RoundCard({ ordering: { phase, deadline }, onPress }: Props) {
       icon={mdiCalendarClock}
       title={t("round.notOpened")}
       text={t(isOrganiser ? "round.notOpenedOrganiser" : "round.notOpenedStudent")}
-    >
-      {isOrganiser && onPress && (
-        <Button className="mt-2" label={t("round.set")} onPress={onPress} />
-      )}
-    </Notice>
+    />
   );
 }
