@@ -52,3 +52,7 @@ export const marksFor = prepared((db, { userId, classId, inClass, inService }: R
       ]),
     ),
 );
+
+/** Changes with each write that the class's organisers may learn of. */
+export const marksOfClass = (db: Db, classId: string) =>
+  marksFor(db, { userId: "", classId, inClass: "organisers", inService: "nobody" });

@@ -170,6 +170,25 @@ test("an item that is not being made leaves the lists, is told to its owners, an
   expect(tooLate.code).toBe("item_handed_out");
 });
 
+test("an item that is made after all is at the printer only if the last list holds it", async () => {
+  const { organiser, students, order, change } = await quotedShop();
+  await order(students[0]);
+  await organiser.call(clothing.closeRound);
+  async function standingAfter(...steps: (() => Promise<unknown>)[]) {
+    for (const step of steps) {
+      await world.advance(1000);
+      await step();
+    }
+    return (await students[0].call(orders.listOrders)).items[0].standing;
+  }
+  const list = () => exportOf(organiser);
+  const drop = () => change({ notMade: true });
+  const undo = () => change({ notMade: false });
+  expect(await standingAfter(list, drop, undo)).toBe("atPrinter");
+  expect(await standingAfter(drop, list, undo)).toBe("ordered");
+  expect(await standingAfter(list)).toBe("atPrinter");
+});
+
 test.skipIf(!hasPdfToText)(`the box of changes has old and new ${NEEDS_PDFTOTEXT}`, async () => {
   const { organiser, students, order, change, classId } = await quotedShop();
   await change({ articleNumber: "HD-280" });

@@ -5,7 +5,9 @@ import { printedLength } from "@yearbook/common/rules/clothing/personalText";
 import { itemChangeMail, madeAfterAllMail, notMadeMail, type Change } from "../../data/mail/orders";
 import { countHandedOut } from "../../models/clothing/counts";
 import type { Item } from "../../models/clothing/items";
+import { redateOrders } from "../../models/clothing/orders";
 import { keyOf, type RoundRow } from "../../models/clothing/rounds";
+import { newestLists } from "../../models/exports/printerLists";
 import { priced, pricedOrdersOf, type PricedOrder } from "../../views/activeOrders";
 import type { PlacedRound } from "../../views/rounds";
 import type { Context } from "../call";
@@ -34,6 +36,12 @@ function requireOrdersKept({ from, to }: Change<Item>, orders: PricedOrder[]): v
   }
 }
 
+/** An order counts as at the printer if it is older than the last list, so that list must hold it. */
+async function bringBack({ db, now }: Context, round: RoundRow, itemId: string) {
+  const [list] = await newestLists(db, round.id, 1);
+  if (list?.counts.every((count) => count.itemId !== itemId)) await redateOrders(db, itemId, now);
+}
+
 /** Refuses what the item's orders rule out, and tells each owner of what concerns their own. */
 export async function carryOrdersAlong(context: Context, round: PlacedRound, item: Change<Item>) {
   const { from, to } = item;
@@ -43,6 +51,7 @@ export async function carryOrdersAlong(context: Context, round: PlacedRound, ite
   if (to.notMade && (await countHandedOut(context.db, round.id, to.id)) > 0) {
     throw new Refusal("item_handed_out", { name: to.name });
   }
+  if (from.notMade && !to.notMade) await bringBack(context, round, to.id);
   const orders = await ordersOfItem(context, round, from.id);
   requireOrdersKept(item, orders);
   const changed = orders.map((order) => priced(order, to));

@@ -58,6 +58,14 @@ export const changeOrders = (
     .returningAll()
     .execute();
 
+/** Dates an item's orders anew, and leaves their versions, since none has changed. */
+export const redateOrders = (db: Db, itemId: string, updatedAt: string) =>
+  db
+    .updateTable("orders")
+    .set({ updatedAt })
+    .where((row) => row.and({ itemId, status: "active" }))
+    .execute();
+
 const activeWithTicks = (db: Db) =>
   db
     .selectFrom("orders")
