@@ -1,4 +1,5 @@
-import { createItem, getRound } from "@yearbook/common/endpoints/clothing";
+import { closeRound, createItem, getRound, setDeadline } from "@yearbook/common/endpoints/clothing";
+import { downloadAfter } from "./support/downloads";
 import { expect, expectAccessible, fill, shot, shown, tap, test } from "./support/fixtures";
 import { startStandInWithApp } from "./support/standIn";
 
@@ -46,6 +47,59 @@ test("the deadline is picked on the class's clock, which skips an hour in March"
       await tap(page, "Move the deadline");
       await expect.poll(saved).toBe("2027-03-28T16:15:00.000Z");
     });
+
+    await test.step("each tap on “+ 1 day” adds one", async () => {
+      await tap(page, "+ 1 day");
+      await tap(page, "+ 1 day");
+      await tap(page, "Move the deadline");
+      await expect.poll(saved).toBe("2027-03-30T16:15:00.000Z");
+    });
+  } finally {
+    await standIn.close();
+  }
+});
+
+test("the deadline names its day and zone, is passed on, and can reopen quietly", async ({
+  open,
+}) => {
+  const standIn = await startStandInWithApp();
+  try {
+    await standIn.setClock("2027-01-13T12:17:00.000Z");
+    const { organiser, students, classId } = await standIn.people.newClass(["Lena Müller"], {
+      timeZone: "Europe/Berlin",
+    });
+    const body = { name: "Hoodie", sizes: ["M"], colours: ["Navy"], priceCents: 2990 };
+    await organiser.call(createItem, { body });
+    await organiser.call(setDeadline, { body: { deadline: "2027-01-14T11:00:00.000Z" } });
+    const lena = await open(students[0], "/app/clothing", {
+      timezoneId: "America/New_York",
+      permissions: ["clipboard-read", "clipboard-write"],
+    });
+    await tap(lena, /^Order by tomorrow 12:00.*12:00 CET/);
+    await tap(lena, "Copy");
+    await expect(shown(lena, "Link copied")).toBeVisible();
+    expect(await lena.evaluate(() => navigator.clipboard.readText())).toMatch(
+      new RegExp(
+        `^Order your class clothing by Thursday.* 12:00 CET: http.*/app/clothing\\?class=${classId}$`,
+      ),
+    );
+    const calendar = await downloadAfter(lena, () => tap(lena, "Add to calendar"));
+    expect(calendar.name).toMatch(/\.ics$/);
+    expect(String(calendar.bytes)).toContain("20270114T110000Z");
+    await shot(lena, "deadline-student");
+    await expectAccessible(lena);
+
+    await organiser.call(closeRound);
+    const page = await open(organiser, "/app/clothing/deadline");
+    const telling = page.getByRole("switch", { name: /^Tell the class/ });
+    await tap(page, "In 3 days");
+    await telling.click();
+    await tap(page, "Reopen until then");
+    await expect(shown(page, "For the latecomer")).toBeVisible();
+    expect(await organiser.call(getRound)).toMatchObject({ state: "open", quiet: true });
+    await telling.click();
+    await tap(page, "Move the deadline");
+    await expect(shown(page, "For the class chat")).toBeVisible();
   } finally {
     await standIn.close();
   }

@@ -5,6 +5,7 @@ import { DAY } from "@yearbook/common/rules/durations";
 import { openZip } from "../server/test/exportFiles";
 import { downloadAfter } from "./support/downloads";
 import { expect, expectAccessible, fill, shot, shown, tap, test } from "./support/fixtures";
+import { overflowing } from "./support/looks";
 
 const OVERVIEW = "/app/clothing/overview";
 const EXPORT = "Export for the printer";
@@ -13,7 +14,7 @@ const ITEMS = [
   {
     name: "Hoodie",
     sizes: NINE_SIZES,
-    colours: ["Navy", "Burgundy", "Sage"],
+    colours: ["Navy", "Burgundy", "Dunkelheidekrautgraumeliertmitblaustich"],
     priceCents: 2990,
     articleNumber: "HD-280",
   },
@@ -102,6 +103,10 @@ test("nine sizes fit the narrowest phone, and the details reach the sheet", asyn
 
   await tap(page, /^Contact and delivery/);
   await fill(page, /^Contact/, "Olivia, 0170 0000000");
+  await page.getByLabel("Wanted delivery date").fill("2020-01-01");
+  await tap(page, "Save");
+  await expect(shown(page, "Choose a date that is not in the past.")).toBeVisible();
+  await tap(page, "Clear");
   await shot(page, "printer-details");
   await expectAccessible(page);
   await tap(page, "Save");
@@ -129,6 +134,7 @@ test("nine sizes fit the narrowest phone, and the details reach the sheet", asyn
     NINE_SIZES.map((size) => narrow.getByText(size, { exact: true }).first().boundingBox()),
   );
   expect(new Set(boxes.map(({ y, height }) => `${y} ${height}`)).size).toBe(1);
+  expect(await overflowing(narrow)).toEqual([]);
   expect(boxes[8].x + boxes[8].width).toBeLessThan(320);
 });
 
@@ -144,7 +150,9 @@ test("handing out works offline, and the ticks arrive later", async ({ people, o
 
   await page.context().setOffline(true);
   await fill(page, "Search by name", "mueller");
-  await expect(page.getByRole("checkbox")).toHaveCount(2);
+  await expect(person(/^\D/)).toHaveCount(2);
+  await fill(page, "Search by name", "Müller, Lena (2)");
+  await expect(person(/^\D/)).toHaveCount(1);
   await person(/^Müller, Lena \(2\)/).click();
   await expect(shown(page, "1 tick is not sent yet.")).toBeVisible();
   await shot(page, "printer-hand-out-offline");
@@ -155,6 +163,7 @@ test("handing out works offline, and the ticks arrive later", async ({ people, o
       .filter(({ orders }) => orders.every((order) => order.handedOut))
       .map(({ surname, namesakeNumber }) => `${surname} ${namesakeNumber}`);
   await expect.poll(given).toEqual(["von Arnim 1", "Müller 2"]);
+  await fill(page, "Search by name", "mueller");
   await page.getByRole("radio", { name: "To do" }).click();
-  await expect(page.getByRole("checkbox")).toHaveCount(1);
+  await expect(person(/^\D/)).toHaveCount(1);
 });

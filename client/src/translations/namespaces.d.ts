@@ -21,6 +21,7 @@ declare module "i18next" {
       prints: typeof import("./prints/en").en;
       profiles: typeof import("./profiles/en").en;
       quotes: typeof import("./quotes/en").en;
+      rounds: typeof import("./rounds/en").en;
       samples: typeof import("./samples/en").en;
       sponsors: typeof import("./sponsors/en").en;
       texts: typeof import("./texts/en").en;

@@ -61,7 +61,8 @@ export function useHandOuts(roundId?: string) {
       version,
       tickId: handedOut ? newKey() : tickId,
     }));
-    if (orders.length > 0) await enqueue({ ...ofRound(roundId), body: { orders, handedOut }, about });
+    if (orders.length > 0)
+      await enqueue({ ...ofRound(roundId), body: { orders, handedOut }, about });
   }
 
   return {

@@ -1,5 +1,10 @@
 import { mdiPlus, mdiTshirtCrewOutline } from "@mdi/js";
-import { useNavigation } from "@react-navigation/native";
+import {
+  useNavigation,
+  useRoute,
+  type NavigationProp,
+  type RouteProp,
+} from "@react-navigation/native";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
@@ -8,11 +13,17 @@ import { Screen } from "../../components/screen/Screen";
 import { useCollection } from "../../hooks/clothing/useCollection";
 import { useAnswer, useMyOrders } from "../../hooks/clothing/useOrders";
 import { useOrdering } from "../../hooks/clothing/useRound";
+import { useRounds } from "../../hooks/clothing/useRounds";
+import { useOverview } from "../../hooks/clothing/usePrinter";
+import type { RootParams, TabParams } from "../../routes/types";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import { useClothingText } from "../../translations/clothing";
 import { MottoBanner } from "../ideas/MottoBanner";
+import { NextStepCard } from "../rounds/NextStepCard";
+import { RoundActions } from "../rounds/RoundActions";
+import { RoundSwitch } from "../rounds/RoundSwitch";
 import { RoundCard } from "./round/RoundCard";
-import { InviteStep } from "./tab/InviteStep";
+import { EarlierOrders } from "./tab/EarlierOrders";
 import { ItemGrid } from "./tab/ItemGrid";
 import { MyAnswer } from "./tab/MyAnswer";
 import { MyOrders } from "./tab/MyOrders";
@@ -20,14 +31,32 @@ import { OrganiserLinks } from "./tab/OrganiserLinks";
 
 export default function ClothingScreen() {
   const t = useClothingText();
-  const navigation = useNavigation();
+  const navigation = useNavigation<NavigationProp<RootParams & TabParams, "Clothing">>();
+  const { params } = useRoute<RouteProp<TabParams, "Clothing">>();
   const { isOrganiser } = useCurrentClass();
-  const collection = useCollection();
-  const ordering = useOrdering();
-  const orders = useMyOrders();
+  const rounds = useRounds();
+  // The newest is asked for without its id, as on the order form, so that both share their replies.
+  const earlierId = rounds.data
+    ?.slice(1)
+    .find(({ id }) => isOrganiser && id === params?.roundId)?.id;
+  const collection = useCollection(earlierId);
+  const ordering = useOrdering(earlierId);
+  const orders = useMyOrders(earlierId);
   const answer = useAnswer();
-  const queries = [collection, ordering.query, orders, answer];
+  const round = ordering.query.data;
+  const hasOverview = isOrganiser && !!round;
+  const overview = useOverview(round?.id, hasOverview);
+  const queries = [
+    rounds,
+    collection,
+    ordering.query,
+    orders,
+    answer,
+    ...(hasOverview ? [overview] : []),
+  ];
   const isOpen = ordering.phase === "open";
+  const isClosed = ordering.phase === "closed";
+  const canAdd = isOrganiser && !earlierId;
   const addItem = () => navigation.navigate("NewItem");
 
   const empty = (
@@ -35,38 +64,50 @@ export default function ClothingScreen() {
       icon={mdiTshirtCrewOutline}
       title={t("tab.empty")}
       text={t(isOrganiser ? "tab.emptyOrganiser" : "tab.emptyStudent")}
-      action={isOrganiser && { label: t("tab.addFirst"), onPress: addItem }}
+      action={canAdd && { label: t("tab.addFirst"), onPress: addItem }}
     />
   );
 
   return (
     <Screen
       onRefresh={() => Promise.all(queries.map((query) => query.refetch()))}
-      action={
-        isOrganiser && <IconButton icon={mdiPlus} label={t("collection.add")} onPress={addItem} />
-      }
+      action={canAdd && <IconButton icon={mdiPlus} label={t("collection.add")} onPress={addItem} />}
     >
       <MottoBanner />
+      {isOrganiser && (
+        <RoundSwitch
+          rounds={rounds.data ?? []}
+          earlierId={earlierId}
+          onChange={(roundId) => navigation.setParams({ roundId })}
+        />
+      )}
       <QueryView query={collection}>
         {(items) =>
           items.length === 0 ? (
-            empty
+            <>
+              {empty}
+              {!earlierId && <EarlierOrders />}
+            </>
           ) : (
             <>
               <QueryView query={ordering.query}>
-                {() => (
-                  <RoundCard ordering={ordering} onPress={() => navigation.navigate("Deadline")} />
+                {(round) => (
+                  <>
+                    {isOrganiser && <NextStepCard round={round} query={overview} />}
+                    {!earlierId && !(isOrganiser && ordering.phase === "notOpened") && (
+                      <RoundCard
+                        ordering={ordering}
+                        onPress={() => navigation.navigate("Deadline")}
+                      />
+                    )}
+                  </>
                 )}
               </QueryView>
-              {isOrganiser && isOpen && <InviteStep />}
-              {isOrganiser && ordering.phase === "closed" && (
-                <Button
-                  label={t("tab.toExport")}
-                  onPress={() => navigation.navigate("OrderOverview")}
-                />
-              )}
               <MyOrders query={orders} items={items} canChange={isOpen} />
-              <ItemGrid items={items.filter(({ withdrawn }) => !withdrawn)} isOpen={isOpen} />
+              {!earlierId && <EarlierOrders />}
+              {!earlierId && (
+                <ItemGrid items={items.filter(({ withdrawn }) => !withdrawn)} isOpen={isOpen} />
+              )}
               {isOrganiser && ordering.phase === "notOpened" && (
                 <Button
                   variant="outlined"
@@ -75,14 +116,24 @@ export default function ClothingScreen() {
                   onPress={addItem}
                 />
               )}
-              {answer.data && ordering.deadline !== null && (
+              {answer.data && !earlierId && ordering.deadline !== null && (
                 <MyAnswer answer={answer.data} canChange={isOpen} />
               )}
             </>
           )
         }
       </QueryView>
-      {isOrganiser && collection.data && <OrganiserLinks hasItems={collection.data.length > 0} />}
+      {isOrganiser && collection.data && (
+        <>
+          <OrganiserLinks
+            roundId={round?.id}
+            hasItems={collection.data.length > 0}
+            isNewest={!earlierId}
+            isClosed={isClosed}
+          />
+          {round && <RoundActions round={round} items={collection.data} isClosed={isClosed} />}
+        </>
+      )}
     </Screen>
   );
 }

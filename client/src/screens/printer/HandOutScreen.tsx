@@ -91,7 +91,14 @@ export default function HandOutScreen({ route }: ScreenProps<"HandOut">) {
   const pinned = people.length > 0 && (
     <>
       <View className="gap-1.5">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2"><Label>{progress}</Label>{!!roundName && <Caption numberOfLines={1} className="shrink">{roundName}</Caption>}</View>
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Label>{progress}</Label>
+          {!!roundName && (
+            <Caption numberOfLines={1} className="shrink">
+              {roundName}
+            </Caption>
+          )}
+        </View>
         <ProgressBar progress={done / people.length} label={progress} tone="success" track="card" />
       </View>
       <SearchBox
@@ -144,7 +151,11 @@ export default function HandOutScreen({ route }: ScreenProps<"HandOut">) {
       items={shown}
       keyOf={(person) => person.id}
       renderItem={(person) => (
-        <ParcelCard person={person} awaitedIds={awaitedIds} onTick={(lines, handedOut) => tick(person, lines, handedOut)} />
+        <ParcelCard
+          person={person}
+          awaitedIds={awaitedIds}
+          onTick={(lines, handedOut) => tick(person, lines, handedOut)}
+        />
       )}
       pinned={pinned}
       header={header}

@@ -1,21 +1,15 @@
 import { mdiCheck, mdiHistory } from "@mdi/js";
-import { formatInstant } from "@yearbook/common/rules/timeZones";
 import type { Overview } from "@yearbook/common/schemas/printer";
 import { View } from "react-native";
-import { useLanguage } from "../../translations/i18n";
+import { useClassTime } from "../../hooks/account/useClassTime";
 import { usePrinterText } from "../../translations/printer";
 import { Badge } from "../../components/feedback/Badge";
 import { Caption, Label } from "../../components/text/Typography";
 import { ChangeLines } from "./ChangeLines";
 
-interface Props {
-  list: Overview["lists"][number];
-  timeZone: string;
-}
-
-export function ListEntry({ list, timeZone }: Props) {
+export function ListEntry({ list }: { list: Overview["lists"][number] }) {
   const t = usePrinterText();
-  const date = formatInstant(list.createdAt, timeZone, useLanguage(), "short");
+  const date = useClassTime()(list.createdAt);
   const name = t("list", { number: list.number });
   return (
     <View role="group" aria-label={name} className="gap-2 px-4 py-3">

@@ -6,7 +6,6 @@ import {
   mdiTrayArrowDown,
 } from "@mdi/js";
 import { spellDay } from "@yearbook/common/rules/printer/changeWords";
-import { formatInstant } from "@yearbook/common/rules/timeZones";
 import { useEffect, useEffectEvent } from "react";
 import { Button } from "../../components/buttons/Button";
 import { Row } from "../../components/cards/Row";
@@ -19,17 +18,20 @@ import { ListEntry } from "./ListEntry";
 import { Caption } from "../../components/text/Typography";
 import { useOrdering } from "../../hooks/clothing/useRound";
 import { useOverview } from "../../hooks/clothing/usePrinter";
-import { useCurrentClass } from "../../hooks/account/useSession";
+import { useClassTime } from "../../hooks/account/useClassTime";
+import { useCollection } from "../../hooks/clothing/useCollection";
 import type { ScreenProps } from "../../routes/types";
-import { useLanguage } from "../../translations/i18n";
+import { useDateLocale } from "../../translations/dateLocale";
 import { usePrinterText } from "../../translations/printer";
+import { NotMadeItems } from "./NotMadeItems";
 import { OverviewSummary } from "./OverviewSummary";
 import { usePrinterActions } from "./usePrinterActions";
 
 export default function OrderOverviewScreen({ navigation, route }: ScreenProps<"OrderOverview">) {
   const t = usePrinterText();
-  const language = useLanguage();
-  const { timeZone } = useCurrentClass();
+  const locale = useDateLocale();
+  const when = useClassTime();
+  const items = useCollection(route.params?.roundId).data ?? [];
   const query = useOverview(route.params?.roundId);
   const { phase, deadline, query: round } = useOrdering(route.params?.roundId);
   const isClosed = phase === "closed";
@@ -41,7 +43,9 @@ export default function OrderOverviewScreen({ navigation, route }: ScreenProps<"
     if (isClosed) refetch();
   }, [isClosed]);
 
-  const footer = !!query.data?.grids.length && (
+  // With every item dropped, the printer may still need a list that says so.
+  const isEmpty = !query.data?.grids.length && !items.some(({ notMade }) => notMade);
+  const footer = query.data && !isEmpty && (
     <>
       <Button
         label={t("export.button")}
@@ -54,7 +58,7 @@ export default function OrderOverviewScreen({ navigation, route }: ScreenProps<"
         <Caption className="text-center">
           {deadline
             ? t("export.notBefore", {
-                deadline: formatInstant(deadline, timeZone, language, "short"),
+                deadline: when(deadline),
               })
             : t("export.notOpened")}
         </Caption>
@@ -67,7 +71,7 @@ export default function OrderOverviewScreen({ navigation, route }: ScreenProps<"
       <QueryView query={query}>
         {(overview) => {
           const { roundId, grids, lists, details } = overview;
-          if (grids.length === 0) {
+          if (isEmpty) {
             const toCollection = () =>
               navigation.navigate("Tabs", { screen: "Clothing" }, { pop: true });
             return (
@@ -80,16 +84,19 @@ export default function OrderOverviewScreen({ navigation, route }: ScreenProps<"
             );
           }
           const { contact, deliveryDate } = details;
-          const given = [
-            contact.split("\n")[0],
-            deliveryDate && spellDay(deliveryDate, language),
-          ];
+          const given = [contact.split("\n")[0], deliveryDate && spellDay(deliveryDate, locale)];
           return (
             <>
               <OverviewSummary overview={overview} phase={phase} />
               {grids.map((grid) => (
-                <GridCard key={grid.itemId} grid={grid} roundId={roundId} />
+                <GridCard
+                  key={grid.itemId}
+                  grid={grid}
+                  roundId={roundId}
+                  closedItem={isClosed ? items.find(({ id }) => id === grid.itemId) : undefined}
+                />
               ))}
+              <NotMadeItems items={items} />
               <RowGroup title={t("export.title")}>
                 <Row
                   icon={mdiCardAccountPhoneOutline}
@@ -118,7 +125,7 @@ export default function OrderOverviewScreen({ navigation, route }: ScreenProps<"
               {lists.length > 0 && (
                 <RowGroup title={t("lists.title")}>
                   {lists.map((list) => (
-                    <ListEntry key={list.number} list={list} timeZone={timeZone} />
+                    <ListEntry key={list.number} list={list} />
                   ))}
                 </RowGroup>
               )}

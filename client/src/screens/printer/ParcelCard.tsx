@@ -72,7 +72,11 @@ export function ParcelCard({ person, awaitedIds, onTick }: Props) {
         <TickMark value={isDone} size={32} tone="success" />
       </Touchable>
       {!only && (
-        <View role="group" aria-label={listedName(person)} className="mx-4 border-t border-canvas py-1">
+        <View
+          role="group"
+          aria-label={listedName(person)}
+          className="mx-4 border-t border-canvas py-1"
+        >
           {orders.map((line) => (
             <Touchable
               key={line.id}

@@ -48,7 +48,13 @@ function DetailsForm({ overview, onSaved }: { overview: Overview; onSaved: () =>
         lines={3}
         limit={EXPORT_LIMITS.contactLength}
       />
-      <DateField form={form} name="deliveryDate" label={t("details.deliveryDate")} earliest={earliest} optional />
+      <DateField
+        form={form}
+        name="deliveryDate"
+        label={t("details.deliveryDate")}
+        earliest={earliest}
+        optional
+      />
       <TextField
         form={form}
         name="note"

@@ -67,7 +67,10 @@ export function QuantityGrid({ grid }: { grid: Grid }) {
   function renderLine(line: Line, band: number[], isLastBand: boolean) {
     const { label, colour, quantities, total } = line;
     const name = (
-      <View className="shrink flex-row items-center gap-1.5" style={isBeside && labelWidth}>
+      <View
+        className="max-w-full shrink flex-row items-center gap-1.5"
+        style={isBeside && labelWidth}
+      >
         {colour && <Swatch swatch={colour.swatch} size={14} />}
         <Text
           className={`shrink text-sm font-bold ${colour?.unavailable ? "text-warn line-through" : "text-ink"}`}

@@ -75,7 +75,9 @@ export default function NewRoundScreen({ navigation }: ScreenProps<"NewRound">) 
                 onChange={(ids) => form.setValue("copyItemIds", ids, { shouldDirty: true })}
               />
             ))}
-            {phase === "closed" && <Notice text={t("start.final", { name: all[0]?.name })} />}
+            {phase === "closed" && all[0] && (
+              <Notice text={t("start.final", { name: all[0].name })} />
+            )}
           </>
         )}
       </QueryView>

@@ -6,8 +6,12 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
+import { Notice } from "../../components/feedback/Notice";
+import type { Loadable } from "../../components/feedback/QueryView";
 import { Body, Caption, Title } from "../../components/text/Typography";
 import { useMoney } from "../../hooks/account/useMoney";
+import { useErrorText } from "../../hooks/api/useErrorText";
+import { useKitText } from "../../translations/kit";
 import { usePrinterText } from "../../translations/printer";
 import { useRoundsText } from "../../translations/rounds";
 import { STAGES, useNextStep, type Step } from "./useNextStep";
@@ -35,8 +39,7 @@ function Stages({ stage }: Pick<Step, "stage">) {
   );
 }
 
-/** Where the round stands, and what the committee does next. */
-export function NextStepCard({ round, overview }: { round: Round; overview: Overview }) {
+function StepCard({ round, overview }: { round: Round; overview: Overview }) {
   const printer = usePrinterText();
   const money = useMoney();
   const navigation = useNavigation();
@@ -76,5 +79,20 @@ export function NextStepCard({ round, overview }: { round: Round; overview: Over
         />
       )}
     </RowGroup>
+  );
+}
+
+/** Where the round stands, and what the committee does next. */
+export function NextStepCard({ round, query }: { round: Round; query: Loadable<Overview> }) {
+  const t = useRoundsText();
+  const kit = useKitText();
+  const errorText = useErrorText();
+  if (query.data) return <StepCard round={round} overview={query.data} />;
+  // Holding the space keeps the tab from jumping when the answer comes.
+  if (!query.error) return <View className="h-48 rounded-2xl bg-card" />;
+  return (
+    <Notice mood="warn" title={t("step.notLoaded")} text={errorText(query.error)}>
+      <Button compact variant="outlined" label={kit("retry")} onPress={() => query.refetch()} />
+    </Notice>
   );
 }

@@ -38,7 +38,11 @@ function ReadyForm({ round: { id, note }, grids, onSaved }: Props) {
   const ready = grids.filter((grid) => grid.ready);
   // Most deliveries come whole.
   const itemIds = (ready.length > 0 ? ready : grids).map(({ itemId }) => itemId);
-  const form = useEditForm(schema, { itemIds, note }, { fields: { itemIds: t("ready.arrived"), note: t("ready.note") } });
+  const form = useEditForm(
+    schema,
+    { itemIds, note },
+    { fields: { itemIds: t("ready.arrived"), note: t("ready.note") } },
+  );
   const ticked = form.watch("itemIds");
 
   const announce = form.submit(async (values) => {
@@ -47,7 +51,8 @@ function ReadyForm({ round: { id, note }, grids, onSaved }: Props) {
     onSaved();
   });
   const saveNote = form.submit(async (values) => {
-    await update.mutateAsync({ params: { id }, body: { note: values.note, seen: { note } } });
+    const body = { note: values.note, seen: { note } };
+    await update.mutateAsync({ params: { id }, body });
     onSaved();
   });
 

@@ -24,7 +24,11 @@ function RenameSheet({ id, name, onClose }: { id: string; name: string; onClose:
   const kit = useKitText();
   const update = useUpdateRound();
   const close = useWhileShown(onClose);
-  const form = useEditForm(nameSchema, { name }, { fields: { name: t("start.name") }, guard: false });
+  const form = useEditForm(
+    nameSchema,
+    { name },
+    { fields: { name: t("start.name") }, guard: false },
+  );
   const save = form.submit(async (_, { changes }) => {
     await update.mutateAsync({ params: { id }, body: changes });
     close();
@@ -62,7 +66,7 @@ export function RoundActions({ round: { id, newest }, items, isClosed }: Props) 
   const canStart = newest && isClosed;
   if (!canStart && !name) return null;
 
-  async function askToDiscard() {
+  async function askToDiscard(name: string) {
     const isConfirmed = await confirm({
       title: t("discard.title", { name }),
       message: t("discard.message"),
@@ -91,11 +95,13 @@ export function RoundActions({ round: { id, newest }, items, isClosed }: Props) 
             tone="accent"
             label={t("discard.action")}
             trailing={null}
-            onPress={() => discard.isPending || askToDiscard()}
+            onPress={() => discard.isPending || askToDiscard(name)}
           />
         )}
       </RowGroup>
-      {isRenaming && !!name && <RenameSheet id={id} name={name} onClose={() => setRenaming(false)} />}
+      {isRenaming && !!name && (
+        <RenameSheet id={id} name={name} onClose={() => setRenaming(false)} />
+      )}
     </>
   );
 }

@@ -1,12 +1,9 @@
-import { mdiHistory, mdiPackageVariantClosedCheck } from "@mdi/js";
+import { mdiHistory } from "@mdi/js";
 import type { Overview } from "@yearbook/common/schemas/printer";
 import type { Round } from "@yearbook/common/schemas/rounds";
-import type { ComponentProps } from "react";
 import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
 import { ChoiceChips } from "../../components/inputs/ChoiceChips";
-import { useCurrentClass } from "../../hooks/account/useSession";
-import { useMyOrders } from "../../hooks/clothing/useOrders";
 import { useOverview } from "../../hooks/clothing/usePrinter";
 import { useRoundsText } from "../../translations/rounds";
 import { useNextStep } from "./useNextStep";
@@ -19,34 +16,19 @@ interface ReminderProps {
   onPress: () => void;
 }
 
-const Reminder = ({ tone, ...row }: ComponentProps<typeof Row>) => (
-  <Card flush surface={tone === "success" ? "success" : "raised"}>
-    <Row tone={tone} {...row} />
-  </Card>
-);
-
 function StepLeft({ round, overview, onPress }: ReminderProps & { overview: Overview }) {
   const step = useNextStep(round, overview);
   if (!step?.stage) return null;
-  return <Reminder icon={mdiHistory} label={round.name} detail={step.title} onPress={onPress} />;
+  return (
+    <Card flush surface="raised">
+      <Row icon={mdiHistory} label={round.name} detail={step.title} onPress={onPress} />
+    </Card>
+  );
 }
 
-/** What an earlier round still asks of this person: to run it, or to fetch something. */
-function Unfinished({ round, onPress }: ReminderProps) {
-  const t = useRoundsText();
-  const overview = useOverview(round.id, useCurrentClass().isOrganiser).data;
-  const isReady = useMyOrders(round.id).data?.some(({ standing }) => standing === "ready");
-  if (overview) return <StepLeft {...{ round, overview, onPress }} />;
-  if (!isReady) return null;
-  return (
-    <Reminder
-      icon={mdiPackageVariantClosedCheck}
-      tone="success"
-      label={t("readyIn", { name: round.name })}
-      detail={round.note}
-      onPress={onPress}
-    />
-  );
+function Unfinished(props: ReminderProps) {
+  const overview = useOverview(props.round.id).data;
+  return overview && <StepLeft overview={overview} {...props} />;
 }
 
 interface Props {
@@ -57,6 +39,7 @@ interface Props {
   onChange: (earlierId?: string) => void;
 }
 
+/** An organiser's choice of round. Beside the newest, it says what earlier ones still need. */
 export function RoundSwitch({ rounds, earlierId, onChange }: Props) {
   const t = useRoundsText();
   if (rounds.length < 2) return null;

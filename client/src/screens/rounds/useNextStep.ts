@@ -102,11 +102,11 @@ export function useNextStep(round: Round, overview: Overview): Step | undefined 
       stage: "printer",
       title: t("step.export"),
       text: t("step.exportText"),
-      actions: [inRound("OrderOverview", t("step.toExport"))],
+      actions: [inRound("OrderOverview", clothing("tab.toExport"))],
     }),
     exportAgain: () => ({
       stage: "printer",
-      title: printer("lists.outdatedTitle", { number: list?.number }),
+      title: printer("lists.outdatedTitle", { number: list?.number ?? 1 }),
       text: t("step.outdatedText"),
       actions: [inRound("OrderOverview", t("step.seeChanges"))],
     }),

@@ -3,7 +3,6 @@ import type { en } from "./en";
 
 export const de: Translated<typeof en> = {
   switch: "Bestellrunde",
-  readyIn: "{{name}}: abholbereit",
   stage: "Schritt {{number}} von {{count}} · {{name}}",
   stages: {
     items: "Kollektion",
@@ -13,6 +12,7 @@ export const de: Translated<typeof en> = {
     handOut: "Ausgabe",
   },
   step: {
+    notLoaded: "Der nächste Schritt wurde nicht geladen",
     answered: "{{answered}} von {{count}} haben geantwortet",
     collecting: "Der Jahrgang bestellt",
     share: "Frist teilen",
@@ -26,7 +26,6 @@ export const de: Translated<typeof en> = {
     belowMinimumText: "Öffne noch einmal, frage die Druckerei oder streiche den Artikel.",
     export: "Schicke die Liste an die Druckerei",
     exportText: "Prüfe die Summen und exportiere sie dann.",
-    toExport: "Zur Liste für die Druckerei",
     outdatedText: "Seit dem Export hat sich etwas geändert.",
     seeChanges: "Änderungen ansehen",
     atPrinter: "Warten auf die Lieferung",

@@ -1,6 +1,5 @@
 export const en = {
   switch: "Order of the class",
-  readyIn: "{{name}}: ready to collect",
   stage: "Step {{number}} of {{count}} · {{name}}",
   stages: {
     items: "Collection",
@@ -10,6 +9,7 @@ export const en = {
     handOut: "Handing out",
   },
   step: {
+    notLoaded: "The next step could not be loaded",
     answered: "{{answered}} of {{count}} have answered",
     collecting: "The class is ordering",
     share: "Share the deadline",
@@ -23,7 +23,6 @@ export const en = {
     belowMinimumText: "Reopen for more orders, ask the printer, or mark it as not being made.",
     export: "Send the list to the printer",
     exportText: "Check the totals, then export them.",
-    toExport: "Get the printer's list",
     outdatedText: "The order has changed since it was exported.",
     seeChanges: "See what has changed",
     atPrinter: "Waiting for the delivery",

@@ -57,8 +57,8 @@ const de: typeof en = {
 export const CHANGE_WORDS: Record<Language, typeof en> = { en, de };
 
 /** A day such as "2027-03-28". */
-export const spellDay = (day: string, language: Language): string =>
-  formatInstant(`${day}T00:00Z`, "UTC", language, "date");
+export const spellDay = (day: string, locale: Parameters<typeof formatInstant>[2]): string =>
+  formatInstant(`${day}T00:00Z`, "UTC", locale, "date");
 
 export const onOneLine = (text: string): string => text.replace(/\n+/g, " – ");
 

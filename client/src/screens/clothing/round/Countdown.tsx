@@ -66,7 +66,9 @@ export function Countdown({ deadline, onPress }: { deadline: string; onPress?: (
       <View className="flex-row items-center gap-2">
         <Icon path={days > 0 ? mdiClockOutline : mdiAlarm} size={20} tone={look.tone} />
         <Label tone={look.tone} className="flex-1">
-          {urgency === "tomorrow" ? rounds("deadline.tomorrow", { time: timeOf(clock) }) : t(`round.${urgency}`)}
+          {urgency === "tomorrow"
+            ? rounds("deadline.tomorrow", { time: timeOf(clock) })
+            : t(`round.${urgency}`)}
         </Label>
       </View>
       <View

@@ -77,7 +77,12 @@ export function DeadlineForm({ ordering, round }: { ordering: Ordering; round: R
         ))}
       </View>
       {mayKeepQuiet && (
-        <Toggle label={rounds("deadline.notify")} detail={rounds(notify ? "deadline.notifyOn" : "deadline.notifyOff")} value={notify} onChange={setChoice} />
+        <Toggle
+          label={rounds("deadline.notify")}
+          detail={rounds(notify ? "deadline.notifyOn" : "deadline.notifyOff")}
+          value={notify}
+          onChange={setChoice}
+        />
       )}
       <SubmitButton
         variant={deadline === null || form.formState.isDirty ? "filled" : "outlined"}

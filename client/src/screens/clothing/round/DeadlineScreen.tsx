@@ -36,7 +36,13 @@ function CloseNow({ round }: { round: Round }) {
       await close.run({ body: { roundId: round.id } });
   }
   return (
-    <Button variant="destructive" icon={mdiLock} label={action} busy={close.isPending} onPress={ask} />
+    <Button
+      variant="destructive"
+      icon={mdiLock}
+      label={action}
+      busy={close.isPending}
+      onPress={ask}
+    />
   );
 }
 
@@ -113,7 +119,13 @@ export default function DeadlineScreen() {
             {isOrganiser && (
               <>
                 {phase === "closed" && <Latecomer round={round} />}
-                <Section title={deadline ? t(phase === "open" ? "deadline.change" : "deadline.longer") : undefined}>
+                <Section
+                  title={
+                    deadline
+                      ? t(phase === "open" ? "deadline.change" : "deadline.longer")
+                      : undefined
+                  }
+                >
                   <DeadlineForm ordering={ordering} round={round} />
                 </Section>
                 {phase === "open" && <CloseNow round={round} />}

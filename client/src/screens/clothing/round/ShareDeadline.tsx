@@ -19,7 +19,9 @@ export function ShareDeadline({ round, deadline }: { round: Round; deadline: str
   const when = useFormats().when(deadline, "zoned");
   const name = useRoundName(round.id);
   const url = inviteUrl.replace(invitationPath(inviteCode), classPagePath("clothing", id));
-  const sentence = t(name ? "deadline.namedSentence" : "deadline.sentence", { name, when, url });
+  const sentence = name
+    ? t("deadline.namedSentence", { name, when, url })
+    : t("deadline.sentence", { when, url });
   const { copy, share } = useShareLink(sentence);
   const calendar = useDeadlineCalendar();
   const send = CAN_SHARE
