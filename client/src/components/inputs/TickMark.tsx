@@ -8,7 +8,8 @@ const PAPER_MARK = 24;
 const PAPER_BOX = 36;
 
 interface Props {
-  value: boolean;
+  /** `mixed` is for a box that stands for several, of which some are ticked. */
+  value: boolean | "mixed";
   kind?: "checkbox" | "radio";
   size?: number;
   tone?: ColourName;
@@ -28,7 +29,7 @@ export function TickMark({ value, kind = "checkbox", size = 28, tone = "accent" 
         {kind === "radio" ? (
           <RadioButton.Android value="" {...mark} />
         ) : (
-          <Checkbox.Android {...mark} />
+          <Checkbox.Android {...mark} status={value === "mixed" ? "indeterminate" : mark.status} />
         )}
       </View>
     </Decoration>

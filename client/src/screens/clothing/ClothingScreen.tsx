@@ -10,10 +10,11 @@ import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
 import { Screen } from "../../components/screen/Screen";
+import { Heading } from "../../components/text/Typography";
 import { useCollection } from "../../hooks/clothing/useCollection";
 import { useAnswer, useMyOrders } from "../../hooks/clothing/useOrders";
 import { useOrdering } from "../../hooks/clothing/useRound";
-import { useRounds } from "../../hooks/clothing/useRounds";
+import { useRoundName, useRounds } from "../../hooks/clothing/useRounds";
 import { useOverview } from "../../hooks/clothing/usePrinter";
 import type { RootParams, TabParams } from "../../routes/types";
 import { useCurrentClass } from "../../hooks/account/useSession";
@@ -44,6 +45,7 @@ export default function ClothingScreen() {
   const orders = useMyOrders(earlierId);
   const answer = useAnswer();
   const round = ordering.query.data;
+  const roundName = useRoundName(round?.id);
   const hasOverview = isOrganiser && !!round;
   const overview = useOverview(round?.id, hasOverview);
   const queries = [
@@ -81,6 +83,7 @@ export default function ClothingScreen() {
           onChange={(roundId) => navigation.setParams({ roundId })}
         />
       )}
+      {!isOrganiser && !!roundName && <Heading className="pl-1">{roundName}</Heading>}
       <QueryView query={collection}>
         {(items) =>
           items.length === 0 ? (

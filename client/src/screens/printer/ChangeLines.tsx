@@ -19,9 +19,10 @@ export function ChangeLines({ changes }: { changes: ListChanges }) {
   const { quantities, renamed, texts = [], facts = [] } = changes;
   const lines: { text: string; difference?: number }[] = [
     ...quantities.map((change) => ({ ...change, text: variantName(change) })),
-    ...texts.map((change) => ({ ...change, text: spellText(change, language) })),
     ...renamed.map((names) => ({ text: t("lists.renamed", names) })),
     ...facts.map((fact) => ({ text: spellFact(fact, language) })),
+    ...(texts.length > 0 ? [{ text: t("lists.texts") }] : []),
+    ...texts.map((change) => ({ ...change, text: spellText(change, language) })),
   ];
   const shown = showsAll ? lines : lines.slice(0, SHOWN_AT_FIRST);
   return (
@@ -40,7 +41,7 @@ export function ChangeLines({ changes }: { changes: ListChanges }) {
         <Button
           compact
           variant="text"
-          label={t("lists.showAll", { count: lines.length })}
+          label={t("lists.showAll")}
           onPress={() => setShowsAll(true)}
         />
       )}

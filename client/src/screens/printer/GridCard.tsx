@@ -4,6 +4,7 @@ import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import type { Grid } from "@yearbook/common/schemas/printer";
 import { memo } from "react";
 import { View } from "react-native";
+import { useMoney } from "../../hooks/account/useMoney";
 import { usePrinterText } from "../../translations/printer";
 import { Button } from "../../components/buttons/Button";
 import { Touchable } from "../../components/buttons/Touchable";
@@ -14,7 +15,6 @@ import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
 import { Badge } from "../../components/feedback/Badge";
 import { Caption, Label, Title } from "../../components/text/Typography";
 import { useNotMade } from "../clothing/collection/useNotMade";
-import { useFormats } from "../clothing/useFormats";
 import { QuantityGrid } from "./QuantityGrid";
 
 interface Props {
@@ -45,13 +45,13 @@ function PersonalTexts({ grid: { itemId, personalised, personalText }, roundId }
 
 export const GridCard = memo(function GridCard({ grid, roundId, closedItem }: Props) {
   const t = usePrinterText();
-  const { money, surcharge } = useFormats();
+  const money = useMoney();
   const toggleNotMade = useNotMade();
   // A reply that an earlier release left on the device shares no minimum.
   const { minimum, shortfall, unavailablePieces, personalText, sharesMinimumWith = [] } = grid;
   const extras = [...grid.sizes, { ...personalText, name: personalText?.label }]
     .filter(({ surchargeCents }) => surchargeCents)
-    .map(({ name, surchargeCents }) => `${name}\u00a0${surcharge(surchargeCents)}`);
+    .map(({ name, surchargeCents = 0 }) => `${name}\u00a0${money(surchargeCents)}`);
   const notes = [
     extras.length > 0 && t("overview.surcharges", { list: extras.join(", ") }),
     minimum &&
@@ -89,6 +89,15 @@ export const GridCard = memo(function GridCard({ grid, roundId, closedItem }: Pr
       {warnings.map(
         (text) => !!text && <Badge key={text} mood="warn" icon={mdiAlert} label={text} />,
       )}
+      {closedItem && shortfall > 0 && grid.pieces > 0 && !grid.ready && (
+        <Button
+          compact
+          variant="destructive"
+          label={t("overview.drop")}
+          aria-label={`${grid.name}: ${t("overview.drop")}`}
+          onPress={() => toggleNotMade(closedItem)}
+        />
+      )}
       {grid.pieces > 0 ? (
         <QuantityGrid grid={grid} />
       ) : (
@@ -102,15 +111,6 @@ export const GridCard = memo(function GridCard({ grid, roundId, closedItem }: Pr
               {text}
             </Caption>
           ),
-      )}
-      {closedItem && shortfall > 0 && grid.pieces > 0 && !grid.ready && (
-        <Button
-          compact
-          variant="destructive"
-          label={t("overview.drop")}
-          aria-label={`${grid.name}: ${t("overview.drop")}`}
-          onPress={() => toggleNotMade(closedItem)}
-        />
       )}
     </Card>
   );

@@ -49,6 +49,7 @@ export function ParcelCard({ person, awaitedIds, onTick }: Props) {
   const isAwaited = (line: Line) => !line.handedOut && awaitedIds.includes(line.itemId);
   const arrived = orders.filter((line) => !isAwaited(line));
   const meant = arrived.length > 0 ? arrived : orders;
+  const mark = isDone || (orders.some((line) => line.handedOut) && "mixed");
   const only = orders.length === 1 && orders[0];
   const about = [kind !== "member" && t(`handOut.${kind}`), money(sumCents)];
 
@@ -56,7 +57,7 @@ export function ParcelCard({ person, awaitedIds, onTick }: Props) {
     <Card flush surface={isDone ? "success" : "card"}>
       <Touchable
         role="checkbox"
-        aria-checked={isDone || (orders.some((line) => line.handedOut) && "mixed")}
+        aria-checked={mark}
         onPress={() => onTick(meant, !meant.every((line) => line.handedOut))}
         className="flex-row items-center gap-3 rounded-2xl px-4 py-3"
       >
@@ -69,13 +70,13 @@ export function ParcelCard({ person, awaitedIds, onTick }: Props) {
           </View>
           {only && <LineText line={only} isAwaited={isAwaited(only)} />}
         </View>
-        <TickMark value={isDone} size={32} tone="success" />
+        <TickMark value={mark} size={32} tone="success" />
       </Touchable>
       {!only && (
         <View
           role="group"
           aria-label={listedName(person)}
-          className="mx-4 border-t border-canvas py-1"
+          className="mx-4 border-t border-canvas pb-2 pt-1"
         >
           {orders.map((line) => (
             <Touchable

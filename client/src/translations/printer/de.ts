@@ -64,7 +64,8 @@ export const de: Translated<typeof en> = {
     sameQuantities:
       "Für die Druckerei bleibt alles gleich. Geändert haben sich Preise oder wer was bekommt.",
     renamed: "„{{from}}“ heißt jetzt „{{to}}“",
-    showAll: "Alle {{count}} Änderungen zeigen",
+    showAll: "Alle Änderungen zeigen",
+    texts: "Persönliche Texte:",
   },
   details: {
     intro: "Das steht oben auf dem Druckauftrag.",

@@ -60,7 +60,8 @@ export const en = {
     next: "Export again to get list {{number}}.",
     sameQuantities: "Nothing has changed for the printer, only prices or who gets what.",
     renamed: "“{{from}}” is now called “{{to}}”",
-    showAll: "Show all {{count}} changes",
+    showAll: "Show all changes",
+    texts: "Personal texts:",
   },
   details: {
     intro: "This goes at the top of the printer sheet.",

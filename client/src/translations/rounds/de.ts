@@ -16,7 +16,7 @@ export const de: Translated<typeof en> = {
     answered: "{{answered}} von {{count}} haben geantwortet",
     collecting: "Der Jahrgang bestellt",
     share: "Frist teilen",
-    whoIsMissing: "Sehen, wer fehlt",
+    whoIsMissing: "Wer fehlt noch?",
     quiet: "Geöffnet, ohne dass der Jahrgang es erfährt",
     quietText: "Schicke den Link an alle, die noch bestellen wollen.",
     sendLink: "Link schicken",

@@ -1,4 +1,4 @@
-import { mdiCalendarClock, mdiLock } from "@mdi/js";
+import { mdiCalendarClock, mdiChevronRight, mdiLock } from "@mdi/js";
 import { View } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Notice } from "../../../components/feedback/Notice";
@@ -30,6 +30,7 @@ export function RoundCard({ ordering: { phase, deadline }, onPress }: Props) {
             <Title>{t("round.closed")}</Title>
             <Caption>{t("round.closedSince", { when: when(deadline) })}</Caption>
           </View>
+          {onPress && <Icon path={mdiChevronRight} tone="muted" />}
         </View>
       </Card>
     );

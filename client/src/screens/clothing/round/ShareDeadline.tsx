@@ -29,7 +29,9 @@ export function ShareDeadline({ round, deadline }: { round: Round; deadline: str
     : { ...copy, label: t("deadline.copy") };
 
   return (
-    <Section title={t(round.quiet ? "deadline.shareQuietTitle" : "deadline.shareTitle")}>
+    <Section
+      title={t(round.quiet && isOrganiser ? "deadline.shareQuietTitle" : "deadline.shareTitle")}
+    >
       <Card className="gap-3">
         <View className="rounded-xl bg-raised p-3">
           <Body selectable>{sentence}</Body>
