@@ -1,5 +1,7 @@
 import { CompiledQuery, PostgresAdapter, type Kysely } from "kysely";
+import { breathe } from "../../adapters/breathe";
 import type { Tables } from "../tables";
+import { isSqliteWriter, requireNotHeld } from "./holds";
 
 export type Db = Kysely<Tables>;
 
@@ -8,21 +10,40 @@ export interface Database {
   read: Db;
   /**
    * Runs `work` as one transaction and resolves once it is on disk. `work` may be run again after
-   * a deadlock, and SQLite has one writer, so it must await nothing but its own queries.
+   * a deadlock or a hold, and SQLite has one writer, so it must await nothing but its own queries.
    */
   write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /**
+   * For a long read that must be one snapshot. Writes that lock `key` wait until `work` ends, and
+   * all others go on. The writes of `work` itself must not lock `key`.
+   */
+  hold<Result>(key: string, work: (held: Held) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
+
+export type Held = Pick<Database, "read" | "write">;
 
 export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;
 
 export type LockMode = "exclusive" | "shared";
 
-/** Holds `key` until the transaction ends. SQLite runs one write at a time and needs no lock. */
+/**
+ * A machine that vanishes closes no connection, and would keep its locks for hours. This is set in
+ * the transaction, because a pooler such as PgBouncer passes on no setting of a connection.
+ */
+const END_IF_IDLE = "set_config('idle_in_transaction_session_timeout', '30s', true)";
+
+/** Holds `key` until the transaction ends. SQLite runs one write at a time, so only a hold matters. */
 export async function lock(db: Db, key: string, mode: LockMode = "exclusive"): Promise<void> {
-  if (!isPostgres(db)) return;
+  if (!isPostgres(db)) return requireNotHeld(db, key);
   const take = mode === "shared" ? "pg_advisory_xact_lock_shared" : "pg_advisory_xact_lock";
-  await db.executeQuery(CompiledQuery.raw(`select ${take}(hashtextextended($1, 0))`, [key]));
+  const text = `select ${take}(hashtextextended($1, 0)), ${END_IF_IDLE}`;
+  await db.executeQuery(CompiledQuery.raw(text, [key]));
+}
+
+/** Between two long queries. In a SQLite transaction a pause would only hold up the other writes. */
+export async function giveWay(db: Db): Promise<void> {
+  if (!isSqliteWriter(db)) await breathe();
 }
 
 export const tracesToErase = new WeakSet<Db>();

@@ -1,7 +1,7 @@
 import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Logger } from "../../adapters/log";
-import type { Database, Db } from "./database";
+import { lock, type Database, type Db } from "./database";
 import { statementNames } from "./prepared";
 
 const DEADLOCK = "40P01";
@@ -25,24 +25,29 @@ export function openPostgres(connectionString: string, log: Logger): Database {
     connectionString,
     max: 10,
     connectionTimeoutMillis: 10_000,
-    // A machine that vanishes closes no connection, and would keep its class's lock for hours.
-    idle_in_transaction_session_timeout: 30_000,
   });
   // Unheard, a lost connection would end the process. The pool replaces it on next use.
   const onLost = (err: Error) => log.warn({ err }, "lost a database connection");
   pool.on("error", onLost).on("connect", (client) => client.on("error", onLost));
   const db: Db = new Kysely({ dialect: new PostgresDialect({ pool }) });
+
+  const write: Database["write"] = async (work) => {
+    for (let retries = DEADLOCK_RETRIES; ; retries--) {
+      try {
+        return await db.transaction().execute(work);
+      } catch (error) {
+        if (retries === 0 || (error as pg.DatabaseError).code !== DEADLOCK) throw error;
+      }
+    }
+  };
   return {
     read: db,
-    async write(work) {
-      for (let retries = DEADLOCK_RETRIES; ; retries--) {
-        try {
-          return await db.transaction().execute(work);
-        } catch (error) {
-          if (retries === 0 || (error as pg.DatabaseError).code !== DEADLOCK) throw error;
-        }
-      }
-    },
+    write,
+    hold: (key, work) =>
+      write(async (transaction) => {
+        await lock(transaction, key);
+        return work({ read: transaction, write: (step) => step(transaction) });
+      }),
     close: () => db.destroy(),
   };
 }

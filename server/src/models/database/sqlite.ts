@@ -3,6 +3,7 @@ import { Kysely, SqliteDialect, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
 import { tracesToErase, type Database, type Db } from "./database";
 import { groupCommit } from "./groupCommit";
+import { withHolds } from "./holds";
 
 const IN_MEMORY = ":memory:";
 
@@ -77,8 +78,7 @@ export function openSqlite(file = IN_MEMORY): Database {
     if (tracesToErase.has(writeDb) && emptyLog(writer)) tracesToErase.delete(writeDb);
   });
   return {
-    read: queriesOn(reader),
-    write: (work) => commit(() => work(writeDb)),
+    ...withHolds(queriesOn(reader), writeDb, commit),
     async close() {
       // Lets queued writes finish; they report their own failures.
       await Promise.allSettled([commit(async () => {})]);
