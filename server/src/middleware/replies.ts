@@ -2,6 +2,7 @@ import { promisify } from "node:util";
 import { gzip } from "node:zlib";
 import contentDisposition from "content-disposition";
 import type { FastifyReply } from "fastify";
+import Negotiator from "negotiator";
 import type { Download } from "../controllers/call";
 import { holdUntilRead } from "./unread";
 
@@ -18,7 +19,7 @@ export function sendJson(reply: FastifyReply, json: string) {
   if (json.length < COMPRESS_FROM) return reply.send(json);
   const bytes = Buffer.from(json);
   holdUntilRead(reply, bytes.length);
-  if (!reply.request.headers["accept-encoding"]?.includes("gzip")) return reply.send(bytes);
+  if (!new Negotiator(reply.request).encoding(["gzip"])) return reply.send(bytes);
   return compress(bytes).then((packed) => reply.header("content-encoding", "gzip").send(packed));
 }
 

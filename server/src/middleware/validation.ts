@@ -1,6 +1,7 @@
 import type { Endpoint } from "@yearbook/common/endpoints/endpoint";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { idSchema, type Language } from "@yearbook/common/schemas/basics";
+import Negotiator from "negotiator";
 import type { z } from "zod";
 import type { Claim } from "./access";
 
@@ -23,11 +24,6 @@ export function validate(endpoint: Endpoint, { params, query, body }: Claim) {
 }
 
 /** The best liked of our languages; English if the header names neither. */
-export function preferredLanguage(acceptLanguage = ""): Language {
-  let best = { language: "en", weight: 0 };
-  for (const range of acceptLanguage.toLowerCase().split(",")) {
-    const [, language, weight = "1"] = /^\s*(en|de)\b[^;]*(?:;\s*q=([\d.]+))?/.exec(range) ?? [];
-    if (language && Number(weight) > best.weight) best = { language, weight: Number(weight) };
-  }
-  return best.language as Language;
-}
+export const preferredLanguage = (acceptLanguage?: string) =>
+  (new Negotiator({ headers: { "accept-language": acceptLanguage } }).language(["en", "de"]) ??
+    "en") as Language;

@@ -1,4 +1,5 @@
 import type { AxiosResponse } from "axios";
+import { parse } from "content-disposition";
 
 export interface ReceivedFile {
   name: string;
@@ -11,15 +12,11 @@ export interface LinkOptions {
   onProgress?: (bytes: number) => void;
 }
 
-function fileNameIn(disposition: string): string {
-  const encoded = /filename\*=UTF-8''([^;]+)$/i.exec(disposition)?.[1];
-  if (encoded) return decodeURIComponent(encoded);
-  const plain = /filename="?(.+?)"?$/.exec(disposition)?.[1];
-  return plain?.replace(/\\(.)/g, "$1") ?? "download";
-}
+const fileNameIn = (disposition?: string) =>
+  (disposition && parse(disposition).parameters.filename) || "download";
 
 export const receivedFile = ({ data, headers }: AxiosResponse): ReceivedFile => ({
-  name: fileNameIn(String(headers["content-disposition"])),
+  name: fileNameIn(headers["content-disposition"] as string | undefined),
   mediaType: String(headers["content-type"]).replace(/;.*/, ""),
   bytes: data as ArrayBuffer,
 });
