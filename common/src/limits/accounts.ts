@@ -5,6 +5,10 @@ export const ACCOUNT_LIMITS = {
   classLabelLength: 60,
   classesPerPerson: 20,
   membersPerClass: 2000,
+  /** With those who have left or were removed, and can still come back. */
+  everJoinedPerClass: 2500,
+  /** One more sign-in ends the oldest. */
+  sessionsPerPerson: 100,
   codeMinutes: 10,
   /** A mailed link works however many there were. */
   codeTries: 5,

@@ -35,6 +35,8 @@ export const CLOTHING_LIMITS = {
    * and told in one notice at the end of that hour.
    */
   noticesPerHour: 30,
+  /** Ordering can still be closed after that. */
+  deadlineChangesPerRound: 1000,
   /** The newest changes of the deadline that are listed. */
   deadlineChangesShown: 100,
 } as const;

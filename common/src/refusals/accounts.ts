@@ -46,6 +46,11 @@ export const accountsRefusals = {
     en: "A class can have at most {limit} members.",
     de: "Ein Jahrgang kann höchstens {limit} Mitglieder haben.",
   },
+  too_many_ever_joined: {
+    status: 409,
+    en: "At most {limit} people can join a class, counting those who have left or were removed.",
+    de: "Einem Jahrgang können höchstens {limit} Personen beitreten, ausgetretene und entfernte mitgezählt.",
+  },
   too_many_classes: {
     status: 409,
     en: "You can be in at most {limit} classes.",

@@ -192,6 +192,11 @@ export const clothingRefusals = {
     en: "One person can have at most {limit} orders, cancelled ones included. Change an earlier order instead.",
     de: "Eine Person kann höchstens {limit} Bestellungen haben, stornierte mitgezählt. Ändere stattdessen eine frühere Bestellung.",
   },
+  too_many_deadline_changes: {
+    status: 409,
+    en: "This round's deadline has been changed {limit} times, which is the limit. Start a new round to order again.",
+    de: "Die Frist dieser Runde wurde {limit}-mal geändert, öfter geht es nicht. Starte eine neue Runde, um wieder zu bestellen.",
+  },
   too_many_class_orders: {
     status: 409,
     en: "This class has reached its limit of {limit} orders, cancelled ones included. Change an earlier order instead.",

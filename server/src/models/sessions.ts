@@ -17,6 +17,19 @@ export const deleteSession = (db: Db, id: string) =>
 export const deleteSessionsOf = (db: Db, userId: string) =>
   db.deleteFrom("sessions").where("userId", "=", userId).execute();
 
+export const keepNewestSessions = (db: Db, userId: string, count: number) =>
+  db
+    .deleteFrom("sessions")
+    .where("userId", "=", userId)
+    .where("id", "not in", ({ selectFrom }) =>
+      selectFrom("sessions")
+        .select("id")
+        .where("userId", "=", userId)
+        .orderBy("createdAt", "desc")
+        .limit(count),
+    )
+    .execute();
+
 export const forgetPushToken = (db: Db, token: string) =>
   db
     .updateTable("sessions")

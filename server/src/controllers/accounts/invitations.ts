@@ -1,7 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/classes";
 import { ACCOUNT_LIMITS } from "@yearbook/common/limits/accounts";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { classByInviteCode, lockClass } from "../../models/classes";
+import { classByInviteCode, countRecords, lockClass } from "../../models/classes";
 import type { Db } from "../../models/database/database";
 import { countMembers, membershipOf } from "../../models/members";
 import type { Context, Controller } from "../call";
@@ -33,6 +33,10 @@ export async function join(context: Context, userId: string, inviteCode: string)
   if (membership?.removed && !membership.hasLeft) throw new Refusal("removed_from_class");
   if (!membership || membership.hasLeft) {
     await requireRoom(db, row.id);
+    const limit = ACCOUNT_LIMITS.everJoinedPerClass;
+    if (!membership && (await countRecords(db, "memberships", row.id)) >= limit) {
+      throw new Refusal("too_many_ever_joined", { limit });
+    }
     await addMember(context, member, "member");
   }
   return describeClass(context, row, membership?.role ?? "member");

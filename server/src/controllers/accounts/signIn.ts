@@ -1,10 +1,16 @@
 import type * as api from "@yearbook/common/endpoints/accounts";
+import { ACCOUNT_LIMITS } from "@yearbook/common/limits/accounts";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { signInPath } from "@yearbook/common/rules/links";
 import { newId } from "../../adapters/ids";
 import { digest, randomToken } from "../../adapters/secrets";
 import { signInMail } from "../../data/mail/signIn";
-import { deleteSession, deleteSessionsOf, insertSession } from "../../models/sessions";
+import {
+  deleteSession,
+  deleteSessionsOf,
+  insertSession,
+  keepNewestSessions,
+} from "../../models/sessions";
 import { insertUser, updateUser, userByEmail } from "../../models/users";
 import type { Context, Controller, SlowController } from "../call";
 import { mailCode, redeemCode } from "./codes";
@@ -42,6 +48,7 @@ export const verifyCode: SlowController<typeof api.verifyCode> = async ({ write 
     const shown = call.body.language;
     if (shown) await updateUser(db, user.id, { language: shown });
     const token = randomToken(32);
+    await keepNewestSessions(db, user.id, ACCOUNT_LIMITS.sessionsPerPerson - 1);
     await insertSession(db, { id: digest(token), userId: user.id, createdAt });
     const joining = await tryJoining(call, user.id, inviteCode);
     const described = await describeUser(call, { ...user, language: shown ?? user.language });

@@ -13,6 +13,7 @@ import { countsOf } from "../../models/clothing/counts";
 import { rosterOf } from "../../models/clothing/roster";
 import {
   changeRound,
+  countRoundChanges,
   insertRoundChange,
   keyOf,
   roundChangesOf,
@@ -72,6 +73,10 @@ async function changeDeadline(
 ) {
   const { db, classId, userId, now } = call;
   const kind = kindOfChange(round.deadline, deadline, now);
+  const limit = CLOTHING_LIMITS.deadlineChangesPerRound;
+  if (deadline > now && (await countRoundChanges(db, round.id)) >= limit) {
+    throw new Refusal("too_many_deadline_changes", { limit });
+  }
   const classKnows = roundState(round.deadline, now) === "open" && !round.quiet;
   const change = { deadline, quiet: notify || classKnows ? 0 : 1 } as const;
   await changeRound(db, round.id, change);
