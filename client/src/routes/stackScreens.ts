@@ -8,6 +8,7 @@ import { exportsScreens, type ExportsParams } from "./features/exports";
 import { forumScreens, type ForumParams } from "./features/forum";
 import { ideasScreens, type IdeasParams } from "./features/ideas";
 import { mottosScreens, type MottosParams } from "./features/mottos";
+import { namesScreens, type NamesParams } from "./features/names";
 import { operatorScreens, type OperatorParams } from "./features/operator";
 import { pollsScreens, type PollsParams } from "./features/polls";
 import { printerScreens, type PrinterParams } from "./features/printer";
@@ -30,6 +31,7 @@ export type FeatureParams = AboutParams &
   ForumParams &
   IdeasParams &
   MottosParams &
+  NamesParams &
   OperatorParams &
   PollsParams &
   PrinterParams &
@@ -52,6 +54,7 @@ export const STACK_SCREENS: StackScreens<FeatureParams> = {
   ...forumScreens,
   ...ideasScreens,
   ...mottosScreens,
+  ...namesScreens,
   ...operatorScreens,
   ...pollsScreens,
   ...printerScreens,

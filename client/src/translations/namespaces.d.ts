@@ -15,6 +15,7 @@ declare module "i18next" {
       ideas: typeof import("./ideas/en").en;
       kit: typeof import("./kit/en").en;
       mottos: typeof import("./mottos/en").en;
+      names: typeof import("./names/en").en;
       operator: typeof import("./operator/en").en;
       polls: typeof import("./polls/en").en;
       printer: typeof import("./printer/en").en;

@@ -6,7 +6,6 @@ export type ClothingParams = {
   EditOrder: { orderId: string };
   /** `with` opens the list of personal texts. */
   AllOrders: { roundId?: string; itemId?: string; with?: "personalText" } | undefined;
-  BackPrint: undefined;
   Deadline: undefined;
   Roster: undefined;
   Collection: { roundId?: string } | undefined;
@@ -33,12 +32,6 @@ export const clothingScreens: StackScreens<ClothingParams> = {
     title: { en: "All orders", de: "Alle Bestellungen" },
     access: "organiser",
     load: () => import("../../screens/clothing/order/AllOrdersScreen"),
-  },
-  BackPrint: {
-    path: "/app/clothing/back-print",
-    title: { en: "Name on the back", de: "Name auf dem Rücken" },
-    access: "member",
-    load: () => import("../../screens/clothing/order/BackPrintScreen"),
   },
   Deadline: {
     path: "/app/clothing/deadline",

@@ -170,12 +170,6 @@ export const de: Translated<typeof en> = {
     forSomeone: "Für jemanden bestellen",
     whichItem: "Welcher Artikel?",
   },
-  backPrint: {
-    intro:
-      "Auf den Rücken kommen alle Namen, auch wenn jemand nichts bestellt. Leg fest, wie deiner geschrieben wird.",
-    print: "Meinen Namen drucken",
-    name: "Name im Druck",
-  },
   roster: {
     filter: "Antwort",
     states: { noAnswer: "Keine Antwort", ordered: "Bestellt", notOrdering: "Bestellt nichts" },

@@ -160,12 +160,6 @@ export const en = {
     forSomeone: "Order for someone",
     whichItem: "Which item?",
   },
-  backPrint: {
-    intro:
-      "Everyone's name goes on the back, whether they order or not. Choose how yours is spelled.",
-    print: "Print my name",
-    name: "Name as printed",
-  },
   roster: {
     filter: "Answer",
     states: { noAnswer: "No answer", ordered: "Ordered", notOrdering: "Not ordering" },

@@ -1,3 +1,4 @@
+import { foldWords } from "../mottos/fold";
 import { filedUnder, type PersonName } from "../names";
 
 const TITLE = /^(?:herrn?|frau|hr|fr|mrs?|ms|miss|mx|sir|dr|prof)(?:\.|\s|$)/i;
@@ -17,16 +18,7 @@ export function splitName(name: string): PersonName {
 export const nameKey = (name: string): string => name.toLowerCase().replace(/[’‘`´]/g, "'");
 
 /** A name's words, equal for Müller, Mueller and MULLER. */
-export const looseWords = (name: string): string[] =>
-  name
-    .toLowerCase()
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f'’‘`´.]/g, "")
-    .replace(/ß/g, "ss")
-    .replace(/ı/g, "i")
-    .replace(/([aou])e/g, "$1")
-    .split(/[\s,-]+/)
-    .filter(Boolean);
+export const looseWords = (name: string): string[] => foldWords(name).split(" ").filter(Boolean);
 
 /** Equal for spellings of one name, in any order of its words. */
 export const looseKey = (name: string): string => looseWords(name).sort().join(" ");

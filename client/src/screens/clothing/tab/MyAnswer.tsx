@@ -5,11 +5,13 @@ import { RowGroup } from "../../../components/cards/RowGroup";
 import { Toggle } from "../../../components/inputs/Toggle";
 import { useUpdateAnswer } from "../../../hooks/clothing/useOrders";
 import { useOrdering } from "../../../hooks/clothing/useRound";
+import { useScreenLink } from "../../../hooks/screen/useScreenLink";
 import { useClothingText } from "../../../translations/clothing";
 
 export function MyAnswer({ answer, canChange }: { answer: Answer; canChange: boolean }) {
   const t = useClothingText();
   const navigation = useNavigation();
+  const names = useScreenLink()("Names");
   const update = useUpdateAnswer();
   const roundId = useOrdering().query.data?.id;
   return (
@@ -17,8 +19,9 @@ export function MyAnswer({ answer, canChange }: { answer: Answer; canChange: boo
       <Row
         label={t("tab.backPrint")}
         detail={answer.backPrintName ?? t("tab.notPrinted")}
-        onPress={canChange ? () => navigation.navigate("BackPrint") : undefined}
+        onPress={() => navigation.navigate("BackPrint")}
       />
+      <Row label={names.label} onPress={names.open} />
       {canChange && answer.state !== "ordered" && (
         <Toggle
           inset
