@@ -24,7 +24,10 @@ async function openList(people) {
   };
 }
 
-test("a student is asked once after ordering, and proofreads the list", async ({ people, open }) => {
+test("a student is asked once after ordering, and proofreads the list", async ({
+  people,
+  open,
+}) => {
   const { students, order } = await openList(people);
   const page = await open(students[0], "/app/clothing");
   const question = page.getByText("Is your name right?");
@@ -64,7 +67,8 @@ test("an organiser finishes the list after closing", async ({ people, open }) =>
   await expect(shown(page, "Nobody is left out")).toBeVisible();
 
   await tap(page, "Add names");
-  const pasted = "Nr.\tName\tVorname\n1\tMüller\tLena\n2\tMeier\tLena Sophie\n\n3\tArnim\tMax von\n4\tBerg\tMia";
+  const pasted =
+    "Nr.\tName\tVorname\n1\tMüller\tLena\n2\tMeier\tLena Sophie\n\n3\tArnim\tMax von\n4\tBerg\tMia";
   await fill(page, "Names", pasted);
   await expect(shown(page, "New: 2 · To decide: 1 · Skipped: 2")).toBeVisible();
   await shot(page, "names-add");

@@ -23,6 +23,7 @@ test.each([
   "Müller,Lena\nArnim,Max von",
   "Lena Müller\nArnim, Max von",
   "Klassenliste 12b\nMüller, Lena, 12b\nvon Arnim, Max, 12b",
+  "Our Leavers\n\nMüller\tLena\nvon Arnim\tMax",
   "Lena\tMüller\nMax\tvon Arnim",
   "1\tMüller\tLena\tw\t01.02.2009\n\t\t\n2\tvon Arnim\tMax\tm\t03.04.2009",
   "Goethe-Gymnasium;;\nNr.;Name;Vorname;Ort\n1;Müller;Lena;Bad Berka\n2;von Arnim;Max;Jena",
@@ -53,12 +54,9 @@ test("asks about an order that nothing shows, or that is not the usual one", () 
 });
 
 test("holds back what is doubtful, and counts namesakes", () => {
-  expect(reasons("Lena Müller, Ben Zimmer\nAbi 2027\nx@example.org\n" + "x".repeat(81))).toEqual([
-    "unclear",
-    "unclear",
-    "unclear",
-    "tooLong",
-  ]);
+  expect(
+    reasons("Lena Müller, Ben Zimmer\nAbi 2027\nx@example.org\n" + "von ".repeat(20_000)),
+  ).toEqual(["unclear", "unclear", "unclear", "tooLong"]);
   const text = "lena müller\nLena Müller\nLena Mueller\nMüller Lena";
   expect(reasons(text, "Lena Müller")).toEqual(["listed", "repeated", "similar", "similar"]);
   expect(reasons(text, "Lena Müller", "Lena Müller").slice(0, 2)).toEqual(["listed", "listed"]);

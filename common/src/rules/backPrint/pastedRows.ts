@@ -137,10 +137,12 @@ function withoutHeader(rows: readonly string[][]): PastedRow[] {
     const row = rowOf(rows[at]!, cells.slice(0, firstIsWhole ? 1 : 2), "columns");
     const isOdd = firstIsWhole
       ? cells.length > 1 && isWhole(cells[1]!) && row.form === "plain"
-      : (isTable && row.form === "plain" && !isWhole(cells[0] ?? "")) ||
+      : (isTable && row.form === "plain") ||
         (cells.length > 2 && !hasFurther) ||
         (!isTable && cells.length > 1 && cells.every(isWhole));
-    return { ...row, isUnclear: row.isUnclear || isOdd };
+    const leading = rows[at]!.map(bare).find((cell) => /\p{L}{2}/u.test(cell)) ?? "";
+    const isPassedOver = isWhole(leading) && leading !== cells[0] && !isTable;
+    return { ...row, isUnclear: row.isUnclear || isOdd || isPassedOver };
   });
 }
 
@@ -153,10 +155,14 @@ const listedInOneRow = (cells: string[]) => {
 
 /** A header stands below a title and a few notes at most. */
 const HEADER_WITHIN = 8;
+/** Still too long for a name, but short enough to be looked at word by word. */
+const LONGEST_CELL = 2 * BACK_PRINT_LIMITS.nameLength;
 
 /** The rows of a school's list, and the order of names in one piece if its header gives one. */
 export function pastedRows(text: string): { rows: PastedRow[]; order?: NameOrder } {
-  const cells = pastedCells(text.replace(/^\ufeff?sep=.\r?\n/, ""), splitterFor);
+  const cells = pastedCells(text.replace(/^\ufeff?sep=.\r?\n/, ""), splitterFor).map((row) =>
+    row.map((cell) => cell.slice(0, LONGEST_CELL)),
+  );
   const headerAt = cells.slice(0, HEADER_WITHIN).findIndex(headerIn);
   const above = cells.slice(0, Math.max(headerAt, 0));
   const table = headerAt < 0 ? cells.flatMap(listedInOneRow) : cells.slice(headerAt);
