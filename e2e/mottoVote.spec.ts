@@ -156,9 +156,9 @@ test("three students get from the archive to a motto on the hoodie", async ({ pe
 
   await test.step("the motto heads the tabs, and is on the hoodie", async () => {
     await zoe.goto("/app/yearbook");
-    await expect(zoe.getByRole("heading", { name: VEGAS }).last()).toBeVisible();
+    await expect(zoe.getByRole("img", { name: new RegExp(`^${VEGAS}`) }).last()).toBeVisible();
     await openTab(zoe, "Clothing");
-    await expect(zoe.getByRole("heading", { name: VEGAS }).last()).toBeVisible();
+    await expect(zoe.getByRole("img", { name: new RegExp(`^${VEGAS}`) }).last()).toBeVisible();
     await expect(zoe.locator("svg text").filter({ visible: true }).first()).toContainText("ABI");
     await shot(zoe, "motto-decided");
   });

@@ -16,6 +16,10 @@ export const repeatedIdea = <Idea extends Words>(ideas: readonly Idea[], words: 
   ideas.find((idea) => sameWords(idea, words)) ??
   ideas.find((idea) => sameWords({ ...idea, subline: "" }, words));
 
+/** Whether the words are this idea, which has no second line, with one. */
+export const addsSecondLine = (words: Words, idea: Words): boolean =>
+  words.subline !== "" && sameWords({ ...words, subline: "" }, idea);
+
 /** Capitals carry a pun, so the same words can still be spelt differently. */
 export const sameSpelling = (a: Words, b: Words): boolean =>
   a.text === b.text && a.subline === b.subline;

@@ -8,6 +8,7 @@ export const APP_PAGES = {
   samples: "/app/samples",
   sampleRequests: "/app/operator/samples",
   ideas: "/app/ideas",
+  classMotto: "/app/our-motto",
   mottoVote: "/app/motto-vote",
   designVotes: "/app/clothing/votes",
   broadcasts: "/app/broadcasts",

@@ -6,7 +6,7 @@ import { useDeferredValue, useMemo } from "react";
 import { useIdeas, useLikeIdea } from "./useIdeas";
 import { useMe } from "../account/useSession";
 
-export type IdeaFilter = "mine" | "hidden" | undefined;
+export type IdeaFilter = "mine" | "hidden" | "awaiting" | "approved" | undefined;
 
 /** Those that hold the typed words, in their text or their author's name. */
 export function useIdeaSearch(ideas: readonly Idea[], typed: string): readonly Idea[] {
@@ -32,7 +32,8 @@ export function useIdeaList(order: LikeOrder, filter: IdeaFilter) {
   const ideas = useMemo(() => {
     const shown = (all ?? [])
       .filter((idea) => idea.hidden === (filter === "hidden"))
-      .filter((idea) => filter !== "mine" || idea.authorId === myId);
+      .filter((idea) => filter !== "mine" || idea.authorId === myId)
+      .filter((idea) => filter !== (idea.awaitsApproval ? "approved" : "awaiting"));
     return sortLiked(shown, order);
   }, [all, order, filter, myId]);
   return { query, ideas, like: useLikeIdea() };

@@ -1,5 +1,6 @@
 import * as api from "@yearbook/common/endpoints/ideas";
-import type { Idea } from "@yearbook/common/schemas/ideas";
+import { sameWords } from "@yearbook/common/rules/ideas";
+import type { Idea, Words } from "@yearbook/common/schemas/ideas";
 import type { ReplyCache } from "../../services/storage/replyCache";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
@@ -24,9 +25,12 @@ export const useIdea = (id: string | undefined) =>
     { select: ({ items }) => items.find((idea) => idea.id === id) ?? null },
   );
 
-/** The class's idea for an archive entry. */
-export function useSavedIdea(mottoId: string) {
-  const isIt = (idea: Idea) => idea.mottoId === mottoId || idea.mergedMottoIds.includes(mottoId);
+/** The class's idea for an archive entry, unless the entry's words have changed since. */
+export function useSavedIdea(mottoId: string, words: Words) {
+  const isSave = (saved: Words & Pick<Idea, "mottoId">) =>
+    saved.mottoId === mottoId && sameWords(saved, words);
+  // A list that an earlier release left on the device has no `mergedMottos`.
+  const isIt = (idea: Idea) => isSave(idea) || idea.mergedMottos?.some(isSave);
   // Every row of the archive asks, and one scrolling into view is no reason to fetch again.
   const options = { staleTime: 60_000 };
   return useApiQuery(api.listIdeas, {}, { ...options, select: ({ items }) => items.find(isIt) })
@@ -37,7 +41,7 @@ export const useAddIdea = () => useApiMutation(api.addIdea, { onSuccess: showSav
 
 export const useRewordIdea = () => useApiMutation(api.updateIdea, { onSuccess: showSaved });
 
-/** Hides or shortlists. */
+/** Approves, hides or shortlists. */
 export const useMarkIdea = () =>
   useApiMutation(api.updateIdea, {
     inOrder: true,
@@ -62,3 +66,12 @@ export const useMergeIdea = () =>
 
 export const useLikeIdea = () =>
   useLike({ like: api.likeIdea, unlike: api.unlikeIdea, list: api.listIdeas });
+
+export const useNeedsApproval = () =>
+  useApiQuery(api.getIdeaRules, {}).data?.needsApproval ?? false;
+
+export const useSetIdeaRules = () =>
+  useApiMutation(api.setIdeaRules, {
+    inOrder: true,
+    optimistic: (cache, { body }) => cache.update(api.getIdeaRules, () => body),
+  });

@@ -2,7 +2,8 @@ import { APP_PAGES } from "@yearbook/common/rules/links";
 import type { StackScreens } from "../stackScreen";
 
 export type IdeasParams = {
-  Ideas: undefined;
+  Ideas: { filter?: "awaiting" } | undefined;
+  ClassMotto: undefined;
   Idea: { id: string };
   /** With `id` it edits that idea; `text` and `subline` fill in a new one. */
   IdeaForm: { id?: string; text?: string; subline?: string } | undefined;
@@ -18,6 +19,12 @@ export const ideasScreens: StackScreens<IdeasParams> = {
     title: { en: "Our motto ideas", de: "Unsere Motto-Ideen" },
     access: "member",
     load: () => import("../../screens/ideas/IdeasScreen"),
+  },
+  ClassMotto: {
+    path: APP_PAGES.classMotto,
+    title: { en: "Our motto", de: "Unser Motto" },
+    access: "member",
+    load: () => import("../../screens/ideas/ClassMottoScreen"),
   },
   Idea: {
     path: "/app/ideas/:id",

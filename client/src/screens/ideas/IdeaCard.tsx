@@ -1,5 +1,6 @@
-import { mdiCrown, mdiEyeOff, mdiStar } from "@mdi/js";
+import { mdiCrown, mdiEyeOff, mdiStar, mdiTimerSand } from "@mdi/js";
 import type { Idea } from "@yearbook/common/schemas/ideas";
+import type { PropsWithChildren } from "react";
 import { View } from "react-native";
 import { useIdeasText } from "../../translations/ideas";
 import { LikeToggle } from "../../components/buttons/LikeToggle";
@@ -11,8 +12,14 @@ import { Body, Caption, Title } from "../../components/text/Typography";
 export function IdeaBadge({ idea, isMotto }: { idea: Idea; isMotto?: boolean }) {
   const t = useIdeasText();
   if (idea.hidden) return <Badge mood="warn" icon={mdiEyeOff} label={t("badges.hidden")} />;
+  if (idea.awaitsApproval) return <Badge icon={mdiTimerSand} label={t("badges.awaiting")} />;
   if (isMotto) return <Badge mood="success" icon={mdiCrown} label={t("badges.motto")} />;
   return idea.shortlisted && <Badge mood="idea" icon={mdiStar} label={t("badges.shortlisted")} />;
+}
+
+export function useAuthorName({ authorName, awaitsApproval }: Idea): string {
+  const t = useIdeasText();
+  return authorName ?? t(awaitsApproval ? "classmate" : "formerMember");
 }
 
 interface LikeProps {
@@ -38,19 +45,23 @@ export function IdeaCard({
   isMotto,
   onOpen,
   onLike,
-}: LikeProps & { isMotto?: boolean; onOpen: () => void }) {
-  const t = useIdeasText();
+  children,
+}: PropsWithChildren<LikeProps & { isMotto?: boolean; onOpen: () => void }>) {
+  const author = useAuthorName(idea);
   return (
-    <Card flush className="flex-row items-center pr-2">
-      <Touchable onPress={onOpen} className="flex-1 gap-0.5 rounded-2xl py-3 pl-4 pr-1">
-        <Title>{idea.text}</Title>
-        {!!idea.subline && <Body>{idea.subline}</Body>}
-        <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <IdeaBadge idea={idea} isMotto={isMotto} />
-          <Caption className="shrink">{idea.authorName ?? t("formerMember")}</Caption>
-        </View>
-      </Touchable>
-      <IdeaLike idea={idea} onLike={onLike} />
+    <Card flush>
+      <View className="flex-row items-center pr-2">
+        <Touchable onPress={onOpen} className="flex-1 gap-0.5 rounded-2xl py-3 pl-4 pr-1">
+          <Title>{idea.text}</Title>
+          {!!idea.subline && <Body>{idea.subline}</Body>}
+          <View className="mt-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <IdeaBadge idea={idea} isMotto={isMotto} />
+            <Caption className="shrink">{author}</Caption>
+          </View>
+        </Touchable>
+        <IdeaLike idea={idea} onLike={onLike} />
+      </View>
+      {children}
     </Card>
   );
 }

@@ -12,11 +12,19 @@ import { TextField } from "../../components/fields/TextField";
 import { IdeaCard } from "./IdeaCard";
 import { Screen } from "../../components/screen/Screen";
 import { confirm } from "../../hooks/prompts/confirm";
-import { useAddIdea, useIdeas, useLikeIdea, useRewordIdea } from "../../hooks/mottos/useIdeas";
+import {
+  useAddIdea,
+  useIdeas,
+  useLikeIdea,
+  useNeedsApproval,
+  useRewordIdea,
+} from "../../hooks/mottos/useIdeas";
 import { useEditForm } from "../../hooks/forms/useEditForm";
 import type { ScreenProps } from "../../routes/types";
 import { useIdeasText } from "../../translations/ideas";
 import { useKitText } from "../../translations/kit";
+import { useCurrentClass } from "../../hooks/account/useSession";
+import { addedText } from "./addedText";
 import { HoodiePreview } from "./HoodiePreview";
 import { IdeaLoader } from "./IdeaLoader";
 
@@ -45,25 +53,33 @@ function IdeaForm({ start, edited }: { start: Words; edited?: Idea }) {
   const words = { text, subline };
   const { lookAlikes, repeated } = useLookAlikes(words, edited?.id);
   const isRepeat = !edited && repeated !== undefined && !form.isSubmitting;
-  const count = edited && text.trim() && !sameWords(edited, words) ? edited.likeCount : 0;
+  const { isOrganiser } = useCurrentClass();
+  const willWait = useNeedsApproval() && !isOrganiser;
+  const reworded = edited && text.trim() && !sameWords(edited, words) ? edited : undefined;
+  const warning = [
+    reworded?.likeCount && t("form.clears", { count: reworded.likeCount }),
+    reworded?.shortlisted && t("form.leavesShortlist"),
+    reworded && willWait && !reworded.awaitsApproval && t("form.awaitsAgain"),
+  ]
+    .filter(Boolean)
+    .join(" ");
 
   const save = form.submit(async (body, { changes }) => {
     if (edited) {
       await reword.mutateAsync({ params: { id: edited.id }, body: changes });
     } else {
-      const { isNew } = await add.mutateAsync({ body });
-      showToast(t(isNew ? "save.added" : "save.liked"), "idea");
+      showToast(t(addedText(await add.mutateAsync({ body }))), "idea");
     }
     navigation.goBack();
   });
-  const mayClearLikes = () =>
+  const mayReword = () =>
     confirm({
       title: t("form.clearsTitle"),
-      message: t("form.clears", { count }),
+      message: warning,
       action: t("form.clearsAction"),
       destructive: true,
     });
-  const submit = async () => (count === 0 || (await mayClearLikes())) && save();
+  const submit = async () => (!warning || (await mayReword())) && save();
   const label = edited ? kit("save") : t(isRepeat ? "form.likeInstead" : "form.add");
 
   return (
@@ -75,7 +91,7 @@ function IdeaForm({ start, edited }: { start: Words; edited?: Idea }) {
         form={form}
         name="text"
         label={t("form.text")}
-        hint={t("form.named")}
+        hint={t(willWait ? "form.namedOnceApproved" : "form.named")}
         limit={IDEA_LIMITS.textLength}
         autoFocus={!start.text}
         autoCorrect={false}
@@ -89,7 +105,7 @@ function IdeaForm({ start, edited }: { start: Words; edited?: Idea }) {
         label={t("form.subline")}
         limit={IDEA_LIMITS.sublineLength}
       />
-      {count > 0 && <Notice mood="warn" text={t("form.clears", { count })} />}
+      {!!warning && <Notice mood="warn" text={warning} />}
       {isRepeat && <Notice mood="idea" text={t("form.repeated")} />}
       {lookAlikes.length > 0 && (
         <Section title={t("form.lookAlikes")}>
@@ -103,7 +119,7 @@ function IdeaForm({ start, edited }: { start: Words; edited?: Idea }) {
           ))}
         </Section>
       )}
-      <HoodiePreview text={text} />
+      <HoodiePreview {...words} />
     </Screen>
   );
 }

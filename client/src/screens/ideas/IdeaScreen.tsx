@@ -8,6 +8,7 @@ import {
 import { useNavigation } from "@react-navigation/native";
 import { sameWords } from "@yearbook/common/rules/ideas";
 import { formatInstant } from "@yearbook/common/rules/timeZones";
+import { APP_PAGES } from "@yearbook/common/rules/links";
 import type { Idea } from "@yearbook/common/schemas/ideas";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
@@ -15,7 +16,7 @@ import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { Notice } from "../../components/feedback/Notice";
 import { showToast } from "../../hooks/prompts/toast";
-import { IdeaBadge, IdeaLike } from "./IdeaCard";
+import { IdeaBadge, IdeaLike, useAuthorName } from "./IdeaCard";
 import { Toggle } from "../../components/inputs/Toggle";
 import { Screen } from "../../components/screen/Screen";
 import { confirm } from "../../hooks/prompts/confirm";
@@ -26,19 +27,40 @@ import { useCurrentClass, useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useDateLocale } from "../../translations/dateLocale";
 import { useIdeasText } from "../../translations/ideas";
+import { Approval } from "./Approval";
 import { HoodiePreview } from "./HoodiePreview";
 import { IdeaLoader } from "./IdeaLoader";
+import { ShareButton } from "./ShareButton";
+import { SpellingNotice } from "./SpellingNotice";
 import { useMottoDecision } from "./useMottoDecision";
 
-function OrganiserActions({ idea, canDecide }: { idea: Idea; canDecide: boolean }) {
+function OrganiserActions({
+  idea,
+  isMotto,
+  isVoting,
+}: {
+  idea: Idea;
+  isMotto: boolean;
+  isVoting: boolean;
+}) {
   const t = useIdeasText();
   const navigation = useNavigation();
   const mark = useMarkIdea();
   const { decide } = useMottoDecision();
   const params = { id: idea.id };
+  const isListed = !idea.hidden && !idea.awaitsApproval;
+
+  async function setHidden(hidden: boolean) {
+    const question = { title: t("idea.hideMottoTitle"), message: t("idea.takesMotto") };
+    const asks = hidden && isMotto;
+    if (asks && !(await confirm({ ...question, action: t("approval.hide"), destructive: true })))
+      return;
+    await mark.run({ params, body: { hidden } });
+  }
+
   return (
     <RowGroup title={t("idea.organisers")}>
-      {!idea.hidden && (
+      {isListed && (
         <Toggle
           inset
           label={t("idea.shortlist")}
@@ -46,12 +68,7 @@ function OrganiserActions({ idea, canDecide }: { idea: Idea; canDecide: boolean 
           onChange={(shortlisted) => mark.run({ params, body: { shortlisted } })}
         />
       )}
-      <Toggle
-        inset
-        label={t("idea.hide")}
-        value={idea.hidden}
-        onChange={(hidden) => mark.run({ params, body: { hidden } })}
-      />
+      <Toggle inset label={t("idea.hide")} value={idea.hidden} onChange={setHidden} />
       {!idea.hidden && (
         <Row
           icon={mdiCallMerge}
@@ -59,7 +76,7 @@ function OrganiserActions({ idea, canDecide }: { idea: Idea; canDecide: boolean 
           onPress={() => navigation.navigate("MergeIdea", params)}
         />
       )}
-      {!idea.hidden && canDecide && (
+      {isListed && !isVoting && !isMotto && (
         <Row icon={mdiCrownOutline} label={t("decide.action")} onPress={() => decide(idea)} />
       )}
     </RowGroup>
@@ -80,18 +97,24 @@ function IdeaDetails({ idea }: { idea: Idea }) {
   const isVoting = vote?.status === "open";
   const isOnBallot = isVoting && vote.options.some((option) => option.id === id);
   const mottoId = idea.mottoId ?? idea.mergedMottoIds[0];
-  const name = idea.authorName ?? t("formerMember");
+  const name = useAuthorName(idea);
 
   async function remove() {
-    const question = { title: t("idea.deleteTitle"), message: t("idea.deleteText", { text }) };
+    const message = t("idea.deleteText", { text }) + (isMotto ? ` ${t("idea.takesMotto")}` : "");
+    const question = { title: t("idea.deleteTitle"), message };
     if (!(await confirm({ ...question, action: t("idea.delete"), destructive: true }))) return;
     if (!(await deleting.run({ params: { id } }))) return;
     showToast(t("idea.deleted"));
     navigation.goBack();
   }
 
+  const isShareable = !idea.hidden && !idea.awaitsApproval;
   return (
-    <Screen>
+    <Screen
+      action={
+        isShareable && <ShareButton shows="words" words={idea} path={`${APP_PAGES.ideas}/${id}`} />
+      }
+    >
       <View className="gap-1 px-1">
         <IdeaBadge idea={idea} isMotto={isMotto} />
         <Display>{text}</Display>
@@ -106,7 +129,9 @@ function IdeaDetails({ idea }: { idea: Idea }) {
           <IdeaLike idea={idea} onLike={like} />
         </View>
       </View>
-      <HoodiePreview text={text} />
+      {isOrganiser && <Approval idea={idea} />}
+      <SpellingNotice ideas={[idea]} />
+      <HoodiePreview text={text} subline={subline} />
       {isOnBallot && (isMine || isOrganiser) && <Notice text={t("idea.inVote")} />}
       <RowGroup>
         {isMine && !isOnBallot && (
@@ -130,9 +155,9 @@ function IdeaDetails({ idea }: { idea: Idea }) {
         )}
       </RowGroup>
       {isOrganiser && !isOnBallot && (
-        <OrganiserActions idea={idea} canDecide={!isVoting && !isMotto} />
+        <OrganiserActions idea={idea} isMotto={isMotto} isVoting={isVoting} />
       )}
-      {(isMine || isOrganiser) && !isOnBallot && (
+      {(isOrganiser || (isMine && !isMotto)) && !isOnBallot && (
         <Button
           variant="destructive"
           label={t("idea.delete")}

@@ -1,61 +1,27 @@
-import { mdiChartBar, mdiDotsHorizontal, mdiStarOutline } from "@mdi/js";
+import { mdiChartBar, mdiStarOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { pendingVote } from "@yearbook/common/rules/ideas";
-import type { Idea, Words } from "@yearbook/common/schemas/ideas";
-import { useState } from "react";
-import { View } from "react-native";
-import { Button } from "../../components/buttons/Button";
-import { IconButton } from "../../components/buttons/IconButton";
-import { Touchable } from "../../components/buttons/Touchable";
-import { Card } from "../../components/cards/Card";
+import type { Idea } from "@yearbook/common/schemas/ideas";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
-import { MottoHeadline } from "./MottoHeadline";
-import { Sheet } from "../../components/overlays/Sheet";
-import { Body } from "../../components/text/Typography";
+import { Toggle } from "../../components/inputs/Toggle";
 import { useMottoState } from "../../hooks/mottos/useClassMotto";
+import { useNeedsApproval, useSetIdeaRules } from "../../hooks/mottos/useIdeas";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import { useIdeasText } from "../../translations/ideas";
-import { VoteLink } from "./MottoBanner";
-import { useMottoDecision } from "./useMottoDecision";
+import { OurMotto, VoteLink } from "./MottoBanner";
+import { SpellingNotice } from "./SpellingNotice";
 
-function DecidedMotto({ motto: { text, subline } }: { motto: Words }) {
+function ApprovalToggle() {
   const t = useIdeasText();
-  const navigation = useNavigation();
-  const { isOrganiser } = useCurrentClass();
-  const { clear } = useMottoDecision();
-  const [isChanging, setChanging] = useState(false);
-  function remove() {
-    setChanging(false);
-    return clear({ text, subline });
-  }
+  const setting = useSetIdeaRules();
   return (
-    <Card flush surface="idea" className="flex-row">
-      <Touchable
-        className="flex-1 rounded-2xl p-4"
-        onPress={() => navigation.navigate("HoodiePreview", { text, subline })}
-      >
-        <MottoHeadline words={{ text, subline }} kicker={t("banner.motto")} />
-      </Touchable>
-      {isOrganiser && (
-        <View className="p-1">
-          <IconButton
-            icon={mdiDotsHorizontal}
-            label={t("decide.changeTitle")}
-            onPress={() => setChanging(true)}
-          />
-        </View>
-      )}
-      {isChanging && (
-        <Sheet
-          title={t("decide.changeTitle")}
-          onClose={() => setChanging(false)}
-          footer={<Button variant="destructive" label={t("decide.clear")} onPress={remove} />}
-        >
-          <Body>{t("decide.change")}</Body>
-        </Sheet>
-      )}
-    </Card>
+    <Toggle
+      inset
+      label={t("approval.choice")}
+      value={useNeedsApproval()}
+      onChange={(needsApproval) => setting.run({ body: { needsApproval } })}
+    />
   );
 }
 
@@ -72,9 +38,10 @@ export function IdeasHead({ ideas }: { ideas: readonly Idea[] }) {
   const count = ideas.filter((idea) => idea.shortlisted).length;
   return (
     <>
-      {state.motto && <DecidedMotto motto={state.motto} />}
+      {state.motto && <OurMotto motto={state.motto} height={130} />}
+      <SpellingNotice ideas={ideas} />
       {pending && <VoteLink vote={pending} />}
-      {(offersShortlist || offersResult) && (
+      {(isOrganiser || offersResult) && (
         <RowGroup>
           {offersShortlist && (
             <Row
@@ -91,6 +58,7 @@ export function IdeasHead({ ideas }: { ideas: readonly Idea[] }) {
               onPress={() => navigation.navigate("MottoVote")}
             />
           )}
+          {isOrganiser && <ApprovalToggle />}
         </RowGroup>
       )}
     </>

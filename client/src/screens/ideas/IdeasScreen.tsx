@@ -14,27 +14,32 @@ import { useClassMotto } from "../../hooks/mottos/useClassMotto";
 import { useIdeaList, useIdeaSearch, type IdeaFilter } from "../../hooks/mottos/useIdeaList";
 import type { ScreenProps } from "../../routes/types";
 import { useIdeasText } from "../../translations/ideas";
+import { useCurrentClass } from "../../hooks/account/useSession";
+import { Approval } from "./Approval";
 import { IdeasHead } from "./IdeasHead";
 
 const SEARCHABLE_FROM = 12;
 
-export default function IdeasScreen({ navigation }: ScreenProps<"Ideas">) {
+export default function IdeasScreen({ navigation, route }: ScreenProps<"Ideas">) {
   const t = useIdeasText();
   const motto = useClassMotto();
+  const { isOrganiser } = useCurrentClass();
   const [order, setOrder] = useState<LikeOrder>("likes");
-  const [filter, setFilter] = useState<IdeaFilter>();
+  const [filter, setFilter] = useState<IdeaFilter>(route.params?.filter);
   const [typed, setTyped] = useState("");
   const { query, ideas, like } = useIdeaList(order, filter);
   const found = useIdeaSearch(ideas, typed);
   const all = query.data?.items ?? [];
   const hasHidden = filter === "hidden" || all.some((idea) => idea.hidden);
+  const hasAwaiting =
+    filter === "awaiting" || all.some((idea) => idea.awaitsApproval && !idea.hidden);
   const toArchive = () => navigation.navigate("Mottos", undefined, { pop: true });
 
   function showAll() {
     setFilter(undefined);
     setTyped("");
   }
-  const filterChip = (own: "mine" | "hidden") => (
+  const filterChip = (own: "mine" | "hidden" | "awaiting") => (
     <Chip
       label={t(`list.${own}`)}
       selected={filter === own}
@@ -51,8 +56,9 @@ export default function IdeasScreen({ navigation }: ScreenProps<"Ideas">) {
         value={order}
         onChange={setOrder}
       />
-      <View className="flex-row gap-2">
+      <View className="shrink flex-row flex-wrap gap-2">
         {filterChip("mine")}
+        {hasAwaiting && filterChip("awaiting")}
         {hasHidden && filterChip("hidden")}
       </View>
     </View>
@@ -81,7 +87,9 @@ export default function IdeasScreen({ navigation }: ScreenProps<"Ideas">) {
           isMotto={motto !== null && sameWords(motto, idea)}
           onLike={like}
           onOpen={() => navigation.navigate("Idea", { id: idea.id })}
-        />
+        >
+          {isOrganiser && <Approval idea={idea} />}
+        </IdeaCard>
       )}
       empty={
         filter || typed ? (

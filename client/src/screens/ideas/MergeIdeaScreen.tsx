@@ -1,71 +1,22 @@
 import { mdiCallMerge } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
-import { inOneLine } from "@yearbook/common/rules/ideas";
 import { LOOK_ALIKE, likeness } from "@yearbook/common/rules/mottos/likeness";
 import type { Idea } from "@yearbook/common/schemas/ideas";
 import { useMemo, useState } from "react";
-import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
-import { RowGroup } from "../../components/cards/RowGroup";
 import { Badge } from "../../components/feedback/Badge";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { Notice } from "../../components/feedback/Notice";
 import { showToast } from "../../hooks/prompts/toast";
 import { SearchBox } from "../../components/inputs/SearchBox";
-import { Toggle } from "../../components/inputs/Toggle";
 import { ListScreen } from "../../components/screen/ListScreen";
-import { Sheet } from "../../components/overlays/Sheet";
 import { Body } from "../../components/text/Typography";
-import { useIdeas, useMergeIdea } from "../../hooks/mottos/useIdeas";
-import { useErrorText } from "../../hooks/api/useErrorText";
+import { useIdeas } from "../../hooks/mottos/useIdeas";
 import { useIdeaSearch } from "../../hooks/mottos/useIdeaList";
 import type { ScreenProps } from "../../routes/types";
 import { useIdeasText } from "../../translations/ideas";
 import { IdeaLoader } from "./IdeaLoader";
-
-interface SheetProps {
-  pair: [Idea, Idea];
-  onMerged: () => void;
-  onClose: () => void;
-}
-
-function MergeSheet({ pair, onMerged, onClose }: SheetProps) {
-  const t = useIdeasText();
-  const errorText = useErrorText();
-  const merging = useMergeIdea();
-  const [one, other] = pair;
-  const [keepsFirst, setKeepsFirst] = useState(one.likeCount > other.likeCount);
-  const [kept, merged] = keepsFirst ? [one, other] : [other, one];
-  // A failure shows in the sheet, which would cover a toast.
-  const merge = () =>
-    merging
-      .mutateAsync({ params: { id: merged.id }, body: { intoId: kept.id } })
-      .then(onMerged, () => {});
-  return (
-    <Sheet
-      title={t("merge.keepTitle")}
-      onClose={onClose}
-      footer={<Button label={t("merge.action")} busy={merging.isPending} onPress={merge} />}
-    >
-      <Body>{t("merge.keepText")}</Body>
-      <RowGroup>
-        {pair.map((idea) => (
-          <Toggle
-            key={idea.id}
-            inset
-            kind="radio"
-            label={inOneLine(idea)}
-            detail={t("shortlist.likes", { count: idea.likeCount })}
-            value={idea === kept}
-            onChange={() => setKeepsFirst(idea === one)}
-          />
-        ))}
-      </RowGroup>
-      {merging.error && <Notice mood="warn" text={errorText(merging.error)} />}
-    </Sheet>
-  );
-}
+import { MergeSheet } from "./MergeSheet";
 
 function Candidates({ idea }: { idea: Idea }) {
   const t = useIdeasText();
@@ -77,7 +28,7 @@ function Candidates({ idea }: { idea: Idea }) {
   const closestFirst = useMemo(
     () =>
       (all ?? [])
-        .filter(({ id, hidden }) => id !== idea.id && !hidden)
+        .filter(({ id, hidden, awaitsApproval }) => id !== idea.id && !hidden && !awaitsApproval)
         .map((each) => ({ each, score: likeness(idea.text, each.text) }))
         .sort((a, b) => b.score - a.score)
         .map(({ each }) => each),

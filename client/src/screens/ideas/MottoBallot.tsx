@@ -12,6 +12,7 @@ import {
 } from "../../hooks/mottos/useClassMotto";
 import { useIdeasText } from "../../translations/ideas";
 import { OneChoiceBallot } from "../polls/OneChoiceBallot";
+import { ShareButton } from "./ShareButton";
 import { useDiscardVote } from "./useDiscardVote";
 
 export function MottoBallot({ vote, onRefresh }: { vote: MottoVote; onRefresh: () => unknown }) {
@@ -20,6 +21,7 @@ export function MottoBallot({ vote, onRefresh }: { vote: MottoVote; onRefresh: (
   return (
     <OneChoiceBallot
       {...{ vote, onRefresh }}
+      action={<ShareButton shows="vote" vote={vote} />}
       question={t(vote.isRunOff ? "vote.runOffQuestion" : "vote.question")}
       cast={useMottoChoice(vote.id).data?.optionId}
       choosing={useChooseMotto()}

@@ -1,13 +1,20 @@
-import { mdiChartBar, mdiCheckCircle, mdiLightbulbOn, mdiVote } from "@mdi/js";
+import { mdiChartBar, mdiCheckCircle, mdiLightbulbOn, mdiTimerSand, mdiVote } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { pendingVote } from "@yearbook/common/rules/ideas";
-import type { MottoVote } from "@yearbook/common/schemas/ideas";
+import type { MottoVote, Words } from "@yearbook/common/schemas/ideas";
+import type { ComponentProps } from "react";
 import { View } from "react-native";
 import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
-import { MottoHeadline } from "./MottoHeadline";
 import { useMottoState } from "../../hooks/mottos/useClassMotto";
 import { useIdeasText } from "../../translations/ideas";
+import { LetteredPoster } from "./LetteredPoster";
+
+const Link = (row: ComponentProps<typeof Row>) => (
+  <Card flush surface="idea">
+    <Row {...row} tone="idea" />
+  </Card>
+);
 
 export function VoteLink({ vote }: { vote: MottoVote }) {
   const t = useIdeasText();
@@ -22,40 +29,47 @@ export function VoteLink({ vote }: { vote: MottoVote }) {
           detail: t("banner.turnout", { voterCount, memberCount }),
         }
       : { icon: mdiChartBar, label: t("banner.result"), detail: t("banner.seeResult") };
-  return (
-    <Card flush surface="idea">
-      <Row {...row} tone="idea" onPress={() => navigation.navigate("MottoVote")} />
-    </Card>
-  );
+  return <Link {...row} onPress={() => navigation.navigate("MottoVote")} />;
 }
 
-/** Heads a tab: the class's motto, a vote on it, or else the way to the archive. */
-export function MottoBanner() {
+export function OurMotto({ motto, height }: { motto: Words; height: number }) {
+  const t = useIdeasText();
+  const navigation = useNavigation();
+  const open = () => navigation.navigate("ClassMotto");
+  return <LetteredPoster words={motto} kicker={t("banner.motto")} height={height} onPress={open} />;
+}
+
+/**
+ * Heads a tab: the class's motto, a vote on it, or else the way to the archive. At `home` the poster
+ * is larger, and the way to the archive stays until there is a motto.
+ */
+export function MottoBanner({ home = false }) {
   const t = useIdeasText();
   const navigation = useNavigation();
   const { data, error } = useMottoState();
   // Holding the space keeps the tab from jumping when the answer comes.
-  if (!data) return error ? null : <View className="h-[60px] rounded-2xl bg-idea-soft" />;
-  const { motto } = data;
-  const vote = pendingVote(data);
+  if (!data && !error) return <View className="h-[60px] rounded-2xl bg-idea-soft" />;
+  if (!data && !home) return null;
+  const { motto, awaitingCount = 0 } = data ?? {};
+  const vote = data && pendingVote(data);
   return (
     <View className="gap-3">
-      {motto && (
-        <Card surface="idea" onPress={() => navigation.navigate("Ideas")}>
-          <MottoHeadline words={motto} kicker={t("banner.motto")} />
-        </Card>
-      )}
+      {motto && <OurMotto motto={motto} height={home ? 170 : 96} />}
       {vote && <VoteLink vote={vote} />}
-      {!motto && !vote && (
-        <Card flush surface="idea">
-          <Row
-            icon={mdiLightbulbOn}
-            tone="idea"
-            label={t("banner.noMotto")}
-            detail={t("banner.find")}
-            onPress={() => navigation.navigate("Mottos")}
-          />
-        </Card>
+      {!motto && (home || !vote) && (
+        <Link
+          icon={mdiLightbulbOn}
+          label={t(data && !vote ? "banner.noMotto" : "banner.archive")}
+          detail={t("banner.find")}
+          onPress={() => navigation.navigate("Mottos")}
+        />
+      )}
+      {home && awaitingCount > 0 && (
+        <Link
+          icon={mdiTimerSand}
+          label={t("approval.awaiting", { count: awaitingCount })}
+          onPress={() => navigation.navigate("Ideas", { filter: "awaiting" })}
+        />
       )}
     </View>
   );

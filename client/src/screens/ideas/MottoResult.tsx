@@ -1,7 +1,7 @@
 import { mdiDeleteOutline, mdiScaleBalance, mdiStarOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { inOneLine, sameWords } from "@yearbook/common/rules/ideas";
-import { leaders } from "@yearbook/common/rules/polls";
+import { leaders, runOffEntries } from "@yearbook/common/rules/polls";
 import type { MottoVote, Words } from "@yearbook/common/schemas/ideas";
 import { useState } from "react";
 import { Button } from "../../components/buttons/Button";
@@ -10,7 +10,6 @@ import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { Section } from "../../components/cards/Section";
 import { Notice } from "../../components/feedback/Notice";
-import { MottoHeadline } from "./MottoHeadline";
 import { Screen } from "../../components/screen/Screen";
 import { ResultChart } from "../../components/polls/ResultChart";
 import { Turnout } from "../../components/polls/Turnout";
@@ -21,6 +20,8 @@ import type { ScreenProps } from "../../routes/types";
 import { useIdeasText } from "../../translations/ideas";
 import { ClosingTimeSheet } from "../polls/ClosingTimeSheet";
 import { HoodiePreview } from "./HoodiePreview";
+import { LetteredPoster } from "./LetteredPoster";
+import { ShareButton } from "./ShareButton";
 import { useDiscardVote } from "./useDiscardVote";
 import { useMottoDecision } from "./useMottoDecision";
 
@@ -48,23 +49,44 @@ export function MottoResult({ vote, result, motto, isPending }: Props) {
   const labelOf = (option: Words) =>
     result.filter(({ text }) => text === option.text).length > 1 ? inOneLine(option) : option.text;
 
-  const nextStep = winner ? (
-    <Button
-      label={t("decide.action")}
-      busy={decision.isPending}
-      onPress={() => decision.decide(winner)}
-    />
-  ) : (
-    count > 1 && <Button label={t("vote.runOff")} onPress={() => setOpening(true)} />
+  const contenders = runOffEntries(result).length;
+
+  const nextSteps = (contenders > 0 || winner) && (
+    <>
+      {contenders > 0 && <Button label={t("vote.runOff")} onPress={() => setOpening(true)} />}
+      {winner && (
+        <Button
+          variant={contenders > 0 ? "outlined" : "filled"}
+          label={t("decide.action")}
+          busy={decision.isPending}
+          onPress={() => decision.decide(winner)}
+        />
+      )}
+    </>
   );
 
   return (
-    <Screen footer={isOrganiser && isPending && nextStep}>
+    <Screen
+      action={winner && <ShareButton shows={isMotto ? "motto" : "winner"} words={winner} />}
+      footer={isOrganiser && isPending && nextSteps}
+    >
       {winner && (
-        <Card surface="idea">
-          <MottoHeadline words={winner} kicker={t(isMotto ? "banner.motto" : "vote.winner")} />
-          {isPending && !isMotto && !isOrganiser && <Caption>{t("vote.awaits")}</Caption>}
-        </Card>
+        <LetteredPoster
+          words={winner}
+          kicker={t(isMotto ? "banner.motto" : "vote.winner")}
+          height={contenders > 0 && isPending ? 110 : 190}
+        />
+      )}
+      {winner && isPending && contenders > 0 && (
+        <Notice
+          mood="idea"
+          icon={mdiScaleBalance}
+          title={t("vote.noMajority")}
+          text={t("vote.noMajorityText")}
+        />
+      )}
+      {winner && isPending && contenders === 0 && !isMotto && !isOrganiser && (
+        <Caption className="text-center">{t("vote.awaits")}</Caption>
       )}
       {count > 1 && (
         <Notice
@@ -75,7 +97,7 @@ export function MottoResult({ vote, result, motto, isPending }: Props) {
         />
       )}
       {count === 0 ? (
-        <Notice title={t("vote.nobody")} />
+        <Notice title={t(vote.withdrawnCount > 0 ? "vote.noneLeft" : "vote.nobody")} />
       ) : (
         <Section title={t("vote.result")}>
           <Card>
@@ -83,8 +105,11 @@ export function MottoResult({ vote, result, motto, isPending }: Props) {
           </Card>
         </Section>
       )}
+      {vote.withdrawnCount > 0 && (
+        <Caption className="px-1">{t("vote.withdrawn", { count: vote.withdrawnCount })}</Caption>
+      )}
       <Turnout ballot={vote} timeZone={timeZone} />
-      {winner && <HoodiePreview text={winner.text} />}
+      {winner && <HoodiePreview text={winner.text} subline={winner.subline} />}
       {isOrganiser && (
         <RowGroup title={t("idea.organisers")}>
           <Row
@@ -98,7 +123,7 @@ export function MottoResult({ vote, result, motto, isPending }: Props) {
       {isOpening && (
         <ClosingTimeSheet
           title={t("vote.runOff")}
-          text={t("vote.runOffText", { count })}
+          text={t("vote.runOffText", { count: contenders })}
           action={t("vote.openRunOff")}
           onSubmit={(body) => runOff.mutateAsync({ params: { id: vote.id }, body })}
           onClose={() => setOpening(false)}

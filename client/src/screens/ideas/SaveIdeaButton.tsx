@@ -1,5 +1,9 @@
 import { mdiLightbulbOn, mdiLightbulbOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
+import { addsSecondLine, mottoWords } from "@yearbook/common/rules/ideas";
+import type { Motto } from "@yearbook/common/schemas/mottos";
+import { useErrorText } from "../../hooks/api/useErrorText";
+import { confirm } from "../../hooks/prompts/confirm";
 import { Touchable } from "../../components/buttons/Touchable";
 import { showToast } from "../../hooks/prompts/toast";
 import { Icon } from "../../components/icons/Icon";
@@ -7,27 +11,47 @@ import { Label } from "../../components/text/Typography";
 import { useAddIdea, useSavedIdea } from "../../hooks/mottos/useIdeas";
 import { useSession } from "../../hooks/account/useSession";
 import { useIdeasText } from "../../translations/ideas";
+import { addedText } from "./addedText";
 
 interface Props {
-  mottoId: string;
-  /** For screen readers, with the year filled in. */
-  title: string;
+  /** With the class's year filled in. */
+  motto: Pick<Motto, "id" | "title" | "description">;
   /** The icon alone, for a row of a list. */
   compact?: boolean;
 }
 
-function ClassSaveButton({ mottoId, title, compact }: Props) {
+function ClassSaveButton({ motto, compact }: Props) {
+  const { id: mottoId, title } = motto;
+  const words = mottoWords(motto);
   const t = useIdeasText();
   const navigation = useNavigation();
-  const idea = useSavedIdea(mottoId);
+  const idea = useSavedIdea(mottoId, words);
   const add = useAddIdea();
+  const errorText = useErrorText();
   // A recycled row may still be waiting for another motto.
   const isSaving = add.isPending && add.variables?.body?.mottoId === mottoId;
   const isSaved = idea !== undefined || isSaving;
 
-  async function onPress() {
-    if (idea) return navigation.navigate("Idea", { id: idea.id });
-    if (!isSaving && (await add.run({ body: { mottoId } }))) showToast(t("save.added"), "idea");
+  const wantsSecondLine = () =>
+    confirm({
+      title: t("save.likedTitle"),
+      message: t("save.secondLine", words),
+      action: t("save.addSecondLine"),
+      cancel: t("save.onlyLike"),
+    });
+
+  async function save() {
+    let saved = await add.mutateAsync({ body: { mottoId } });
+    if (addsSecondLine(words, saved)) {
+      if (!(await wantsSecondLine())) return;
+      saved = await add.mutateAsync({ body: words });
+    }
+    showToast(t(addedText(saved)), "idea");
+  }
+
+  function onPress() {
+    if (idea) navigation.navigate("Idea", { id: idea.id });
+    else if (!isSaving) save().catch((failure) => showToast(errorText(failure), "warn"));
   }
 
   const shape = compact ? "h-11 w-11 rounded-full" : "min-h-12 rounded-xl px-4 py-2";

@@ -1,5 +1,6 @@
 import { mdiLightbulbOnOutline } from "@mdi/js";
 import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
+import { nearEqualPairs } from "@yearbook/common/rules/ideas";
 import { useState } from "react";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
@@ -14,17 +15,20 @@ import { useIdeaList } from "../../hooks/mottos/useIdeaList";
 import type { ScreenProps } from "../../routes/types";
 import { useIdeasText } from "../../translations/ideas";
 import { ClosingTimeSheet } from "../polls/ClosingTimeSheet";
+import { NearEqualSheet } from "./NearEqualSheet";
 
 const { shortlistMin: min, shortlistMax: max } = IDEA_LIMITS;
 
 export default function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">) {
   const t = useIdeasText();
-  const { query, ideas } = useIdeaList("likes", undefined);
+  const { query, ideas } = useIdeaList("likes", "approved");
   const isVoting = useMottoState().data?.vote?.status === "open";
   const mark = useMarkIdea();
   const opening = useOpenMottoVote();
-  const [isOpening, setOpening] = useState(false);
-  const ideaIds = ideas.filter((idea) => idea.shortlisted).map(({ id }) => id);
+  const [step, setStep] = useState<"nearEqual" | "opening">();
+  const shortlist = ideas.filter((idea) => idea.shortlisted);
+  const pairs = nearEqualPairs(shortlist);
+  const ideaIds = shortlist.map(({ id }) => id);
   const count = ideaIds.length;
   const toVote = () => navigation.replace("MottoVote");
 
@@ -71,12 +75,19 @@ export default function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">
             <Button
               label={count < min ? t("shortlist.tooFew", { min }) : t("shortlist.next", { count })}
               disabled={count < min}
-              onPress={() => setOpening(true)}
+              onPress={() => setStep(pairs.length > 0 ? "nearEqual" : "opening")}
             />
           )
         }
       />
-      {isOpening && (
+      {step === "nearEqual" && (
+        <NearEqualSheet
+          pairs={pairs}
+          onKeep={() => setStep("opening")}
+          onClose={() => setStep(undefined)}
+        />
+      )}
+      {step === "opening" && (
         <ClosingTimeSheet
           title={t("shortlist.openTitle")}
           text={t("shortlist.openText")}
@@ -84,7 +95,7 @@ export default function ShortlistScreen({ navigation }: ScreenProps<"Shortlist">
           onSubmit={({ closesAt }) =>
             opening.mutateAsync({ body: { ideaIds, closesAt } }).then(toVote)
           }
-          onClose={() => setOpening(false)}
+          onClose={() => setStep(undefined)}
         />
       )}
     </>

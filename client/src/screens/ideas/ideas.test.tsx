@@ -1,5 +1,10 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { chooseMotto, getMottoChoice, getMottoState } from "@yearbook/common/endpoints/classMotto";
+import {
+  chooseMotto,
+  decideMotto,
+  getMottoChoice,
+  getMottoState,
+} from "@yearbook/common/endpoints/classMotto";
 import { addIdea, likeIdea, listIdeas, updateIdea } from "@yearbook/common/endpoints/ideas";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { ME, renderScreen, serve } from "../../../test/render";
@@ -22,6 +27,8 @@ const idea = (id: string, text: string, more = {}) => ({
   liked: false,
   ...more,
 });
+const VEGAS = { id: "m", title: "ABI Vegas", description: "All in." };
+const VEGAS_WORDS = { text: "ABI Vegas", subline: "All in." };
 const options = [idea("a", "Alpha"), idea("b", "Beta")];
 const vote = {
   id: "v",
@@ -59,16 +66,18 @@ test("typing shows look-alikes, and rewording a liked idea asks first", async ()
   fireEvent.changeText(await screen.findByLabelText("Motto"), "Abi Vegaz");
   await screen.findByText("ABI Vegas");
   await press("Save");
-  await screen.findByText("Clear the likes?");
+  await screen.findByText("Change the words?");
   expect(sent).toEqual([]);
-  await press("Change and clear likes");
+  await press("Change the words");
   await waitFor(() => expect(sent[0]?.body).toEqual({ text: "Abi Vegaz", subline: "" }));
 });
 
 test("a motto that was merged into another idea still shows as saved", async () => {
-  serve(listIdeas, { items: [idea("a", "Alpha", { mergedMottoIds: ["m"] })] });
+  serve(listIdeas, {
+    items: [idea("a", "Alpha", { mergedMottos: [{ mottoId: "m", ...VEGAS_WORDS }] })],
+  });
   const sent = serve(addIdea);
-  await renderScreen(() => <SaveIdeaButton mottoId="m" title="ABI Vegas" />);
+  await renderScreen(() => <SaveIdeaButton motto={VEGAS} />);
   await press(/^Saved: ABI Vegas/);
   await screen.findByText("Opened Idea");
   expect(sent).toEqual([]);
@@ -91,4 +100,40 @@ test("a tie reads as text, and offers organisers a run-off", async () => {
   await renderScreen(MottoVoteScreen, { role: "organiser" });
   expect(await screen.findByLabelText("Place 1: Beta, 2 votes")).toBeTruthy();
   expect(screen.getByRole("button", { name: "Start a run-off" })).toBeTruthy();
+});
+
+test("the bulb says when it was only a like, and offers the second line", async () => {
+  // As an earlier release left it on the device: saved, with words that the archive no longer has.
+  serve(listIdeas, {
+    items: [idea("old", "ABI Monaco", { mottoId: "m" }), idea("a", "ABI Vegas")],
+  });
+  const sent = serve(addIdea, { ...idea("a", "ABI Vegas"), isNew: false });
+  await renderScreen(() => <SaveIdeaButton motto={VEGAS} />);
+  await press("Save idea: ABI Vegas");
+  await screen.findByText("You liked a classmate's idea");
+  await press("Add with second line");
+  await waitFor(() =>
+    expect(sent.map(({ body }) => body)).toEqual([{ mottoId: "m" }, VEGAS_WORDS]),
+  );
+});
+
+test("a second line for a shortlisted idea warns first", async () => {
+  serve(listIdeas, { items: [idea("a", "Alpha", { authorId: ME.id, shortlisted: true })] });
+  const sent = serve(updateIdea);
+  await renderScreen(IdeaFormScreen, { params: { id: "a" } });
+  fireEvent.changeText(await screen.findByLabelText(/^Second line/), "And omega");
+  await screen.findByText("With new words it leaves the shortlist.");
+  await press("Save");
+  await screen.findByText("Change the words?");
+  expect(sent).toEqual([]);
+});
+
+test("without its lettering the poster shows the words, and an organiser applies new capitals", async () => {
+  serve(listIdeas, { items: [idea("a", "KebABI")] });
+  serve(getMottoState, { motto: { text: "Kebabi", subline: "" }, vote: null });
+  const sent = serve(decideMotto, { text: "KebABI", subline: "" });
+  await renderScreen(IdeasScreen, { role: "organiser" });
+  await screen.findByText("Kebabi");
+  await press("Use the new spelling");
+  await waitFor(() => expect(sent[0]?.body).toEqual({ text: "KebABI", subline: "", ideaId: "a" }));
 });

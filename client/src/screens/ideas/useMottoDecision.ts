@@ -1,5 +1,5 @@
 import { sameWords } from "@yearbook/common/rules/ideas";
-import type { Words } from "@yearbook/common/schemas/ideas";
+import type { MottoOption, Words } from "@yearbook/common/schemas/ideas";
 import { showToast } from "../../hooks/prompts/toast";
 import { confirm } from "../../hooks/prompts/confirm";
 import { useClassMotto, useClearMotto, useDecideMotto } from "../../hooks/mottos/useClassMotto";
@@ -12,13 +12,14 @@ export function useMottoDecision() {
   const deciding = useDecideMotto();
   const clearing = useClearMotto();
 
-  async function decide({ text, subline }: Words) {
+  async function decide({ id: ideaId, text, subline }: MottoOption) {
     const isChange = motto && !sameWords(motto, { text, subline });
     const replaces = isChange ? ` ${t("decide.replaces", { text: motto.text })}` : "";
     const message = t("decide.text", { text }) + replaces;
     if (!(await confirm({ title: t("decide.title"), message, action: t("decide.confirm") })))
       return;
-    if (await deciding.run({ body: { text, subline } })) showToast(t("decide.done"), "idea");
+    if (await deciding.run({ body: { text, subline, ideaId } }))
+      showToast(t("decide.done"), "idea");
   }
 
   async function clear({ text }: Words) {

@@ -5,6 +5,7 @@ import {
   mdiPencilOutline,
   mdiTrademark,
 } from "@mdi/js";
+import { mottoWords } from "@yearbook/common/rules/ideas";
 import { splitDescription } from "@yearbook/common/rules/mottos/description";
 import { surprise } from "@yearbook/common/rules/mottos/order";
 import { similarMottos } from "@yearbook/common/rules/mottos/similar";
@@ -21,11 +22,13 @@ import { QueryView } from "../../components/feedback/QueryView";
 import { Screen } from "../../components/screen/Screen";
 import { MottoPoster } from "./MottoPoster";
 import { Body } from "../../components/text/Typography";
+import { useSession } from "../../hooks/account/useSession";
 import { useClassArchive } from "../../hooks/mottos/useMottos";
 import type { ScreenProps } from "../../routes/types";
 import { useMottosText } from "../../translations/mottos";
 import { HoodiePreview } from "../ideas/HoodiePreview";
 import { SaveIdeaButton } from "../ideas/SaveIdeaButton";
+import { ShareButton } from "../ideas/ShareButton";
 import { SaveableMotto } from "./SaveableMotto";
 import { ThemeButtons } from "./ThemeButtons";
 
@@ -38,16 +41,22 @@ interface PageProps extends Pick<ScreenProps<"Motto">, "navigation"> {
 
 function MottoPage({ motto, mottos, navigation }: PageProps) {
   const t = useMottosText();
-  const { tagline, designIdea } = splitDescription(motto.description);
-  const words = { text: motto.title, subline: tagline };
+  const { designIdea } = splitDescription(motto.description);
+  const words = mottoWords(motto);
+  const isMember = useSession().allowed.member;
   const similar = useMemo(() => similarMottos(motto, mottos, SIMILAR_SHOWN), [motto, mottos]);
   const showAnother = () =>
     navigation.setParams({ id: (surprise(mottos, motto, Math.random()) ?? motto).id });
 
   return (
     <Screen
-      action={<IconButton icon={mdiDiceMultiple} label={t("surprise")} onPress={showAnother} />}
-      footer={<SaveIdeaButton mottoId={motto.id} title={motto.title} />}
+      action={
+        <View className="flex-row">
+          {isMember && <ShareButton shows="words" words={words} path={`/app/mottos/${motto.id}`} />}
+          <IconButton icon={mdiDiceMultiple} label={t("surprise")} onPress={showAnother} />
+        </View>
+      }
+      footer={<SaveIdeaButton motto={motto} />}
     >
       <MottoPoster motto={motto} />
       <ThemeButtons tags={motto.tags} onOpen={(tag) => navigation.push("Mottos", { tag })} />
@@ -65,7 +74,7 @@ function MottoPage({ motto, mottos, navigation }: PageProps) {
         <Notice icon={mdiTrademark} title={t("trademark.title")} text={t("trademark.text")} />
       )}
       <Section title={t("onHoodie")}>
-        <HoodiePreview text={motto.title} maxSize={240} />
+        <HoodiePreview {...words} maxSize={240} />
       </Section>
       <Button
         variant="outlined"

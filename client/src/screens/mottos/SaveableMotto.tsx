@@ -20,7 +20,7 @@ export const SaveableMotto = memo(function SaveableMotto({ motto, found }: Props
       motto={motto}
       found={found}
       onOpen={() => navigation.push("Motto", { id: motto.id })}
-      trailing={<SaveButton compact mottoId={motto.id} title={motto.title} />}
+      trailing={<SaveButton compact motto={motto} />}
     />
   );
 });

@@ -23,6 +23,8 @@ interface Props {
   update: ComponentProps<typeof BallotControls>["update"];
   cancel: { label: string; onPress: () => unknown };
   onRefresh: () => unknown;
+  /** A button for the header. */
+  action?: ReactNode;
   /** The options, each with a radio button. */
   children: (optionId: string | null | undefined, pick: (optionId: string) => void) => ReactNode;
 }
@@ -52,7 +54,7 @@ export function OneChoiceBallot(props: Props) {
     );
 
   return (
-    <Screen footer={footer} onRefresh={onRefresh}>
+    <Screen action={props.action} footer={footer} onRefresh={onRefresh}>
       <Heading className="pl-1">{question}</Heading>
       <View role="radiogroup" aria-label={question} className="gap-3">
         {children(optionId, pick)}

@@ -32,7 +32,7 @@ export default function YearbookScreen() {
       <ClassHeading members={data?.members} />
       {isOrganiser && data && <FirstSteps progress={data} />}
       <OrderNudge />
-      <MottoBanner />
+      <MottoBanner home />
       <PushOffer once />
       {!data && error && (
         <Notice mood="warn" text={errorText(error)}>

@@ -4,7 +4,13 @@ import type { en } from "./en";
 export const de: Translated<typeof en> = {
   like: "Gefällt mir: {{text}}",
   formerMember: "Ehemaliges Mitglied",
-  badges: { motto: "Unser Motto", shortlisted: "Engere Wahl", hidden: "Ausgeblendet" },
+  classmate: "Jemand aus dem Jahrgang",
+  badges: {
+    motto: "Unser Motto",
+    shortlisted: "Engere Wahl",
+    hidden: "Ausgeblendet",
+    awaiting: "Wartet auf Freigabe",
+  },
   banner: {
     motto: "Unser Motto",
     noMotto: "Noch kein Motto",
@@ -15,6 +21,7 @@ export const de: Translated<typeof en> = {
     turnout: "{{voterCount}} von {{memberCount}} haben abgestimmt",
     result: "Die Motto-Abstimmung ist beendet",
     seeResult: "Zum Ergebnis",
+    archive: "Motto-Archiv",
   },
   save: {
     action: "Idee merken",
@@ -23,6 +30,12 @@ export const de: Translated<typeof en> = {
     savedFor: "Gemerkt: {{text}}. Idee öffnen",
     added: "Steht jetzt bei euren Ideen",
     liked: "Diese Idee habt ihr schon, jetzt mit deinem Like",
+    awaits: "Gesendet. Der Jahrgang sieht die Idee nach der Freigabe",
+    likedTitle: "Du hast eine vorhandene Idee gelikt",
+    secondLine:
+      "„{{text}}“ habt ihr schon, aber ohne die zweite Zeile „{{subline}}“. Mit dieser Zeile als weitere Idee hinzufügen?",
+    addSecondLine: "Mit zweiter Zeile hinzufügen",
+    onlyLike: "Nur liken",
   },
   list: {
     add: "Neue Idee",
@@ -43,6 +56,7 @@ export const de: Translated<typeof en> = {
     noMatchTitle: "Nichts gefunden",
     noMatchText: "Keine Idee passt zu dieser Suche oder diesem Filter.",
     showAll: "Alle Ideen zeigen",
+    awaiting: "Nicht freigegeben",
   },
   form: {
     editTitle: "Idee bearbeiten",
@@ -53,11 +67,15 @@ export const de: Translated<typeof en> = {
     repeated: "Diese Idee habt ihr schon. Wenn du sie einreichst, zählt das als dein Like.",
     add: "Idee hinzufügen",
     likeInstead: "Idee liken",
-    clearsTitle: "Likes löschen?",
+    clearsTitle: "Wortlaut ändern?",
     clears_one: "Der Like galt dem alten Wortlaut und wird mit dem neuen gelöscht.",
     clears_other:
       "Die {{count}} Likes galten dem alten Wortlaut und werden mit dem neuen gelöscht.",
-    clearsAction: "Ändern und Likes löschen",
+    clearsAction: "Wortlaut ändern",
+    namedOnceApproved:
+      "Dein Jahrgang sieht sie mit deinem Namen, sobald das Orga-Team sie freigibt.",
+    leavesShortlist: "Mit neuem Wortlaut verlässt die Idee die engere Wahl.",
+    awaitsAgain: "Der Jahrgang sieht den neuen Wortlaut erst nach der Freigabe.",
   },
   idea: {
     by: "{{name}} · {{date}}",
@@ -76,14 +94,16 @@ export const de: Translated<typeof en> = {
     shortlist: "In der engeren Wahl",
     hide: "Für den Jahrgang ausgeblendet",
     merge: "Mit anderer Idee zusammenführen",
+    hideMottoTitle: "Euer Motto ausblenden?",
+    takesMotto:
+      "Diese Idee ist euer Motto. Es verschwindet mit ihr: aus der App, von den Drucken und von neuen Druckaufträgen.",
   },
   merge: {
     intro: "Welche Idee ist dieselbe wie „{{text}}“?",
     similar: "Ähnlich",
     emptyTitle: "Keine andere Idee zum Zusammenführen",
     keepTitle: "Welcher Wortlaut bleibt?",
-    keepText:
-      "Der andere verschwindet endgültig. Seine Likes ziehen um, und jede Person zählt einmal.",
+    keepText: "Der andere verschwindet von der Liste. Seine Likes zählen mit, jede Person einmal.",
     action: "Zusammenführen",
     done: "Zusammengeführt",
   },
@@ -110,9 +130,14 @@ export const de: Translated<typeof en> = {
     openText:
       "Alle bekommen eine Nachricht und haben eine geheime Stimme. Bis zum Ende sieht niemand den Stand.",
     open: "Abstimmung starten",
+    nearEqualTitle: "Fast derselbe Wortlaut",
+    nearEqualText:
+      "Zwei Fassungen einer Idee nehmen sich gegenseitig Stimmen weg, und beide können verlieren.",
+    mergePair: "Zusammenführen",
+    keepAll: "Trotzdem so abstimmen",
   },
   vote: {
-    noneTitle: "Noch keine Abstimmung",
+    noneTitle: "Gerade keine Abstimmung",
     noneText:
       "Sammelt Ideen und verteilt Likes. Über die besten lässt das Orga-Team dann abstimmen.",
     question: "Welches Motto soll es werden?",
@@ -132,9 +157,45 @@ export const de: Translated<typeof en> = {
     result: "Ergebnis",
     runOff: "Stichwahl ansetzen",
     runOffText:
-      "Der Jahrgang stimmt noch einmal ab, zwischen den {{count}} Ideen auf Platz 1. Alle bekommen eine Nachricht.",
+      "Der Jahrgang stimmt noch einmal ab, zwischen den {{count}} führenden Ideen. Alle bekommen eine Nachricht.",
     openRunOff: "Stichwahl starten",
     again: "Neue Abstimmung vorbereiten",
+    noMajority: "Keine Mehrheit",
+    noMajorityText:
+      "Keine Idee hat mehr als die Hälfte der Stimmen. Das Orga-Team kann eine Stichwahl zwischen den beiden besten ansetzen.",
+    noneLeft: "Keine Idee mit Stimmen ist übrig",
+    withdrawn_one: "{{count}} Idee wurde nach der Abstimmung entfernt. Ihre Stimmen zählen nicht.",
+    withdrawn_other:
+      "{{count}} Ideen wurden nach der Abstimmung entfernt. Ihre Stimmen zählen nicht.",
+  },
+  approval: {
+    choice: "Neue Ideen erst nach Freigabe zeigen",
+    awaiting_one: "{{count}} Motto-Idee wartet auf Freigabe",
+    awaiting_other: "{{count}} Motto-Ideen warten auf Freigabe",
+    approve: "Freigeben",
+    hide: "Ausblenden",
+  },
+  spelling: {
+    text: "Die Idee schreibt sich jetzt „{{now}}“. Euer Motto lautet noch „{{before}}“.",
+    apply: "Schreibweise übernehmen",
+    done: "Euer Motto hat die neue Schreibweise",
+  },
+  poster: { styleHint: "Der ganze Jahrgang sieht diesen Stil, und neue Drucke beginnen damit." },
+  share: {
+    action: "Teilen",
+    title: "Im Stufenchat teilen",
+    preview: "Ein Plakat mit dem Text: {{text}}",
+    members: "Wer den Link öffnet, muss sich anmelden.",
+    picture: "Bild teilen",
+    savePicture: "Bild speichern",
+    text: "Text mit Link teilen",
+    copyText: "Text mit Link kopieren",
+    messages: {
+      words: "Wie wär’s damit als Motto? {{text}}",
+      motto: "Es steht fest! Unser Motto: {{text}}",
+      vote: "Stimmt über unser Motto ab:\n{{text}}",
+      winner: "Die meisten Stimmen für unser Motto: {{text}}",
+    },
   },
   decide: {
     action: "Als Motto festlegen",
@@ -147,7 +208,6 @@ export const de: Translated<typeof en> = {
     clearTitle: "Euer Motto entfernen?",
     clearText:
       "„{{text}}“ verschwindet aus der App, von den Kleidungsbildern und von neuen Druckaufträgen.",
-    changeTitle: "Motto ändern",
     change:
       "Zum Ändern öffne eine andere Idee und wähle „Als Motto festlegen“, oder lass neu abstimmen.",
   },

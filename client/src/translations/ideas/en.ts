@@ -1,7 +1,13 @@
 export const en = {
   like: "Like: {{text}}",
   formerMember: "A former member",
-  badges: { motto: "Our motto", shortlisted: "Shortlist", hidden: "Hidden" },
+  classmate: "A classmate",
+  badges: {
+    motto: "Our motto",
+    shortlisted: "Shortlist",
+    hidden: "Hidden",
+    awaiting: "Awaits approval",
+  },
   banner: {
     motto: "Our motto",
     noMotto: "No motto yet",
@@ -12,6 +18,7 @@ export const en = {
     turnout: "{{voterCount}} of {{memberCount}} have voted",
     result: "The motto vote has closed",
     seeResult: "See the result",
+    archive: "Motto archive",
   },
   save: {
     action: "Save idea",
@@ -20,6 +27,12 @@ export const en = {
     savedFor: "Saved: {{text}}. Open the idea",
     added: "Added to your class's ideas",
     liked: "Your class has this idea already, so you liked it",
+    awaits: "Sent. The class sees it once an organiser approves it",
+    likedTitle: "You liked a classmate's idea",
+    secondLine:
+      "Your class has “{{text}}” already, without the second line “{{subline}}”. Add it with that line as another idea?",
+    addSecondLine: "Add with second line",
+    onlyLike: "Just the like",
   },
   list: {
     add: "Add idea",
@@ -40,6 +53,7 @@ export const en = {
     noMatchTitle: "Nothing here",
     noMatchText: "No idea fits this search or filter.",
     showAll: "Show all ideas",
+    awaiting: "Not yet approved",
   },
   form: {
     editTitle: "Edit idea",
@@ -50,10 +64,13 @@ export const en = {
     repeated: "Your class has this idea already. Adding it counts as your like.",
     add: "Add idea",
     likeInstead: "Like this idea",
-    clearsTitle: "Clear the likes?",
+    clearsTitle: "Change the words?",
     clears_one: "Its like was given to the old words, so new words clear it.",
     clears_other: "Its {{count}} likes were given to the old words, so new words clear them.",
-    clearsAction: "Change and clear likes",
+    clearsAction: "Change the words",
+    namedOnceApproved: "Your class sees it with your name once an organiser approves it.",
+    leavesShortlist: "With new words it leaves the shortlist.",
+    awaitsAgain: "The class sees the new words only once they are approved.",
   },
   idea: {
     by: "{{name}} · {{date}}",
@@ -72,6 +89,9 @@ export const en = {
     shortlist: "On the shortlist",
     hide: "Hidden from the class",
     merge: "Merge with another idea",
+    hideMottoTitle: "Hide your motto?",
+    takesMotto:
+      "This idea is your class's motto. The motto goes too, from the app, the prints and new printer sheets.",
   },
   merge: {
     intro: "Which idea is the same as “{{text}}”?",
@@ -79,7 +99,7 @@ export const en = {
     emptyTitle: "No other idea to merge with",
     keepTitle: "Which wording stays?",
     keepText:
-      "The other leaves the list for good. Its likes move over, and each person counts once.",
+      "The other leaves the list. Its likes count for the one that stays, each person once.",
     action: "Merge",
     done: "Merged",
   },
@@ -106,9 +126,13 @@ export const en = {
     openText:
       "Everyone gets a message and has one secret vote. Nobody sees the counts until it closes.",
     open: "Open vote",
+    nearEqualTitle: "These are nearly the same",
+    nearEqualText: "Two wordings of one idea split its votes, and both can lose.",
+    mergePair: "Merge these two",
+    keepAll: "Vote on them as they are",
   },
   vote: {
-    noneTitle: "No vote yet",
+    noneTitle: "No vote at the moment",
     noneText: "Collect and like ideas. The organisers then put the best ones to the vote.",
     question: "Which motto should it be?",
     runOffQuestion: "Run-off: which one wins?",
@@ -127,9 +151,46 @@ export const en = {
     result: "Result",
     runOff: "Start a run-off",
     runOffText:
-      "The class votes again, between the {{count}} ideas that share first place. Everyone gets a message.",
+      "The class votes again, between the {{count}} ideas in the lead. Everyone gets a message.",
     openRunOff: "Open run-off",
     again: "Prepare a new vote",
+    noMajority: "No majority",
+    noMajorityText:
+      "No idea has more than half of the votes. The organisers can hold a run-off between the top two.",
+    noneLeft: "No idea with votes is left",
+    withdrawn_one:
+      "{{count}} idea was taken off the list after the vote, and its votes do not count.",
+    withdrawn_other:
+      "{{count}} ideas were taken off the list after the vote, and their votes do not count.",
+  },
+  approval: {
+    choice: "Approve new ideas before the class sees them",
+    awaiting_one: "{{count}} motto idea awaits approval",
+    awaiting_other: "{{count}} motto ideas await approval",
+    approve: "Approve",
+    hide: "Hide",
+  },
+  spelling: {
+    text: "The idea is now spelt “{{now}}”. Your motto still reads “{{before}}”.",
+    apply: "Use the new spelling",
+    done: "Your motto has the new spelling",
+  },
+  poster: { styleHint: "The whole class sees this style, and new prints start with it." },
+  share: {
+    action: "Share",
+    title: "Share to the class chat",
+    preview: "A poster that reads: {{text}}",
+    members: "The link asks classmates to sign in.",
+    picture: "Share picture",
+    savePicture: "Save picture",
+    text: "Share text with link",
+    copyText: "Copy text with link",
+    messages: {
+      words: "How about this for our motto? {{text}}",
+      motto: "It's decided! Our motto: {{text}}",
+      vote: "Vote for our motto:\n{{text}}",
+      winner: "Most votes for our motto: {{text}}",
+    },
   },
   decide: {
     action: "Make it our motto",
@@ -141,7 +202,6 @@ export const en = {
     clear: "Remove the motto",
     clearTitle: "Remove your motto?",
     clearText: "“{{text}}” leaves the app, the garment drawings and new printer sheets.",
-    changeTitle: "Change the motto",
     change: "To change it, open another idea and choose “Make it our motto”, or hold a new vote.",
   },
 } as const;

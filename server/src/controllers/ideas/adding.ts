@@ -1,7 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/ideas";
 import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { mottoWords, sameWords } from "@yearbook/common/rules/ideas";
+import { addsSecondLine, mottoWords, sameWords } from "@yearbook/common/rules/ideas";
 import { sameTextKey } from "@yearbook/common/rules/mottos/fold";
 import { forClass } from "@yearbook/common/rules/mottos/year";
 import type { Words } from "@yearbook/common/schemas/ideas";
@@ -52,9 +52,6 @@ async function likeInstead(call: MemberContext, repeated: IdeaRow) {
   }
   return { ...(await presentIdea(call, kept)), isNew: false };
 }
-
-const addsSecondLine = (words: Words, idea: IdeaRow) =>
-  words.subline !== "" && sameWords({ ...words, subline: "" }, idea);
 
 async function addOwn(call: MemberContext, words: Words) {
   const repeated = await repeatOrRefuse(call, words);
