@@ -16,7 +16,7 @@ export function Badge({ label, mood = "info", icon }: Props) {
     <View className="max-w-full flex-row">
       <View className={`shrink flex-row items-center gap-1 rounded-2xl px-2.5 py-1 ${surface}`}>
         {icon && <Icon path={icon} size={16} tone={tone} />}
-        <Caption tone={tone} className="shrink font-bold">
+        <Caption tone={tone} className="min-w-0 shrink font-bold">
           {label}
         </Caption>
       </View>

@@ -36,7 +36,7 @@ export function Chip({
     >
       {selected && <Icon path={mdiCheck} size={18} tone="on-chosen" />}
       {leading}
-      <Label tone={selected ? "on-chosen" : "ink"} className="shrink">
+      <Label tone={selected ? "on-chosen" : "ink"} className="min-w-0 shrink">
         {label}
       </Label>
       {!!detail && <Caption tone={selected ? "on-chosen" : "muted"}>{detail}</Caption>}

@@ -243,7 +243,7 @@ export const en = {
     intro: "Whoever orders can add a text of their own, or leave it out.",
     label: "What to ask for",
     usualLabel: "Nickname on the sleeve",
-    maxLength: "Most characters",
+    maxLength: "Maximum number of characters",
     upTo_one: "{{count}}\u00a0character",
     upTo_other: "up to {{count}}\u00a0characters",
     surcharge: "Surcharge",
@@ -251,7 +251,7 @@ export const en = {
     remove: "Offer no personal text",
   },
   notMade: {
-    detail: "As when it missed its minimum. Its orders leave every list and sum.",
+    detail: "For an item that missed its minimum. Its orders leave every list and sum.",
     nobodyTold: "Nobody has ordered it, so nobody is told.",
     mark: {
       title: "Mark {{name}} as not being made?",

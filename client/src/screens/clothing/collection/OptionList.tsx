@@ -40,7 +40,7 @@ export function OptionList({ kind, options, onChange, onRename }: Props) {
             className="min-h-11 min-w-11 shrink flex-row items-center justify-center gap-1.5 pl-3"
           >
             {kind === "colour" && <Swatch swatch={swatch} />}
-            <Label className="shrink">{name}</Label>
+            <Label className="min-w-0 shrink">{name}</Label>
           </Touchable>
           <Touchable
             aria-label={t("item.removeOption", { name })}

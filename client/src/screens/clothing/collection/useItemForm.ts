@@ -41,7 +41,7 @@ export function useItemForm<Saved extends object>(
       garment: { label: t("item.garment"), show: (garment) => t(`garments.${garment}`) },
       priceCents: { label: t("item.price"), show: money },
       colours: t("colours"),
-      sizes: t("sizes"),
+      sizes: { label: t("sizes"), show: wording.sizes },
       fitNote: t("item.fitNote"),
       minimum: t("item.minimum"),
       sharesMinimumWith: { label: t("item.sharesMinimum"), show: namesOf },

@@ -5,17 +5,18 @@ import { useFormats } from "../useFormats";
 
 type Item = z.input<typeof newItemSchema>;
 
-/** An item's surcharges, size table and personal text, each in a line. */
+/** An item's sizes, surcharges, size table and personal text, each in a line. */
 export function useQuoteWording() {
   const t = useClothingText();
   const { surcharge } = useFormats();
+  const priced = (sizes: OptionDraft[]) =>
+    sizes
+      .map(({ name, surchargeCents: cents }) => (cents ? `${name}\u00a0${surcharge(cents)}` : name))
+      .join(", ");
   return {
+    sizes: priced,
     surcharges: (sizes: OptionDraft[]) =>
-      sizes
-        .flatMap(({ name, surchargeCents: cents }) =>
-          cents ? `${name}\u00a0${surcharge(cents)}` : [],
-        )
-        .join(", ") || t("surcharges.none"),
+      priced(sizes.filter(({ surchargeCents }) => surchargeCents)) || t("surcharges.none"),
     sizeTable: (table: Item["sizeTable"]) =>
       table ? table.rows.map(({ size }) => size).join(", ") : t("sizeTable.none"),
     personalText: (offer: Item["personalText"]) =>

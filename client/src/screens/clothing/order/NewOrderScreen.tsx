@@ -5,6 +5,7 @@ import { showToast } from "../../../hooks/prompts/toast";
 import { Screen } from "../../../components/screen/Screen";
 import { useMyOrders, useOrderWrites, usePlaceOrder } from "../../../hooks/clothing/useOrders";
 import { useOrdering } from "../../../hooks/clothing/useRound";
+import { leaveUnasked } from "../../../hooks/forms/useLeaveGuard";
 import { useCurrentClass } from "../../../hooks/account/useSession";
 import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
@@ -43,7 +44,7 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
       const line = describeOrder(choice, item.name);
       await placeOrder.mutateAsync({ body, about: line });
       showToast(t("order.placed", { line }));
-      navigation.goBack();
+      leaveUnasked(() => navigation.goBack());
     })(),
   );
 

@@ -87,7 +87,7 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
         <View className="flex-1">
           <Label>{showOwner ? ownerName(order) : item.name}</Label>
           <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Body className="shrink">
+            <Body className="min-w-0 shrink">
               {describeOrder(order, showOwner ? item.name : undefined)}
             </Body>
             {!showOwner && !item.notMade && <Label>{money(sumFor(item, order))}</Label>}
