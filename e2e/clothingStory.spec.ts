@@ -5,7 +5,7 @@ import { downloadAfter } from "./support/downloads";
 import { expect, expectAccessible, fill, shot, shown, tap, test } from "./support/fixtures";
 
 const TAB = "/app/clothing";
-const EXPORT = "Export for the printer";
+const EXPORT = "Export everything";
 
 const pick = (page: Page, name: string | RegExp) =>
   page.getByRole("radio", { name, exact: true }).click();
@@ -246,7 +246,13 @@ test("a year of orders: a dropped item, a latecomer, a part delivery and a secon
       await see(page, "2 people · €77.30");
     });
     await server.smtp.take(students[1].email, /^Polo is not being made/);
-    const { orders } = await visit(page, "Get the printer's list", () => exportList(page));
+    const { orders } = await visit(page, "Get the printer's list", async () => {
+      const pack = await visit(page, "Files for the printer", () =>
+        downloadAfter(page, () => tap(page, "Download the ZIP")),
+      );
+      expect(pack.name).toContain("List 1");
+      return exportList(page);
+    });
     expect(orders).toEqual([
       "Müller Lena Hoodie XXL Navy 1",
       "Müller Lena T-shirt S White 1",

@@ -1,14 +1,16 @@
 import * as clothing from "@yearbook/common/endpoints/clothing";
 import { placeOrder, updateOrder } from "@yearbook/common/endpoints/orders";
 import { listHandOuts } from "@yearbook/common/endpoints/printer";
+import { startRound } from "@yearbook/common/endpoints/rounds";
 import { DAY } from "@yearbook/common/rules/durations";
 import { openZip } from "../server/test/exportFiles";
 import { downloadAfter } from "./support/downloads";
 import { expect, expectAccessible, fill, shot, shown, tap, test } from "./support/fixtures";
-import { overflowing } from "./support/looks";
+import { OWN_WORDS } from "./support/everyScreen";
+import { LOOK, enlargeText, mangled, overflowing } from "./support/looks";
 
 const OVERVIEW = "/app/clothing/overview";
-const EXPORT = "Export for the printer";
+const EXPORT = "Export everything";
 const NINE_SIZES = ["XS", "S", "M", "L", "XL", "XXL", "3XL", "4XL", "5XL"];
 const ITEMS = [
   {
@@ -166,4 +168,45 @@ test("handing out works offline, and the ticks arrive later", async ({ people, o
   await fill(page, "Search by name", "mueller");
   await page.getByRole("radio", { name: "To do" }).click();
   await expect(person(/^\D/)).toHaveCount(1);
+});
+
+test("the steps after closing fit a small phone with large German text", async ({
+  people,
+  open,
+}) => {
+  const { organiser } = await classWithOrders(people);
+  await organiser.call(clothing.closeRound);
+  const page = await open(organiser, "/app/clothing", LOOK);
+  await enlargeText(page);
+  async function expectFit(name: string, text: RegExp) {
+    await shown(page, text).first().scrollIntoViewIfNeeded();
+    await shot(page, `small-${name}`);
+    expect.soft(await overflowing(page), name).toEqual([]);
+    expect.soft(await mangled(page, OWN_WORDS), name).toEqual([]);
+  }
+  await page.reload();
+  await expectFit("minimum", /^Summen prüfen/);
+  await tap(page, "Summen prüfen");
+  await expectFit("overview", /^Nicht produzieren lassen/);
+  await downloadAfter(page, () => tap(page, "Alles exportieren"));
+  await page.goto("/app/clothing/deadline");
+  await expectFit("latecomer", /^Jemand hat die Frist verpasst/);
+  await page.goto("/app/clothing");
+  await tap(page, "Die Lieferung ist da");
+  await page.getByRole("checkbox", { name: /^T-shirt/ }).click();
+  await expectFit("ready", /^Angekommen/);
+  await tap(page, "Als abholbereit melden");
+  await expectFit("part", /^Kommt noch: T-shirt/);
+  await tap(page, "Ausgeben");
+  await expectFit("hand-out", /^Noch nicht angekommen/);
+
+  await test.step("the hand-out stays with its round when a colleague starts the next", async () => {
+    await organiser.call(startRound, { body: { name: "Shirts für die Mottowoche" } });
+    await page.getByRole("checkbox", { name: /^Zimmer/ }).click();
+    await expect(shown(page, "Erste Bestellung").last()).toBeVisible();
+    await page.reload();
+    await expect(shown(page, "1 von 7 ausgegeben")).toBeVisible();
+  });
+  await page.goto("/app/clothing");
+  await expectFit("rounds", /^1 von 12 Stück ausgegeben/);
 });

@@ -19,6 +19,7 @@ import { useOverview } from "../../hooks/clothing/usePrinter";
 import type { RootParams, TabParams } from "../../routes/types";
 import { useCurrentClass } from "../../hooks/account/useSession";
 import { useClothingText } from "../../translations/clothing";
+import { AwaitedVotes, DesignVotesLink } from "../designVotes/DesignVoteLinks";
 import { MottoBanner } from "../ideas/MottoBanner";
 import { NextStepCard } from "../rounds/NextStepCard";
 import { RoundActions } from "../rounds/RoundActions";
@@ -76,6 +77,7 @@ export default function ClothingScreen() {
       action={canAdd && <IconButton icon={mdiPlus} label={t("collection.add")} onPress={addItem} />}
     >
       <MottoBanner />
+      <AwaitedVotes />
       {isOrganiser && (
         <RoundSwitch
           rounds={rounds.data ?? []}
@@ -126,6 +128,7 @@ export default function ClothingScreen() {
           )
         }
       </QueryView>
+      <DesignVotesLink />
       {isOrganiser && collection.data && (
         <>
           <OrganiserLinks

@@ -2,6 +2,7 @@ import {
   mdiCardAccountPhoneOutline,
   mdiFilePdfBox,
   mdiPackageVariant,
+  mdiPrinterOutline,
   mdiTableLarge,
   mdiTrayArrowDown,
 } from "@mdi/js";
@@ -10,6 +11,7 @@ import { useEffect, useEffectEvent } from "react";
 import { Button } from "../../components/buttons/Button";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
+import { Section } from "../../components/cards/Section";
 import { EmptyState } from "../../components/feedback/EmptyState";
 import { QueryView } from "../../components/feedback/QueryView";
 import { Screen } from "../../components/screen/Screen";
@@ -20,6 +22,7 @@ import { useOrdering } from "../../hooks/clothing/useRound";
 import { useOverview } from "../../hooks/clothing/usePrinter";
 import { useClassTime } from "../../hooks/account/useClassTime";
 import { useCollection } from "../../hooks/clothing/useCollection";
+import { useScreenLink } from "../../hooks/screen/useScreenLink";
 import type { ScreenProps } from "../../routes/types";
 import { useDateLocale } from "../../translations/dateLocale";
 import { usePrinterText } from "../../translations/printer";
@@ -34,6 +37,7 @@ export default function OrderOverviewScreen({ navigation, route }: ScreenProps<"
   const items = useCollection(route.params?.roundId).data ?? [];
   const query = useOverview(route.params?.roundId);
   const { phase, deadline, query: round } = useOrdering(route.params?.roundId);
+  const linkTo = useScreenLink();
   const isClosed = phase === "closed";
   const actions = usePrinterActions(query.data);
 
@@ -46,25 +50,15 @@ export default function OrderOverviewScreen({ navigation, route }: ScreenProps<"
   // With every item dropped, the printer may still need a list that says so.
   const isEmpty = !query.data?.grids.length && !items.some(({ notMade }) => notMade);
   const footer = query.data && !isEmpty && (
-    <>
-      <Button
-        label={t("export.button")}
-        icon={mdiTrayArrowDown}
-        disabled={!isClosed}
-        busy={actions.isExporting}
-        onPress={actions.exportAll}
-      />
-      {!isClosed && phase !== "loading" && (
-        <Caption className="text-center">
-          {deadline
-            ? t("export.notBefore", {
-                deadline: when(deadline),
-              })
-            : t("export.notOpened")}
-        </Caption>
-      )}
-    </>
+    <Button
+      label={linkTo("PrinterFiles").label}
+      icon={mdiPrinterOutline}
+      onPress={() => navigation.navigate("PrinterFiles", { roundId: query.data.roundId })}
+    />
   );
+  const notYet = deadline
+    ? t("export.notBefore", { deadline: when(deadline) })
+    : t("export.notOpened");
 
   return (
     <Screen footer={footer} onRefresh={() => Promise.all([query.refetch(), round.refetch()])}>
@@ -112,16 +106,28 @@ export default function OrderOverviewScreen({ navigation, route }: ScreenProps<"
                     onPress={() => actions.isSharingSheet || actions.shareSheet()}
                   />
                 )}
-                <Row
-                  icon={mdiPackageVariant}
-                  label={t("export.handOut")}
-                  detail={t("export.handOutDetail")}
-                  onPress={() => navigation.navigate("HandOut", { roundId })}
-                />
               </RowGroup>
-              <Caption className="px-1">
-                {t("export.contents", { count: overview.backPrintNames })}
-              </Caption>
+              <Section title={t("export.ours")}>
+                <RowGroup>
+                  <Row
+                    icon={mdiPackageVariant}
+                    label={t("export.handOut")}
+                    detail={t("export.handOutDetail")}
+                    onPress={() => navigation.navigate("HandOut", { roundId })}
+                  />
+                </RowGroup>
+                <Button
+                  variant="outlined"
+                  label={t("export.button")}
+                  icon={mdiTrayArrowDown}
+                  disabled={!isClosed}
+                  busy={actions.isExporting}
+                  onPress={actions.exportAll}
+                />
+                {phase !== "loading" && (
+                  <Caption className="px-1">{isClosed ? t("export.contents") : notYet}</Caption>
+                )}
+              </Section>
               {lists.length > 0 && (
                 <RowGroup title={t("lists.title")}>
                   {lists.map((list) => (

@@ -37,7 +37,8 @@ export const de: Translated<typeof en> = {
   },
   export: {
     title: "Für die Druckerei",
-    button: "Für die Druckerei exportieren",
+    ours: "Für das Komitee",
+    button: "Alles exportieren",
     notBefore: "Möglich ab Bestellschluss am {{deadline}}.",
     notOpened: "Möglich nach Ablauf der Frist.",
     done: "Der Export liegt in deinen Downloads.",
@@ -48,10 +49,8 @@ export const de: Translated<typeof en> = {
     noDetails: "Noch nicht ausgefüllt",
     handOut: "Ausgeben",
     handOutDetail: "Abhaken, wer schon alles hat",
-    contents_one:
-      "Der Export enthält Druckauftrag, Ausgabeliste, die Bestellungen als CSV und Arbeitsmappe und {{count}} Namen für den Rückendruck.",
-    contents_other:
-      "Der Export enthält Druckauftrag, Ausgabeliste, die Bestellungen als CSV und Arbeitsmappe und {{count}} Namen für den Rückendruck.",
+    contents:
+      "Die Dateien für die Druckerei, die Ausgabeliste und alle Bestellungen als CSV und Arbeitsmappe. Darin steht, wer was bestellt hat, also behaltet es für euch.",
   },
   lists: {
     title: "Exportierte Listen",
@@ -88,7 +87,7 @@ export const de: Translated<typeof en> = {
     unsent_one: "{{count}} Haken ist noch nicht gesendet.",
     unsent_other: "{{count}} Haken sind noch nicht gesendet.",
     tickFor: "Haken für {{name}}",
-    hint: "Tippe auf einen Namen oder eine Zeile.",
+    hint: "Tippe zum Abhaken.",
     ticked: "Ausgegeben: {{name}}",
     undo: "Rückgängig",
     emptyTitle: "Noch nichts auszugeben",

@@ -34,7 +34,8 @@ export const en = {
   },
   export: {
     title: "For the printer",
-    button: "Export for the printer",
+    ours: "For the committee",
+    button: "Export everything",
     notBefore: "Available once ordering closes on {{deadline}}.",
     notOpened: "Available after the deadline.",
     done: "The export is among your downloads.",
@@ -45,10 +46,8 @@ export const en = {
     noDetails: "Not filled in yet",
     handOut: "Hand out",
     handOutDetail: "Tick off who has got theirs",
-    contents_one:
-      "The export holds the printer sheet, the hand-out list, the orders as CSV and workbook, and {{count}} name for the back print.",
-    contents_other:
-      "The export holds the printer sheet, the hand-out list, the orders as CSV and workbook, and {{count}} names for the back print.",
+    contents:
+      "The printer's files, the hand-out list, and every order as CSV and workbook. It says who ordered what, so keep it to yourselves.",
   },
   lists: {
     title: "Exported lists",
@@ -84,7 +83,7 @@ export const en = {
     unsent_one: "{{count}} tick is not sent yet.",
     unsent_other: "{{count}} ticks are not sent yet.",
     tickFor: "Tick for {{name}}",
-    hint: "Tap a name, or a single line.",
+    hint: "Tap a name or a line.",
     ticked: "Handed out: {{name}}",
     undo: "Undo",
     emptyTitle: "Nothing to hand out yet",
