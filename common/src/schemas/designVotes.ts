@@ -4,8 +4,17 @@ import { sameTextKey } from "../rules/mottos/fold";
 import { idSchema, line } from "./basics";
 import { ballotStateSchema, closingTimeSchema } from "./polls";
 
-const areDistinct = (options: readonly { text: string }[]) =>
-  new Set(options.map(({ text }) => sameTextKey(text))).size === options.length;
+function requireDistinct(options: { text: string }[], context: z.RefinementCtx) {
+  const keys = options.map(({ text }) => sameTextKey(text));
+  const at = keys.findIndex((key, index) => key && keys.indexOf(key) < index);
+  if (at >= 0)
+    context.addIssue({
+      code: "custom",
+      path: [at, "text"],
+      message: "repeats another option",
+      params: { isRepeat: true },
+    });
+}
 
 export const newDesignVoteSchema = z.object({
   title: line(LIMITS.titleLength),
@@ -13,7 +22,7 @@ export const newDesignVoteSchema = z.object({
     .array(z.object({ text: line(LIMITS.designTextLength), pictureId: idSchema.nullish() }))
     .min(LIMITS.leastDesigns)
     .max(LIMITS.mostDesigns)
-    .refine(areDistinct, "must each have a text of their own"),
+    .superRefine(requireDistinct),
   closesAt: closingTimeSchema,
 });
 

@@ -21,7 +21,11 @@ export function Screen({ onRefresh, centred, pinned, children, ...frame }: Props
   const column = centred ? "w-full max-w-md justify-center self-center px-6" : COLUMN;
   return (
     <ScreenFrame {...frame}>
-      {!!pinned && <View className={`${COLUMN} py-2`}>{pinned}</View>}
+      {!!pinned && (
+        <View className="border-b border-card">
+          <View className={`${COLUMN} py-2`}>{pinned}</View>
+        </View>
+      )}
       <ScrollView
         ref={scrollRef}
         {...handlers}

@@ -11,6 +11,9 @@ export const useItemPrints = ({ id, roundId }: ClothingItem) =>
     { select: ({ items }) => items.filter(({ itemId }) => itemId === id) },
   );
 
+export const useHasBackPrint = (item: ClothingItem) =>
+  useItemPrints(item).data?.some(({ position }) => position === "back") ?? false;
+
 /** How an address names an item. The newest round goes unnamed, since its replies are at hand. */
 export function useItemParams({ id, roundId }: ClothingItem) {
   const newest = useApiQuery(getRound, {}).data;

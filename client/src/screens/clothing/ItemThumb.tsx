@@ -1,5 +1,6 @@
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { Backdrop } from "../../components/clothing/Backdrop";
+import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
 import { ItemDrawing } from "../../components/clothing/ItemDrawing";
 
 /** The colour that stands for an item: the one asked for, or else the first that can be had. */
@@ -8,10 +9,22 @@ export const colourToShow = ({ colourOptions }: ClothingItem, colourId?: string 
   colourOptions.find(({ unavailable }) => !unavailable) ??
   colourOptions[0];
 
-export function ItemThumb({ item, colourId }: { item: ClothingItem; colourId?: string }) {
+interface Props {
+  item: ClothingItem;
+  colourId?: string;
+  /** Without its prints, which are too much to draw in every row of a long list. */
+  plain?: boolean;
+}
+
+export function ItemThumb({ item, colourId, plain }: Props) {
+  const look = { swatch: colourToShow(item, colourId)?.swatch, size: 48 };
   return (
     <Backdrop className="rounded-xl p-1">
-      <ItemDrawing item={item} swatch={colourToShow(item, colourId)?.swatch} size={48} />
+      {plain ? (
+        <GarmentDrawing garment={item.garment} {...look} />
+      ) : (
+        <ItemDrawing item={item} {...look} />
+      )}
     </Backdrop>
   );
 }

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import { paletteSwatch } from "@yearbook/common/rules/clothing/options";
 import { leaders } from "@yearbook/common/rules/polls";
 import type { DesignOption, DesignVote } from "@yearbook/common/schemas/designVotes";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
 import { Card } from "../../components/cards/Card";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
@@ -48,9 +48,9 @@ function Option(props: { option: DesignOption; isPicked: boolean; onPick: () => 
   return (
     <Card flush surface={isPicked ? "idea" : "card"}>
       {option.pictureId && (
-        <View className="px-2 pt-2">
+        <Pressable accessible={false} tabIndex={-1} onPress={onPick} className="px-2 pt-2">
           <OptionPicture id={option.pictureId} />
-        </View>
+        </Pressable>
       )}
       <View className="flex-row items-center">
         {swatch && (

@@ -30,17 +30,14 @@ export default function NewDesignVoteScreen({ navigation }: ScreenProps<"NewDesi
     newDesignVoteSchema,
     { title: "", options: [BLANK, BLANK], closesAt: null },
     {
-      explain: ({ code, path }) =>
-        code === "custom" && path.length === 1 && path[0] === "options"
-          ? t("form.repeated")
-          : undefined,
+      explain: (issue) =>
+        issue.code === "custom" && issue.params?.isRepeat ? t("form.repeated") : undefined,
     },
   );
   const { fields, append, remove } = useFieldArray({ control: form.control, name: "options" });
   const upload = usePrintFile("picture");
   const [uploadingAt, setUploadingAt] = useState<number>();
   const options = form.watch("options");
-  const listError = form.formState.errors.options;
 
   const setPicture = (index: number, id: string | null) =>
     form.setValue(`options.${index}.pictureId`, id, { shouldDirty: true });
@@ -96,12 +93,11 @@ export default function NewDesignVoteScreen({ navigation }: ScreenProps<"NewDesi
     );
   }
 
-  const errorText = form.errorText ?? listError?.root?.message ?? listError?.message;
   return (
     <Screen
       footer={
         <SubmitButton
-          form={{ ...form, errorText }}
+          form={form}
           label={t("form.submit")}
           disabled={upload.isBusy}
           onPress={save}

@@ -1,4 +1,4 @@
-import { mdiAccountSearchOutline, mdiFormatListText, mdiPaletteOutline } from "@mdi/js";
+import { mdiAccountSearchOutline, mdiAccountMultipleOutline, mdiPaletteOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { SIDES, type Side } from "@yearbook/common/rules/prints/garmentShapes";
 import { sideOf } from "@yearbook/common/rules/prints/positions";
@@ -108,7 +108,7 @@ function Look({ item, prints: saved, colourId }: Printed & { colourId?: string }
         <RowGroup>
           {hasNames && (
             <Row
-              icon={mdiFormatListText}
+              icon={mdiAccountMultipleOutline}
               label={t("namesList")}
               onPress={() => navigation.navigate("BackPrint")}
             />

@@ -2,7 +2,7 @@ import {
   mdiAlert,
   mdiAlertCircleOutline,
   mdiFileDocumentOutline,
-  mdiFormatListText,
+  mdiAccountMultipleOutline,
   mdiTrayArrowDown,
   mdiTshirtCrewOutline,
   mdiVectorCurve,
@@ -28,7 +28,7 @@ const CONTENTS = [
   ["sheet", mdiFileDocumentOutline],
   ["proof", mdiTshirtCrewOutline],
   ["artwork", mdiVectorCurve],
-  ["texts", mdiFormatListText],
+  ["texts", mdiAccountMultipleOutline],
 ] as const;
 
 export default function PrinterFilesScreen({ route }: ScreenProps<"PrinterFiles">) {

@@ -1,4 +1,10 @@
-import { mdiAlert, mdiFormatListText, mdiFormatTitle, mdiImageOutline, mdiPlus } from "@mdi/js";
+import {
+  mdiAlert,
+  mdiAccountMultipleOutline,
+  mdiFormatTitle,
+  mdiImageOutline,
+  mdiPlus,
+} from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { findingText } from "@yearbook/common/rules/prints/findings";
 import { SIDES } from "@yearbook/common/rules/prints/garmentShapes";
@@ -22,7 +28,7 @@ import { DesignVotesLink } from "../designVotes/DesignVoteLinks";
 import { DrawingFailure } from "./DrawingFailure";
 import { WithPrints, type Printed } from "./WithPrints";
 
-const ICONS = { motto: mdiFormatTitle, names: mdiFormatListText, picture: mdiImageOutline };
+const ICONS = { motto: mdiFormatTitle, names: mdiAccountMultipleOutline, picture: mdiImageOutline };
 
 function Prints({ item, prints: saved }: Printed) {
   const t = usePrintsText();
@@ -41,7 +47,7 @@ function Prints({ item, prints: saved }: Printed) {
       names: t(`layouts.${layout}`),
       picture: picture?.name,
     };
-    const inks = [ink, inkOnLight].filter(Boolean).join(" / ");
+    const inks = [ink, inkOnLight].filter(Boolean).join("\u00a0/\u00a0");
     const facts = [t(`sources.${source}`), kind[source], `${widthMm}\u00a0mm`, inks];
     return facts.filter(Boolean).join(" · ");
   }

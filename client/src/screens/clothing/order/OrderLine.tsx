@@ -83,7 +83,7 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
   const content = (
     <>
       <View className="flex-row items-center gap-3">
-        <ItemThumb item={item} colourId={order.colourId} />
+        <ItemThumb item={item} colourId={order.colourId} plain={showOwner} />
         <View className="flex-1">
           <Label>{showOwner ? ownerName(order) : item.name}</Label>
           <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -5,7 +5,7 @@ import { View, useWindowDimensions } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Section } from "../../../components/cards/Section";
 import { Backdrop } from "../../../components/clothing/Backdrop";
-import { ItemDrawing } from "../../../components/clothing/ItemDrawing";
+import { ItemPortrait } from "../../../components/clothing/ItemPortrait";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { Icon } from "../../../components/icons/Icon";
 import { useColumns } from "../../../hooks/screen/useColumns";
@@ -43,7 +43,7 @@ function ItemCard({ item, isWide, isOpen }: CardProps) {
       <Backdrop
         className={`rounded-xl py-2 ${isWide ? "w-1/2" : ""} ${hindrance ? "opacity-50" : "opacity-100"}`}
       >
-        <ItemDrawing item={item} swatch={colourToShow(item)?.swatch} size={drawingSize} />
+        <ItemPortrait item={item} swatch={colourToShow(item)?.swatch} size={drawingSize} />
       </Backdrop>
       <View className={`gap-1.5 px-1.5 ${isWide ? "flex-1" : "grow"}`}>
         <View>

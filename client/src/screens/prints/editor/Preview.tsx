@@ -45,7 +45,7 @@ export function Preview({ item, print, beside, colour, onColour, isBehind, findi
         onPress={() => next && onColour(next.id)}
         className="flex-1 rounded-2xl"
       >
-        <Backdrop className="rounded-2xl pb-3">
+        <Backdrop className="rounded-2xl pb-4">
           <GarmentDrawing
             {...{ size, side }}
             garment={item.garment}
@@ -61,9 +61,13 @@ export function Preview({ item, print, beside, colour, onColour, isBehind, findi
       </Touchable>
       <View
         className="flex-1 justify-center rounded-2xl border border-line"
-        style={{ backgroundColor: colour?.swatch ?? UNDYED, padding: PADDING }}
+        style={{ backgroundColor: colour?.swatch ?? UNDYED }}
       >
-        <View aria-busy={isBehind} className={isBehind ? "opacity-50" : "opacity-100"}>
+        <View
+          style={{ margin: PADDING }}
+          aria-busy={isBehind}
+          className={isBehind ? "opacity-50" : "opacity-100"}
+        >
           <ArtworkView
             artwork={print.artwork}
             colour={inkFor(print, colour?.swatch ?? null).swatch}

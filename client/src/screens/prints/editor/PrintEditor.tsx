@@ -45,7 +45,7 @@ export function PrintEditor({ item, prints, position, lettering }: Props) {
   );
   const saved = prints.find((print) => print.position === position);
   const beside = prints.filter((print) => print !== saved);
-  const form = usePrintForm({ position, saved, lettering, others });
+  const form = usePrintForm({ position, saved, beside, lettering, others });
   const draft = useDraft(form.watch() as Draft, { item, position, saved, beside, others });
   const { print, preview, findings } = draft;
   const [colourId, showColour] = useState<string>();

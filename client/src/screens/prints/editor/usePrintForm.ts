@@ -22,25 +22,31 @@ export type Draft = Omit<Print, "id" | "itemId" | "position" | "drawingKey" | "w
 interface Start {
   position: Position;
   saved: Print | undefined;
+  /** The item's prints at other positions. */
+  beside: Print[];
   lettering: Lettering;
   others: ClothingItem[];
 }
 
-/** A new print starts as what most classes have there, so that saving it untouched looks good. */
-export function usePrintForm({ position, saved, lettering, others }: Start) {
+/** A new print starts as what most classes have there, in the style and ink of the item's others. */
+export function usePrintForm({ position, saved, beside, lettering, others }: Start) {
   const t = usePrintsText();
   const language = useLanguage();
   const [white, black] = INKS;
-  const usual: Draft = {
+  const sibling = beside.find(({ source }) => source !== "picture");
+  const { style, accent, ink, inkOnLight } = sibling ?? {
     ...lettering,
+    ink: white[language],
+    inkOnLight: black[language],
+  };
+  const usual: Draft = {
+    ...{ style, accent, ink, inkOnLight },
     source: position === "back" ? "names" : "motto",
     widthMm: USUAL_SIZES[position].widthMm,
     text: "",
     subline: "",
     layout: "year",
     heading: t("editor.usualHeading"),
-    ink: white[language],
-    inkOnLight: black[language],
     picture: null,
     original: null,
     alsoOn: [],
