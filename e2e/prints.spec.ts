@@ -132,7 +132,8 @@ test("a class gets from a saved idea to the shop's ZIP", async ({ people, open }
 
   await test.step("the check leads to the picture, and the ZIP holds the artwork", async () => {
     await organiser.call(closeRound);
-    await page.goto("/app/clothing/printer-files");
+    await page.goto("/app/clothing/overview");
+    await tap(page, "Files for the printer");
     await expect(shown(page, "Worth a look")).toBeVisible();
     await shot(page, "files");
     await tap(page, /^Hoodie · Left sleeve/);
@@ -154,7 +155,8 @@ test("a class gets from a saved idea to the shop's ZIP", async ({ people, open }
 test("the class chooses between a picture and a colour", async ({ people, open }) => {
   const { organiser, students } = await people.newClass(["Zoe Zimmer"]);
   await organiser.call(createItem, { body: HOODIE });
-  const page = await open(organiser, "/app/clothing/new-vote");
+  const page = await open(organiser, "/app/clothing");
+  await tap(page, /^Let the class choose/);
   await fill(page, "Question", "Which sleeve?");
   await fill(page, "Option 1", "Navy");
   await fill(page, "Option 2", "navy");
@@ -167,7 +169,7 @@ test("the class chooses between a picture and a colour", async ({ people, open }
   await tap(page, "Open the vote");
   await expect(shown(page, "0 of 2 have voted")).toBeVisible();
 
-  const zoe = await open(students[0], "/app/clothing/votes");
+  const zoe = await open(students[0], "/app/clothing");
   await tap(zoe, /^Which sleeve/);
   await choose(zoe, "Emblem");
   await tap(zoe, "Cast vote");

@@ -30,7 +30,7 @@ export const printsScreens: StackScreens<PrintsParams> = {
   },
   PrinterFiles: {
     path: "/app/clothing/printer-files",
-    title: { en: "Files for the printer", de: "Druckdaten" },
+    title: { en: "Files for the printer", de: "Dateien für die Druckerei" },
     access: "organiser",
     load: () => import("../../screens/prints/PrinterFilesScreen"),
   },

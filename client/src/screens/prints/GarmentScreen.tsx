@@ -110,7 +110,7 @@ function Look({ item, prints: saved, colourId }: Printed & { colourId?: string }
             <Row
               icon={mdiAccountMultipleOutline}
               label={t("namesList")}
-              onPress={() => navigation.navigate("BackPrint")}
+              onPress={() => navigation.navigate("Names", { roundId: params.roundId })}
             />
           )}
           {isOrganiser && (

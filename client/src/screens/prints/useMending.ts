@@ -13,10 +13,10 @@ export function useMending(roundId?: string) {
   const navigation = useNavigation();
   return ({ code, itemId, position }: Checked) => {
     if (code === "contact_missing" || code === "delivery_missing")
-      return navigation.navigate("PrinterDetails");
-    if (ABOUT_NAMES.includes(code)) return navigation.navigate("BackPrint");
+      return navigation.navigate("PrinterDetails", { roundId });
+    if (ABOUT_NAMES.includes(code)) return navigation.navigate("Names", { roundId });
     if (!itemId || code === "below_minimum")
-      return navigation.navigate("OrderOverview", undefined, { pop: true });
+      return navigation.navigate("OrderOverview", { roundId }, { pop: true });
     const item = { itemId, roundId };
     if (code === "pieces_unavailable") return navigation.navigate("Availability", item);
     if (code === "shade_unknown") return navigation.navigate("EditItem", item);

@@ -85,7 +85,6 @@ export const de: Translated<typeof en> = {
       "{{item}} bleibt an dieser Stelle unbedruckt. Andere Artikel behalten ihren Aufdruck.",
   },
   files: {
-    title: "Dateien für die Druckerei",
     fine: "Es fehlt nichts",
     fineText: "Sieh dir den Korrekturabzug an, bevor du das ZIP an die Druckerei schickst.",
     mend: "Zuerst beheben",

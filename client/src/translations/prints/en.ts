@@ -77,7 +77,6 @@ export const en = {
     removeText: "{{item}} stays plain in this place. Other items keep their prints.",
   },
   files: {
-    title: "Files for the printer",
     fine: "Nothing is missing",
     fineText: "Look through the proof before you send the ZIP to your shop.",
     mend: "Mend this first",

@@ -21,19 +21,20 @@ const PLACES: Partial<Record<Finding["code"], Place>> = {
 interface Props {
   form: PrintForm;
   findings: Finding[];
+  roundId?: string;
   /** A doubt stands beside the field that it is about. */
   at: Place;
 }
 
 /** What to change, with a button that does it where the finding names a way. */
-export function Findings({ form, findings, at }: Props) {
+export function Findings({ form, findings, roundId, at }: Props) {
   const t = usePrintsText();
   const language = useLanguage();
   const navigation = useNavigation();
 
   function remedyOf({ code, details }: Finding) {
     if (code === "print_needs_names" || code === "name_too_tall")
-      return { label: t("namesList"), onPress: () => navigation.navigate("BackPrint") };
+      return { label: t("namesList"), onPress: () => navigation.navigate("Names", { roundId }) };
     const widthMm = Number(details.widthMm);
     const isBlock = code === "names_need_block";
     const namesWidth = isBlock || code === "names_need_width" || code === "picture_coarse";

@@ -39,7 +39,8 @@ export function PrintEditor({ item, prints, position, lettering }: Props) {
   const isTyping = useIsTyping();
   const setPrint = useSetPrint();
   const removePrint = useRemovePrint();
-  const { data: items = [] } = useCollection(useItemParams(item).roundId);
+  const { roundId } = useItemParams(item);
+  const { data: items = [] } = useCollection(roundId);
   const others = items.filter(
     ({ id, garment }) => id !== item.id && positionsOf(garment).includes(position),
   );
@@ -118,7 +119,7 @@ export function PrintEditor({ item, prints, position, lettering }: Props) {
         choices={PRINT_SOURCES.map((value) => ({ value, label: t(`sources.${value}`) }))}
       />
       {!!preview.error && <DrawingFailure query={preview} />}
-      <Findings at="top" {...{ form, findings }} />
+      <Findings at="top" {...{ form, findings, roundId }} />
       {print.source === "motto" && <MottoFields form={form} />}
       {print.source === "names" && <NamesFields form={form} />}
       {print.source === "picture" && (
