@@ -42,6 +42,7 @@ export const ME: User = {
   correctedNames: [],
   language: "en",
   createdAt: "2027-01-01T12:00:00.000Z",
+  hasAcceptedRules: true,
   isOperator: false,
   classes: [CLASS],
 };

@@ -62,7 +62,9 @@ export function RootNavigator() {
   const language = useLanguage();
   const theme = useAppTheme();
   const { user } = useSession();
-  const home = !user ? "SignIn" : user.firstName ? "Tabs" : "GiveName";
+  // A user that an older release saved has no word on the rules, and must still get in offline.
+  const isWelcomed = user?.firstName && user.hasAcceptedRules !== false;
+  const home = !user ? "SignIn" : isWelcomed ? "Tabs" : "GiveName";
   const linking = useMemo(() => linkingFrom(home), [home]);
   const [isReady, setReady] = useState(false);
   useFreshUser();

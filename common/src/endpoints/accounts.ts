@@ -59,9 +59,11 @@ export const getMe = endpoint({
 export const updateMe = endpoint({
   method: "PATCH",
   path: "/me",
-  summary: "Change one's name, or the language of one's mail",
+  summary: "Change one's name or the language of one's mail, or accept the house rules",
   access: "user",
-  body: nameSchema.extend({ language: languageSchema }).partial(),
+  body: nameSchema
+    .extend({ language: languageSchema, hasAcceptedRules: z.literal(true) })
+    .partial(),
   output: userSchema,
 });
 

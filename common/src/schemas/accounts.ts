@@ -86,6 +86,8 @@ export const userSchema = z.object({
   correctedNames: z.array(z.object({ classId: z.string(), name: z.string() })),
   language: languageSchema,
   createdAt: instantSchema,
+  /** The app asks for the house rules. The API works without them. */
+  hasAcceptedRules: z.boolean(),
   isOperator: z.boolean(),
   classes: z.array(classSchema),
 });

@@ -89,6 +89,7 @@ const servingSchema = z.object({
   ),
   IMPRINT: z.string().optional(),
   PRIVACY_NOTICE: z.string().optional(),
+  TERMS: z.string().optional(),
   SUPPORT_EMAIL: emailSchema.optional(),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info"),
 });
@@ -154,6 +155,7 @@ export function readSettings(environment: Environment) {
     androidCertificates: given.ANDROID_CERT_SHA256,
     imprint: given.IMPRINT ?? null,
     privacy: given.PRIVACY_NOTICE ?? null,
+    terms: given.TERMS ?? null,
     supportEmail: given.SUPPORT_EMAIL ?? null,
     logLevel: given.LOG_LEVEL,
   };

@@ -1,4 +1,5 @@
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import type { Insertable } from "kysely";
 import type { Db } from "./database/database";
 import type { Tables } from "./tables";
 
@@ -15,7 +16,7 @@ export const userById = (db: Db, id: string) =>
 export const userByEmail = (db: Db, email: string) =>
   db.selectFrom("users").selectAll().where("email", "=", email).executeTakeFirst();
 
-export const insertUser = (db: Db, user: UserRow) =>
+export const insertUser = (db: Db, user: Insertable<UserRow>) =>
   db.insertInto("users").values(user).returningAll().executeTakeFirstOrThrow();
 
 export const updateUser = (db: Db, id: string, change: Partial<UserRow>) =>

@@ -1,6 +1,9 @@
 import type { StackScreens } from "../stackScreen";
 
-export type AboutParams = Record<"Support" | "Privacy" | "Imprint" | "Licences", undefined>;
+export type AboutParams = Record<
+  "Support" | "HouseRules" | "Privacy" | "Imprint" | "Licences",
+  undefined
+>;
 
 export const aboutScreens: StackScreens<AboutParams> = {
   Support: {
@@ -8,6 +11,12 @@ export const aboutScreens: StackScreens<AboutParams> = {
     title: { en: "Help", de: "Hilfe" },
     access: "public",
     load: () => import("../../screens/about/SupportScreen"),
+  },
+  HouseRules: {
+    path: "/app/rules",
+    title: { en: "House rules", de: "Hausregeln" },
+    access: "public",
+    load: () => import("../../screens/about/HouseRulesScreen"),
   },
   Privacy: {
     path: "/app/privacy",

@@ -6,7 +6,7 @@ import { useServiceInfo } from "../../hooks/api/useServiceInfo";
 import { useAboutText } from "../../translations/about";
 
 /** A legal text from the server's settings, or the plain word that there is none. */
-export function OperatorText({ kind }: { kind: "imprint" | "privacy" }) {
+export function OperatorText({ kind }: { kind: "imprint" | "privacy" | "terms" }) {
   const t = useAboutText();
   return (
     <QueryView query={useServiceInfo()}>

@@ -1,5 +1,6 @@
 import type { PersonName } from "@yearbook/common/rules/names";
 import { nameSchema } from "@yearbook/common/schemas/accounts";
+import type { ReactNode } from "react";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { useEditForm } from "../../hooks/forms/useEditForm";
@@ -11,9 +12,11 @@ interface Props {
   isOwn?: boolean;
   action: string;
   onSave: (name: PersonName) => Promise<unknown>;
+  /** Stands above the button. */
+  children?: ReactNode;
 }
 
-export function NameForm({ name, isOwn, action, onSave }: Props) {
+export function NameForm({ name, isOwn, action, onSave, children }: Props) {
   const t = useAccountText();
   const form = useEditForm(nameSchema, name, {
     fields: { firstName: t("name.firstName"), surname: t("name.surname") },
@@ -38,6 +41,7 @@ export function NameForm({ name, isOwn, action, onSave }: Props) {
         enterKeyHint="done"
         onSubmitEditing={save}
       />
+      {children}
       <SubmitButton form={form} label={action} onPress={save} />
     </>
   );

@@ -7,6 +7,7 @@ import {
   mdiBullhorn,
   mdiCog,
   mdiFolderZip,
+  mdiHandshake,
   mdiHelpCircle,
   mdiInformation,
   mdiLicense,
@@ -55,6 +56,7 @@ const account: MoreLink[] = [
 
 const about: MoreLink[] = [
   { screen: "Support", icon: mdiHelpCircle },
+  { screen: "HouseRules", icon: mdiHandshake },
   { screen: "Privacy", icon: mdiShieldLock },
   { screen: "Imprint", icon: mdiInformation },
   { screen: "Licences", icon: mdiLicense },

@@ -6,7 +6,9 @@ export const de: Translated<typeof en> = {
     "Yearbook Planner ist freie Software, die alle betreiben dürfen. Für das Angebot ist verantwortlich, wer diesen Server betreibt.",
   licences:
     "Yearbook Planner ist Open Source unter der MIT-Lizenz. Die App ist mit diesen Bibliotheken gebaut.",
+  terms: "Bedingungen des Betreibers",
   missing: {
+    terms: "Der Betreiber dieses Servers hat keine Bedingungen außer den Hausregeln.",
     imprint:
       "Der Betreiber dieses Servers hat kein Impressum hinterlegt. Frag die Person, die dich eingeladen hat, wer ihn betreibt.",
     privacy:

@@ -3,7 +3,9 @@ export const en = {
     "Yearbook Planner is free software that anyone can run. Whoever runs this server is responsible for the service.",
   licences:
     "Yearbook Planner is open source under the MIT licence. The app is built with these libraries.",
+  terms: "The operator's terms",
   missing: {
+    terms: "The operator of this server has no terms beyond the house rules.",
     imprint:
       "The operator of this server has not published an imprint. Ask the person who invited you who runs it.",
     privacy:

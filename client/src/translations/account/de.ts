@@ -46,6 +46,18 @@ export const de: Translated<typeof en> = {
     surname: "Nachname",
     next: "Weiter",
   },
+  rules: {
+    title: "Hausregeln",
+    why: "Sie gelten hier für alle. Du wirst nur einmal gefragt.",
+    respect: "Kein Mobbing, kein Hass, keine Drohungen, keine sexuellen Inhalte.",
+    consentOfOthers: "Teile Fotos und Privates nur, wenn die Betroffenen zustimmen.",
+    report: "Melde Verstöße. Sie werden entfernt, und wer sie begeht, kann ausgeschlossen werden.",
+    consent: "Wenn du fortfährst, akzeptierst du diese Hausregeln.",
+    consentWithTerms:
+      "Wenn du fortfährst, akzeptierst du diese Hausregeln und die Bedingungen des Betreibers.",
+    readTerms: "Bedingungen lesen",
+    accept: "Akzeptieren und weiter",
+  },
   start: {
     title: "Hallo, {{name}}",
     text: "Du bist noch in keinem Jahrgang.",

@@ -41,6 +41,17 @@ export const en = {
     surname: "Surname",
     next: "Continue",
   },
+  rules: {
+    title: "House rules",
+    why: "They hold for everyone here. You are asked only once.",
+    respect: "No bullying, hate, threats or sexual content.",
+    consentOfOthers: "Share photos and private things only if the people in them agree.",
+    report: "Report what breaks these rules. It is removed, and its author can be too.",
+    consent: "By continuing you accept these house rules.",
+    consentWithTerms: "By continuing you accept these house rules and the operator's terms.",
+    readTerms: "Read the terms",
+    accept: "Accept and continue",
+  },
   start: {
     title: "Hello, {{name}}",
     text: "You are not in a class yet.",

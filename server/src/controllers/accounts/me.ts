@@ -17,6 +17,7 @@ export async function describeUser(context: Context, user: UserRow): Promise<Use
       classId,
       name: fullName({ firstName: firstName ?? user.firstName, surname: surname ?? user.surname }),
     })),
+    hasAcceptedRules: user.rulesAcceptedAt !== null,
     isOperator: context.services.settings.operatorEmails.includes(user.email),
     classes: classes.map((row) => describeClass(context, row, row.role)),
   };
@@ -29,8 +30,9 @@ export const updateMe: Controller<typeof api.updateMe> = async (call) => {
   const { db, userId } = call;
   const before = await userById(db, userId);
   const user = { ...before, ...call.body };
-  const { firstName, surname, language } = user;
-  await updateUser(db, userId, { firstName, surname, language });
+  if (call.body.hasAcceptedRules) user.rulesAcceptedAt ??= call.now;
+  const { firstName, surname, language, rulesAcceptedAt } = user;
+  await updateUser(db, userId, { firstName, surname, language, rulesAcceptedAt });
   const isRenamed = firstName !== before.firstName || surname !== before.surname;
   for (const classId of isRenamed ? await classIdsEverJoined(db, userId) : []) {
     await holdClass(db, classId);

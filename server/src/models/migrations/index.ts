@@ -26,6 +26,7 @@ import { addNameLists } from "./023_names";
 import { createPrints } from "./024_prints";
 import { addMottoKeywords } from "./025_mottoKeywords";
 import { addIdeaApproval } from "./026_ideaApproval";
+import { createReports } from "./027_reports";
 import { addLeaving } from "./028_accounts";
 import { createDesignVotes } from "./030_designVotes";
 
@@ -57,6 +58,7 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "024_prints": createPrints,
   "025_mottoKeywords": addMottoKeywords,
   "026_ideaApproval": addIdeaApproval,
+  "027_reports": createReports,
   "028_accounts": addLeaving,
   "029_tickIds": addTickIds,
   "030_designVotes": createDesignVotes,

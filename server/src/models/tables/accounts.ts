@@ -10,6 +10,7 @@ export interface AccountsTables {
     firstName: string;
     surname: string;
     language: Language;
+    rulesAcceptedAt: string | null;
     createdAt: string;
   };
   sessions: {

@@ -11,6 +11,7 @@ import type { PollsTables } from "./polls";
 import type { PrintsTables } from "./prints";
 import type { ProfilesTables } from "./profiles";
 import type { QuotesTables } from "./quotes";
+import type { ReportsTables } from "./reports";
 import type { SamplesTables } from "./samples";
 import type { SponsorsTables } from "./sponsors";
 import type { WorkTables } from "./work";
@@ -32,4 +33,5 @@ export interface Tables
     SponsorsTables,
     ForumTables,
     BroadcastsTables,
+    ReportsTables,
     SamplesTables {}
