@@ -86,7 +86,10 @@ export const listComments = endpoint({
   path: "/profiles/:id/comments",
   summary: "The comments on a profile, oldest first",
   access: "member",
-  output: listOf(commentSchema),
+  output: listOf(commentSchema).extend({
+    /** On one's own profile: the comments that a block hides, which the class still sees. */
+    hiddenIds: z.array(z.string()),
+  }),
 });
 
 export const createComment = endpoint({
@@ -119,6 +122,6 @@ export const updateComment = endpoint({
 export const deleteComment = endpoint({
   method: "DELETE",
   path: "/comments/:id",
-  summary: "Delete a comment, as its author or an organiser",
+  summary: "Delete a comment, as its author, the profile's owner or an organiser",
   access: "member",
 });

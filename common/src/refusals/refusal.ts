@@ -13,6 +13,7 @@ import { pollsRefusals } from "./polls";
 import { printsRefusals } from "./prints";
 import { profilesRefusals } from "./profiles";
 import { quotesRefusals } from "./quotes";
+import { reportsRefusals } from "./reports";
 import { samplesRefusals } from "./samples";
 import { sponsorsRefusals } from "./sponsors";
 
@@ -33,6 +34,7 @@ export const REFUSALS = {
   ...forumRefusals,
   ...broadcastsRefusals,
   ...samplesRefusals,
+  ...reportsRefusals,
 };
 
 export type RefusalCode = keyof typeof REFUSALS;

@@ -12,6 +12,8 @@ export const APP_PAGES = {
   mottoVote: "/app/motto-vote",
   designVotes: "/app/clothing/votes",
   broadcasts: "/app/broadcasts",
+  reports: "/app/reports",
+  operatorReports: "/app/operator/reports",
 } as const;
 export type AppPage = keyof typeof APP_PAGES;
 

@@ -20,6 +20,19 @@ export interface Notice {
   broadcastId?: string;
 }
 
+/** Queues the same mail, about this class, for each of these operators. */
+export const mailOperators = (
+  { db, now }: Context,
+  classId: string,
+  addresses: readonly string[],
+  mail: { subject: string; text: string },
+) =>
+  enqueue(
+    db,
+    now,
+    addresses.map((target) => ({ kind: "mail", classId, target, payload: JSON.stringify(mail) })),
+  );
+
 /** Queues a mail for each recipient and a push for each of their devices. Returns how many people. */
 export async function notify({ services, db, now }: Context, notice: Notice): Promise<number> {
   const { classId, to, wordings, topic = null, broadcastId = null } = notice;

@@ -10,7 +10,7 @@ import { found, requireAuthorOrOrganiser, type Controller } from "./call";
 const NO_LIKES = { likeCount: 0, liked: false };
 
 export const listQuotes: Controller<typeof api.listQuotes> = async (call) => ({
-  items: sortLiked(await quotesOf(call.db, call.classId, call.userId), call.query.sort),
+  items: sortLiked(await quotesOf(call.db, call.classId, call), call.query.sort),
 });
 
 export const getQuote: Controller<typeof api.getQuote> = async ({ db, params, userId }) => ({

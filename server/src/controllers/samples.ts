@@ -8,26 +8,19 @@ import { newId } from "../adapters/ids";
 import { sampleAnswered, sampleRequested } from "../data/mail/samples";
 import { lockClass } from "../models/classes";
 import type { Db } from "../models/database/database";
-import { enqueue } from "../models/outbox";
 import { deleteSample, insertSample, sampleRequests, updateSample } from "../models/samples";
 import { found, type Context, type Controller } from "./call";
-import { notify } from "./notify";
+import { mailOperators, notify } from "./notify";
 import { spend } from "./rates";
 
 const sampleById = async (db: Db, id: string) => found((await sampleRequests(db, { id }))[0]);
 
 const handlesSamples = ({ services }: Context) => services.settings.operatorEmails.length > 0;
 
-function tellOperators({ services: { settings }, db, now }: Context, request: SampleRequest) {
-  const link = settings.publicUrl + APP_PAGES.sampleRequests;
-  const payload = JSON.stringify(sampleRequested(request, link));
-  const mails = settings.operatorEmails.map((target) => ({
-    kind: "mail" as const,
-    classId: request.classId,
-    target,
-    payload,
-  }));
-  return enqueue(db, now, mails);
+function tellOperators(context: Context, request: SampleRequest) {
+  const { publicUrl, operatorEmails } = context.services.settings;
+  const mail = sampleRequested(request, publicUrl + APP_PAGES.sampleRequests);
+  return mailOperators(context, request.classId, operatorEmails, mail);
 }
 
 export const listSamples: Controller<typeof api.listSamples> = async (call) => ({

@@ -1,10 +1,14 @@
+import { isUnblocked } from "./blocks";
 import type { Db } from "./database/database";
+import type { MemberKey } from "./members";
 import type { Tables } from "./tables";
 
-const albumsWithCounts = (db: Db) =>
+const albumsWithCounts = (db: Db, reader?: MemberKey) =>
   db
     .selectFrom("albums")
-    .leftJoin("photos", "photos.albumId", "albums.id")
+    .leftJoin("photos", (join) =>
+      join.onRef("photos.albumId", "=", "albums.id").on(isUnblocked(reader, "photos.uploaderId")),
+    )
     .selectAll("albums")
     .select(({ fn }) => [
       fn.count<number>("photos.id").as("photoCount"),
@@ -12,11 +16,15 @@ const albumsWithCounts = (db: Db) =>
     ])
     .groupBy("albums.id");
 
-export const albumsOf = (db: Db, classId: string) =>
-  albumsWithCounts(db).where("albums.classId", "=", classId).orderBy("albums.id", "desc").execute();
+export const albumsOf = (db: Db, classId: string, reader?: MemberKey) =>
+  albumsWithCounts(db, reader)
+    .where("albums.classId", "=", classId)
+    .where(isUnblocked(reader, "albums.createdBy"))
+    .orderBy("albums.id", "desc")
+    .execute();
 
-export const albumById = (db: Db, id: string) =>
-  albumsWithCounts(db).where("albums.id", "=", id).executeTakeFirst();
+export const albumById = (db: Db, id: string, reader?: MemberKey) =>
+  albumsWithCounts(db, reader).where("albums.id", "=", id).executeTakeFirst();
 
 export const insertAlbum = (db: Db, row: Tables["albums"]) =>
   db.insertInto("albums").values(row).execute();

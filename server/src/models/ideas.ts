@@ -18,8 +18,12 @@ export const ideaById = async (db: Db, id: string): Promise<IdeaRow | undefined>
 const inClass = (db: Db, classId: string) =>
   db.selectFrom("ideas").selectAll().where("classId", "=", classId);
 
-/** Hidden and merged ones included, here and below. */
-export const ideasOf = prepared((db, { classId }: { classId: string }) => inClass(db, classId));
+/** Hidden and merged ones included, here and below. The shortlist is the class's, so no block thins it. */
+export const ideasOf = prepared((db, { classId, userId }: MemberKey) =>
+  inClass(db, classId).where((idea) =>
+    idea("shortlisted", "=", 1).or(isUnblocked({ classId, userId }, "ideas.authorId")),
+  ),
+);
 
 export const ideasWithIds = (db: Db, classId: string, ids: readonly string[]) =>
   inClass(db, classId).where("id", "in", ids).execute();

@@ -1,5 +1,7 @@
+import { isUnblocked } from "./blocks";
 import type { Db } from "./database/database";
 import { prepared } from "./database/prepared";
+import type { MemberKey } from "./members";
 import type { Tables } from "./tables";
 
 export type PhotoRow = Tables["photos"];
@@ -14,11 +16,12 @@ export const photoById = prepared((db, { id }: { id: string }) =>
 );
 
 /** In the order of uploading. */
-export const photosIn = (db: Db, scope: PhotoScope) =>
+export const photosIn = (db: Db, scope: PhotoScope, reader?: MemberKey) =>
   db
     .selectFrom("photos")
     .select(["id", "uploaderId", "width", "height"])
     .where((row) => row.and(scope))
+    .where(isUnblocked(reader, "photos.uploaderId"))
     .orderBy("id")
     .execute();
 

@@ -1,6 +1,8 @@
 import { FORUM_LIMITS } from "@yearbook/common/limits/forum";
+import { isUnblocked } from "./blocks";
 import type { Db } from "./database/database";
 import { asPage } from "./database/paging";
+import type { MemberKey } from "./members";
 import type { Tables } from "./tables";
 
 export type PostRow = Tables["posts"];
@@ -8,12 +10,13 @@ export type PostRow = Tables["posts"];
 export const postById = (db: Db, id: string) =>
   db.selectFrom("posts").selectAll().where("id", "=", id).executeTakeFirst();
 
-export async function postPage(db: Db, threadId: string, before?: string) {
+export async function postPage(db: Db, reader: MemberKey, threadId: string, before?: string) {
   const { postsPerPage } = FORUM_LIMITS;
   const rows = await db
     .selectFrom("posts")
     .selectAll()
     .where("threadId", "=", threadId)
+    .where(isUnblocked(reader, "posts.authorId"))
     .$if(before !== undefined, (query) => query.where("id", "<", before ?? ""))
     .orderBy("id", "desc")
     .limit(postsPerPage + 1)

@@ -1,4 +1,5 @@
 import type { Answers } from "@yearbook/common/schemas/profiles";
+import { isUnblocked } from "./blocks";
 import type { Db } from "./database/database";
 import { inPages } from "./database/paging";
 import type { MemberKey } from "./members";
@@ -26,8 +27,9 @@ const submitted = (db: Db, classId: string) =>
 export const submittedProfilesOf = async (db: Db, classId: string) =>
   (await inPages(100, "id", submitted(db, classId).selectAll())).map(decode);
 
-export const profileCardsOf = (db: Db, classId: string) =>
+export const profileCardsOf = (db: Db, classId: string, reader?: MemberKey) =>
   submitted(db, classId)
+    .where(isUnblocked(reader, "profiles.userId"))
     .select(({ selectFrom }) => [
       "id",
       "userId",
@@ -38,6 +40,7 @@ export const profileCardsOf = (db: Db, classId: string) =>
       selectFrom("comments")
         .select(({ fn }) => fn.countAll<number>().as("count"))
         .whereRef("comments.profileId", "=", "profiles.id")
+        .where(isUnblocked(reader, "comments.authorId"))
         .$asScalar()
         .as("commentCount"),
     ])

@@ -1,5 +1,7 @@
+import { isUnblocked } from "./blocks";
 import type { Db } from "./database/database";
 import { inPages } from "./database/paging";
+import type { MemberKey } from "./members";
 import type { Tables } from "./tables";
 
 export type TextRow = Tables["texts"];
@@ -13,8 +15,11 @@ const summaries = (db: Db) =>
 
 const summariesOf = (db: Db, classId: string) => summaries(db).where("texts.classId", "=", classId);
 
-export const textSummariesOf = (db: Db, classId: string) =>
-  summariesOf(db, classId).orderBy("texts.id", "desc").execute();
+export const textSummariesOf = (db: Db, reader: MemberKey) =>
+  summariesOf(db, reader.classId)
+    .where(isUnblocked(reader, "texts.authorId"))
+    .orderBy("texts.id", "desc")
+    .execute();
 
 export const wholeTextsOf = (db: Db, classId: string) =>
   inPages(100, "texts.id", summariesOf(db, classId).select(["body", "storageKey", "byteSize"]));

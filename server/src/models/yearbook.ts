@@ -1,3 +1,4 @@
+import { isUnblocked } from "./blocks";
 import { prepared } from "./database/prepared";
 import type { MemberKey } from "./members";
 
@@ -5,8 +6,9 @@ import type { MemberKey } from "./members";
 export const yearbookCounts = prepared(
   (db, { classId, userId, now }: MemberKey & { now: string }) => {
     const count = db.fn.countAll<number>().as("count");
-    const all = (table: "quotes" | "texts" | "albums") =>
-      db.selectFrom(table).select(count).where("classId", "=", classId);
+    const shownBy = (author: string) => isUnblocked({ classId, userId }, author);
+    const all = (table: "quotes" | "texts" | "albums", author = "authorId") =>
+      db.selectFrom(table).select(count).where("classId", "=", classId).where(shownBy(author));
     const members = db
       .selectFrom("memberships")
       .select(count)
@@ -15,7 +17,8 @@ export const yearbookCounts = prepared(
     const submitted = members
       .innerJoin("profiles", "profiles.userId", "memberships.userId")
       .where("profiles.classId", "=", classId)
-      .where("status", "=", "submitted");
+      .where("status", "=", "submitted")
+      .where(shownBy("profiles.userId"));
     const template = db
       .selectFrom("profileTemplates")
       .select(count)
@@ -31,11 +34,12 @@ export const yearbookCounts = prepared(
       .where("status", "=", "open")
       .where((poll) => poll("closesAt", "is", null).or("closesAt", ">", now));
     const voted = open.innerJoin("voterReceipts", "pollId", "id").where("userId", "=", userId);
+    const albums = all("albums", "createdBy");
     const photos = db
       .selectFrom("photos")
       .select(count)
-      .where("classId", "=", classId)
-      .where("albumId", "is not", null);
+      .where("albumId", "in", albums.clearSelect().select("id"))
+      .where(shownBy("uploaderId"));
     const sponsors = db.selectFrom("sponsors").where("classId", "=", classId);
     const raised = sponsors.select(({ fn, lit }) =>
       fn.coalesce(fn.sum<number>("amountCents"), lit(0)).as("cents"),
@@ -51,7 +55,7 @@ export const yearbookCounts = prepared(
       voted.$asScalar().as("voted"),
       all("quotes").$asScalar().as("quotes"),
       all("texts").$asScalar().as("texts"),
-      all("albums").$asScalar().as("albums"),
+      albums.$asScalar().as("albums"),
       photos.$asScalar().as("photos"),
       sponsors.select(count).$asScalar().as("sponsors"),
       raised.$asScalar().as("raisedCents"),

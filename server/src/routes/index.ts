@@ -17,6 +17,7 @@ import { pollsFeature } from "./polls";
 import { printsFeature } from "./prints";
 import { profilesFeature } from "./profiles";
 import { quotesFeature } from "./quotes";
+import { reportsFeature } from "./reports";
 import { samplesFeature } from "./samples";
 import { sponsorsFeature } from "./sponsors";
 import { yearbookFeature } from "./yearbook";
@@ -39,6 +40,7 @@ export const FEATURES: Feature[] = [
   forumFeature,
   broadcastsFeature,
   samplesFeature,
+  reportsFeature,
   yearbookFeature,
 ];
 

@@ -23,7 +23,8 @@ const SAVING_COMMENT = {
   onSuccess: (saved: ProfileComment, cache: ReplyCache) =>
     cache.update(
       api.listComments,
-      ({ items }) => ({
+      ({ items, ...rest }) => ({
+        ...rest,
         items: items.some(({ id }) => id === saved.id)
           ? items.map((comment) => (comment.id === saved.id ? saved : comment))
           : [...items, saved],
@@ -39,7 +40,8 @@ export const useUpdateComment = () => useApiMutation(api.updateComment, SAVING_C
 export const useDeleteComment = () =>
   useApiMutation(api.deleteComment, {
     optimistic: (cache, { params }) =>
-      cache.update(api.listComments, ({ items }) => ({
+      cache.update(api.listComments, ({ items, ...rest }) => ({
+        ...rest,
         items: items.filter(({ id }) => id !== params.id),
       })),
   });

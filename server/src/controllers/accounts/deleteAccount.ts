@@ -12,7 +12,7 @@ import {
 import { deleteEntriesFor } from "../../models/outbox";
 import { deleteCodes } from "../../models/mailedCodes";
 import { deleteUser, userById } from "../../models/users";
-import type { Context, Controller } from "../call";
+import { memberChanged, type Context, type Controller } from "../call";
 
 async function leaveForGood(context: Context, member: MemberKey, successorId?: string) {
   const { db, services } = context;
@@ -29,7 +29,8 @@ async function leaveForGood(context: Context, member: MemberKey, successorId?: s
       ? others.find((other) => other.userId === successorId)
       : defaultHeir(others);
     if (!heir) throw new Refusal("unknown_member");
-    await updateMembership(db, { classId, userId: heir.userId }, { role: "organiser" });
+    await updateMembership(db, heir, { role: "organiser" });
+    await memberChanged(context, heir);
   }
 }
 

@@ -3,6 +3,7 @@ import type { Post } from "@yearbook/common/schemas/forum";
 import { newId } from "../../adapters/ids";
 import { nameLookup, shownName } from "../../models/members";
 import { insertPost, postById, postPage, savePost, type PostRow } from "../../models/posts";
+import { deleteReports } from "../../models/reports";
 import { markThreadActive, threadAuthor } from "../../models/threads";
 import {
   found,
@@ -47,7 +48,7 @@ async function revise(context: MemberContext, post: PostRow, change: Partial<Pos
 }
 
 export const listPosts: Controller<typeof api.listPosts> = async (call) => {
-  const { items, next } = await postPage(call.db, call.params.id, call.query.before);
+  const { items, next } = await postPage(call.db, call, call.params.id, call.query.before);
   const nameOf = await nameLookup(call.db, call.classId);
   return { items: items.map((row) => present(row, nameOf(row.authorId))), next };
 };
@@ -73,4 +74,5 @@ export const deletePost: Controller<typeof api.deletePost> = async (call) => {
   if (post.deleted) return;
   requireAuthorOrOrganiser(call, post.authorId);
   await revise(call, post, { body: "", authorId: null, editedAt: null, deleted: 1 });
+  await deleteReports(call.db, { postId: post.id });
 };

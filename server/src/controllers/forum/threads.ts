@@ -21,13 +21,15 @@ import {
 import { requireRoomToWrite } from "../room";
 import { addPost } from "./posts";
 
-async function shownThread({ db, classId }: MemberContext, id: string) {
-  const thread = found(await threadById(db, id));
+async function shownThread(context: MemberContext, id: string) {
+  const { db, classId } = context;
+  const thread = found(await threadById(db, id, context));
   return { ...thread, authorName: await shownName(db, classId, thread.authorId) };
 }
 
-export const listThreads: Controller<typeof api.listThreads> = async ({ db, classId, query }) => {
-  const { items, next } = await threadPage(db, classId, query.before);
+export const listThreads: Controller<typeof api.listThreads> = async (call) => {
+  const { db, classId, query } = call;
+  const { items, next } = await threadPage(db, call, query.before);
   const nameOf = await nameLookup(db, classId);
   return { items: items.map((row) => ({ ...row, authorName: nameOf(row.authorId) })), next };
 };

@@ -15,6 +15,7 @@ import {
   unmergeIdeas,
   type IdeaRow,
 } from "../../models/ideas";
+import { deleteReports } from "../../models/reports";
 import {
   requireAuthor,
   requireAuthorOrOrganiser,
@@ -117,6 +118,7 @@ export const mergeIdea: Controller<typeof api.mergeIdea> = async (call) => {
   await requireOutsideVote(call, idea);
   await ideaLikes.copy(db, idea.id, target.id);
   await markMerged(db, idea.id, target.id);
+  await deleteReports(db, { ideaId: idea.id });
   const kept = { ...target, shortlisted: target.shortlisted || idea.shortlisted };
   await saveIdea(db, kept);
   return presentIdea(call, kept);

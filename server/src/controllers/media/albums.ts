@@ -16,8 +16,8 @@ import type { Call, Controller, MemberContext, SlowController } from "../call";
 import { receivePhoto } from "./receivePhoto";
 import { erasePhotos, eraseSurplusUploads } from "./storage";
 
-export const listAlbums: Controller<typeof api.listAlbums> = async ({ db, classId }) => ({
-  items: await albumsOf(db, classId),
+export const listAlbums: Controller<typeof api.listAlbums> = async (call) => ({
+  items: await albumsOf(call.db, call.classId, call),
 });
 
 export const createAlbum: Controller<typeof api.createAlbum> = async (call) => {
@@ -30,17 +30,18 @@ export const createAlbum: Controller<typeof api.createAlbum> = async (call) => {
   return { ...album, photoCount: 0, coverPhotoId: null };
 };
 
-export const getAlbum: Controller<typeof api.getAlbum> = async ({ db, classId, params }) => {
-  const album = found(await albumById(db, params.id));
+export const getAlbum: Controller<typeof api.getAlbum> = async (call) => {
+  const { db, classId, params } = call;
+  const album = found(await albumById(db, params.id, call));
   const nameOf = await nameLookup(db, classId);
-  const photos = (await photosIn(db, { albumId: album.id }))
+  const photos = (await photosIn(db, { albumId: album.id }, call))
     .map((photo) => ({ ...photo, uploaderName: nameOf(photo.uploaderId) }))
     .reverse();
   return { ...album, photos };
 };
 
 export const renameAlbum: Controller<typeof api.renameAlbum> = async (call) => {
-  const album = found(await albumById(call.db, call.params.id));
+  const album = found(await albumById(call.db, call.params.id, call));
   requireAuthorOrOrganiser(call, album.createdBy);
   await setAlbumName(call.db, album.id, call.body.name);
   return { ...album, name: call.body.name };

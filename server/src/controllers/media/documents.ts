@@ -6,6 +6,7 @@ import { DOCUMENT_FORMATS } from "@yearbook/common/schemas/media";
 import { documentFormatOf } from "../../adapters/documents";
 import { newId } from "../../adapters/ids";
 import { documentById, insertDocument, unusedDocumentsOf } from "../../models/documents";
+import type { Tables } from "../../models/tables";
 import { setTimer, type Timer } from "../../models/timers";
 import { found } from "../call";
 import type { Context, Controller, MemberContext, SlowController } from "../call";
@@ -47,15 +48,17 @@ export const uploadDocument: SlowController<typeof api.uploadDocument> = async (
 
 export const rereadDocument = async ({ db }: Context, id = "") => documentById(db, id);
 
+export const documentDownload = async ({ services }: Context, document: Tables["files"]) => ({
+  fileName: document.name,
+  body: await services.files.open(document.storageKey),
+  size: document.byteSize,
+  contentType: DOCUMENT_FORMATS[document.format],
+});
+
 export const getDocumentFile: Controller<typeof api.getDocumentFile> = async (call) => {
   const document = found(await documentById(call.db, call.params.id));
   if (!document.textId && document.uploaderId !== call.userId) throw new Refusal("not_found");
-  return {
-    fileName: document.name,
-    body: await call.services.files.open(document.storageKey),
-    size: document.byteSize,
-    contentType: DOCUMENT_FORMATS[document.format],
-  };
+  return documentDownload(call, document);
 };
 
 export async function eraseIfUnused(context: Context, { subjectId: id }: Timer): Promise<void> {

@@ -1,12 +1,12 @@
 import type * as api from "@yearbook/common/endpoints/media";
-import { PHOTO_FORMATS } from "@yearbook/common/schemas/media";
-import { photoById } from "../../models/photos";
+import { PHOTO_FORMATS, type PhotoSize } from "@yearbook/common/schemas/media";
+import { photoById, type PhotoRow } from "../../models/photos";
 import { found, requireAuthorOrOrganiser } from "../call";
-import type { Call, Controller, MemberContext } from "../call";
+import type { Call, Context, Controller, MemberContext } from "../call";
 import { profileAudience, visibleProfile } from "../profiles/visibility";
 import { erasePhotos, keyOfSize } from "./storage";
 
-async function visiblePhoto(context: MemberContext, id: string) {
+export async function visiblePhoto(context: MemberContext, id: string) {
   const photo = found((await photoById(context.db, { id }))[0]);
   if (photo.profileId) await visibleProfile(context, photo.profileId);
   return photo;
@@ -17,18 +17,19 @@ export const getPhoto: Controller<typeof api.getPhoto> = async (call) => ({
   status: "ready",
 });
 
-export const getPhotoFile: Controller<typeof api.getPhotoFile> = async (call) => {
-  const { size } = call.query;
-  const photo = await visiblePhoto(call, call.params.id);
+export async function photoDownload({ services }: Context, photo: PhotoRow, size: PhotoSize) {
   const { mediaType, extension } = PHOTO_FORMATS[size === "full" ? photo.format : "jpeg"];
   return {
     fileName: `${photo.id}.${extension}`,
-    body: await call.services.files.open(keyOfSize(photo.storageKey, size)),
+    body: await services.files.open(keyOfSize(photo.storageKey, size)),
     size: size === "full" ? photo.byteSize : undefined,
     contentType: mediaType,
     inline: true,
   };
-};
+}
+
+export const getPhotoFile: Controller<typeof api.getPhotoFile> = async (call) =>
+  photoDownload(call, await visiblePhoto(call, call.params.id), call.query.size);
 
 export const deletePhoto: Controller<typeof api.deletePhoto> = async (call) => {
   const { id, uploaderId } = await visiblePhoto(call, call.params.id);

@@ -33,9 +33,9 @@ async function requireContent(
   if (!isOwn || (document.textId ?? id) !== id) throw new Refusal("unknown_document");
 }
 
-export const listTexts: Controller<typeof api.listTexts> = async ({ db, classId }) => {
-  const nameOf = await nameLookup(db, classId);
-  const texts = await textSummariesOf(db, classId);
+export const listTexts: Controller<typeof api.listTexts> = async (call) => {
+  const nameOf = await nameLookup(call.db, call.classId);
+  const texts = await textSummariesOf(call.db, call);
   return { items: texts.map((text) => ({ ...text, authorName: nameOf(text.authorId) })) };
 };
 

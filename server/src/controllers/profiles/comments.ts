@@ -10,6 +10,7 @@ import {
   type CommentRow,
 } from "../../models/comments";
 import { nameLookup, shownName } from "../../models/members";
+import { profileWhere } from "../../models/profiles";
 import { found, requireAuthor, requireAuthorOrOrganiser } from "../call";
 import type { Controller, MemberContext } from "../call";
 import { requireRoomToWrite } from "../room";
@@ -25,9 +26,15 @@ const commentById = async ({ db }: MemberContext, id: string) =>
 
 export const listComments: Controller<typeof api.listComments> = async (call) => {
   const profile = await visibleProfile(call, call.params.id);
-  const comments = await commentsWhere(call.db, { profileId: profile.id });
+  const place = { profileId: profile.id };
+  const comments = await commentsWhere(call.db, place, call);
+  const shownIds = new Set(comments.map(({ id }) => id));
+  const onOwn = profile.userId === call.userId ? await commentsWhere(call.db, place) : [];
   const nameOf = await nameLookup(call.db, call.classId);
-  return { items: comments.map((row) => ({ authorName: nameOf(row.authorId), ...row })) };
+  return {
+    items: comments.map((row) => ({ authorName: nameOf(row.authorId), ...row })),
+    hiddenIds: onOwn.map(({ id }) => id).filter((id) => !shownIds.has(id)),
+  };
 };
 
 export const getComment: Controller<typeof api.getComment> = async (call) => {
@@ -60,7 +67,8 @@ export const updateComment: Controller<typeof api.updateComment> = async (call) 
 };
 
 export const deleteComment: Controller<typeof api.deleteComment> = async (call) => {
-  const { id, authorId } = await commentById(call, call.params.id);
-  requireAuthorOrOrganiser(call, authorId);
+  const { id, authorId, profileId } = await commentById(call, call.params.id);
+  const profile = await profileWhere(call.db, { id: profileId });
+  if (profile?.userId !== call.userId) requireAuthorOrOrganiser(call, authorId);
   await deleteCommentRow(call.db, id);
 };

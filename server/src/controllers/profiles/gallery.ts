@@ -16,9 +16,10 @@ export async function shownProfile({ db, classId }: MemberContext, profile: Prof
   return { ...profile, answers: answersTo(fields, profile.answers), photoIds };
 }
 
-export const listProfiles: Controller<typeof api.listProfiles> = async ({ db, classId }) => {
+export const listProfiles: Controller<typeof api.listProfiles> = async (call) => {
+  const { db, classId } = call;
   const members = await activeMembersOf(db, classId);
-  const cards = withOwners(await profileCardsOf(db, classId), members);
+  const cards = withOwners(await profileCardsOf(db, classId, call), members);
   return {
     items: cards.map((card) => Object.assign(card, { name: card.owner.distinctName })),
     memberCount: members.length,
