@@ -51,6 +51,7 @@ export const OWN_WORDS = textsIn([
 
 /** The screens that show nothing without a query. */
 const QUERIES: Record<string, string> = {
+  NewReport: "?kind=profile&id=any",
   HoodiePreview: "?text=ABI+Vegas&subline=Um+jeden+Punkt+gepokert",
 };
 

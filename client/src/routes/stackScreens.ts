@@ -15,6 +15,7 @@ import { printerScreens, type PrinterParams } from "./features/printer";
 import { printsScreens, type PrintsParams } from "./features/prints";
 import { profilesScreens, type ProfilesParams } from "./features/profiles";
 import { quotesScreens, type QuotesParams } from "./features/quotes";
+import { reportsScreens, type ReportsParams } from "./features/reports";
 import { samplesScreens, type SamplesParams } from "./features/samples";
 import { sponsorsScreens, type SponsorsParams } from "./features/sponsors";
 import { textsScreens, type TextsParams } from "./features/texts";
@@ -38,6 +39,7 @@ export type FeatureParams = AboutParams &
   PrintsParams &
   ProfilesParams &
   QuotesParams &
+  ReportsParams &
   SamplesParams &
   SponsorsParams &
   TextsParams &
@@ -61,6 +63,7 @@ export const STACK_SCREENS: StackScreens<FeatureParams> = {
   ...printsScreens,
   ...profilesScreens,
   ...quotesScreens,
+  ...reportsScreens,
   ...samplesScreens,
   ...sponsorsScreens,
   ...textsScreens,

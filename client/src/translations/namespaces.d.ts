@@ -23,6 +23,7 @@ declare module "i18next" {
       profiles: typeof import("./profiles/en").en;
       quotes: typeof import("./quotes/en").en;
       rounds: typeof import("./rounds/en").en;
+      reports: typeof import("./reports/en").en;
       samples: typeof import("./samples/en").en;
       sponsors: typeof import("./sponsors/en").en;
       texts: typeof import("./texts/en").en;

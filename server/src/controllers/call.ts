@@ -14,7 +14,7 @@ export interface Hooks {
   /** After the migrations. May throw a StartError. */
   onStart?(context: Context): Promise<void>;
   onClassCreated?(context: Context, classId: string): Promise<void>;
-  /** Someone joined, left, was removed or restored, or may have a new name. */
+  /** Someone joined, left, was removed or restored, or may have a new name or role. */
   onMemberChanged?(context: Context, member: MemberKey): Promise<void>;
   onMemberRemoved?(context: Context, member: MemberKey): Promise<void>;
   /** Once for each class the person ever joined, before their rows go by cascade. */

@@ -1,3 +1,4 @@
+import { isUnblocked } from "./blocks";
 import { inSlices, type Db } from "./database/database";
 import { prepared } from "./database/prepared";
 import { likesOn } from "./likes";

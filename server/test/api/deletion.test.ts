@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import * as accounts from "@yearbook/common/endpoints/accounts";
+import { blockMember } from "@yearbook/common/endpoints/blocks";
 import * as broadcasts from "@yearbook/common/endpoints/broadcasts";
 import * as classes from "@yearbook/common/endpoints/classes";
 import * as clothing from "@yearbook/common/endpoints/clothing";
@@ -18,6 +19,7 @@ import * as printer from "@yearbook/common/endpoints/printer";
 import * as profiles from "@yearbook/common/endpoints/profiles";
 import * as quotes from "@yearbook/common/endpoints/quotes";
 import { uploadPrintPicture } from "@yearbook/common/endpoints/prints";
+import { createReport } from "@yearbook/common/endpoints/reports";
 import * as samples from "@yearbook/common/endpoints/samples";
 import { DAY } from "@yearbook/common/rules/durations";
 import { sql } from "kysely";
@@ -106,6 +108,14 @@ async function useEverything(leaver: Caller) {
   const thread = await leaver.call(forum.createThread, { body: { title: "Party", body: "When?" } });
   await student.call(forum.createPost, { ...one(thread), body: { body: "Ask Quirin" } });
   await student.call(quotes.createQuote, { body: { text: "Late again", speaker: "Quirin" } });
+  for (const [by, { userId: subjectId }, note] of [
+    [leaver, student, "Rude"],
+    [student, leaver, "Xaver is rude"],
+  ] as const) {
+    await by.call(createReport, { body: { kind: "person", subjectId, note } });
+  }
+  await leaver.call(blockMember, { params: { userId: classmate.userId } });
+  await organiser.call(blockMember, { params: { userId } });
   const poll = await openPoll(leaver);
   await poll.vote(leaver, student);
   await poll.vote(student, leaver);

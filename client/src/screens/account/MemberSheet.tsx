@@ -15,8 +15,14 @@ import { useAccountText } from "../../translations/account";
 import { useKitText } from "../../translations/kit";
 import { NameForm } from "./NameForm";
 
+interface Props {
+  member: Member;
+  onReport: () => void;
+  onClose: () => void;
+}
+
 /** What an organiser can do about one member. */
-export function MemberSheet({ member, onClose }: { member: Member; onClose: () => void }) {
+export function MemberSheet({ member, onReport, onClose }: Props) {
   const t = useAccountText();
   const kit = useKitText();
   const errorText = useErrorText();
@@ -110,6 +116,9 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose: () =
               label={t("members.liftCorrection")}
               onPress={() => change({ nameCorrected: false })}
             />
+          )}
+          {!isMe && (
+            <Button variant="outlined" label={t("members.reportOrBlock")} onPress={onReport} />
           )}
           {!isMe && removeButton}
         </View>

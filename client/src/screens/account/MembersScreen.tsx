@@ -10,6 +10,7 @@ import { Avatar } from "../../components/icons/Avatar";
 import { SearchBox } from "../../components/inputs/SearchBox";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { searchPeople } from "../../components/pickers/searchPeople";
+import { ReportButton } from "../../components/reports/ReportButton";
 import { Caption } from "../../components/text/Typography";
 import { useMemberList } from "../../hooks/account/useClasses";
 import { useCurrentClass, useMe } from "../../hooks/account/useSession";
@@ -72,12 +73,35 @@ export default function MembersScreen({ navigation }: ScreenProps<"Members">) {
               leading={<Avatar name={member.distinctName} />}
               label={member.distinctName || t("members.unnamed")}
               detail={detailOf(member)}
+              trailing={
+                isOrganiser ? undefined : (
+                  <ReportButton
+                    kind="person"
+                    id={member.userId}
+                    by={member.userId}
+                    about={member.distinctName}
+                    tone="muted"
+                  />
+                )
+              }
               onPress={isOrganiser ? () => setOpened(member) : undefined}
             />
           </Card>
         )}
       />
-      {opened && <MemberSheet member={opened} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <MemberSheet
+          member={opened}
+          onReport={() =>
+            navigation.navigate("NewReport", {
+              kind: "person",
+              id: opened.userId,
+              by: opened.userId,
+            })
+          }
+          onClose={() => setOpened(undefined)}
+        />
+      )}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { QueryView } from "../../components/feedback/QueryView";
 import { Icon } from "../../components/icons/Icon";
 import { ScreenFrame } from "../../components/screen/ScreenFrame";
 import { Photo } from "../../components/photos/Photo";
+import { ReportButton } from "../../components/reports/ReportButton";
 import { Caption, Label } from "../../components/text/Typography";
 import { useAlbum } from "../../hooks/photos/useAlbums";
 import { useIsOnline } from "../../hooks/api/useIsOnline";
@@ -35,14 +36,20 @@ export default function AlbumPhotoScreen({ route, navigation }: ScreenProps<"Alb
   const index = photos.findIndex((each) => each.id === id);
   const [previous, photo, next] = [photos[index - 1], photos[index], photos[index + 1]];
   const name = photo?.uploaderName ?? "";
+  const label = t("photoBy", { number: index + 1, name });
   const backToAlbum = () => navigation.popTo("Album", { id: albumId });
 
-  const action = photo && (isOrganiser || photo.uploaderId === me.id) && (
-    <IconButton
-      icon={mdiTrashCanOutline}
-      label={t("deletePhoto.action")}
-      onPress={async () => (await deletePhoto(id)) && backToAlbum()}
-    />
+  const action = photo && (
+    <>
+      <ReportButton kind="photo" id={id} by={photo.uploaderId} about={label} />
+      {(isOrganiser || photo.uploaderId === me.id) && (
+        <IconButton
+          icon={mdiTrashCanOutline}
+          label={t("deletePhoto.action")}
+          onPress={async () => (await deletePhoto(id)) && backToAlbum()}
+        />
+      )}
+    </>
   );
   const footer = photo && (
     <View className="flex-row items-center gap-2">
@@ -78,12 +85,7 @@ export default function AlbumPhotoScreen({ route, navigation }: ScreenProps<"Alb
                   <Caption>{kit("errors.offline")}</Caption>
                 )}
               </View>
-              <Photo
-                id={id}
-                size="preview"
-                fit="contain"
-                label={t("photoBy", { number: index + 1, name })}
-              />
+              <Photo id={id} size="preview" fit="contain" label={label} />
             </View>
           ) : (
             <EmptyState

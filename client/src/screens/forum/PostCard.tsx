@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { Card } from "../../components/cards/Card";
 import { Avatar } from "../../components/icons/Avatar";
+import { ReportButton } from "../../components/reports/ReportButton";
 import { Body, Caption, Label } from "../../components/text/Typography";
 import { useClassTime } from "../../hooks/account/useClassTime";
 import { useForumText } from "../../translations/forum";
@@ -32,6 +33,7 @@ export const PostCard = memo(function PostCard({ post, onEdit, onDelete }: Props
           <Label numberOfLines={1}>{author}</Label>
           <Caption>{post.editedAt ? t("edited", { time }) : time}</Caption>
         </View>
+        <ReportButton kind="post" id={post.id} by={post.authorId} about={text} tone="muted" />
         {onEdit && (
           <IconButton
             icon={mdiPencilOutline}

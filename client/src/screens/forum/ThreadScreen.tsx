@@ -4,6 +4,7 @@ import { useCallback, useMemo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { EmptyState } from "../../components/feedback/EmptyState";
+import { ReportButton } from "../../components/reports/ReportButton";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { confirm } from "../../hooks/prompts/confirm";
 import { Caption, Heading } from "../../components/text/Typography";
@@ -73,7 +74,14 @@ export default function ThreadScreen({ navigation, route }: ScreenProps<"Thread"
     <>
       <ListScreen
         title={thread?.title}
-        action={mayDelete && <DeleteThreadButton thread={thread} onDeleted={navigation.goBack} />}
+        action={
+          thread && (
+            <>
+              <ReportButton kind="thread" id={id} by={thread.authorId} about={thread.title} />
+              {mayDelete && <DeleteThreadButton thread={thread} onDeleted={navigation.goBack} />}
+            </>
+          )
+        }
         query={query}
         items={posts}
         listRef={end.listRef}

@@ -1,4 +1,5 @@
 import {
+  mdiAccountCancel,
   mdiAccountGroup,
   mdiAccountPlus,
   mdiArchiveEdit,
@@ -6,6 +7,7 @@ import {
   mdiLightbulbOn,
   mdiBullhorn,
   mdiCog,
+  mdiFlag,
   mdiFolderZip,
   mdiHandshake,
   mdiHelpCircle,
@@ -41,16 +43,19 @@ const organising: MoreLink[] = [
   { screen: "OrderOverview", icon: mdiTableLarge },
   { screen: "Samples", icon: mdiPackageVariant },
   { screen: "ExportCentre", icon: mdiFolderZip },
+  { screen: "Reports", icon: mdiFlag },
   { screen: "EditClass", icon: mdiSchool },
 ];
 
 const operating: MoreLink[] = [
   { screen: "CurateMottos", icon: mdiArchiveEdit },
   { screen: "SampleRequests", icon: mdiTruckDelivery },
+  { screen: "OperatorReports", icon: mdiFlag },
 ];
 
 const account: MoreLink[] = [
   { screen: "Classes", icon: mdiSwapHorizontal },
+  { screen: "Blocked", icon: mdiAccountCancel },
   { screen: "Settings", icon: mdiCog },
 ];
 

@@ -6,6 +6,7 @@ import { IconButton } from "../../components/buttons/IconButton";
 import { Card } from "../../components/cards/Card";
 import { Section } from "../../components/cards/Section";
 import { QueryView, type Loadable } from "../../components/feedback/QueryView";
+import { ReportButton } from "../../components/reports/ReportButton";
 import { confirm } from "../../hooks/prompts/confirm";
 import { Body, Label } from "../../components/text/Typography";
 import {
@@ -17,8 +18,10 @@ import { useCurrentClass, useMe } from "../../hooks/account/useSession";
 import { useKitText } from "../../translations/kit";
 import { useProfilesText } from "../../translations/profiles";
 import { CommentForm } from "./CommentForm";
+import { HiddenComments } from "./HiddenComments";
 
-function CommentCard({ comment: { id, text, authorId, authorName } }: { comment: ProfileComment }) {
+function CommentCard({ comment, isOnOwn }: { comment: ProfileComment; isOnOwn: boolean }) {
+  const { id, text, authorId, authorName } = comment;
   const t = useProfilesText();
   const kit = useKitText();
   const updateComment = useUpdateComment();
@@ -50,6 +53,7 @@ function CommentCard({ comment: { id, text, authorId, authorName } }: { comment:
     <Card flush surface="raised" className="pb-3 pl-4 pr-1">
       <View className="min-h-11 flex-row items-center">
         <Label className="flex-1">{authorName}</Label>
+        <ReportButton kind="comment" id={id} by={authorId} about={text} tone="muted" />
         {isAuthor && (
           <IconButton
             icon={mdiPencilOutline}
@@ -58,7 +62,7 @@ function CommentCard({ comment: { id, text, authorId, authorName } }: { comment:
             onPress={() => setEditing(true)}
           />
         )}
-        {(isAuthor || isOrganiser) && (
+        {(isAuthor || isOnOwn || isOrganiser) && (
           <IconButton
             icon={mdiTrashCanOutline}
             tone="muted"
@@ -78,7 +82,7 @@ interface Props {
   profileId: string;
   ownerName: string;
   isOwn: boolean;
-  query: Loadable<{ items: ProfileComment[] }>;
+  query: Loadable<{ items: ProfileComment[]; hiddenIds?: string[] }>;
 }
 
 export function Comments({ profileId, ownerName, isOwn, query }: Props) {
@@ -93,10 +97,13 @@ export function Comments({ profileId, ownerName, isOwn, query }: Props) {
               {t(isOwn ? "comments.noneOnOwn" : "comments.none")}
             </Body>
           ) : (
-            items.map((comment) => <CommentCard key={comment.id} comment={comment} />)
+            items.map((comment) => (
+              <CommentCard key={comment.id} comment={comment} isOnOwn={isOwn} />
+            ))
           )
         }
       </QueryView>
+      <HiddenComments ids={query.data?.hiddenIds ?? []} />
       {!isOwn && (
         <View className="gap-2 pt-2">
           <CommentForm

@@ -9,6 +9,7 @@ import { Screen } from "../../components/screen/Screen";
 import { confirm } from "../../hooks/prompts/confirm";
 import { leaveUnasked } from "../../hooks/forms/useLeaveGuard";
 import { Photo, PhotoFrame } from "../../components/photos/Photo";
+import { ReportButton } from "../../components/reports/ReportButton";
 import { Body, Caption } from "../../components/text/Typography";
 import {
   useComments,
@@ -60,6 +61,9 @@ export default function ProfileScreen({ route, navigation }: ScreenProps<"Profil
 
   const action = isShowable(profile) && (
     <>
+      {profile.data && (
+        <ReportButton kind="profile" id={id} by={profile.data.userId} about={profile.data.name} />
+      )}
       {isOwn && (
         <IconButton
           icon={mdiPencilOutline}

@@ -6,6 +6,7 @@ import { IconButton } from "../../components/buttons/IconButton";
 import { LikeToggle } from "../../components/buttons/LikeToggle";
 import { Card } from "../../components/cards/Card";
 import { Icon } from "../../components/icons/Icon";
+import { ReportButton } from "../../components/reports/ReportButton";
 import { Caption, Title } from "../../components/text/Typography";
 import { useQuotesText } from "../../translations/quotes";
 
@@ -28,6 +29,13 @@ function Content({ quote, onLike, onDelete }: Props) {
             {subject ? `${speaker} · ${subject}` : speaker}
           </Caption>
           <View className="flex-row items-center">
+            <ReportButton
+              kind="quote"
+              id={quote.id}
+              by={quote.authorId}
+              about={text}
+              tone="muted"
+            />
             {onDelete && (
               <IconButton
                 icon={mdiTrashCanOutline}

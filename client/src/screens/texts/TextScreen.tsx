@@ -6,6 +6,7 @@ import { Card } from "../../components/cards/Card";
 import { Notice } from "../../components/feedback/Notice";
 import { isShowable, QueryView } from "../../components/feedback/QueryView";
 import { Labelled } from "../../components/inputs/Labelled";
+import { ReportButton } from "../../components/reports/ReportButton";
 import { Screen } from "../../components/screen/Screen";
 import { confirm } from "../../hooks/prompts/confirm";
 import { Body, Caption, Heading } from "../../components/text/Typography";
@@ -30,6 +31,9 @@ export default function TextScreen({ route, navigation }: ScreenProps<"Text">) {
 
   const action = isShowable(text) && (
     <>
+      {text.data && (
+        <ReportButton kind="text" id={id} by={text.data.authorId} about={text.data.title} />
+      )}
       {isAuthor && (
         <IconButton
           icon={mdiPencilOutline}

@@ -33,7 +33,11 @@ export const de: Translated<typeof en> = {
     },
     photos: {
       title: "Fotos",
-      text: "Der Standort und andere versteckte Angaben werden beim Hochladen entfernt. Nur dein Jahrgang kann deine Fotos öffnen.",
+      text: "Der Standort und andere versteckte Angaben werden beim Hochladen entfernt. Nur dein Jahrgang kann deine Fotos öffnen, und der Betreiber, wenn ihm eines gemeldet wird.",
+    },
+    reports: {
+      title: "Melden und Blockieren",
+      text: "Das Orga-Team sieht das Gemeldete und die Begründung, aber nie, wer gemeldet hat. Geht es um jemanden aus dem Orga-Team, sieht stattdessen der Betreiber genau diesen Inhalt. Der Server speichert eine Meldung, bis sie bearbeitet ist. Niemand erfährt, wen du blockiert hast.",
     },
     device: {
       title: "Auf diesem Gerät",

@@ -30,7 +30,11 @@ export const en = {
     },
     photos: {
       title: "Photos",
-      text: "The location and other hidden details are removed when you upload a photo. Only your class can open it.",
+      text: "The location and other hidden details are removed when you upload a photo. Only your class can open it, and the operator if it is reported to them.",
+    },
+    reports: {
+      title: "Reports and blocks",
+      text: "Organisers see what was reported and the note, never who sent it. If it is about an organiser, the operator sees that one thing instead. The server keeps a report until it is dealt with. Nobody is told whom you have blocked.",
     },
     device: {
       title: "On this device",

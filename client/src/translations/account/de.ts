@@ -126,6 +126,7 @@ export const de: Translated<typeof en> = {
     stepDownTitle: "Orga-Team verlassen?",
     stepDownText: "Nur jemand aus dem Orga-Team kann dich wieder aufnehmen.",
     rename: "Namen korrigieren",
+    reportOrBlock: "Melden oder blockieren",
     renameHint: "Der Name ändert sich nur in diesem Jahrgang.",
     remove: "Aus dem Jahrgang entfernen",
     removeTitle: "{{name}} entfernen?",

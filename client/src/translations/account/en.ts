@@ -120,6 +120,7 @@ export const en = {
     stepDownTitle: "Step down as organiser?",
     stepDownText: "Only another organiser can give you the role back.",
     rename: "Correct name",
+    reportOrBlock: "Report or block",
     renameHint: "This changes the name in this class only.",
     remove: "Remove from class",
     removeTitle: "Remove {{name}}?",

@@ -80,6 +80,12 @@ export const de: Translated<typeof en> = {
     write: "Dein Kommentar für {{name}}",
     post: "Kommentar senden",
     edit: "Kommentar bearbeiten",
+    hidden_one:
+      "Ein Kommentar stammt von einer Person, die du blockiert hast. Dein Jahrgang sieht ihn, und er kommt ins Jahrbuch.",
+    hidden_other:
+      "{{count}} Kommentare stammen von Personen, die du blockiert hast. Dein Jahrgang sieht sie, und sie kommen ins Jahrbuch.",
+    deleteUnread: "Ungelesen löschen",
+    deleteUnreadTitle: "Ungelesen löschen?",
     deleteBy: "Kommentar von {{name}} löschen",
     delete: {
       title: "Diesen Kommentar löschen?",

@@ -74,6 +74,12 @@ export const en = {
     write: "Your comment for {{name}}",
     post: "Post comment",
     edit: "Edit comment",
+    hidden_one:
+      "One comment is by someone you blocked. Your class sees it, and it goes into the yearbook.",
+    hidden_other:
+      "{{count}} comments are by people you blocked. Your class sees them, and they go into the yearbook.",
+    deleteUnread: "Delete unread",
+    deleteUnreadTitle: "Delete without reading?",
     deleteBy: "Delete the comment by {{name}}",
     delete: {
       title: "Delete this comment?",

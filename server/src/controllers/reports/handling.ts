@@ -1,4 +1,5 @@
 import type * as api from "@yearbook/common/endpoints/reports";
+import { Refusal } from "@yearbook/common/refusals/refusal";
 import type { Report } from "@yearbook/common/schemas/reports";
 import { breathe } from "../../adapters/breathe";
 import { classById, lockClass } from "../../models/classes";
@@ -52,7 +53,12 @@ export async function listReports(call: HandlerCall) {
   const items: Report[] = [];
   for (const { newest, all } of bySubject.values()) {
     await breathe();
-    items.push(await present(call, newest, all));
+    try {
+      items.push(await present(call, newest, all));
+    } catch (error) {
+      // A read holds no lock, so a subject may go while the list is made.
+      if (!(error instanceof Refusal)) throw error;
+    }
   }
   return { items };
 }
