@@ -59,6 +59,7 @@ test("every kind has the flag", async ({ open, people }) => {
     text: [`/app/texts/${ids.text}`, "A text"],
     photo: [`/app/albums/${ids.hostAlbum}/photos/${ids.photo}`, "Photo 1"],
     profile: [`/app/profiles/${ids.profile}`, "Ben Roth"],
+    idea: [`/app/ideas/${ids.idea}`, "An idea"],
     person: ["/app/members", "Ben Roth"],
   };
   const page = await open(lena);

@@ -1,5 +1,5 @@
 import { deleteMe } from "@yearbook/common/endpoints/accounts";
-import { removeMember, updateMember } from "@yearbook/common/endpoints/classes";
+import { getClass, removeMember, updateMember } from "@yearbook/common/endpoints/classes";
 import { deletePhoto, getPhotoFile } from "@yearbook/common/endpoints/media";
 import * as api from "@yearbook/common/endpoints/profiles";
 import { expect, test } from "vitest";
@@ -130,7 +130,9 @@ test("a comment has up to 500 characters, and is its author's to edit", async ()
   const comment = { id: (await ben.call(api.createComment, { params, body })).id };
   await ben.call(api.updateComment, { params: comment, body: { text: "Bye!" } });
   expect((await organiser.refusal(api.updateComment, { params: comment, body })).status).toBe(403);
-  expect((await mia.refusal(api.deleteComment, { params: comment })).status).toBe(403);
+  const { inviteCode } = await organiser.call(getClass);
+  const bystander = await world.people.signIn("Bo Stander", inviteCode);
+  expect((await bystander.refusal(api.deleteComment, { params: comment })).status).toBe(403);
   expect((await mia.call(api.listComments, { params })).items).toMatchObject([
     { text: "Bye!", authorName: "Ben Neu" },
   ]);

@@ -18,6 +18,7 @@ import { Notice } from "../../components/feedback/Notice";
 import { showToast } from "../../hooks/prompts/toast";
 import { IdeaBadge, IdeaLike, useAuthorName } from "./IdeaCard";
 import { Toggle } from "../../components/inputs/Toggle";
+import { ReportButton } from "../../components/reports/ReportButton";
 import { Screen } from "../../components/screen/Screen";
 import { confirm } from "../../hooks/prompts/confirm";
 import { Body, Caption, Display } from "../../components/text/Typography";
@@ -126,6 +127,7 @@ function IdeaDetails({ idea }: { idea: Idea }) {
               date: formatInstant(idea.createdAt, timeZone, locale, "date"),
             })}
           </Caption>
+          <ReportButton kind="idea" id={id} by={idea.authorId} about={text} tone="muted" />
           <IdeaLike idea={idea} onLike={like} />
         </View>
       </View>
