@@ -21,6 +21,7 @@ import { useCurrentClass } from "../../hooks/account/useSession";
 import { useClothingText } from "../../translations/clothing";
 import { AwaitedVotes, DesignVotesLink } from "../designVotes/DesignVoteLinks";
 import { MottoBanner } from "../ideas/MottoBanner";
+import { NameQuestion } from "../names/NameQuestion";
 import { NextStepCard } from "../rounds/NextStepCard";
 import { RoundActions } from "../rounds/RoundActions";
 import { RoundSwitch } from "../rounds/RoundSwitch";
@@ -108,6 +109,7 @@ export default function ClothingScreen() {
                   </>
                 )}
               </QueryView>
+              {!earlierId && <NameQuestion />}
               <MyOrders query={orders} items={items} canChange={isOpen} />
               {!earlierId && <EarlierOrders />}
               {!earlierId && (

@@ -3,6 +3,7 @@ import type { Answer } from "@yearbook/common/schemas/orders";
 import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { Toggle } from "../../../components/inputs/Toggle";
+import { useCurrentClass } from "../../../hooks/account/useSession";
 import { useUpdateAnswer } from "../../../hooks/clothing/useOrders";
 import { useOrdering } from "../../../hooks/clothing/useRound";
 import { useScreenLink } from "../../../hooks/screen/useScreenLink";
@@ -11,6 +12,8 @@ import { useClothingText } from "../../../translations/clothing";
 export function MyAnswer({ answer, canChange }: { answer: Answer; canChange: boolean }) {
   const t = useClothingText();
   const navigation = useNavigation();
+  // Organisers have the list among their own links.
+  const { isOrganiser } = useCurrentClass();
   const names = useScreenLink()("Names");
   const update = useUpdateAnswer();
   const roundId = useOrdering().query.data?.id;
@@ -21,7 +24,7 @@ export function MyAnswer({ answer, canChange }: { answer: Answer; canChange: boo
         detail={answer.backPrintName ?? t("tab.notPrinted")}
         onPress={() => navigation.navigate("BackPrint")}
       />
-      <Row label={names.label} onPress={names.open} />
+      {!isOrganiser && <Row label={names.label} onPress={names.open} />}
       {canChange && answer.state !== "ordered" && (
         <Toggle
           inset
