@@ -5,8 +5,10 @@ import type { Tables } from "./tables";
 
 export type ClassRow = Tables["classes"];
 
+export const classKey = (id: string) => `class ${id}`;
+
 /** Every write to a class holds this, so its checks stay true until it commits. */
-export const holdClass = (db: Db, id: string, mode?: LockMode) => lock(db, `class ${id}`, mode);
+export const holdClass = (db: Db, id: string, mode?: LockMode) => lock(db, classKey(id), mode);
 
 /** For a write from outside the class's own routes: holds the class, and tells its open screens. */
 export async function lockClass(db: Db, classId: string, tells: Audience = "class") {

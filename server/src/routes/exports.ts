@@ -13,7 +13,10 @@ export const exportsFeature: Feature = {
     slowRoute(api.createExportLink, links.createExportLink, { tells: "nobody" }),
     slowRoute(api.followDownloadLink, links.followDownloadLink),
     route(printerApi.getOverview, getOverview),
-    route(printerApi.updatePrinterDetails, printer.updatePrinterDetails, { tells: "organisers" }),
+    route(printerApi.updatePrinterDetails, printer.updatePrinterDetails, {
+      tells: "organisers",
+      reread: printer.printerDetails,
+    }),
     slowRoute(printerApi.createPrinterSheet, printer.createPrinterSheet),
     route(printerApi.listHandOuts, handOuts.listHandOuts),
     route(printerApi.tickHandOuts, handOuts.tickHandOuts, { tells: "organisers" }),

@@ -5,7 +5,7 @@ import { guestsOf } from "../models/clothing/guests";
 import { itemsOf, type Item } from "../models/clothing/items";
 import { activeOrderRows, type OrderRow } from "../models/clothing/orders";
 import type { RoundKey } from "../models/clothing/rounds";
-import type { Db } from "../models/database/database";
+import { giveWay, type Db } from "../models/database/database";
 import { membersOf } from "../models/members";
 
 /** Whom an order is for. */
@@ -79,6 +79,7 @@ export async function pricedOrdersOf(
 ): Promise<TickedOrder[]> {
   const rows = await activeOrderRows(db, round, userId);
   if (rows.length === 0) return [];
+  if (!userId) await giveWay(db);
   const items = new Map((await itemsOf(db, round.roundId)).map((item) => [item.id, item]));
   return rows.flatMap((row) => {
     const item = items.get(row.itemId);
@@ -88,12 +89,14 @@ export async function pricedOrdersOf(
 }
 
 /**
- * A round's orders that are being made, by surname and then in the order placed. Only inside a
- * transaction that holds the class's lock is this one snapshot.
+ * A round's orders that are being made, by surname and then in the order placed. Only while the
+ * class is held is this one snapshot.
  */
 export async function activeOrdersOf(db: Db, round: RoundKey): Promise<ActiveOrder[]> {
+  await giveWay(db);
   const orders = (await pricedOrdersOf(db, round)).filter(({ item }) => !item.notMade);
   if (orders.length === 0) return [];
+  await giveWay(db);
   const owners = new Map((await ownersOf(db, round.classId)).map((owner) => [owner.id, owner]));
 
   const byOwner = new Map<Owner, ActiveOrder[]>();

@@ -7,7 +7,7 @@ import { countHandedOut } from "../../models/clothing/counts";
 import type { Item } from "../../models/clothing/items";
 import { redateOrders } from "../../models/clothing/orders";
 import { keyOf, type RoundRow } from "../../models/clothing/rounds";
-import { newestLists } from "../../models/exports/printerLists";
+import { newestList } from "../../models/exports/printerLists";
 import { priced, pricedOrdersOf, type PricedOrder } from "../../views/activeOrders";
 import type { PlacedRound } from "../../views/rounds";
 import type { Context } from "../call";
@@ -38,7 +38,7 @@ function requireOrdersKept({ from, to }: Change<Item>, orders: PricedOrder[]): v
 
 /** An order counts as at the printer if it is older than the last list, so that list must hold it. */
 async function bringBack({ db, now }: Context, round: RoundRow, itemId: string) {
-  const [list] = await newestLists(db, round.id, 1);
+  const list = await newestList(db, round.id);
   if (list?.counts.every((count) => count.itemId !== itemId)) await redateOrders(db, itemId, now);
 }
 

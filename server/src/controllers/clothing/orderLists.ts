@@ -7,8 +7,9 @@ import { offerOf } from "../../models/clothing/items";
 import { orderById } from "../../models/clothing/orders";
 import { keyOf, type RoundRow } from "../../models/clothing/rounds";
 import { nameLookup, shownName } from "../../models/members";
-import { activeOrdersOf, priced, pricedOrdersOf, type PricedOrder } from "../../views/activeOrders";
+import { priced, pricedOrdersOf, type PricedOrder } from "../../views/activeOrders";
 import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
+import { allOrdersOf } from "../longReads";
 import { roundMeant } from "./roundMeant";
 
 /** Field by field, which for a long list is several times as fast as spreading. */
@@ -61,7 +62,7 @@ async function ownOrders(
 }
 
 const everyonesOrders = async ({ db }: MemberContext, round: RoundRow): Promise<NamedOrder[]> =>
-  (await activeOrdersOf(db, keyOf(round))).map((order) =>
+  (await allOrdersOf(db, round)).map((order) =>
     Object.assign(orderReply(order), {
       standing: standingOf(order, round),
       ownerName: order.owner.distinctName,

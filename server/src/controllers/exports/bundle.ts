@@ -16,7 +16,7 @@ import { withWorker, type RunTask } from "../../workers/pool";
 import type { Download, SlowController } from "../call";
 import { roundIdIn } from "../clothing/roundMeant";
 import { printerEntries } from "./drawnJob";
-import { issueList, type ExportCall } from "./lists";
+import { issueList, stillAllowed, type ExportCall } from "./lists";
 
 const BUNDLE_WORDS = {
   en: {
@@ -58,19 +58,15 @@ export const uploadsOf = (call: ExportCall, kinds: readonly BundleKind[]) =>
 export const yearbookFileName = async ({ db, classId, language }: ExportCall) =>
   downloadName(BUNDLE_WORDS[language].subject, await classById(db, classId), ".zip");
 
-/** Opens a transaction that has checked access and holds the class's lock. */
-type Locked = <Result>(work: (call: ExportCall) => Promise<Result>) => Promise<Result>;
+/** Checks access once it is the export's turn, and gives a call that only reads. */
+type Admit = () => Promise<ExportCall>;
 
-async function writeBundle(kinds: readonly BundleKind[], locked: Locked, run: RunTask) {
+async function writeBundle(kinds: readonly BundleKind[], call: ExportCall, run: RunTask) {
+  const { services, language, now, classId } = call;
+  const { files, log } = services;
   const forShop = kinds.includes("printerPack");
   // Only the orders must be one snapshot. The rest is read without holding up any write.
-  const { job, ...admitted } = await locked(async (call) => ({
-    ...call,
-    job: forShop || kinds.includes("orders") ? await issueList(call) : undefined,
-  }));
-  const { services, language, now, classId } = admitted;
-  const { files, log, database } = services;
-  const call = { ...admitted, db: database.read };
+  const job = forShop || kinds.includes("orders") ? await issueList(call) : undefined;
   const root = new Folder();
   const uploads = await readTables(call, kinds, async (kind, table) =>
     root.addFile(`${kind}.csv`, await pack(csvPieces(table, language))),
@@ -97,10 +93,8 @@ async function writeBundle(kinds: readonly BundleKind[], locked: Locked, run: Ru
   return { fileName, body, heldBytes: heldBytesOf(entries) };
 }
 
-export const exportBundle = (classId: string, kinds: readonly BundleKind[], locked: Locked) =>
-  withWorker(classId, (run): Promise<Download> => writeBundle(kinds, locked, run));
+export const exportBundle = (classId: string, kinds: readonly BundleKind[], admit: Admit) =>
+  withWorker(classId, async (run): Promise<Download> => writeBundle(kinds, await admit(), run));
 
 export const createExport: SlowController<typeof api.createExport> = (call) =>
-  exportBundle(call.classId, call.body.kinds, (work) =>
-    call.write((locked) => work({ ...locked, roundId: roundIdIn(call) })),
-  );
+  exportBundle(call.classId, call.body.kinds, () => stillAllowed(call, roundIdIn(call)));

@@ -6,7 +6,6 @@ import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { later } from "@yearbook/common/rules/durations";
 import type { Language } from "@yearbook/common/schemas/basics";
 import { digest, randomToken } from "../../adapters/secrets";
-import { lockClass } from "../../models/classes";
 import * as links from "../../models/exports/downloadLinks";
 import { membershipOf } from "../../models/members";
 import { sessionById } from "../../models/sessions";
@@ -64,17 +63,15 @@ export const followDownloadLink: SlowController<typeof api.followDownloadLink> =
   if (!link || link.expiresAt <= call.now) throw new Refusal("download_link_spent");
 
   const { classId, roundId, language } = link;
-  return exportBundle(classId, link.kinds, (work) =>
-    call.write(async ({ db }) => {
-      await lockClass(db, classId, "class");
-      const [session] = await sessionById(db, { id: link.sessionId });
-      if (!session) throw new Refusal("not_signed_in");
-      const [membership] = await membershipOf(db, { classId, userId: session.userId });
-      if (!membership || membership.removed) throw new Refusal("not_a_member");
-      if (membership.role !== "organiser") throw new Refusal("organisers_only");
-      return work({ services, db, now: services.clock(), classId, roundId, language });
-    }),
-  );
+  return exportBundle(classId, link.kinds, async () => {
+    const { db } = call;
+    const [session] = await sessionById(db, { id: link.sessionId });
+    if (!session) throw new Refusal("not_signed_in");
+    const [membership] = await membershipOf(db, { classId, userId: session.userId });
+    if (!membership || membership.removed) throw new Refusal("not_a_member");
+    if (membership.role !== "organiser") throw new Refusal("organisers_only");
+    return { services, db, now: services.clock(), classId, roundId, language };
+  });
 };
 
 export const forgetExpiredLinks = ({ db, now }: Context) =>

@@ -4,40 +4,64 @@ import { hasClosed } from "@yearbook/common/rules/clothing/deadline";
 import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { changesBetween, hasChanges } from "@yearbook/common/rules/printer/lists";
 import type { Language } from "@yearbook/common/schemas/basics";
-import type { ListChanges, PrinterList } from "@yearbook/common/schemas/printer";
+import type { PrinterList } from "@yearbook/common/schemas/printer";
 import { newId } from "../../adapters/ids";
 import type { PrintJob } from "../../exports/printer/job";
 import { fingerprintOf, listContentOf } from "../../exports/printer/listContent";
-import { takeSnapshot, type Snapshot } from "../../exports/printer/snapshot";
-import { changeRound, keyOf } from "../../models/clothing/rounds";
-import type { Db } from "../../models/database/database";
-import { insertList, newestLists, type StoredList } from "../../models/exports/printerLists";
+import { takeSnapshot } from "../../exports/printer/snapshot";
+import { noteChange } from "../../models/changes";
+import { classKey } from "../../models/classes";
+import { changeRound, keyOf, type RoundRow } from "../../models/clothing/rounds";
+import { giveWay, type Db } from "../../models/database/database";
+import {
+  deleteOldLists,
+  insertList,
+  newestList,
+  storedLists,
+  type StoredList,
+} from "../../models/exports/printerLists";
 import { roundOf } from "../../views/rounds";
 import type { Context } from "../call";
 
 /** Without a round, it is about the newest. */
 export type ExportCall = Context & { classId: string; roundId?: string; language: Language };
 
-/** One more than is shown, since a list's changes are against the one before it. */
-export const recentLists = (db: Db, roundId: string) =>
-  newestLists(db, roundId, EXPORT_LIMITS.listsShown + 1);
-
-export const describeLists = (stored: readonly StoredList[]): PrinterList[] =>
-  stored.slice(0, EXPORT_LIMITS.listsShown).map((list, index) => {
-    const before = stored[index + 1];
-    return {
-      number: list.number,
-      createdAt: list.createdAt,
-      pieces: sumOf(list.counts, ({ quantity }) => quantity),
-      changes: before ? changesBetween(before, list) : null,
-    };
-  });
-
-/** Null while the list is current. One can be outdated by what no printer acts on, such as a price. */
-export function changesSince(list: StoredList, snapshot: Snapshot): ListChanges | null {
-  const changes = changesBetween(list, listContentOf(snapshot));
-  return hasChanges(changes) || list.fingerprint !== fingerprintOf(snapshot) ? changes : null;
+/** Newest first, each with its changes against the one before it. */
+export async function describeLists(db: Db, roundId: string): Promise<PrinterList[]> {
+  const described: PrinterList[] = [];
+  let next: StoredList | undefined;
+  for await (const list of storedLists(db, roundId)) {
+    await giveWay(db);
+    if (next) described.at(-1)!.changes = changesBetween(list, next);
+    const pieces = sumOf(list.counts, ({ quantity }) => quantity);
+    described.push({ number: list.number, createdAt: list.createdAt, pieces, changes: null });
+    next = list;
+  }
+  return described.slice(0, EXPORT_LIMITS.listsShown);
 }
+
+/** The round as it is now, beside its last list. `changes` is null if that is current, or missing. */
+export async function compareWithLastList(db: Db, round: RoundRow) {
+  const snapshot = await takeSnapshot(db, round);
+  await giveWay(db);
+  const fingerprint = fingerprintOf(snapshot);
+  await giveWay(db);
+  const content = { ...listContentOf(snapshot), fingerprint };
+  const last = await newestList(db, round.id);
+  await giveWay(db);
+  const changes = last && changesBetween(last, content);
+  // A list can be outdated by what no printer acts on, such as a price.
+  const isOutdated = changes && (hasChanges(changes) || last.fingerprint !== fingerprint);
+  return { snapshot, content, lastNumber: last?.number ?? 0, changes: isOutdated ? changes : null };
+}
+
+interface WaitingCall {
+  write<Result>(work: (call: ExportCall) => Promise<Result>): Promise<Result>;
+}
+
+/** Checks access again, as an export may have waited long for its turn. */
+export const stillAllowed = (call: WaitingCall, roundId?: string): Promise<ExportCall> =>
+  call.write(async (admitted) => ({ ...admitted, db: admitted.services.database.read, roundId }));
 
 export async function closedRound({ db, classId, roundId, now }: ExportCall) {
   const round = await roundOf(db, classId, roundId);
@@ -45,26 +69,23 @@ export async function closedRound({ db, classId, roundId, now }: ExportCall) {
   return round;
 }
 
-/** Takes the snapshot and gives it a number: a new one only if it differs. Needs the class's lock. */
-export async function issueList(call: ExportCall): Promise<PrintJob> {
-  const { db, now, language } = call;
-  const round = await closedRound(call);
-  const snapshot = await takeSnapshot(db, round);
-  const stored = await recentLists(db, round.id);
-  const [last] = stored;
-  if (!last || changesSince(last, snapshot)) {
-    const next = {
-      id: newId(),
-      ...keyOf(round),
-      number: (last?.number ?? 0) + 1,
-      fingerprint: fingerprintOf(snapshot),
-      ...listContentOf(snapshot),
-      createdAt: now,
-    };
-    await insertList(db, next);
-    stored.unshift(next);
-  }
-  await changeRound(db, round.id, { listedAt: now });
-  const [list, ...earlierLists] = describeLists(stored);
-  return { ...snapshot, list: list!, earlierLists, language };
-}
+/** Takes the snapshot and gives it a number: a new one only if it differs. Not in a transaction. */
+export const issueList = ({ services, classId, roundId, language }: ExportCall) =>
+  services.database.hold(classKey(classId), async ({ read: db, write }): Promise<PrintJob> => {
+    const now = services.clock();
+    const round = await closedRound({ services, db, now, classId, roundId, language });
+    const { snapshot, content, lastNumber, changes } = await compareWithLastList(db, round);
+    const isNew = lastNumber === 0 || changes !== null;
+    const number = isNew ? lastNumber + 1 : lastNumber;
+    await giveWay(db);
+    await write(async (writer) => {
+      const list = { id: newId(), ...keyOf(round), number, ...content, createdAt: now };
+      if (isNew) await insertList(writer, list);
+      await changeRound(writer, round.id, { listedAt: now });
+      await noteChange(writer, "class", { classId });
+    });
+    await giveWay(db);
+    if (isNew) await write((writer) => deleteOldLists(writer, round.id, number));
+    const [list, ...earlierLists] = await describeLists(db, round.id);
+    return { ...snapshot, list: list!, earlierLists, language };
+  });

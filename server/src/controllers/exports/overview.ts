@@ -1,44 +1,54 @@
 import type * as api from "@yearbook/common/endpoints/printer";
 import { hasClosed, roundState } from "@yearbook/common/rules/clothing/deadline";
 import { nextStepOf } from "@yearbook/common/rules/clothing/progress";
+import { sumOf } from "@yearbook/common/rules/printer/grids";
 import type { ListChanges } from "@yearbook/common/schemas/printer";
 import { LRUCache } from "lru-cache";
-import { takeSnapshot, takeSums } from "../../exports/printer/snapshot";
+import { takeSums } from "../../exports/printer/snapshot";
 import { marksOfClass } from "../../models/changes";
 import { countHandedOut, headcountsOf } from "../../models/clothing/counts";
 import { keyOf, printerDetailsOf, type RoundRow } from "../../models/clothing/rounds";
 import type { Db } from "../../models/database/database";
-import type { StoredList } from "../../models/exports/printerLists";
 import { roundOf } from "../../views/rounds";
 import type { Controller } from "../call";
 import { roundMeant } from "../clothing/roundMeant";
-import { changesSince, describeLists, recentLists } from "./lists";
+import { asLongRead } from "../longReads";
+import { compareWithLastList, describeLists } from "./lists";
 
-const ROUNDS_KEPT = 500;
-const compared = new LRUCache<string, { state: string; changes: ListChanges | null }>({
-  max: ROUNDS_KEPT,
-});
-
-/** Only this reads the orders one by one, so its answer is kept until the class is next written to. */
-async function changesSinceList(db: Db, { id, classId }: RoundRow, list: StoredList) {
-  // The marks are read first: an answer newer than they is only made again, never kept too long.
-  const state = JSON.stringify([list.id, await marksOfClass(db, classId)]);
-  const kept = compared.get(id);
-  if (kept?.state === state) return kept.changes;
-  const changes = changesSince(list, await takeSnapshot(db, await roundOf(db, classId, id)));
-  compared.set(id, { state, changes });
-  return changes;
+async function compareLists(db: Db, { id, classId }: RoundRow) {
+  const { changes } = await compareWithLastList(db, await roundOf(db, classId, id));
+  const lists = (await describeLists(db, id)).map((list, index) => ({
+    ...list,
+    outdated: index > 0 || changes !== null,
+  }));
+  return { lists, changesSinceLastList: changes };
 }
 
-async function listsOf(db: Db, round: RoundRow) {
-  const stored = round.listedAt === null ? [] : await recentLists(db, round.id);
-  const [last] = stored;
-  const changesSinceLastList = last ? await changesSinceList(db, round, last) : null;
-  const lists = describeLists(stored).map((list, index) => ({
-    ...list,
-    outdated: index > 0 || changesSinceLastList !== null,
-  }));
-  return { lists, changesSinceLastList };
+type Comparison = Awaited<ReturnType<typeof compareLists>>;
+
+const linesOf = (changes: ListChanges | null) => Object.values(changes ?? {}).flat().length;
+const LINES_KEPT = 50_000;
+
+/** By round, with the class's marks at the time. */
+const compared = new LRUCache<string, { marks: string; comparison: Comparison }>({
+  max: 500,
+  maxSize: LINES_KEPT,
+  sizeCalculation: ({ comparison: { lists, changesSinceLastList } }) =>
+    1 + linesOf(changesSinceLastList) + sumOf(lists, ({ changes }) => linesOf(changes)),
+});
+
+/** Only this reads the orders one by one, so its result is kept until the class is next written to. */
+async function listsOf(db: Db, round: RoundRow): Promise<Comparison> {
+  if (round.listedAt === null) return { lists: [], changesSinceLastList: null };
+  return asLongRead(round.classId, async () => {
+    // The marks are read first: a result newer than they is only made again, never kept too long.
+    const marks = JSON.stringify(await marksOfClass(db, round.classId));
+    const kept = compared.get(round.id);
+    if (kept?.marks === marks) return kept.comparison;
+    const comparison = await compareLists(db, round);
+    compared.set(round.id, { marks, comparison });
+    return comparison;
+  });
 }
 
 export const getOverview: Controller<typeof api.getOverview> = async (call) => {

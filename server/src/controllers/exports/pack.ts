@@ -7,7 +7,7 @@ import { roundIdIn } from "../clothing/roundMeant";
 import { requirePrintable } from "../prints/check";
 import { exportBundle } from "./bundle";
 import { offerLink } from "./links";
-import { closedRound } from "./lists";
+import { closedRound, stillAllowed } from "./lists";
 
 async function readyRound(
   call: SlowCall<typeof api.createPrinterPack | typeof api.createPrinterPackLink>,
@@ -19,9 +19,7 @@ async function readyRound(
 
 export const createPrinterPack: SlowController<typeof api.createPrinterPack> = async (call) => {
   const roundId = await readyRound(call);
-  return exportBundle(call.classId, ["printerPack"], (work) =>
-    call.write((locked) => work({ ...locked, roundId })),
-  );
+  return exportBundle(call.classId, ["printerPack"], () => stillAllowed(call, roundId));
 };
 
 export const createPrinterPackLink: SlowController<typeof api.createPrinterPackLink> = async (

@@ -9,10 +9,10 @@ import { classById } from "../../models/classes";
 import { changeRound, clearContactBy, printerDetailsOf } from "../../models/clothing/rounds";
 import type { MemberKey } from "../../models/members";
 import { withWorker } from "../../workers/pool";
-import type { Context, Controller, SlowController } from "../call";
-import { roundIdIn, roundMeant } from "../clothing/roundMeant";
+import type { Context, Controller, MemberContext, SlowController } from "../call";
+import { roundIdIn, roundMeant, type RoundCall } from "../clothing/roundMeant";
 import { drawJob } from "./drawnJob";
-import { issueList } from "./lists";
+import { issueList, stillAllowed } from "./lists";
 
 export const updatePrinterDetails: Controller<typeof api.updatePrinterDetails> = async (call) => {
   const { db, classId, userId, body, now } = call;
@@ -28,13 +28,17 @@ export const updatePrinterDetails: Controller<typeof api.updatePrinterDetails> =
   return after;
 };
 
+/** Without the rest of the overview, which takes too long for a transaction. */
+export const printerDetails = async (call: MemberContext) =>
+  printerDetailsOf(await roundMeant(call as MemberContext & RoundCall));
+
 export async function forgetContact({ db }: Context, member: MemberKey): Promise<void> {
   await clearContactBy(db, member);
 }
 
 export const createPrinterSheet: SlowController<typeof api.createPrinterSheet> = (call) =>
   withWorker(call.classId, async (run) => {
-    const job = await call.write((locked) => issueList({ ...locked, roundId: roundIdIn(call) }));
+    const job = await issueList(await stillAllowed(call, roundIdIn(call)));
     const words = WORDS[job.language];
     const subject = `${words.printOrder} ${listTitle(job)}`;
     return {

@@ -5,7 +5,7 @@ import { classMotto } from "../../models/classMotto";
 import { countsOf } from "../../models/clothing/counts";
 import { itemsOf } from "../../models/clothing/items";
 import { keyOf, printerDetailsOf, type RoundRow } from "../../models/clothing/rounds";
-import type { Db } from "../../models/database/database";
+import { giveWay, type Db } from "../../models/database/database";
 import { activeOrdersOf, type ActiveOrder, type Owner } from "../../views/activeOrders";
 import { backPrintsOf } from "../../views/backPrints";
 import { plannedPrints, type PlannedPrint } from "../../views/prints";
@@ -69,15 +69,18 @@ export async function takeSnapshot(db: Db, round: RoundRow): Promise<Snapshot> {
   const schoolClass = await classById(db, round.classId);
   const { text = "", subline = "" } = (await classMotto(db, round.classId)) ?? {};
   const sums = await takeSums(db, round.id);
+  await giveWay(db);
   const backPrints = await backPrintsOf(db, round);
   const itemIds = orderedGrids(sums).map(({ itemId }) => itemId);
+  const orders = await activeOrdersOf(db, keyOf(round));
+  await giveWay(db);
   return {
     schoolClass,
     roundName: round.name,
     motto: [text, subline].filter(Boolean).join("\n"),
     details: printerDetailsOf(round),
     ...sums,
-    parcels: parcelsOf(await activeOrdersOf(db, keyOf(round))),
+    parcels: parcelsOf(orders),
     backPrints,
     prints: await plannedPrints(db, itemIds, () => ({
       motto: { text, subline, year: schoolClass.year },
