@@ -1,4 +1,5 @@
 import { Button } from "../../components/buttons/Button";
+import { Section } from "../../components/cards/Section";
 import { Screen } from "../../components/screen/Screen";
 import { Caption } from "../../components/text/Typography";
 import { useSignOut, useUpdateMe } from "../../hooks/account/useAccount";
@@ -53,7 +54,9 @@ export default function GiveNameScreen({ navigation }: ScreenProps<"GiveName">) 
             action={t("name.next")}
             onSave={(name) => updateMe.mutateAsync({ body: { ...name, ...ACCEPTED } })}
           >
-            <HouseRules />
+            <Section title={t("rules.title")}>
+              <HouseRules />
+            </Section>
             {consent}
           </NameForm>
         </>
