@@ -1,4 +1,4 @@
-import { mdiVoteOutline } from "@mdi/js";
+import { mdiVote } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import type { DesignVote } from "@yearbook/common/schemas/designVotes";
 import { Card } from "../../components/cards/Card";
@@ -12,7 +12,8 @@ export function VoteCard({ vote: { id, title, status, hasVoted } }: { vote: Desi
   return (
     <Card flush surface={state === "open" ? "idea" : "card"}>
       <Row
-        icon={mdiVoteOutline}
+        icon={mdiVote}
+        tone={state === "open" ? "idea" : undefined}
         label={title}
         detail={t(state)}
         onPress={() => navigation.navigate("DesignVote", { id })}
