@@ -57,9 +57,8 @@ test("a class gets from a saved idea to the shop's ZIP", async ({ people, open }
     await tap(page, "Make it our motto");
     await inDialog(page, "Confirm motto");
     await expect(shown(page, "Your motto is decided")).toBeVisible();
-    await page.goto("/app/clothing/items");
-    await tap(page, /^Hoodie/);
-    await inDialog(page, "Design the prints");
+    await page.goto("/app/clothing");
+    await tap(page, /^Design the prints/);
     await shot(page, "prints-none");
     await tap(page, "Design the front");
     const before = await (await expectPreview(page, "Navy")).getAttribute("d");

@@ -11,6 +11,9 @@ export const useItemPrints = ({ id, roundId }: ClothingItem) =>
     { select: ({ items }) => items.filter(({ itemId }) => itemId === id) },
   );
 
+export const useHasNoPrints = (roundId: string) =>
+  useApiQuery(api.listPrints, { query: { roundId } }).data?.items.length === 0;
+
 export const useHasBackPrint = (item: ClothingItem) =>
   useItemPrints(item).data?.some(({ position }) => position === "back") ?? false;
 

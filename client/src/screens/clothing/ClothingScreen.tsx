@@ -25,6 +25,7 @@ import { NameQuestion } from "../names/NameQuestion";
 import { NextStepCard } from "../rounds/NextStepCard";
 import { RoundActions } from "../rounds/RoundActions";
 import { RoundSwitch } from "../rounds/RoundSwitch";
+import { PrintsNudge } from "../prints/PrintsNudge";
 import { RoundCard } from "./round/RoundCard";
 import { EarlierOrders } from "./tab/EarlierOrders";
 import { ItemGrid } from "./tab/ItemGrid";
@@ -109,6 +110,7 @@ export default function ClothingScreen() {
                   </>
                 )}
               </QueryView>
+              {isOrganiser && !earlierId && items[0] && <PrintsNudge item={items[0]} />}
               {!earlierId && <NameQuestion />}
               <MyOrders query={orders} items={items} canChange={isOpen} />
               {!earlierId && <EarlierOrders />}

@@ -200,14 +200,14 @@ export const de: Translated<typeof en> = {
   decide: {
     action: "Als Motto festlegen",
     title: "Soll das euer Motto sein?",
-    text: "„{{text}}“ steht dann oben in der App, auf den Kleidungsbildern und auf dem Druckauftrag. Alle bekommen eine Nachricht.",
+    text: "„{{text}}“ steht dann oben in der App, in Motto-Aufdrucken und auf dem Druckauftrag. Alle bekommen eine Nachricht.",
     replaces: "Es ersetzt „{{text}}“.",
     confirm: "Motto bestätigen",
     done: "Euer Motto steht fest",
     clear: "Motto entfernen",
     clearTitle: "Euer Motto entfernen?",
     clearText:
-      "„{{text}}“ verschwindet aus der App, von den Kleidungsbildern und von neuen Druckaufträgen.",
+      "„{{text}}“ verschwindet aus der App, aus Motto-Aufdrucken und von neuen Druckaufträgen.",
     change:
       "Zum Ändern öffne eine andere Idee und wähle „Als Motto festlegen“, oder lass neu abstimmen.",
   },

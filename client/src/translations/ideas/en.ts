@@ -195,13 +195,13 @@ export const en = {
   decide: {
     action: "Make it our motto",
     title: "Make this your motto?",
-    text: "“{{text}}” will head the app and go on the garment drawings and the printer sheet. Everyone gets a message.",
+    text: "“{{text}}” will head the app and go on the printer sheet and on prints of the motto. Everyone gets a message.",
     replaces: "It replaces “{{text}}”.",
     confirm: "Confirm motto",
     done: "Your motto is decided",
     clear: "Remove the motto",
     clearTitle: "Remove your motto?",
-    clearText: "“{{text}}” leaves the app, the garment drawings and new printer sheets.",
+    clearText: "“{{text}}” leaves the app, prints of the motto and new printer sheets.",
     change: "To change it, open another idea and choose “Make it our motto”, or hold a new vote.",
   },
 } as const;

@@ -8,6 +8,7 @@ export const de: Translated<typeof en> = {
   cloth: "Farbe des Stoffs",
   namesList: "Namensliste",
   editPrints: "Aufdrucke gestalten",
+  nudge: "Euer Motto, alle Namen oder ein eigenes Bild",
   notDrawn: "Der Aufdruck lässt sich nicht zeigen",
   positions: {
     front: "Vorn",

@@ -5,6 +5,7 @@ export const en = {
   cloth: "Colour of the garment",
   namesList: "List of names",
   editPrints: "Design the prints",
+  nudge: "Your motto, all your names or your own picture",
   notDrawn: "The print cannot be shown",
   positions: {
     front: "Front",
