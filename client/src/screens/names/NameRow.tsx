@@ -39,7 +39,7 @@ export function NameRow({ listed, onPress }: { listed: ListedName; onPress?: () 
           <Label>{listed.name}</Label>
           <NameNotes {...listed} />
         </View>
-        {listed.confirmed && !listed.omitted && (
+        {listed.confirmed && !listed.omitted && listed.doubts.length === 0 && (
           <View accessible role="img" aria-label={t("list.confirmed")}>
             <Icon path={mdiCheck} tone="success" />
           </View>

@@ -23,7 +23,7 @@ export const de: Translated<typeof en> = {
   list: {
     search: "Namen suchen",
     filter: "Anzeigen",
-    filters: { all: "Alle", doubtful: "Ansehen", omitted: "Nicht dabei" },
+    filters: { all: "Alle", doubtful: "Zu prüfen", omitted: "Nicht dabei" },
     hint: "Fehler gefunden, oder fehlt jemand? Sag es dem Orga-Team.",
     frozen: "Die Bestellung ist geschlossen. Nur das Orga-Team kann die Liste noch ändern.",
     late_one: "{{count}} Mitglied kam nach Bestell\u00adschluss und steht nicht auf der Liste.",

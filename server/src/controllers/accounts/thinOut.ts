@@ -27,6 +27,7 @@ async function thinOutClass(context: Context, classId: string): Promise<boolean>
     ...(["comments", "posts", "threads", "texts", "quotes", "orders", "outbox"] as const).map(
       ofClass,
     ),
+    ofClass("backPrintNames"),
     profilesWithoutPhotos(classId),
   ];
   return (
