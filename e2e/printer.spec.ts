@@ -202,6 +202,7 @@ test("the steps after closing fit a small phone with large German text", async (
 
   await test.step("the hand-out stays with its round when a colleague starts the next", async () => {
     await organiser.call(startRound, { body: { name: "Shirts für die Mottowoche" } });
+    await page.getByRole("textbox").fill("Zimmer");
     await page.getByRole("checkbox", { name: /^Zimmer/ }).click();
     await expect(shown(page, "Erste Bestellung").last()).toBeVisible();
     await page.reload();

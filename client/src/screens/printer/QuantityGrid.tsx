@@ -73,7 +73,7 @@ export function QuantityGrid({ grid }: { grid: Grid }) {
       >
         {colour && <Swatch swatch={colour.swatch} size={14} />}
         <Text
-          className={`shrink text-sm font-bold ${colour?.unavailable ? "text-warn line-through" : "text-ink"}`}
+          className={`min-w-0 shrink text-sm font-bold ${colour?.unavailable ? "text-warn line-through" : "text-ink"}`}
         >
           {label}
         </Text>
