@@ -61,8 +61,7 @@ export function useHandOuts(roundId?: string) {
       version,
       tickId: handedOut ? newKey() : tickId,
     }));
-    if (orders.length > 0)
-      await enqueue({ ...ofRound(roundId), body: { orders, handedOut }, about });
+    if (orders.length > 0) await enqueue({ body: { orders, handedOut }, about });
   }
 
   return {
