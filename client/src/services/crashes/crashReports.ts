@@ -1,6 +1,8 @@
-import Bugsnag, { type Client, type Event } from "@bugsnag/expo";
+import Bugsnag, { type Event } from "@bugsnag/expo";
+import { version } from "@bugsnag/expo/package.json";
 import { currentClass } from "../account/session";
 
+const NOTIFIER = { name: "Bugsnag Expo", version, url: "https://github.com/bugsnag/bugsnag-expo" };
 const DELIVERY_TIMEOUT_MS = 3000;
 /** Addresses, then tokens, invitation codes and record ids, then sign-in codes. */
 const PERSONAL = /[^\s@]+(@|%40)\S+|(?=[\w-]*[\d_-]|([a-z]*[A-Z]){5})[\w-]{20,}|\b\d{6}\b/g;
@@ -25,7 +27,7 @@ function keepOnlyWhatIsAllowed(event: Event) {
   if (schoolClass) event.addMetadata("class", { id: schoolClass.id, role: schoolClass.role });
 }
 
-async function post(url: string, apiKey: string, report: object) {
+async function post(url: string, apiKey: string, event: Event) {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), DELIVERY_TIMEOUT_MS);
   const headers = {
@@ -34,15 +36,10 @@ async function post(url: string, apiKey: string, report: object) {
     "Bugsnag-Payload-Version": "4",
     "Bugsnag-Sent-At": new Date().toISOString(),
   };
-  const body = JSON.stringify(report);
+  const body = JSON.stringify({ apiKey, notifier: NOTIFIER, events: [event] });
   await Promise.allSettled([fetch(url, { method: "POST", headers, body, signal: timeout.signal })]);
   clearTimeout(timer);
 }
-
-/** The hook through which Bugsnag's own packages choose a delivery. Its types leave it out. */
-type WithDelivery = Client & {
-  _setDelivery(make: () => { sendEvent(report: object, done: () => void): void }): void;
-};
 
 /** Does nothing without a key. */
 export function startCrashReports(
@@ -56,19 +53,18 @@ export function startCrashReports(
     autoTrackSessions: false,
     enabledBreadcrumbTypes: [],
     logger: null,
-  }) as WithDelivery;
-  client.addOnError(keepOnlyWhatIsAllowed);
-  // The library's delivery keeps reports on the device to try again. This one tries once.
-  client._setDelivery(() => ({
-    sendEvent: (report, done) => void post(url, apiKey, report).finally(done),
-  }));
+  });
+  // The library would keep a report on the device to try again. So this sends it, once.
+  client.addOnError(async (event) => {
+    event.severity = "error";
+    event.unhandled = true;
+    keepOnlyWhatIsAllowed(event);
+    await post(url, apiKey, event);
+    return false;
+  });
 }
 
 /** For an error that a boundary has caught, which the global handler never sees. */
 export function reportCrash(error: Error) {
-  if (!Bugsnag.isStarted()) return;
-  Bugsnag.notify(error, (event) => {
-    event.severity = "error";
-    event.unhandled = true;
-  });
+  if (Bugsnag.isStarted()) Bugsnag.notify(error);
 }
