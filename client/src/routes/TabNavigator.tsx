@@ -20,6 +20,7 @@ import { ReachableWhenFocused } from "./frame/ReachableWhenFocused";
 import { COLUMN_WIDTH } from "../components/screen/ScreenFrame";
 import { useTextScale } from "../hooks/screen/useTextScale";
 import { useSession } from "../hooks/account/useSession";
+import { useTabsAhead } from "./useTabsAhead";
 import { useChunksAhead } from "../hooks/chunks/useChunk";
 import { useAppTheme } from "../theme/theme";
 import { useKitText } from "../translations/kit";
@@ -29,9 +30,8 @@ import type { TabParams } from "./types";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-const loadClothing = () => import("../screens/clothing/ClothingScreen");
 /** What most people come for. */
-const LOADED_AHEAD = [loadClothing, STACK_SCREENS.NewOrder.load, STACK_SCREENS.Mottos.load];
+const LOADED_AHEAD = [STACK_SCREENS.NewOrder.load, STACK_SCREENS.Mottos.load];
 
 const TABS = {
   Start: {
@@ -52,7 +52,7 @@ const TABS = {
     icons: [mdiTshirtCrew, mdiTshirtCrewOutline],
     component: guardedScreen({
       access: "member",
-      load: loadClothing,
+      load: () => import("../screens/clothing/ClothingScreen"),
     }),
   },
   Forum: {
@@ -82,6 +82,7 @@ export function TabNavigator() {
   const { bottom } = useSafeAreaInsets();
   const names = useSession().schoolClass ? IN_A_CLASS : WITHOUT_A_CLASS;
   useChunksAhead(LOADED_AHEAD);
+  const drawnAhead = useTabsAhead(names.length);
   const labelRoom = Math.min(width, COLUMN_WIDTH) / IN_A_CLASS.length - TAB_PADDING;
   const fontSize = Math.min(12 * useTextScale(), labelRoom / LONGEST_LABEL_EMS);
   const lineHeight = Math.ceil((fontSize * 4) / 3);
@@ -108,12 +109,13 @@ export function TabNavigator() {
         },
       }}
     >
-      {names.map((name) => (
+      {names.map((name, at) => (
         <Tab.Screen
           key={name}
           name={name}
           component={TABS[name].component}
           options={{
+            lazy: at >= drawnAhead,
             title: t(`tabs.${name}`),
             tabBarLabel: t(`tabs.${name}`),
             tabBarAccessibilityLabel: t(`tabs.${name}`),
