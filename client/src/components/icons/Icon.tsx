@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useColours, type ColourName } from "../../theme/theme";
 import { Shapes } from "./Shapes";
 
@@ -11,7 +12,7 @@ interface Props {
 }
 
 /** A decoration: what it means has to be in the text or label beside it. */
-export function Icon({ path, size = 24, tone = "ink", colour }: Props) {
+export const Icon = memo(function Icon({ path, size = 24, tone = "ink", colour }: Props) {
   const colours = useColours();
   return <Shapes size={size} grid={24} shapes={[{ d: path, fill: colour ?? colours[tone] }]} />;
-}
+});

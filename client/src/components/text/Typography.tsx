@@ -1,3 +1,4 @@
+import { memo } from "react";
 import type { TextProps } from "react-native";
 import { customText } from "react-native-paper";
 import type { FONTS } from "../../theme/fonts";
@@ -17,14 +18,14 @@ type Props = TextProps & { tone?: Tone };
 
 function textStyle(variant: Variant, usualTone: Tone = "ink", headingLevel?: number) {
   const heading = headingLevel && { role: "heading" as const, "aria-level": headingLevel };
-  return function StyledText({ tone = usualTone, style, children, ...props }: Props) {
+  return memo(function StyledText({ tone = usualTone, style, children, ...props }: Props) {
     const colour = { color: useColours()[tone] };
     return (
       <PaperText variant={variant} style={style ? [colour, style] : colour} {...heading} {...props}>
         {children}
       </PaperText>
     );
-  };
+  });
 }
 
 /** Very large: above a form, or a figure that the screen is about. */

@@ -1,6 +1,6 @@
 import { useFocusEffect } from "@react-navigation/native";
 import type { Endpoint } from "@yearbook/common/endpoints/endpoint";
-import { useCallback, useEffect, useMemo } from "react";
+import { useCallback, useEffect, useMemo, useSyncExternalStore } from "react";
 import { isRefusal } from "../../services/api/apiError";
 import type { CallArgs } from "../../services/api/callArgs";
 import { createStore } from "../../services/storage/store";
@@ -24,6 +24,7 @@ export interface List {
 
 type Filter = (write: Write) => boolean;
 
+const NONE: Write[] = [];
 const shownOnScreen = createStore<Filter[]>([]);
 
 /**
@@ -34,13 +35,16 @@ export function useWrites<E extends Endpoint>(endpoint: E, naming?: string, list
   const classId = useCurrentClass().id;
   // A screen whose list is gone shows only that.
   const isShown = !isRefusal(list?.error);
-  const writes = useStore(writesStore);
   const isMeant = useCallback<Filter>(
     (write) =>
       isTo(endpoint)(write) &&
       write.classId === classId &&
       (!naming || JSON.stringify(write.args).includes(`"${naming}"`)),
     [endpoint, classId, naming],
+  );
+  // Most writes are another screen's, and need not draw this one again.
+  const writes = useSyncExternalStore(writesStore.subscribe, () =>
+    writesStore.get().some(isMeant) ? writesStore.get() : NONE,
   );
   useFocusEffect(
     useCallback(() => {

@@ -1,5 +1,5 @@
 import { experimental_createQueryPersister } from "@tanstack/query-persist-client-core";
-import { QueryClient, type Query } from "@tanstack/react-query";
+import { QueryClient, notifyManager, type Query } from "@tanstack/react-query";
 import { isRefusal } from "../api/apiError";
 import { cacheStorage } from "./cacheStorage";
 import { userStore } from "../account/session";
@@ -20,6 +20,9 @@ const persister = experimental_createQueryPersister({
   },
 });
 
+// Replies that arrive within one frame draw their screen once.
+notifyManager.setScheduler((notify) => requestAnimationFrame(notify));
+
 /** Calls are always tried, because `call` fails at once when offline and says so. */
 export const queryClient = new QueryClient({
   defaultOptions: {
@@ -27,7 +30,8 @@ export const queryClient = new QueryClient({
       networkMode: "always",
       refetchOnReconnect: true,
       retry: false,
-      staleTime: 2000,
+      // `followChanges` marks what has changed, so opening a screen need not fetch everything again.
+      staleTime: 30_000,
       persister: persister.persisterFn,
     },
     mutations: { networkMode: "always" },
