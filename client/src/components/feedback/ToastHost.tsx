@@ -20,12 +20,24 @@ const CONFIG: ToastConfig = {
     ),
 };
 
+/** Each frame is drawn by script, so none is spent on a notice that looks still or is gone. */
+const ANIMATION = {
+  enter: { type: "spring", friction: 8, restDisplacementThreshold: 0.01, restSpeedThreshold: 0.2 },
+  exit: { type: "timing", duration: 0 },
+} as const;
+
 export function ToastHost() {
   // Below the header, so that it covers neither the back button nor a footer's buttons.
   const topOffset = useSafeAreaInsets().top + 60;
   return (
     <View pointerEvents="none" className="absolute inset-0">
-      <Toast config={CONFIG} type="notice" topOffset={topOffset} swipeable={false} />
+      <Toast
+        config={CONFIG}
+        animationConfig={ANIMATION}
+        type="notice"
+        topOffset={topOffset}
+        swipeable={false}
+      />
     </View>
   );
 }
