@@ -31,7 +31,9 @@ import type { TabParams } from "./types";
 const Tab = createBottomTabNavigator<TabParams>();
 
 /** What most people come for. */
-const LOADED_AHEAD = [STACK_SCREENS.NewOrder.load, STACK_SCREENS.Mottos.load];
+const LOADED_AHEAD = (["NewOrder", "Mottos", "Motto"] as const).map(
+  (name) => STACK_SCREENS[name].load,
+);
 
 const TABS = {
   Start: {
