@@ -201,6 +201,24 @@ test("two who change one order's size must choose; a late save shows what stands
   await expect(shown(ben, "This is someone else's order")).toBeVisible();
 });
 
+test("not ordering, ordering and cancelling leaves no answer", async ({ people, open }) => {
+  const { students } = await openShop(people);
+  const page = await open(students[0], TAB);
+  const notOrdering = page.getByRole("checkbox", { name: /I'm not ordering/ });
+  await notOrdering.click();
+  await expect(notOrdering).toBeChecked();
+  await tap(page, "Hoodie, €29.90");
+  await pick(page, "XXL, +€2.00");
+  await page.getByRole("group", { name: "Quantity" }).getByRole("button").last().click();
+  await expect(shown(page, "€31.90 each")).toBeVisible();
+  await shot(page, "quote-two");
+  await tap(page, "Order · €63.80");
+  await tap(page, /2 × XXL, Navy/);
+  await tap(page, "Cancel order");
+  await page.getByRole("dialog").getByRole("button", { name: "Cancel order" }).click();
+  await expect(notOrdering).not.toBeChecked();
+});
+
 test("what ran out is named, nudged about and not offered", async ({ people, open }) => {
   const { organiser, students, hoodie, bag, order, runOut } = await openShop(people);
   await order(students[0]);

@@ -140,6 +140,7 @@ export const de: Translated<typeof en> = {
     fixed: "Diese Bestellung lässt sich nicht mehr ändern",
     notSaved: "Deine Änderung wurde nicht gespeichert",
     stands: "Die Bestellung gilt so, wie sie unten steht.",
+    each: "{{price}} pro Stück",
     textCosts: "Kostet {{amount}} mehr pro Stück.",
     textIsFree: "Kostet nichts extra.",
     printed: "Wird genau so gedruckt:",

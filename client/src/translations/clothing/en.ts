@@ -130,6 +130,7 @@ export const en = {
     fixed: "This order can no longer be changed",
     notSaved: "Your change was not saved",
     stands: "The order stands as shown below.",
+    each: "{{price}} each",
     textCosts: "Adds {{amount}} to each piece.",
     textIsFree: "Costs nothing extra.",
     printed: "Printed letter for letter:",

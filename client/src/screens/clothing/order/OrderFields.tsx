@@ -46,9 +46,6 @@ export function OrderFields({ item, form, isFrozen }: Props) {
       {/* The drawing takes the room that the choices leave, so that they need no scrolling. */}
       <Backdrop className="max-h-80 min-h-36 grow rounded-2xl">
         <BothSides item={item} colour={colour} />
-        <View className="absolute right-2 top-2 rounded-xl bg-canvas px-2.5 py-1">
-          <Label>{money(form.unitPriceCents())}</Label>
-        </View>
       </Backdrop>
       <ChoiceField
         form={form}
@@ -104,6 +101,7 @@ export function OrderFields({ item, form, isFrozen }: Props) {
           form={form}
           name="quantity"
           label={t("quantity")}
+          hint={t("order.each", { price: money(form.unitPriceCents()) })}
           min={isFrozen ? values.quantity : 1}
           max={isFrozen ? values.quantity : form.maxQuantity}
         />
