@@ -1,9 +1,6 @@
 import { CONNECTION_LIMITS } from "@yearbook/common/limits/connections";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { takingTurns } from "../adapters/turns";
-import { keyOf, type RoundRow } from "../models/clothing/rounds";
-import { giveWay, type Db } from "../models/database/database";
-import { activeOrdersOf } from "../views/activeOrders";
 
 const turns = takingTurns({
   running: { each: 1, all: 4 },
@@ -17,10 +14,3 @@ const turns = takingTurns({
  */
 export const asLongRead = <Result>(classId: string, read: () => Promise<Result>) =>
   turns(classId, (inTurn) => inTurn(read));
-
-export const allOrdersOf = (db: Db, round: RoundRow) =>
-  asLongRead(round.classId, async () => {
-    const orders = await activeOrdersOf(db, keyOf(round));
-    await giveWay(db);
-    return orders;
-  });

@@ -2,6 +2,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
 import { breathe } from "../adapters/breathe";
 import type { Download, Services } from "../controllers/call";
+import { asLongRead } from "../controllers/longReads";
 import type { Db } from "../models/database/database";
 import type { Route } from "../routes/route";
 import { assertGuarded, authenticate, authorise, type Caller, type Claim } from "./access";
@@ -67,6 +68,15 @@ export function serveRoute(
     }
   }
 
+  const readLong = (call: { classId: string }) =>
+    asLongRead(call.classId, async () => {
+      const result = await controller(call);
+      await breathe();
+      const json = encode(result);
+      await breathe();
+      return json;
+    });
+
   const thinOutOnce = (request: FastifyRequest, claim: Claim) =>
     database.write(async (db) => {
       const call = await admit(request, claim, db, true);
@@ -89,9 +99,9 @@ export function serveRoute(
     let json: string;
     if (route.slow || endpoint.method === "GET") {
       await breathe();
-      const result = route.slow
-        ? await runSlow(request, claim)
-        : await controller(await admit(request, claim, database.read, false));
+      const call = route.slow ? undefined : await admit(request, claim, database.read, false);
+      if (call && route.isLong?.(call as never)) return sendJson(reply, await readLong(call));
+      const result = await (call ? controller(call) : runSlow(request, claim));
       if (endpoint.download) return sendDownload(reply, result as Download, endpoint.download);
       json = encode(result);
     } else {

@@ -47,7 +47,7 @@ export const clothingFeature: Feature = {
     route(api.closeRound, deadline.closeRound),
     route(api.reopenRound, deadline.reopenRound),
     route(api.listRoundChanges, deadline.listRoundChanges),
-    route(orderApi.listOrders, orderLists.listOrders),
+    route(orderApi.listOrders, orderLists.listOrders, { isLong: orderLists.isForEveryone }),
     route(orderApi.placeOrder, orders.placeOrder, { lock: "shared", tells: "organisers", keeps }),
     route(orderApi.getOrder, orderLists.getOrder, ORDER),
     route(orderApi.updateOrder, orders.updateOrder, ORDER),

@@ -18,7 +18,7 @@ export const exportsFeature: Feature = {
       reread: printer.printerDetails,
     }),
     slowRoute(printerApi.createPrinterSheet, printer.createPrinterSheet),
-    route(printerApi.listHandOuts, handOuts.listHandOuts),
+    route(printerApi.listHandOuts, handOuts.listHandOuts, { isLong: () => true }),
     route(printerApi.tickHandOuts, handOuts.tickHandOuts, { tells: "organisers" }),
   ],
   onAccountDeleted: printer.forgetContact,

@@ -14,7 +14,7 @@ export interface RouteOptions<In = never> {
   lock?: LockMode;
   /**
    * Whose open screens learn of the write, where that is not the whole class (or, outside a class,
-   * the writer or the operators). A function is asked before and after, and both answers count.
+   * the writer or the operators). A function is asked before and after, and both results count.
    */
   tells?: Audience | readonly Audience[] | ((call: In) => Audience | Promise<Audience>);
   /**
@@ -22,6 +22,8 @@ export interface RouteOptions<In = never> {
    * long as it says that it deleted something. It must make the controller's checks first.
    */
   thinOut?(call: In): Promise<boolean>;
+  /** For a GET of all a class's orders: it takes turns, and its reply is made in steps. */
+  isLong?(call: In): boolean;
   /** Reads the reply anew for a repeated Idempotency-Key or `seen`, where no GET route gives it. */
   reread?: Reread;
   /** Fields of the first reply that a repeat gets unchanged. Never a person's words or id. */

@@ -57,14 +57,24 @@ export const listCountsOf = (grids: readonly Grid[]): ListCount[] =>
     ),
   );
 
-const byVariant = (counts: readonly ListCount[]) =>
-  new Map(counts.map((count) => [variantOf(count), count]));
+/** One line for each key, with the quantities of its equals added up. */
+function addedUp<Line extends { quantity: number }>(
+  lines: readonly Line[],
+  keyOf: (line: Line) => string,
+) {
+  const sums = new Map<string, Line>();
+  for (const line of lines) {
+    const key = keyOf(line);
+    const equal = sums.get(key);
+    sums.set(key, equal ? { ...equal, quantity: equal.quantity + line.quantity } : line);
+  }
+  return sums;
+}
 
-function renamings(before: readonly ListCount[], after: readonly ListCount[]) {
-  const earlier = byVariant(before);
+function renamings(before: Map<string, ListCount>, after: Map<string, ListCount>) {
   const renamed = new Map<string, { from: string; to: string }>();
-  for (const now of after) {
-    const then = earlier.get(variantOf(now));
+  for (const [variant, now] of after) {
+    const then = before.get(variant);
     if (!then) continue;
     if (then.item !== now.item) renamed.set(now.itemId, { from: then.item, to: now.item });
     for (const part of ["size", "colour"] as const) {
@@ -78,19 +88,17 @@ function renamings(before: readonly ListCount[], after: readonly ListCount[]) {
 
 /** What to add to one list, and then what to take from it, to get the next. */
 function differences<Line extends { quantity: number }>(
-  before: readonly Line[],
-  after: readonly Line[],
-  keyOf: (line: Line) => string,
+  before: Map<string, Line>,
+  after: Map<string, Line>,
 ) {
-  const sums = new Map<string, { line: Line; difference: number }>();
-  function add(line: Line, difference: number) {
-    const sum = sums.get(keyOf(line)) ?? { line, difference: 0 };
-    sum.difference += difference;
-    sums.set(keyOf(line), sum);
+  const all: { line: Line; difference: number }[] = [];
+  for (const [key, line] of after) {
+    const difference = line.quantity - (before.get(key)?.quantity ?? 0);
+    if (difference !== 0) all.push({ line, difference });
   }
-  for (const line of after) add(line, line.quantity);
-  for (const line of before) add(line, -line.quantity);
-  const all = [...sums.values()];
+  for (const [key, line] of before) {
+    if (!after.has(key)) all.push({ line, difference: -line.quantity });
+  }
   return [...all.filter((sum) => sum.difference > 0), ...all.filter((sum) => sum.difference < 0)];
 }
 
@@ -107,23 +115,26 @@ function changedFacts(before: readonly ListFact[], after: readonly ListFact[]) {
 }
 
 export function changesBetween(before: ListContent, after: ListContent): ListChanges {
-  const counts = byVariant([...before.counts, ...after.counts]);
+  const [earlier, later] = [addedUp(before.counts, variantOf), addedUp(after.counts, variantOf)];
   const named = (variant: Variant) => {
-    const { item = "", size = "", colour = "" } = counts.get(variantOf(variant)) ?? {};
+    const key = variantOf(variant);
+    const { item = "", size = "", colour = "" } = later.get(key) ?? earlier.get(key) ?? {};
     return { item, size, colour };
   };
   const textKey = (line: ListText) => `${variantOf(line)} ${line.text ?? ""}`;
   return {
-    quantities: differences(before.counts, after.counts, variantOf).map(({ line, difference }) => ({
+    quantities: differences(earlier, later).map(({ line, difference }) => ({
       ...named(line),
       difference,
     })),
-    renamed: renamings(before.counts, after.counts),
-    texts: differences(before.texts, after.texts, textKey).map(({ line, difference }) => ({
-      ...named(line),
-      text: line.text,
-      difference,
-    })),
+    renamed: renamings(earlier, later),
+    texts: differences(addedUp(before.texts, textKey), addedUp(after.texts, textKey)).map(
+      ({ line, difference }) => ({
+        ...named(line),
+        text: line.text,
+        difference,
+      }),
+    ),
     facts: [...changedFacts(before.facts, after.facts), ...changedNames(before.names, after.names)],
   };
 }

@@ -7,9 +7,14 @@ import { offerOf } from "../../models/clothing/items";
 import { orderById } from "../../models/clothing/orders";
 import { keyOf, type RoundRow } from "../../models/clothing/rounds";
 import { nameLookup, shownName } from "../../models/members";
-import { priced, pricedOrdersOf, type PricedOrder } from "../../views/activeOrders";
-import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
-import { allOrdersOf } from "../longReads";
+import { activeOrdersOf, priced, pricedOrdersOf, type PricedOrder } from "../../views/activeOrders";
+import {
+  found,
+  requireAuthorOrOrganiser,
+  type Call,
+  type Controller,
+  type MemberContext,
+} from "../call";
 import { roundMeant } from "./roundMeant";
 
 /** Field by field, which for a long list is several times as fast as spreading. */
@@ -62,7 +67,7 @@ async function ownOrders(
 }
 
 const everyonesOrders = async ({ db }: MemberContext, round: RoundRow): Promise<NamedOrder[]> =>
-  (await allOrdersOf(db, round)).map((order) =>
+  (await activeOrdersOf(db, keyOf(round))).map((order) =>
     Object.assign(orderReply(order), {
       standing: standingOf(order, round),
       ownerName: order.owner.distinctName,
@@ -73,9 +78,11 @@ const everyonesOrders = async ({ db }: MemberContext, round: RoundRow): Promise<
     }),
   );
 
+export const isForEveryone = ({ role, query }: Call<typeof api.listOrders>) =>
+  role === "organiser" && query.whose !== "mine";
+
 export const listOrders: Controller<typeof api.listOrders> = async (call) => {
-  const list =
-    call.role === "organiser" && call.query.whose !== "mine" ? everyonesOrders : ownOrders;
+  const list = isForEveryone(call) ? everyonesOrders : ownOrders;
   const orders = await list(call, await roundMeant(call));
   return { items: orders.filter((order) => matchesFilter(order, call.query)) };
 };

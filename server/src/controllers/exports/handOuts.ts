@@ -2,14 +2,15 @@ import type * as api from "@yearbook/common/endpoints/printer";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { newId } from "../../adapters/ids";
 import { parcelsOf } from "../../exports/printer/snapshot";
+import { keyOf } from "../../models/clothing/rounds";
 import { lock } from "../../models/database/database";
 import * as handOuts from "../../models/exports/handOuts";
+import { activeOrdersOf } from "../../views/activeOrders";
 import type { Controller } from "../call";
 import { roundMeant } from "../clothing/roundMeant";
-import { allOrdersOf } from "../longReads";
 
 export const listHandOuts: Controller<typeof api.listHandOuts> = async (call) => {
-  const all = await allOrdersOf(call.db, await roundMeant(call));
+  const all = await activeOrdersOf(call.db, keyOf(await roundMeant(call)));
   const items = parcelsOf(all).map(({ owner, orders, sumCents }) => ({
     sumCents,
     ...owner,

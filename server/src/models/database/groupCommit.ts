@@ -45,11 +45,11 @@ export function groupCommit(connection: Sqlite.Database, afterCommit: () => void
     waiting = [];
     try {
       begin();
-      const answers = [];
-      for (const write of group) answers.push(await runOne(write));
+      const outcomes = [];
+      for (const write of group) outcomes.push(await runOne(write));
       commit();
       afterCommit();
-      for (const answer of answers) answer();
+      for (const tell of outcomes) tell();
     } catch (error) {
       for (const { reject } of group) reject(error);
       if (connection.inTransaction) rollBack();

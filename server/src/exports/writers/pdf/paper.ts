@@ -1,5 +1,4 @@
 import { buffer } from "node:stream/consumers";
-import { setImmediate } from "node:timers/promises";
 import { sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Language } from "@yearbook/common/schemas/basics";
 import PDFDocument from "pdfkit";
@@ -64,7 +63,13 @@ export class Paper {
   y = PAGE.top;
   private readonly pdf: PDFKit.PDFDocument;
   private readonly measured = { regular: new Map<string, Line>(), bold: new Map<string, Line>() };
-  /** What is set on the current page. PDFKit writes a setting out again each time it is given. */
+  /**
+   * What each page is to show. The footer needs their number, and pages that PDFKit keeps open take
+   * about twenty times this memory.
+   */
+  private readonly pages: (() => void)[][] = [[]];
+  private page = this.pages[0]!;
+  /** What is set on the page being drawn. PDFKit writes a setting out again each time it is given. */
   private pen: { fill?: string; stroke?: string; thickness?: number } = {};
 
   constructor(title: string, language: Language, now: string) {
@@ -72,7 +77,7 @@ export class Paper {
       size: "A4",
       margin: 0,
       font: "",
-      bufferPages: true,
+      autoFirstPage: false,
       pdfVersion: "1.7",
       lang: language,
       displayTitle: true,
@@ -126,6 +131,12 @@ export class Paper {
   /** Draws wrapped text from the top of the box, and returns its height. */
   write(text: string, box: Box, style: TextStyle): number {
     const lines = this.wrap(text, box.width, style);
+    const boxAsItIs = { ...box };
+    if (text) this.page.push(() => this.drawLines(lines, boxAsItIs, style));
+    return lines.length * lineHeight(style);
+  }
+
+  private drawLines(lines: string[], box: Box, style: TextStyle): void {
     const { size, weight, colour = INK.black } = style;
     this.fillWith(colour);
     lines.forEach((line, index) => {
@@ -148,7 +159,6 @@ export class Paper {
         x += run.ems * size;
       }
     });
-    return lines.length * lineHeight(style);
   }
 
   /** Writes across the page at `y`, on as many pages as it takes. */
@@ -160,40 +170,44 @@ export class Paper {
   }
 
   rule(y: number, thickness = 0.5, colour = INK.line): void {
-    this.strokeWith(colour, thickness).moveTo(PAGE.left, y).lineTo(PAGE.right, y).stroke();
+    this.page.push(() =>
+      this.strokeWith(colour, thickness).moveTo(PAGE.left, y).lineTo(PAGE.right, y).stroke(),
+    );
   }
 
   rectangle({ x, y, width }: Box, height: number, paint: { fill?: string; outline?: string }) {
-    if (paint.fill) this.fillWith(paint.fill).rect(x, y, width, height).fill();
-    if (paint.outline) this.strokeWith(paint.outline, 0.7).rect(x, y, width, height).stroke();
+    this.page.push(() => {
+      if (paint.fill) this.fillWith(paint.fill).rect(x, y, width, height).fill();
+      if (paint.outline) this.strokeWith(paint.outline, 0.7).rect(x, y, width, height).stroke();
+    });
   }
 
-  /** For drawings. What they set or transform ends with them. */
+  /** For drawings. They are painted at the end, and what they set or transform ends with them. */
   draw(paint: (pdf: PDFKit.PDFDocument) => void): void {
-    paint(this.pdf.save());
-    this.pdf.restore();
+    this.page.push(() => {
+      paint(this.pdf.save());
+      this.pdf.restore();
+    });
   }
 
   /** Starts a new page unless this height still fits. Returns whether it did. */
   async makeRoom(height: number): Promise<boolean> {
     if (this.y + height <= PAGE.bottom || this.y === PAGE.top) return false;
-    // Other requests are answered between the pages of a long list.
-    await setImmediate();
-    this.pdf.addPage();
-    this.pen = {};
+    this.pages.push((this.page = []));
     this.y = PAGE.top;
     return true;
   }
 
   finish(footer: string, pageLabel: (page: number, pages: number) => string): Promise<Buffer> {
-    const { count } = this.pdf.bufferedPageRange();
     const style = { size: 8, colour: INK.grey };
     const box = { ...PAGE.across, y: PAGE.footer };
-    for (let page = 0; page < count; page++) {
-      this.pdf.switchToPage(page);
-      this.pen = {};
+    for (const [index, page] of this.pages.entries()) {
+      this.page = page;
       this.write(footer, { ...box, width: PAGE.width - 80 }, style);
-      this.write(pageLabel(page + 1, count), { ...box, align: "right" }, style);
+      this.write(pageLabel(index + 1, this.pages.length), { ...box, align: "right" }, style);
+      this.pdf.addPage();
+      this.pen = {};
+      for (const paint of page.splice(0)) paint();
     }
     this.pdf.end();
     return buffer(this.pdf);
