@@ -2,7 +2,6 @@ import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Logger } from "../../adapters/log";
 import { lock, type Database, type Db } from "./database";
-import { statementNames } from "./prepared";
 
 const DEADLOCK = "40P01";
 const DEADLOCK_RETRIES = 3;
@@ -11,17 +10,8 @@ const DEADLOCK_RETRIES = 3;
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-/** Kysely passes only text and values, so the name of a hot statement is added here. */
-class NamingClient extends pg.Client {
-  override query = ((text: string, values?: unknown[]) => {
-    const name = statementNames.get(text);
-    return super.query(name ? { name, text } : text, values);
-  }) as pg.Client["query"];
-}
-
 export function openPostgres(connectionString: string, log: Logger): Database {
   const pool = new pg.Pool({
-    Client: NamingClient,
     connectionString,
     max: 10,
     connectionTimeoutMillis: 10_000,

@@ -4,10 +4,6 @@ import { isPostgres, type Db } from "./database";
 const MARK = "\0";
 const placeholders = new Proxy({}, { get: (_, name) => MARK + String(name) });
 
-/** The hot queries by their text. PostgreSQL plans a named statement once per connection. */
-export const statementNames = new Map<string, string>();
-let compiled = 0;
-
 /**
  * For hot paths, where building a query costs more than running it: builds it once per dialect.
  * `build` receives placeholders, so it may pass `values` on but not inspect or spread them.
@@ -22,7 +18,6 @@ export function prepared<Values extends object, Row>(
     if (!query) {
       query = build(db, placeholders as Values).compile();
       byDialect.set(dialect, query);
-      statementNames.set(query.sql, `hot${++compiled}`);
     }
     const parameters = query.parameters.map((parameter) =>
       typeof parameter === "string" && parameter.startsWith(MARK)

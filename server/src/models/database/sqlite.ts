@@ -1,5 +1,5 @@
 import Sqlite from "better-sqlite3";
-import { Kysely, SqliteDialect, type SqliteStatement } from "kysely";
+import { Kysely, SqliteDialect, type SqliteDatabase, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
 import { tracesToErase, type Database, type Db } from "./database";
 import { groupCommit } from "./groupCommit";
@@ -18,39 +18,13 @@ function connect(file: string): Sqlite.Database {
   return connection;
 }
 
-/** better-sqlite3 builds row objects in C++ at several times the cost of building them here. */
-function withQuickRows(statement: Sqlite.Statement<unknown[]>): SqliteStatement {
-  if (!statement.reader) return statement;
-  statement.raw();
-  let names: string[] | undefined;
-  function toRow(cells: unknown) {
-    // Only by running does a statement learn of columns that another connection has added.
-    names ??= statement.columns().map(({ name }) => name);
-    const row: Record<string, unknown> = {};
-    names.forEach((name, index) => (row[name] = (cells as unknown[])[index]));
-    return row;
-  }
-  return {
-    reader: true,
-    all: (parameters) => statement.all(parameters).map(toRow),
-    run: (parameters) => statement.run(parameters),
-    *iterate(parameters) {
-      for (const cells of statement.iterate(parameters)) yield toRow(cells);
-    },
-  };
-}
-
-function withStatementCache(connection: Sqlite.Database) {
+/** Kysely prepares a statement each time it runs one, which takes longer than running it. */
+function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,
-    memoMethod: (text) => withQuickRows(connection.prepare(text)),
+    memoMethod: (text) => connection.prepare(text),
   });
-  function prepare(text: string) {
-    // A migration changes what `select *` names.
-    if (/^(alter|drop) /i.test(text)) statements.clear();
-    return statements.memo(text);
-  }
-  return { prepare, close: () => connection.close() };
+  return { prepare: (text) => statements.memo(text), close: () => connection.close() };
 }
 
 const queriesOn = (connection: Sqlite.Database): Db =>
