@@ -28,3 +28,6 @@ export async function breathe(): Promise<void> {
   // After a timer the loop reads its sockets and commits, before it comes to the next piece.
   while (isSliceSpent()) await sleep(0);
 }
+
+/** Between two steps that write. Without it, a waiting write would share its commit with the next. */
+export const PAUSE_BETWEEN_STEPS_MS = 3;

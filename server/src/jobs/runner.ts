@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR } from "@yearbook/common/rules/durations";
+import { PAUSE_BETWEEN_STEPS_MS } from "../adapters/breathe";
 import type { Services } from "../controllers/call";
 import { OUTBOX_KINDS } from "./deliveries";
 import { OutboxQueue } from "./outbox";
@@ -47,14 +48,14 @@ export function startJobs(services: Services): () => Promise<void> {
   const loops = jobsOf(services).map(async ({ step, pauseMs }) => {
     while (!signal.aborted) {
       const pause = await step().then(
-        (more) => (more ? 0 : pauseMs),
+        (more) => (more ? PAUSE_BETWEEN_STEPS_MS : pauseMs),
         (err: unknown) => {
           services.log.error({ err }, "background work failed and will be tried again");
           return PAUSE_AFTER_FAILURE;
         },
       );
       // Being stopped is the only way for the sleep to reject.
-      if (pause) await Promise.allSettled([sleep(pause, undefined, { signal })]);
+      await Promise.allSettled([sleep(pause, undefined, { signal })]);
     }
   });
   return async () => {

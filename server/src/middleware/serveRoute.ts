@@ -1,6 +1,7 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
-import { breathe } from "../adapters/breathe";
+import { PAUSE_BETWEEN_STEPS_MS, breathe } from "../adapters/breathe";
 import type { Download, Services } from "../controllers/call";
 import { asLongRead } from "../controllers/longReads";
 import type { Db } from "../models/database/database";
@@ -105,7 +106,8 @@ export function serveRoute(
       if (endpoint.download) return sendDownload(reply, result as Download, endpoint.download);
       json = encode(result);
     } else {
-      while (route.thinOut && (await thinOutOnce(request, claim)));
+      while (route.thinOut && (await thinOutOnce(request, claim)))
+        await sleep(PAUSE_BETWEEN_STEPS_MS);
       json = await runWrite(request, claim);
     }
     if (!json) return reply.code(204).send();

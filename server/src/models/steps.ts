@@ -19,7 +19,7 @@ const KEYS: Partial<Record<Table, string[]>> = {
 };
 
 /** As many as take a few hundredths of a second, when each is as long as it may be. */
-const ROWS_PER_STEP: Partial<Record<Table, number>> = { texts: 100, profiles: 100, votes: 2000 };
+const ROWS_PER_STEP: Partial<Record<Table, number>> = { texts: 100, profiles: 100, votes: 5000 };
 export const rowsPerStep = (table: Table) => ROWS_PER_STEP[table] ?? 500;
 
 export const rowsWith = (table: Table, column: string, value: string): Rows => ({

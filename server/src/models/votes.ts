@@ -82,13 +82,17 @@ function addedUp(votes: readonly (Choice & { count: number })[]) {
   return [...sums.values()];
 }
 
+const MANY_VOTERS = 1000;
+
 async function questionsPerStep(db: Db, pollId: string): Promise<number> {
   const { voters } = await db
     .selectFrom("voterReceipts")
     .select(({ fn }) => fn.countAll<number>().as("voters"))
     .where("pollId", "=", pollId)
     .executeTakeFirstOrThrow();
-  return Math.ceil(rowsPerStep("votes") / (voters || 1));
+  const fitting = Math.ceil(rowsPerStep("votes") / (voters || 1));
+  // Votes are stored by voter, so in a large poll each question alone rewrites most of its pages.
+  return voters > MANY_VOTERS ? 1 : fitting;
 }
 
 async function scrambleVotes(db: Db, pollId: string, questionIds?: string[]): Promise<void> {

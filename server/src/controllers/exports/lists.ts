@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { hasClosed } from "@yearbook/common/rules/clothing/deadline";
@@ -5,6 +6,7 @@ import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { changesBetween, hasChanges } from "@yearbook/common/rules/printer/lists";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { PrinterList } from "@yearbook/common/schemas/printer";
+import { PAUSE_BETWEEN_STEPS_MS } from "../../adapters/breathe";
 import { newId } from "../../adapters/ids";
 import type { PrintJob } from "../../exports/printer/job";
 import { fingerprintOf, listContentOf } from "../../exports/printer/listContent";
@@ -77,14 +79,14 @@ export const issueList = ({ services, classId, roundId, language }: ExportCall) 
     const { snapshot, content, lastNumber, changes } = await compareWithLastList(db, round);
     const isNew = lastNumber === 0 || changes !== null;
     const number = isNew ? lastNumber + 1 : lastNumber;
-    await giveWay(db);
+    await sleep(PAUSE_BETWEEN_STEPS_MS);
     await write(async (writer) => {
       const list = { id: newId(), ...keyOf(round), number, ...content, createdAt: now };
       if (isNew) await insertList(writer, list);
       await changeRound(writer, round.id, { listedAt: now });
       await noteChange(writer, "class", { classId });
     });
-    await giveWay(db);
+    await sleep(PAUSE_BETWEEN_STEPS_MS);
     if (isNew) await write((writer) => deleteOldLists(writer, round.id, number));
     const [list, ...earlierLists] = await describeLists(db, round.id);
     return { ...snapshot, list: list!, earlierLists, language };

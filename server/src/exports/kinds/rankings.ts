@@ -15,11 +15,13 @@ export const exportRankings: Exporter = async ({ db, classId, language, now }) =
   const polls = await pollsOf(db, classId, "ranking");
   const closed = polls.filter((poll) => statusAt(poll, now) === "closed").reverse();
   const rows = [];
-  for (const { pollTitle, text, ranking } of await rankingsOf(db, classId, closed)) {
-    await breathe();
-    for (const { rank, member, count } of ranking) {
-      const firstName = withNamesakeNumber(member.firstName, member.namesakeNumber);
-      rows.push([pollTitle, text, rank, member.surname, firstName, count]);
+  for (const poll of closed) {
+    for (const { pollTitle, text, ranking } of await rankingsOf(db, classId, [poll])) {
+      await breathe();
+      for (const { rank, member, count } of ranking) {
+        const firstName = withNamesakeNumber(member.firstName, member.namesakeNumber);
+        rows.push([pollTitle, text, rank, member.surname, firstName, count]);
+      }
     }
   }
   return { columns: COLUMNS[language], rows };
