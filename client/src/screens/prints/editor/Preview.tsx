@@ -1,4 +1,4 @@
-import { UNDYED } from "@yearbook/common/rules/prints/clothPaints";
+import { inkOn, UNDYED } from "@yearbook/common/rules/prints/clothPaints";
 import { inkFor } from "@yearbook/common/rules/prints/inks";
 import { sideOf } from "@yearbook/common/rules/prints/positions";
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
@@ -10,6 +10,7 @@ import { Backdrop } from "../../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../../components/clothing/GarmentDrawing";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { Badge } from "../../../components/feedback/Badge";
+import { Wheel } from "../../../components/feedback/Wheel";
 import { Photo } from "../../../components/photos/Photo";
 import { useDrawnPrints, type DrawnPrint } from "../../../hooks/prints/useDrawings";
 import { usePrintsText } from "../../../translations/prints";
@@ -76,6 +77,11 @@ export function Preview({ item, print, beside, colour, onColour, isBehind, findi
           />
           {print.picture && <Photo id={print.picture.id} size="print" fit="contain" />}
         </View>
+        {isBehind && !print.artwork && (
+          <View className="absolute inset-0 items-center justify-center">
+            <Wheel aria-hidden size={28} colour={inkOn(colour?.swatch ?? UNDYED)} />
+          </View>
+        )}
         {findings > 0 && (
           <View className="absolute bottom-1.5 left-1.5 right-1.5 items-center">
             <Badge mood="warn" label={t("editor.findings", { count: findings })} />
