@@ -1,4 +1,4 @@
-import { mdiCheckboxBlankOutline, mdiCheckboxMarked } from "@mdi/js";
+import { mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiMinusBox } from "@mdi/js";
 import { CALENDAR_ICONS } from "./calendarIcons";
 import { Icon } from "./Icon";
 
@@ -6,6 +6,7 @@ const NAMED_ICONS: Record<string, string> = {
   ...CALENDAR_ICONS,
   "checkbox-blank-outline": mdiCheckboxBlankOutline,
   "checkbox-marked": mdiCheckboxMarked,
+  "minus-box": mdiMinusBox,
 };
 
 interface Props {
