@@ -88,6 +88,8 @@ export type MottoPictureQuery = z.infer<typeof mottoPictureQuerySchema>;
 
 export const mottoStateSchema = z.object({
   motto: classMottoSchema.nullable(),
+  /** Hiding or deleting this idea removes the motto. */
+  mottoIdeaId: z.string().nullable(),
   /** The latest vote, open or closed. None once it, or the motto that came of it, was removed. */
   vote: mottoVoteSchema.nullable(),
   /** How many ideas await the caller's approval; 0 for students. */

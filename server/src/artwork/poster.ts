@@ -22,9 +22,9 @@ const BAND = WIDTH * 0.17;
 
 /** An SVG of outlines only, so that nobody's words are ever markup. */
 export function drawPoster({ heading, mottos, footer, lettering }: Poster): string {
-  const columns = mottos.length > 2 ? 2 : 1;
+  const columns = mottos.length > 3 ? 2 : 1;
   const rows = Math.ceil(mottos.length / columns);
-  const height = WIDTH * (mottos.length === 1 ? 1 : Math.max(1.25, 0.3 + rows * 0.35));
+  const height = WIDTH * Math.max(1, 0.2 + rows * 0.35);
   const cell = {
     width: (WIDTH - 2 * MARGIN + GAP) / columns,
     height: (height - 2 * BAND + GAP) / rows,

@@ -52,7 +52,6 @@ export const unhiddenIdeas = (db: Db, classId: string, ids: readonly string[]) =
   inClass(db, classId)
     .where("id", "in", ids)
     .where("hidden", "=", 0)
-    .where("awaitsApproval", "=", 0)
     .where((idea) =>
       idea("mergedIntoId", "is", null).or("mergedIntoId", "not in", hiddenIds(db, classId)),
     )

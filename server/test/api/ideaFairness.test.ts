@@ -95,7 +95,10 @@ describe.each([
     const { organiser, emre, ideas, close } = await voting(0, 1);
     await close();
     await organiser.call(api.mergeIdea, one(ideas[0], { intoId: ideas[1].id }));
+    await organiser.call(motto.decideMotto, { body: { text: "Alpha" } });
+    expect((await state(organiser)).mottoIdeaId).toBe(ideas[1].id);
     await remove(organiser, ideas[1]);
+    expect((await state(emre)).motto).toBeNull();
     expect(texts((await state(emre)).vote.result)).toEqual(["Gamma"]);
   });
 });

@@ -35,15 +35,13 @@ import { ShareButton } from "./ShareButton";
 import { SpellingNotice } from "./SpellingNotice";
 import { useMottoDecision } from "./useMottoDecision";
 
-function OrganiserActions({
-  idea,
-  isMotto,
-  isVoting,
-}: {
+interface ActionsProps {
   idea: Idea;
-  isMotto: boolean;
-  isVoting: boolean;
-}) {
+  holdsMotto: boolean;
+  canDecide: boolean;
+}
+
+function OrganiserActions({ idea, holdsMotto, canDecide }: ActionsProps) {
   const t = useIdeasText();
   const navigation = useNavigation();
   const mark = useMarkIdea();
@@ -53,7 +51,7 @@ function OrganiserActions({
 
   async function setHidden(hidden: boolean) {
     const question = { title: t("idea.hideMottoTitle"), message: t("idea.takesMotto") };
-    const asks = hidden && isMotto;
+    const asks = hidden && holdsMotto;
     if (asks && !(await confirm({ ...question, action: t("approval.hide"), destructive: true })))
       return;
     await mark.run({ params, body: { hidden } });
@@ -77,7 +75,7 @@ function OrganiserActions({
           onPress={() => navigation.navigate("MergeIdea", params)}
         />
       )}
-      {isListed && !isVoting && !isMotto && (
+      {isListed && canDecide && (
         <Row icon={mdiCrownOutline} label={t("decide.action")} onPress={() => decide(idea)} />
       )}
     </RowGroup>
@@ -91,17 +89,18 @@ function IdeaDetails({ idea }: { idea: Idea }) {
   const navigation = useNavigation();
   const { isOrganiser, timeZone } = useCurrentClass();
   const isMine = useMe().id === idea.authorId;
-  const { motto, vote } = useMottoState().data ?? {};
+  const { motto, mottoIdeaId, vote } = useMottoState().data ?? {};
   const like = useLikeIdea();
   const deleting = useDeleteIdea();
   const isMotto = !!motto && sameWords(motto, idea);
+  const holdsMotto = isMotto || mottoIdeaId === id;
   const isVoting = vote?.status === "open";
   const isOnBallot = isVoting && vote.options.some((option) => option.id === id);
   const mottoId = idea.mottoId ?? idea.mergedMottoIds[0];
   const name = useAuthorName(idea);
 
   async function remove() {
-    const message = t("idea.deleteText", { text }) + (isMotto ? ` ${t("idea.takesMotto")}` : "");
+    const message = t("idea.deleteText", { text }) + (holdsMotto ? ` ${t("idea.takesMotto")}` : "");
     const question = { title: t("idea.deleteTitle"), message };
     if (!(await confirm({ ...question, action: t("idea.delete"), destructive: true }))) return;
     if (!(await deleting.run({ params: { id } }))) return;
@@ -157,9 +156,9 @@ function IdeaDetails({ idea }: { idea: Idea }) {
         )}
       </RowGroup>
       {isOrganiser && !isOnBallot && (
-        <OrganiserActions idea={idea} isMotto={isMotto} isVoting={isVoting} />
+        <OrganiserActions idea={idea} holdsMotto={holdsMotto} canDecide={!isVoting && !isMotto} />
       )}
-      {(isOrganiser || (isMine && !isMotto)) && !isOnBallot && (
+      {(isOrganiser || (isMine && !holdsMotto)) && !isOnBallot && (
         <Button
           variant="destructive"
           label={t("idea.delete")}

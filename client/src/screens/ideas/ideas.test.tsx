@@ -69,7 +69,9 @@ test("typing shows look-alikes, and rewording a liked idea asks first", async ()
   await screen.findByText("Change the words?");
   expect(sent).toEqual([]);
   await press("Change the words");
-  await waitFor(() => expect(sent[0]?.body).toEqual({ text: "Abi Vegaz", subline: "" }));
+  await waitFor(() =>
+    expect(sent[0]?.body).toEqual({ text: "Abi Vegaz", seen: { text: "Alpha" } }),
+  );
 });
 
 test("a motto that was merged into another idea still shows as saved", async () => {
@@ -125,6 +127,8 @@ test("a second line for a shortlisted idea warns first", async () => {
   await screen.findByText("With new words it leaves the shortlist.");
   await press("Save");
   await screen.findByText("Change the words?");
+  await press("Cancel");
+  await waitFor(() => expect(screen.queryByText("Change the words?")).toBeNull());
   expect(sent).toEqual([]);
 });
 

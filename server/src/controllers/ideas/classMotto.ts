@@ -1,19 +1,34 @@
 import type * as api from "@yearbook/common/endpoints/classMotto";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sameWords } from "@yearbook/common/rules/ideas";
+import { sameTextKey } from "@yearbook/common/rules/mottos/fold";
+import type { Words } from "@yearbook/common/schemas/ideas";
 import { mottoDecided } from "../../data/mail/motto";
 import { classMotto, deleteClassMotto, saveClassMotto } from "../../models/classMotto";
-import { ideaCounts, unhiddenIdeas } from "../../models/ideas";
+import { ideaById, ideaCounts, ideasWithTextKey, unhiddenIdeas } from "../../models/ideas";
 import { latestMottoVote, markPast } from "../../models/mottoVotes";
 import type { Controller, MemberContext } from "../call";
 import { announce, unannounce } from "./announce";
 import { currentVote, runningVote } from "./mottoVote";
 import { repeatOrRefuse } from "./repeats";
 
+/** The idea that stands for these words: it has them, had them in the vote, or was merged with that. */
+export async function ideaBehind({ db, classId }: MemberContext, words: Words) {
+  const isSame = (other: Words) => sameWords(other, words);
+  let idea = (await ideasWithTextKey(db, classId, sameTextKey(words.text))).find(isSame);
+  if (!idea) {
+    const option = (await latestMottoVote(db, classId))?.options.find(isSame);
+    idea = option && (await ideaById(db, option.id));
+  }
+  return idea ? (idea.mergedIntoId ?? idea.id) : null;
+}
+
 export const getMottoState: Controller<typeof api.getMottoState> = async (call) => {
   const { db, classId, role } = call;
+  const motto = (await classMotto(db, classId)) ?? null;
   return {
-    motto: (await classMotto(db, classId)) ?? null,
+    motto,
+    mottoIdeaId: motto && (await ideaBehind(call, motto)),
     vote: await currentVote(call),
     awaitingCount: role === "organiser" ? (await ideaCounts(db, call)).awaiting : 0,
   };

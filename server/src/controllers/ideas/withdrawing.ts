@@ -1,24 +1,21 @@
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { sameWords } from "@yearbook/common/rules/ideas";
 import { classMotto } from "../../models/classMotto";
 import { ideasMergedInto, type IdeaRow } from "../../models/ideas";
 import { latestMottoVote, type MottoVoteRow } from "../../models/mottoVotes";
 import type { MemberContext } from "../call";
 import { unannounce } from "./announce";
-import { removeMotto } from "./classMotto";
+import { ideaBehind, removeMotto } from "./classMotto";
 import { runningVote } from "./mottoVote";
 
-const wordingsOf = async ({ db }: MemberContext, idea: IdeaRow) => [
-  idea,
-  ...(await ideasMergedInto(db, idea.id)),
-];
-
-const optionsAmong = (vote: MottoVoteRow | undefined, ideas: readonly IdeaRow[]) =>
-  vote?.options.filter((option) => ideas.some(({ id }) => id === option.id)) ?? [];
+/** Whether the idea, or one that was merged into it, is an option of this vote. */
+async function isOn({ db }: MemberContext, vote: MottoVoteRow | undefined, idea: IdeaRow) {
+  if (!vote) return false;
+  const ids = [idea, ...(await ideasMergedInto(db, idea.id))].map(({ id }) => id);
+  return vote.options.some(({ id }) => ids.includes(id));
+}
 
 export async function requireOutsideVote(call: MemberContext, idea: IdeaRow): Promise<void> {
-  const onBallot = optionsAmong(await runningVote(call), await wordingsOf(call, idea));
-  if (onBallot.length > 0) throw new Refusal("idea_in_vote");
+  if (await isOn(call, await runningVote(call), idea)) throw new Refusal("idea_in_vote");
 }
 
 /**
@@ -28,13 +25,13 @@ export async function requireOutsideVote(call: MemberContext, idea: IdeaRow): Pr
 export async function withdraw(call: MemberContext, idea: IdeaRow): Promise<void> {
   const { db, classId, role } = call;
   await requireOutsideVote(call, idea);
-  const wordings = await wordingsOf(call, idea);
-  const options = optionsAmong(await latestMottoVote(db, classId), wordings);
   if (!(await runningVote(call))) await unannounce(call, "mottoVote");
 
   const motto = await classMotto(db, classId);
-  if (!motto || ![...wordings, ...options].some((words) => sameWords(words, motto))) return;
+  if (!motto || (await ideaBehind(call, motto)) !== idea.id) return;
   if (role !== "organiser") throw new Refusal("idea_is_motto");
   // The vote that it came from stays, to choose from what is left.
-  await removeMotto(call, { keepsVote: options.length > 0 });
+  await removeMotto(call, {
+    keepsVote: await isOn(call, await latestMottoVote(db, classId), idea),
+  });
 }
