@@ -14,7 +14,7 @@ export const ballotStateSchema = z.object({
   status: pollStatusSchema,
   closesAt: instantSchema.nullable(),
   createdAt: instantSchema,
-  /** How many took part, of how many. */
+  /** How many of the current members took part. The votes of those who left still count. */
   voterCount: z.int(),
   memberCount: z.int(),
   hasVoted: z.boolean(),

@@ -3,6 +3,7 @@ import { sql } from "kysely";
 import { isPostgres, lock, type Db } from "./database/database";
 import { insertMany } from "./database/insertMany";
 import { prepared } from "./database/prepared";
+import type { MemberKey } from "./members";
 import { rowsPerStep } from "./steps";
 import type { Tables } from "./tables";
 
@@ -151,8 +152,12 @@ export const voteCounts = (db: Db, pollId: string, questionIds?: readonly string
     .groupBy(["questionId", "choiceId"])
     .execute();
 
-/** For each poll that has receipts: how many, and whether one of them is this person's. */
-export const turnouts = async (db: Db, pollIds: readonly string[], userId: string) =>
+/** For each poll with receipts of current members: how many, and whether one is this person's. */
+export const turnouts = async (
+  db: Db,
+  pollIds: readonly string[],
+  { classId, userId }: MemberKey,
+) =>
   pollIds.length === 0
     ? []
     : db
@@ -163,6 +168,15 @@ export const turnouts = async (db: Db, pollIds: readonly string[], userId: strin
           sql<number>`max(case when "userId" = ${userId} then 1 else 0 end)`.as("mine"),
         ])
         .where("pollId", "in", pollIds)
+        .where(
+          "userId",
+          "in",
+          db
+            .selectFrom("memberships")
+            .select("userId")
+            .where("classId", "=", classId)
+            .where("removed", "=", 0),
+        )
         .groupBy("pollId")
         .execute();
 

@@ -33,9 +33,9 @@ export const ownChoices = async (context: MemberContext, poll: PollRow): Promise
 
 /** Looks up the status and turnout of any of these polls. */
 export async function ballotStates(context: MemberContext, polls: readonly PollRow[]) {
-  const { db, classId, userId, now } = context;
+  const { db, classId, now } = context;
   const pollIds = polls.map(({ id }) => id);
-  const byPoll = new Map((await turnouts(db, pollIds, userId)).map((row) => [row.pollId, row]));
+  const byPoll = new Map((await turnouts(db, pollIds, context)).map((row) => [row.pollId, row]));
   const members = await countMembers(db, classId);
   return (poll: PollRow): BallotState => {
     const { voterCount = 0, mine = 0 } = byPoll.get(poll.id) ?? {};
@@ -45,8 +45,7 @@ export async function ballotStates(context: MemberContext, polls: readonly PollR
       closesAt: poll.closesAt,
       createdAt: poll.createdAt,
       voterCount,
-      // The votes of removed members stay.
-      memberCount: Math.max(members, voterCount),
+      memberCount: members,
       hasVoted: mine === 1,
     };
   };
