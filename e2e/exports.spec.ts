@@ -36,7 +36,7 @@ test("choosing Comments gives a CSV with one row per comment, its profile's owne
   const zip = openZip(bytes);
   expect([name, zip.names]).toEqual([
     "Yearbook - Q2 2027 - Gymnasium am Park.zip",
-    ["comments.csv"],
+    ["comments.csv", "comments.xlsx"],
   ]);
   expect(zip.csv("comments.csv")).toEqual([
     ["Lena Müller", "Ben Zimmer", "Always late, always worth it"],

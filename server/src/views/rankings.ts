@@ -8,9 +8,11 @@ import { questionsOf, type PollRow } from "../models/polls";
 import { rowsPerStep } from "../models/steps";
 import { voteCounts } from "../models/votes";
 
-/** Each question of these closed polls with its ranking. A nominee who has left drops out. */
+/** Each question of these closed polls with its ranking. A nominee who has left, or has no name, drops out. */
 export async function rankingsOf(db: Db, classId: string, polls: readonly PollRow[]) {
-  const members = (await activeMembersOf(db, classId)).sort(compareNames);
+  const members = (await activeMembersOf(db, classId))
+    .filter(({ displayName }) => displayName)
+    .sort(compareNames);
   const nominees = new Map(members.map((member, order) => [member.userId, { member, order }]));
   const perQuery = Math.ceil(rowsPerStep("votes") / (members.length || 1));
 

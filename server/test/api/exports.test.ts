@@ -33,7 +33,10 @@ test("one ZIP has a CSV for each kind at its top, and every file that a row name
   const cells = tables.flatMap((table) => zip.csv(table).flat()).join();
   expect(uploads.length).toBeGreaterThan(0);
   expect(uploads.filter((path) => !cells.includes(path))).toEqual([]);
-  expect((await exportOf(organiser, ["comments"])).names).toEqual(["comments.csv"]);
+  expect((await exportOf(organiser, ["comments"])).names).toEqual([
+    "comments.csv",
+    "comments.xlsx",
+  ]);
 });
 
 test("no kinds, or an unknown one, is refused with the cause", async () => {
@@ -105,9 +108,9 @@ test("a photo that has gone is named in the ZIP, and the others still arrive", a
   await world.services.files.remove(gone.storageKey);
 
   const zip = await exportOf(organiser, ["albums"]);
-  const [gonePath, keptPath] = zip.csv("albums.csv").map((row) => row[1]);
+  const [keptPath, gonePath] = zip.csv("albums.csv").map((row) => row[1]);
   expect(keptPath).toMatch(/^albums\/CON_\//);
-  expect(zip.names).toEqual(["albums.csv", keptPath, "MISSING-FILES.txt"]);
+  expect(zip.names).toEqual(["albums.csv", "albums.xlsx", keptPath, "MISSING-FILES.txt"]);
   expect(zip.bytes(keptPath)).toHaveLength(kept.byteSize);
   expect(zip.text("MISSING-FILES.txt")).toContain(gonePath);
 });

@@ -143,6 +143,20 @@ test("a removed or deleted nominee drops out, and the votes they cast stay", asy
   expect(JSON.stringify((await world.dump()).voterReceipts)).not.toContain(emre.userId);
 });
 
+test("the turnout counts current members, and a question without votes is exported", async () => {
+  const { organiser, students, classId } = await newClass();
+  const [zoe, emre] = students;
+  const poll = await openPoll(organiser);
+  for (const voter of students) await poll.vote(voter, organiser);
+  await organiser.call(removeMember, { params: { userId: zoe.userId } });
+  expect((await emre.call(api.listPolls)).items).toMatchObject([{ voterCount: 2, memberCount: 3 }]);
+  await poll.close();
+  const context: any = { db: world.db, classId, language: "en", now: world.now() };
+  expect((await exportRankings(context)).rows.slice(1)).toEqual([
+    ["Ten years on", "Who will be late?", null, null, null, 0],
+  ]);
+});
+
 test("an organiser deletes a poll with all that belongs to it", async () => {
   const { organiser, students } = await newClass();
   const poll = await openPoll(organiser, world.in(HOUR));

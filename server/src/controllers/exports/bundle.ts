@@ -8,7 +8,9 @@ import { EXPORTERS } from "../../exports/kinds";
 import { listTitle } from "../../exports/printer/job";
 import { WORDS } from "../../exports/printer/words";
 import type { Table } from "../../exports/table";
+import { workbookParts } from "../../exports/workbookParts";
 import { csvPieces } from "../../exports/writers/csv";
+import { tableSheet } from "../../exports/writers/xlsx";
 import { heldBytesOf, pack, writeZip } from "../../exports/writers/zip";
 import { classById } from "../../models/classes";
 import type { BundleKind } from "../../models/exports/downloadLinks";
@@ -68,9 +70,12 @@ async function writeBundle(kinds: readonly BundleKind[], call: ExportCall, run: 
   // Only the orders must be one snapshot. The rest is read without holding up any write.
   const job = forShop || kinds.includes("orders") ? await issueList(call) : undefined;
   const root = new Folder();
-  const uploads = await readTables(call, kinds, async (kind, table) =>
-    root.addFile(`${kind}.csv`, await pack(csvPieces(table, language))),
-  );
+  const uploads = await readTables(call, kinds, async (kind, table) => {
+    root.addFile(`${kind}.csv`, await pack(csvPieces(table, language)));
+    for (const part of workbookParts(table)) {
+      root.addFile(`${kind}.xlsx`, await run("writeXlsx", [tableSheet(kind, part)], language));
+    }
+  });
   const schoolClass = await classById(call.db, classId);
   const subject = forShop ? WORDS[language].printOrder : WORDS[language].orders;
   const fileName =

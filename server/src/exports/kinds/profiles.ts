@@ -5,6 +5,7 @@ import { submittedProfilesOf } from "../../models/profiles";
 import { templateOf } from "../../models/profileTemplates";
 import { withOwners } from "../../views/profileOwners";
 import type { Exporter } from "../exporter";
+import { surnameCell } from "../names";
 import { addPhoto, photoLookup } from "../photos";
 
 const WORDS = {
@@ -21,7 +22,8 @@ export const exportProfiles: Exporter = async ({ db, classId, language, folder }
   const slots = Array.from({ length }, (_, index) => index);
 
   const rows = profiles.map(({ id, owner, answers }) => {
-    const { surname, firstName, namesakeNumber } = owner;
+    const { firstName, namesakeNumber } = owner;
+    const surname = surnameCell(owner, language);
     const name = [surname, firstName].filter(Boolean).join(", ");
     const ownFolder = folder.addFolder(withNamesakeNumber(name, namesakeNumber));
     const paths = photosOf(id).map((photo, index) => addPhoto(ownFolder, photo, index, length));

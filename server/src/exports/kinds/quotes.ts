@@ -1,7 +1,7 @@
 import { sortLiked } from "@yearbook/common/rules/likes";
-import { nameLookup } from "../../models/members";
 import { quotesOf } from "../../models/quotes";
 import type { Exporter } from "../exporter";
+import { authorLookup } from "../names";
 
 const COLUMNS = {
   en: ["Quote", "Speaker", "Subject", "Likes", "Added by"],
@@ -10,7 +10,7 @@ const COLUMNS = {
 
 export const exportQuotes: Exporter = async ({ db, classId, language }) => {
   const quotes = sortLiked(await quotesOf(db, classId), "likes");
-  const nameOf = await nameLookup(db, classId);
+  const nameOf = await authorLookup(db, classId, language);
   return {
     columns: COLUMNS[language],
     rows: quotes.map(({ text, speaker, subject, likeCount, authorId }) => [

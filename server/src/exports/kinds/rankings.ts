@@ -18,6 +18,7 @@ export const exportRankings: Exporter = async ({ db, classId, language, now }) =
   for (const poll of closed) {
     for (const { pollTitle, text, ranking } of await rankingsOf(db, classId, [poll])) {
       await breathe();
+      if (ranking.length === 0) rows.push([pollTitle, text, null, null, null, 0]);
       for (const { rank, member, count } of ranking) {
         const firstName = withNamesakeNumber(member.firstName, member.namesakeNumber);
         rows.push([pollTitle, text, rank, member.surname, firstName, count]);

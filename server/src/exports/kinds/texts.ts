@@ -1,6 +1,6 @@
-import { nameLookup } from "../../models/members";
 import { wholeTextsOf } from "../../models/texts";
 import type { Exporter } from "../exporter";
+import { authorLookup } from "../names";
 import { splitExtension } from "../fileNames";
 
 const WORDS = {
@@ -18,7 +18,7 @@ const WORDS = {
 
 export const exportTexts: Exporter = async ({ db, classId, language, folder }) => {
   const words = WORDS[language];
-  const nameOf = await nameLookup(db, classId);
+  const nameOf = await authorLookup(db, classId, language);
   const rows = (await wholeTextsOf(db, classId)).map((text) => {
     const { title, storageKey, fileName, byteSize } = text;
     const [, extension] = splitExtension(fileName ?? "");

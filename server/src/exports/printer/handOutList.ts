@@ -2,6 +2,8 @@ import { formatMoney } from "@yearbook/common/rules/money";
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { variantName } from "@yearbook/common/rules/printer/lists";
+import type { Language } from "@yearbook/common/schemas/basics";
+import { surnameCell } from "../names";
 import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
 import type { PrintJob } from "./job";
 import { startPaper } from "./letterhead";
@@ -29,7 +31,14 @@ function drawHeader(paper: Paper, words: Words) {
   paper.y += 20;
 }
 
-async function drawParcel(paper: Paper, { owner, orders }: Parcel, sum: string, words: Words) {
+async function drawParcel(
+  paper: Paper,
+  { owner, orders }: Parcel,
+  sum: string,
+  language: Language,
+) {
+  const words = WORDS[language];
+  const surname = surnameCell(owner, language);
   const firstName = withNamesakeNumber(owner.firstName, owner.namesakeNumber);
   const remark = owner.kind === "member" ? "" : words[owner.kind];
   const lines = orders.map(({ quantity, item, size, colour, personalText }) => {
@@ -39,7 +48,7 @@ async function drawParcel(paper: Paper, { owner, orders }: Parcel, sum: string, 
     const text = `${quantity} × ${variant}${personalText ? `, ${words.quoted(personalText)}` : ""}`;
     return { text, style, height: paper.heightOf(text, COLUMNS.orders.width, style) };
   });
-  const surnameHeight = paper.heightOf(owner.surname, COLUMNS.surname.width, BOLD);
+  const surnameHeight = paper.heightOf(surname, COLUMNS.surname.width, BOLD);
   const nameHeight = Math.max(
     surnameHeight + (remark ? paper.heightOf(remark, COLUMNS.surname.width, SMALL) : 0),
     paper.heightOf(firstName, COLUMNS.firstName.width, PLAIN),
@@ -55,7 +64,7 @@ async function drawParcel(paper: Paper, { owner, orders }: Parcel, sum: string, 
   paper.rectangle({ x: PAGE.left + 5, y: y + 1.5, width: TICK_BOX }, TICK_BOX, {
     outline: INK.black,
   });
-  paper.write(owner.surname, { ...COLUMNS.surname, y }, BOLD);
+  paper.write(surname, { ...COLUMNS.surname, y }, BOLD);
   if (remark) paper.write(remark, { ...COLUMNS.surname, y: y + surnameHeight }, SMALL);
   paper.write(firstName, { ...COLUMNS.firstName, y }, PLAIN);
   paper.write(sum, { ...COLUMNS.sum, y }, PLAIN);
@@ -65,7 +74,7 @@ async function drawParcel(paper: Paper, { owner, orders }: Parcel, sum: string, 
     if (await paper.makeRoom(line.height)) {
       drawHeader(paper, words);
       const box = { ...COLUMNS.surname, y: (paper.y += PADDING) };
-      nameEnd = box.y + paper.write(words.continued(owner.surname), box, PLAIN);
+      nameEnd = box.y + paper.write(words.continued(surname), box, PLAIN);
     }
     paper.y += paper.write(line.text, { ...COLUMNS.orders, y: paper.y }, line.style);
   }
@@ -81,7 +90,7 @@ export async function writeHandOutList(job: PrintJob): Promise<Buffer> {
   const { paper, finish } = startPaper(job, words.handOutList);
   drawHeader(paper, words);
   for (const parcel of parcels) {
-    await drawParcel(paper, parcel, money(parcel.sumCents), words);
+    await drawParcel(paper, parcel, money(parcel.sumCents), language);
   }
 
   await paper.makeRoom(24);

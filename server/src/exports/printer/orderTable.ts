@@ -1,5 +1,6 @@
 import { CURRENCY_SIGNS } from "@yearbook/common/rules/money";
 import type { ActiveOrder } from "../../views/activeOrders";
+import { surnameCell } from "../names";
 import type { Table } from "../table";
 import type { PrintJob } from "./job";
 import { WORDS, type Words } from "./words";
@@ -27,7 +28,7 @@ export function orderTable({ parcels, language, schoolClass }: PrintJob): Table 
     ],
     rows: parcels.flatMap(({ owner, orders }) =>
       orders.map((order) => [
-        owner.surname,
+        surnameCell(owner, language),
         owner.firstName,
         order.item.name,
         order.size.name,
