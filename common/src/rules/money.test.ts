@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { CURRENCIES, formatMoney, parseMoney } from "./money";
+import { ambiguousAmount, CURRENCIES, formatMoney, parseMoney } from "./money";
 
 test.each(["29,90", "29.90", "29,9 €", "€29.9", " 29,90 EUR"])("%s is 2990 cents", (typed) => {
   expect(parseMoney(typed, "EUR")).toBe(2990);
@@ -34,4 +34,12 @@ test("an amount that was shown reads back the same, in either language", () => {
       },
     ),
   );
+});
+
+test("an amount with only a thousands mark is ambiguous, and nothing else is", () => {
+  for (const typed of ["1.000", "1,000", "€ 1.000"])
+    expect(ambiguousAmount(typed, "EUR")).toBe("1000");
+  for (const typed of ["1000", "1.000,00", "1.00", "0.125", "ten"]) {
+    expect(ambiguousAmount(typed, "EUR")).toBeNull();
+  }
 });

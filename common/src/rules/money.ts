@@ -12,13 +12,20 @@ const SWISS_GROUPS = /(\d)['’](?=\d{3})/g;
 const PLAIN = /^(\d+)(?:[.,](\d{0,2}|-{1,2}|–))?$/;
 const GERMAN_GROUPS = /^(\d{1,3}(?:\.\d{3})+),(\d{1,2}|-{1,2}|–)$/;
 const ENGLISH_GROUPS = /^(\d{1,3}(?:,\d{3})+)\.(\d{1,2})$/;
+const BARE_GROUPS = /^[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*$/;
+
+const figuresIn = (typed: string, currency: Currency) =>
+  typed.replace(SPELLINGS[currency], "").replace(/\s/g, "").replace(SWISS_GROUPS, "$1");
+
+/** "1.000" may be a thousand or one. Gives the thousand, as it can be typed, or else null. */
+export function ambiguousAmount(typed: string, currency: Currency): string | null {
+  const amount = figuresIn(typed, currency);
+  return BARE_GROUPS.test(amount) ? amount.replace(/\D/g, "") : null;
+}
 
 /** Whole cents from an amount as people type it. Null if it is none, or ambiguous like "1.250". */
 export function parseMoney(typed: string, currency: Currency): number | null {
-  const amount = typed
-    .replace(SPELLINGS[currency], "")
-    .replace(/\s/g, "")
-    .replace(SWISS_GROUPS, "$1");
+  const amount = figuresIn(typed, currency);
   const match = PLAIN.exec(amount) ?? GERMAN_GROUPS.exec(amount) ?? ENGLISH_GROUPS.exec(amount);
   if (!match) return null;
   const [whole = "", cents = ""] = match.slice(1).map((part = "") => part.replace(/\D/g, ""));

@@ -1,4 +1,4 @@
-import { CURRENCY_SIGNS, parseMoney } from "@yearbook/common/rules/money";
+import { ambiguousAmount, CURRENCY_SIGNS, parseMoney } from "@yearbook/common/rules/money";
 import { useState } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useCurrency } from "../../hooks/account/useMoney";
@@ -49,9 +49,12 @@ export function MoneyField<Values extends FieldValues, Output>({
     (cents) => (cents / 100).toFixed(2).replace(".", separator),
   );
   // The general sentences would speak of cents.
-  const error =
-    field.error &&
-    t(parseMoney(field.value, currency) === null ? "form.amount" : "form.amountRange");
+  function explain(typed: string) {
+    const plain = ambiguousAmount(typed, currency);
+    if (plain) return t("form.amountAmbiguous", { typed: typed.trim(), plain });
+    return t(parseMoney(typed, currency) === null ? "form.amount" : "form.amountRange");
+  }
+  const error = field.error && explain(field.value);
   const sign = (
     <Label tone="muted" className="pr-3">
       {CURRENCY_SIGNS[currency]}

@@ -47,6 +47,8 @@ test("errors are sentences in the person's language", async () => {
   press("Save");
   expect(await screen.findByText("Verwende höchstens 10 Zeichen.")).toBeOnTheScreen();
   expect(screen.getByText("Gib einen Betrag wie 29,90 ein.")).toBeOnTheScreen();
+  type("Price", "1.000");
+  expect(await screen.findByText(/^„1.000“ ist mehrdeutig. Schreib 1000,/)).toBeOnTheScreen();
 });
 
 test("a skipped hour is refused, and a retry after a lost request is sent once", async () => {

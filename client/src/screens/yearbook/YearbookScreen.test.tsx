@@ -61,3 +61,12 @@ test("the offer of notifications goes away after a no", async () => {
   fireEvent.press(await screen.findByText("Not now"));
   await waitFor(() => expect(screen.queryByText("Turn on")).toBeNull());
 });
+
+test.each([
+  ["organiser", "1 result is in"],
+  ["member", "1 poll has closed"],
+] as const)("only someone who can see a result is told of one: %s", async (role, detail) => {
+  serve(getYearbookProgress, { ...progress, rankings: { open: 0, voted: 0, closed: 1 } });
+  await renderScreen(YearbookScreen, { role });
+  expect(await screen.findByText(detail)).toBeTruthy();
+});

@@ -36,7 +36,9 @@ function rankingsStatus(t: Texts, { rankings }: YearbookProgress, isOrganiser: b
     const toDo = voted < open ? t("rankings.toDo") : undefined;
     return { detail: t("rankings.voted", { voted, count: open }), share: voted / open, toDo };
   }
-  if (closed > 0) return { detail: t("rankings.results", { count: closed }) };
+  // Only organisers see the results.
+  if (closed > 0)
+    return { detail: t(`rankings.${isOrganiser ? "results" : "closed"}`, { count: closed }) };
   return { detail: t(isOrganiser ? "rankings.first" : "rankings.none") };
 }
 

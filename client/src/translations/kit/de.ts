@@ -62,6 +62,8 @@ export const de: Translated<typeof en> = {
     invalid: "Bitte prüfe diese Eingabe.",
     email: "Gib eine E-Mail-Adresse wie lena@example.org ein.",
     amount: "Gib einen Betrag wie 29,90 ein.",
+    amountAmbiguous:
+      "„{{typed}}“ ist mehrdeutig. Schreib {{plain}}, oder gib Cent an wie in 29,90.",
     amountRange: "Dieser Betrag ist zu hoch oder zu niedrig.",
     wholeNumber: "Gib eine ganze Zahl ein.",
     tooShort: "Verwende mindestens {{limit}} Zeichen.",

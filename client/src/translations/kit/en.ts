@@ -59,6 +59,8 @@ export const en = {
     invalid: "Please check this entry.",
     email: "Enter an e-mail address like lena@example.org.",
     amount: "Enter an amount like 29.90.",
+    amountAmbiguous:
+      "“{{typed}}” can be read in two ways. Write {{plain}}, or give cents as in 29.90.",
     amountRange: "This amount is too high or too low.",
     wholeNumber: "Enter a whole number.",
     tooShort: "Use at least {{limit}} characters.",

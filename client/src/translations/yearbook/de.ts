@@ -18,6 +18,8 @@ export const de: Translated<typeof en> = {
     first: "Erste Umfrage anlegen",
     voted_one: "{{voted}}/{{count}} Umfrage beantwortet",
     voted_other: "{{voted}}/{{count}} Umfragen beantwortet",
+    closed_one: "{{count}} Umfrage beendet",
+    closed_other: "{{count}} Umfragen beendet",
     results_one: "{{count}} Ergebnis ist da",
     results_other: "{{count}} Ergebnisse sind da",
     toDo: "Stimm ab",

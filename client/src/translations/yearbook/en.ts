@@ -15,6 +15,8 @@ export const en = {
     first: "Create the first poll",
     voted_one: "{{voted}}/{{count}} poll answered",
     voted_other: "{{voted}}/{{count}} polls answered",
+    closed_one: "{{count}} poll has closed",
+    closed_other: "{{count}} polls have closed",
     results_one: "{{count}} result is in",
     results_other: "{{count}} results are in",
     toDo: "Vote now",
