@@ -3,10 +3,10 @@ export const MEDIA_LIMITS = {
   /** A PNG pixel can take eight bytes of memory, a JPEG pixel four. */
   megapixels: { jpeg: 70, png: 35 },
   /**
-   * The memory that reading one photo may take. Only progressive and interlaced files pass it below
-   * the megapixels above: a progressive JPEG from 50, or from 33 with full colour resolution.
+   * The memory that reading one photo may take. A camera's file never passes it. A progressive JPEG
+   * does from 37 megapixels if it is held sideways or has full colour resolution, and from 25 if both.
    */
-  photoMemoryBytes: 288 * 2 ** 20,
+  photoMemoryBytes: 216 * 2 ** 20,
   /** A process works on one photo at a time that takes more memory than this. */
   largePhotoMemoryBytes: 72 * 2 ** 20,
   photoSidePixels: 20_000,

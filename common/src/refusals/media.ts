@@ -31,10 +31,10 @@ export const mediaRefusals = {
     en: "This photo is damaged or incomplete. Save it again, or pick another.",
     de: "Dieses Foto ist beschädigt oder unvollständig. Speichere es neu oder wähle ein anderes.",
   },
-  progressive_photo_too_large: {
+  photo_too_demanding: {
     status: 413,
-    en: "This photo is saved as progressive or interlaced, for which the limit is {megapixels} megapixels. Save it without that option, or smaller.",
-    de: "Dieses Foto ist progressiv oder interlaced gespeichert, dafür sind {megapixels} Megapixel erlaubt. Speichere es ohne diese Option oder kleiner.",
+    en: "This photo is saved as progressive, interlaced, CMYK or 16-bit, for which its limit is {megapixels} megapixels. Save it without that option, or smaller.",
+    de: "Dieses Foto ist progressiv, interlaced, in CMYK oder mit 16 Bit gespeichert, dafür sind {megapixels} Megapixel erlaubt. Speichere es ohne diese Option oder kleiner.",
   },
   too_many_pixels: {
     status: 413,

@@ -45,12 +45,14 @@ function requireSaneSize(
   }
 }
 
-/** The upright picture, and beside it whatever a file in several passes needs until its last. */
-function memoryPerPixel({ format, channels, depth, isProgressive, chromaSubsampling }: Metadata) {
+/** A photo streams through, except to be turned upright and, in several passes, until its last. */
+function memoryPerPixel(metadata: Metadata): number {
+  const { format, channels, depth, isProgressive, chromaSubsampling, orientation = 1 } = metadata;
   const picture = channels * (depth === "ushort" ? 2 : 1);
-  if (!isProgressive) return picture;
-  if (format === "png") return 2 * picture;
-  return picture + 2 * (chromaSubsampling === "4:2:0" ? channels / 2 : channels);
+  const toTurn = orientation === 1 ? 0 : picture;
+  if (!isProgressive) return toTurn;
+  if (format === "png") return toTurn + picture;
+  return toTurn + 2 * (chromaSubsampling === "4:2:0" ? channels / 2 : channels);
 }
 
 function requireMemoryFor(metadata: Metadata): number {
@@ -58,7 +60,7 @@ function requireMemoryFor(metadata: Metadata): number {
   const bytes = metadata.width * metadata.height * perPixel;
   if (bytes <= MEDIA_LIMITS.photoMemoryBytes) return bytes;
   const megapixels = Math.floor(MEDIA_LIMITS.photoMemoryBytes / perPixel / 1e6);
-  throw new Refusal("progressive_photo_too_large", { megapixels });
+  throw new Refusal("photo_too_demanding", { megapixels });
 }
 
 const forPrint = (image: Sharp, format: PhotoFormat) =>

@@ -245,9 +245,9 @@ test("a progressive photo is refused, with its cause, where it would take too mu
       .jpeg({ progressive: true, chromaSubsampling: "4:4:4" })
       .toBuffer();
   expect(await upload(await progressive(600, 400))).toMatchObject({ width: 600 });
-  const { code, message } = await mia.refusal(api.uploadPhoto, args(await progressive(6000, 5700)));
+  const { code, message } = await mia.refusal(api.uploadPhoto, args(await progressive(6400, 6000)));
   expect([code, message]).toEqual([
-    "progressive_photo_too_large",
-    expect.stringContaining("33 megapixels"),
+    "photo_too_demanding",
+    expect.stringContaining("37 megapixels"),
   ]);
 });
