@@ -41,12 +41,13 @@ export async function requireRoomToWrite(
 /** Counting a whole class's orders takes longer than placing one, so most orders skip that. */
 export async function requireRoomToOrder(db: Db, { classId, userId, guestId }: OrderRow) {
   const { ordersPerPerson, ordersPerClass, ordersAlwaysAllowed } = CLOTHING_LIMITS;
-  const countOwn = countOrdersOf[userId ? "member" : "guest"];
-  const own = (await countOwn(db, { classId, ownerId: userId ?? guestId ?? "" }))[0]?.count ?? 0;
+  const count = async (whose: keyof typeof countOrdersOf, ownerId: string) =>
+    (await countOrdersOf[whose](db, { classId, ownerId }))[0]?.count ?? 0;
+  const own = await (userId ? count("member", userId) : count("guest", guestId ?? ""));
   if (own >= ordersPerPerson) throw new Refusal("too_many_orders", { limit: ordersPerPerson });
   // A guest goes with their last active order, so their own count proves nothing.
   const isChecked = !userId || (own > 0 && own % ordersAlwaysAllowed === 0);
-  if (isChecked && (await countRecords(db, "orders", classId)) >= ordersPerClass) {
+  if (isChecked && (await count("class", classId)) >= ordersPerClass) {
     throw new Refusal("too_many_class_orders", { limit: ordersPerClass });
   }
 }

@@ -1,13 +1,17 @@
 import type { ClassMotto } from "@yearbook/common/schemas/ideas";
 import type { Db } from "./database/database";
+import { prepared } from "./database/prepared";
 
-/** The motto that the class decided on, if it has. `subline` is its second line, or empty. */
-export const classMotto = (db: Db, classId: string): Promise<ClassMotto | undefined> =>
+const mottoRow = prepared((db, { classId }: { classId: string }) =>
   db
     .selectFrom("classMottos")
     .select(["text", "subline", "decidedAt"])
-    .where("classId", "=", classId)
-    .executeTakeFirst();
+    .where("classId", "=", classId),
+);
+
+/** The motto that the class decided on, if it has. `subline` is its second line, or empty. */
+export const classMotto = async (db: Db, classId: string): Promise<ClassMotto | undefined> =>
+  (await mottoRow(db, { classId }))[0];
 
 export const saveClassMotto = (db: Db, classId: string, motto: ClassMotto) =>
   db

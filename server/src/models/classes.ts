@@ -1,6 +1,7 @@
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { noteChange, type Audience } from "./changes";
 import { lock, type Db, type LockMode } from "./database/database";
+import { prepared } from "./database/prepared";
 import type { Tables } from "./tables";
 
 export type ClassRow = Tables["classes"];
@@ -27,8 +28,7 @@ export const classById = (db: Db, id: string) =>
 export const classByInviteCode = (db: Db, inviteCode: string) =>
   db.selectFrom("classes").selectAll().where("inviteCode", "=", inviteCode).executeTakeFirst();
 
-/** The classes that a person is an active member of, in the order joined. */
-export const classesOf = (db: Db, userId: string) =>
+const classRows = prepared((db, { userId }: { userId: string }) =>
   db
     .selectFrom("memberships")
     .innerJoin("classes", "classes.id", "memberships.classId")
@@ -36,8 +36,11 @@ export const classesOf = (db: Db, userId: string) =>
     .select("role")
     .where("userId", "=", userId)
     .where("removed", "=", 0)
-    .orderBy("memberships.id")
-    .execute();
+    .orderBy("memberships.id"),
+);
+
+/** The classes that a person is an active member of, in the order joined. */
+export const classesOf = (db: Db, userId: string) => classRows(db, { userId });
 
 export const insertClass = (db: Db, row: ClassRow) =>
   db.insertInto("classes").values(row).execute();

@@ -106,14 +106,14 @@ export async function shownName(db: Db, classId: string, userId: string | null) 
 }
 
 /** The names that organisers have put in place of this person's own. */
-export const nameCorrectionsOf = (db: Db, userId: string) =>
+export const nameCorrectionsOf = prepared((db, { userId }: { userId: string }) =>
   db
     .selectFrom("memberships")
     .select(["classId", "firstName", "surname"])
     .where("userId", "=", userId)
     .where("removed", "=", 0)
-    .where((row) => row.or([row("firstName", "is not", null), row("surname", "is not", null)]))
-    .execute();
+    .where((row) => row.or([row("firstName", "is not", null), row("surname", "is not", null)])),
+);
 
 /** The active members; with `namedAmong`, only those of these people who have a name. */
 export async function countMembers(db: Db, classId: string, namedAmong?: string[]) {

@@ -1,5 +1,6 @@
 import type { MottoOption } from "@yearbook/common/schemas/ideas";
 import type { Db } from "./database/database";
+import { prepared } from "./database/prepared";
 import type { PollRow } from "./polls";
 
 export interface MottoVoteRow {
@@ -8,17 +9,23 @@ export interface MottoVoteRow {
   isRunOff: boolean;
 }
 
-async function newestWhere(db: Db, column: "id" | "classId", value: string) {
-  const row = await db
-    .selectFrom("mottoVotes")
-    .innerJoin("polls", "polls.id", "mottoVotes.id")
-    .selectAll("polls")
-    .select(["options", "isRunOff"])
-    .where(`mottoVotes.${column}`, "=", value)
-    .$if(column === "classId", (query) => query.where("isPast", "=", 0))
-    .orderBy("mottoVotes.id", "desc")
-    .limit(1)
-    .executeTakeFirst();
+const newestBy = (column: "id" | "classId") =>
+  prepared((db, { value }: { value: string }) =>
+    db
+      .selectFrom("mottoVotes")
+      .innerJoin("polls", "polls.id", "mottoVotes.id")
+      .selectAll("polls")
+      .select(["options", "isRunOff"])
+      .where(`mottoVotes.${column}`, "=", value)
+      .$if(column === "classId", (query) => query.where("isPast", "=", 0))
+      .orderBy("mottoVotes.id", "desc")
+      .limit(1),
+  );
+
+const NEWEST = { id: newestBy("id"), classId: newestBy("classId") };
+
+async function newestWhere(db: Db, column: keyof typeof NEWEST, value: string) {
+  const [row] = await NEWEST[column](db, { value });
   if (!row) return undefined;
   const { options, isRunOff, ...poll } = row;
   return { poll, options: JSON.parse(options) as MottoOption[], isRunOff: isRunOff === 1 };

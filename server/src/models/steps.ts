@@ -15,11 +15,17 @@ const KEYS: Partial<Record<Table, string[]>> = {
   voterReceipts: ["pollId", "userId"],
   quoteLikes: ["subjectId", "userId"],
   ideaLikes: ["subjectId", "userId"],
+  listTexts: ["listId", "orderId"],
   handledRequests: ["userId", "keyHash"],
 };
 
 /** As many as take a few hundredths of a second, when each is as long as it may be. */
-const ROWS_PER_STEP: Partial<Record<Table, number>> = { texts: 100, profiles: 100, votes: 5000 };
+const ROWS_PER_STEP: Partial<Record<Table, number>> = {
+  texts: 100,
+  profiles: 100,
+  votes: 5000,
+  printerLists: 3,
+};
 export const rowsPerStep = (table: Table) => ROWS_PER_STEP[table] ?? 500;
 
 export const rowsWith = (table: Table, column: string, value: string): Rows => ({

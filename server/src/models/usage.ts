@@ -17,7 +17,7 @@ export async function uploadedBytes(db: Db, scope: Uploader): Promise<number> {
   return total;
 }
 
-const ordersCounter = (owner: "userId" | "guestId") =>
+const ordersCounter = (owner: "userId" | "guestId" | "classId") =>
   prepared((db, { classId, ownerId }: { classId: string; ownerId: string }) =>
     db
       .selectFrom("orders")
@@ -26,7 +26,11 @@ const ordersCounter = (owner: "userId" | "guestId") =>
       .$if(owner === "userId", (query) => query.where("classId", "=", classId)),
   );
 
-export const countOrdersOf = { member: ordersCounter("userId"), guest: ordersCounter("guestId") };
+export const countOrdersOf = {
+  member: ordersCounter("userId"),
+  guest: ordersCounter("guestId"),
+  class: ordersCounter("classId"),
+};
 
 export async function countWritten(
   db: Db,

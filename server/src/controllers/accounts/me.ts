@@ -9,7 +9,7 @@ import { describeClass } from "./classes";
 
 export async function describeUser(context: Context, user: UserRow): Promise<User> {
   const classes = await classesOf(context.db, user.id);
-  const corrections = await nameCorrectionsOf(context.db, user.id);
+  const corrections = await nameCorrectionsOf(context.db, { userId: user.id });
   return {
     ...user,
     displayName: fullName(user),

@@ -22,6 +22,8 @@ async function thinOutClass(context: Context, classId: string): Promise<boolean>
   const content = [
     rowsUnder("quoteLikes", "subjectId", ofClass("quotes")),
     rowsUnder("ideaLikes", "subjectId", ofClass("ideas")),
+    rowsUnder("listTexts", "listId", ofClass("printerLists")),
+    ofClass("printerLists"),
     rowsUnder("votes", "pollId", ofClass("polls")),
     rowsUnder("voterReceipts", "pollId", ofClass("polls")),
     ...(["comments", "posts", "threads", "texts", "quotes", "orders", "outbox"] as const).map(

@@ -97,7 +97,7 @@ export async function addQuote(db: Db): Promise<void> {
     .addColumn("quantity", "integer", required)
     .addColumn("text", "text")
     .execute();
-  await addIndex(db, "listTexts", "listId");
+  await addIndex(db, "listTexts", "listId", "orderId");
   await addIndex(db, "listTexts", "orderId");
   await addFactsToLastLists(db);
 
@@ -107,7 +107,16 @@ export async function addQuote(db: Db): Promise<void> {
   await db.schema
     .createIndex("orders_counted")
     .on("orders")
-    .columns(["itemId", "status", "sizeId", "colourId", "quantity", "personalText"])
+    .columns([
+      "itemId",
+      "status",
+      "sizeId",
+      "colourId",
+      "quantity",
+      "personalText",
+      "userId",
+      "guestId",
+    ])
     .execute();
   await forgetGuestsWithoutOrders(db);
 }
