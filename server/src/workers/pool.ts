@@ -17,7 +17,7 @@ const pool = new Piscina<Uint8Array, Uint8Array>({
   minThreads: 0,
   maxThreads: WORKER_LIMITS.threads,
   // An idle thread gives its fonts and its heap back.
-  idleTimeout: 30_000,
+  idleTimeout: 10_000,
   resourceLimits: {
     maxOldGenerationSizeMb: WORKER_LIMITS.threadHeapBytes / 2 ** 20,
     maxYoungGenerationSizeMb: 16,

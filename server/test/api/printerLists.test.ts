@@ -162,3 +162,26 @@ test("another class's order cannot be ticked", async () => {
   const body = { orders: [{ id: placed.id, version: placed.version }], handedOut: true };
   expect((await organiser.refusal(api.tickHandOuts, { body })).status).toBe(404);
 });
+
+test("the newest twenty lists show, each with its changes, and a half-written one never", async () => {
+  const { organiser, classId, students, order, overview, reopenedFor } = await afterFirstList();
+  const stored = () =>
+    world.db.selectFrom("printerLists").selectAll().where("classId", "=", classId).execute();
+  const [first] = await stored();
+  await world.services.database.write((db) =>
+    db
+      .insertInto("printerLists")
+      .values({ ...first, id: "left by a crash", number: 0 })
+      .execute(),
+  );
+  for (let number = 2; number <= 23; number++) {
+    await reopenedFor(() => order(students[1]));
+    expect((await overview()).lists.at(-1).number).toBe(Math.max(1, number - 20));
+    await organiser.download(api.createPrinterSheet);
+  }
+  const { lists } = await overview();
+  expect(lists.map(({ number, changes }) => [number, changes.quantities])).toEqual(
+    Array.from({ length: 20 }, (_, at) => [23 - at, [navy(1)]]),
+  );
+  expect(await stored()).toHaveLength(22);
+});

@@ -14,9 +14,8 @@ import { takeSnapshot } from "../../exports/printer/snapshot";
 import { noteChange } from "../../models/changes";
 import { classKey } from "../../models/classes";
 import { changeRound, keyOf, type RoundRow } from "../../models/clothing/rounds";
-import { giveWay, type Db } from "../../models/database/database";
+import { giveWay, type Db, type Held } from "../../models/database/database";
 import {
-  deleteOldLists,
   insertList,
   newestList,
   storedLists,
@@ -77,17 +76,17 @@ export const issueList = ({ services, classId, roundId, language }: ExportCall) 
     const now = services.clock();
     const round = await closedRound({ services, db, now, classId, roundId, language });
     const { snapshot, content, lastNumber, changes } = await compareWithLastList(db, round);
-    const isNew = lastNumber === 0 || changes !== null;
-    const number = isNew ? lastNumber + 1 : lastNumber;
-    await sleep(PAUSE_BETWEEN_STEPS_MS);
-    await write(async (writer) => {
-      const list = { id: newId(), ...keyOf(round), number, ...content, createdAt: now };
-      if (isNew) await insertList(writer, list);
+    const step: Held["write"] = (work) => sleep(PAUSE_BETWEEN_STEPS_MS).then(() => write(work));
+    async function markListed(writer: Db) {
       await changeRound(writer, round.id, { listedAt: now });
       await noteChange(writer, "class", { classId });
-    });
-    await sleep(PAUSE_BETWEEN_STEPS_MS);
-    if (isNew) await write((writer) => deleteOldLists(writer, round.id, number));
+    }
+    if (lastNumber === 0 || changes) {
+      const next = { id: newId(), ...keyOf(round), number: lastNumber + 1, createdAt: now };
+      await insertList(step, { ...next, ...content }, markListed);
+    } else {
+      await step(markListed);
+    }
     const [list, ...earlierLists] = await describeLists(db, round.id);
     return { ...snapshot, list: list!, earlierLists, language };
   });

@@ -1,12 +1,17 @@
 import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
 import type { ListContent, ListText } from "@yearbook/common/rules/printer/lists";
-import { giveWay, type Db } from "../database/database";
+import { sql } from "kysely";
+import { giveWay, inSlices, type Db, type Held } from "../database/database";
 import { insertMany } from "../database/insertMany";
+import { deleteSurplus, rowsUnder } from "../steps";
 import type { Tables } from "../tables";
 import { insertSentNames, sentNamesSince } from "./sentNames";
 
 /** The oldest list that is shown needs the one before it. */
 const LISTS_KEPT = EXPORT_LIMITS.listsShown + 1;
+
+/** The number of a list that is being written, or waits for the next export to delete it. */
+const HIDDEN = 0;
 
 export type StoredList = Omit<Tables["printerLists"], "counts" | "facts"> & ListContent;
 
@@ -16,6 +21,7 @@ export async function* storedLists(db: Db, roundId: string): AsyncGenerator<Stor
     .selectFrom("printerLists")
     .select(["id", "number"])
     .where("roundId", "=", roundId)
+    .where("number", "!=", HIDDEN)
     .orderBy("number", "desc")
     .limit(LISTS_KEPT)
     .execute();
@@ -42,31 +48,45 @@ export async function newestList(db: Db, roundId: string): Promise<StoredList | 
   for await (const list of storedLists(db, roundId)) return list;
 }
 
-export async function insertList(
-  db: Db,
-  {
-    texts,
-    counts,
-    facts,
-    names,
-    ...list
-  }: Omit<StoredList, "texts"> & { texts: (ListText & { orderId: string })[] },
-): Promise<void> {
-  await db
-    .insertInto("printerLists")
-    .values({ ...list, counts: JSON.stringify(counts), facts: JSON.stringify(facts) })
-    .execute();
-  const rows = texts.map((text) => ({ ...text, listId: list.id }));
-  await insertMany(db, "listTexts", rows);
-  await insertSentNames(db, list, names);
+type NewList = Omit<StoredList, "texts"> & { texts: (ListText & { orderId: string })[] };
+
+/** Runs its work as one transaction. */
+type Step = Held["write"];
+
+async function deleteHiddenList(step: Step, roundId: string): Promise<void> {
+  const where = sql`"roundId" = ${roundId} and number = ${HIDDEN}`;
+  const texts = rowsUnder("listTexts", "listId", { table: "printerLists", where });
+  while (await step((db) => deleteSurplus(db, texts)));
+  await step((db) => sql`delete from "printerLists" where ${where}`.execute(db));
 }
 
-export const deleteOldLists = (db: Db, roundId: string, newestNumber: number) =>
-  db
-    .deleteFrom("printerLists")
-    .where("roundId", "=", roundId)
-    .where("number", "<=", newestNumber - LISTS_KEPT)
-    .execute();
+/** Needs the class to be held. The list shows only with its last step, which also runs `finish`. */
+export async function insertList(step: Step, list: NewList, finish?: (db: Db) => Promise<unknown>) {
+  const { texts, counts, facts, names, ...row } = list;
+  await deleteHiddenList(step, row.roundId);
+  const json = { counts: JSON.stringify(counts), facts: JSON.stringify(facts) };
+  await step((db) =>
+    db
+      .insertInto("printerLists")
+      .values({ ...row, ...json, number: HIDDEN })
+      .execute(),
+  );
+  const textRows = texts.map((text) => ({ ...text, listId: row.id }));
+  await inSlices(textRows, (slice) => step((db) => insertMany(db, "listTexts", slice)));
+  const renumber = (db: Db, from: number, to: number) =>
+    db
+      .updateTable("printerLists")
+      .set({ number: to })
+      .where("roundId", "=", row.roundId)
+      .where("number", "=", from)
+      .execute();
+  await step(async (db) => {
+    await renumber(db, HIDDEN, row.number);
+    await renumber(db, row.number - LISTS_KEPT, HIDDEN);
+    await insertSentNames(db, row, names);
+    await finish?.(db);
+  });
+}
 
 /** The rows stay, so that the next list can tell the printer that a text has gone. */
 export const eraseListedTexts = (db: Db, orders: { id: string } | { userId: string }) =>
