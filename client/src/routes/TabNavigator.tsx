@@ -30,10 +30,12 @@ import type { TabParams } from "./types";
 
 const Tab = createBottomTabNavigator<TabParams>();
 
-/** What most people come for. */
-const LOADED_AHEAD = (["NewOrder", "Mottos", "Motto"] as const).map(
-  (name) => STACK_SCREENS[name].load,
-);
+/** What most people come for, then whatever else a student can open. */
+const LOADED_AHEAD = [
+  STACK_SCREENS.NewOrder.load,
+  () => import("../hooks/mottos/useMottos").then(({ prefetchArchive }) => prefetchArchive()),
+  ...Object.values(STACK_SCREENS).flatMap(({ access, load }) => (access === "member" ? load : [])),
+];
 
 const TABS = {
   Start: {

@@ -1,4 +1,4 @@
-import { useQuery, type QueryKey } from "@tanstack/react-query";
+import { queryOptions, useQuery, type QueryKey } from "@tanstack/react-query";
 import { getArchive } from "@yearbook/common/endpoints/mottos";
 import { browsingOrder } from "@yearbook/common/rules/mottos/order";
 import { mottoSearch, type MottoSearch } from "@yearbook/common/rules/mottos/search";
@@ -10,6 +10,7 @@ import {
   saveArchive,
   type Archive,
 } from "../../services/storage/archiveStorage";
+import { userStore } from "../../services/account/session";
 import { call } from "../../services/api/http";
 import { queryClient } from "../../services/storage/queryClient";
 import { useLanguage } from "../../translations/i18n";
@@ -29,15 +30,22 @@ async function refreshArchive(queryKey: QueryKey, signal: AbortSignal): Promise<
   return archive;
 }
 
-/** The archive as stored: from the device at once, and from the server only if it has changed. */
-export function useStoredArchive() {
-  const queryKey = [getArchive.path, useMe().id];
-  return useQuery({
+function archiveQuery(userId: string) {
+  const queryKey = [getArchive.path, userId];
+  return queryOptions({
     queryKey,
     queryFn: ({ signal }) => refreshArchive(queryKey, signal),
     persister: undefined,
     structuralSharing: false,
   });
+}
+
+/** The archive as stored: from the device at once, and from the server only if it has changed. */
+export const useStoredArchive = () => useQuery(archiveQuery(useMe().id));
+
+export async function prefetchArchive() {
+  const user = userStore.get();
+  if (user) await queryClient.prefetchQuery(archiveQuery(user.id));
 }
 
 interface ClassArchive {
