@@ -14,6 +14,8 @@ test("Tab visits re-sorted quotes from top to bottom", async ({ people, open }) 
     await hearts.first().focus();
     for (const text of texts) {
       await expect(page.locator(":focus")).toHaveAccessibleName(new RegExp(`^Like: ${text}`));
+      // Past its button for reporting.
+      await page.keyboard.press("Tab");
       await page.keyboard.press("Tab");
     }
   }
