@@ -1,7 +1,10 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
 const SLICE_MS = 10;
-/** Node accepts one new connection in each turn, so a long turn is followed by many short ones. */
+/**
+ * Node accepts one new connection in each turn of its event loop. So after a long turn, long work
+ * rests for a moment, and the connections that have piled up get in.
+ */
 const REST = { afterMs: 40, forMs: 10 };
 
 let sliceStart: number | undefined;

@@ -27,7 +27,7 @@ export interface Hooks {
   timers?: Record<string, (context: Context, timer: Timer) => Promise<void>>;
   /** By timer kind: whose open screens learn that it ran, where that is not the whole class. */
   timersTell?: Record<string, Audience>;
-  /** State that the change feed reads directly, at every request, because no mark may tell of it. */
+  /** State that `GET /changes` reads itself, where recording the write would tell too much. */
   watch?(context: UserContext): Promise<unknown>;
   watchClass?(context: MemberContext): Promise<unknown>;
 }

@@ -31,7 +31,7 @@ function fieldHolding({ endpoint: { output } }: Route, wanted: z.ZodType) {
 export function rereadOf(write: Route, routes: readonly Route[]): Reread | undefined {
   const { output } = write.endpoint;
   if (write.reread || !output) return write.reread;
-  // An operator need be in no class, and nobody else may call the operators' routes.
+  // Only routes that the write's sender may call: an operator may be in no class.
   const barred = write.endpoint.access === "operator" ? ["member", "organiser"] : ["operator"];
   const reads = routes.filter(
     ({ endpoint }) => endpoint.method === "GET" && !barred.includes(endpoint.access),
@@ -42,7 +42,7 @@ export function rereadOf(write: Route, routes: readonly Route[]): Reread | undef
   const field = whole ? undefined : fieldHolding(read, output);
 
   return async (call, id, authorization) => {
-    // A write that is about no class yet has made or joined the one that it replied with.
+    // Founding or joining a class names none in its path, but replies with that class.
     const classId = call.classId ?? (read.endpoint.path.includes(":classId") ? id : undefined);
     const params = { ...call.params, ...(classId && { classId }), ...(id && { id }) };
     const query = { classId, roundId: roundIdIn(call as never) };

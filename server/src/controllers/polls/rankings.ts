@@ -115,7 +115,7 @@ export const castBallot: SlowController<typeof api.castBallot> = ({ write }) =>
 export const getPollResults: Controller<typeof api.getPollResults> = async (call) => {
   const poll = await rankingPoll(call);
   if (statusAt(poll, call.now) !== "closed") throw new Refusal("poll_not_closed");
-  const questions = await rankingsOf(call.db, call.classId, [poll]);
+  const questions = await rankingsOf(call.db, call.classId, poll);
   return {
     questions: questions.map(({ id, text, ranking }) => ({
       id,

@@ -16,12 +16,12 @@ export const exportRankings: Exporter = async ({ db, classId, language, now }) =
   const closed = polls.filter((poll) => statusAt(poll, now) === "closed").reverse();
   const rows = [];
   for (const poll of closed) {
-    for (const { pollTitle, text, ranking } of await rankingsOf(db, classId, [poll])) {
+    for (const { text, ranking } of await rankingsOf(db, classId, poll)) {
       await breathe();
-      if (ranking.length === 0) rows.push([pollTitle, text, null, null, null, 0]);
+      if (ranking.length === 0) rows.push([poll.title, text, null, null, null, 0]);
       for (const { rank, member, count } of ranking) {
         const firstName = withNamesakeNumber(member.firstName, member.namesakeNumber);
-        rows.push([pollTitle, text, rank, member.surname, firstName, count]);
+        rows.push([poll.title, text, rank, member.surname, firstName, count]);
       }
     }
   }

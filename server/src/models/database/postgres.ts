@@ -16,7 +16,7 @@ export function openPostgres(connectionString: string, log: Logger): Database {
     max: 10,
     connectionTimeoutMillis: 10_000,
   });
-  // Unheard, a lost connection would end the process. The pool replaces it on next use.
+  // Without a listener, a lost connection would end the process. The pool replaces it on next use.
   const onLost = (err: Error) => log.warn({ err }, "lost a database connection");
   pool.on("error", onLost).on("connect", (client) => client.on("error", onLost));
   const db: Db = new Kysely({ dialect: new PostgresDialect({ pool }) });

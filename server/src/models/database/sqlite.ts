@@ -30,7 +30,7 @@ function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
 const queriesOn = (connection: Sqlite.Database): Db =>
   new Kysely({ dialect: new SqliteDialect({ database: withStatementCache(connection) }) });
 
-/** Says whether it could. Waiting for a backup that reads the log would stall every request. */
+/** False while a backup reads the log: waiting for it would stall every request. */
 function emptyLog(connection: Sqlite.Database): boolean {
   const patience = connection.pragma("busy_timeout", { simple: true });
   connection.pragma("busy_timeout = 0");
