@@ -15,6 +15,8 @@ function connect(file: string): Sqlite.Database {
   // Deleted names and replaced votes must not linger in free pages.
   connection.pragma("secure_delete = ON");
   connection.pragma("temp_store = MEMORY");
+  // Four times the default: a page that many orders change is then copied to the file less often.
+  connection.pragma("wal_autocheckpoint = 4000");
   return connection;
 }
 
