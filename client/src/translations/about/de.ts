@@ -25,7 +25,7 @@ export const de: Translated<typeof en> = {
     },
     content: {
       title: "Was du beiträgst",
-      text: "Dein Jahrgang sieht deinen abgegebenen Steckbrief und deine Kommentare, Zitate, Texte, Ideen und Beiträge. Entwürfe bleiben privat. Deine Bestellungen seht nur du und das Orga-Team, das sie an die Druckerei weitergibt.",
+      text: "Dein Jahrgang sieht deinen abgegebenen Steckbrief und deine Kommentare, Zitate, Texte, Fotos, Ideen und Beiträge. Entwürfe bleiben privat. Deine Bestellungen seht nur du und das Orga-Team. Die Druckerei bekommt die Mengen, die eigenen Texte und die Namensliste für den Rücken.",
     },
     votes: {
       title: "Deine Stimmen",
@@ -75,7 +75,7 @@ export const de: Translated<typeof en> = {
     },
     offline: {
       title: "Was geht offline?",
-      text: "Du kannst alles lesen, was du schon einmal geöffnet hast. Steckbrief-Entwürfe und Forumsbeiträge werden gesendet, sobald du wieder online bist. Abstimmen, Bestellen und Exportieren brauchen eine Verbindung.",
+      text: "Du kannst alles lesen, was du schon einmal geöffnet hast. Steckbrief-Entwürfe, Forumsbeiträge und Fotos werden gesendet, sobald du wieder online bist. Abstimmen, Bestellen und Exportieren brauchen eine Verbindung.",
     },
   },
 };

@@ -22,7 +22,7 @@ export const en = {
     },
     content: {
       title: "What you add",
-      text: "Your class sees your submitted profile and your comments, quotes, texts, ideas and posts. Drafts stay private. Only you and the organisers see your orders, and they pass them on to the printer.",
+      text: "Your class sees your submitted profile and your comments, quotes, texts, photos, ideas and posts. Drafts stay private. Only you and the organisers see your orders. The printer gets the quantities, personal texts and the list of names for the back.",
     },
     votes: {
       title: "Your votes",
@@ -72,7 +72,7 @@ export const en = {
     },
     offline: {
       title: "What works offline?",
-      text: "You can read whatever you have opened before. Profile drafts and forum posts are sent once you are back. Votes, orders and exports need a connection.",
+      text: "You can read whatever you have opened before. Profile drafts, forum posts and photos are sent once you are back. Votes, orders and exports need a connection.",
     },
   },
 } as const;
