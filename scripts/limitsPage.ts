@@ -29,7 +29,7 @@ function shown(name: string, value: unknown): string {
       .map(([key, inner]) => `${key}: ${shown(name, inner)}`)
       .join(", ");
   }
-  if (/bytes$/i.test(name))
+  if (/Bytes$/.test(name))
     return value >= 2 ** 20 ? `${value / 2 ** 20} MB` : `${value / 2 ** 10} kB`;
   return value.toLocaleString("en");
 }
