@@ -33,7 +33,7 @@ test("a letter with a dot below stays one glyph, so that a PDF reads it back", (
 });
 
 test.skipIf(!hasPublicData)(
-  "every public name has Noto glyphs (skipped without ../shared/data)",
+  "every public name has Noto glyphs (skipped without the public sample files)",
   () => {
     // More than the lists hold, so that none is left out.
     const names = new Set(publicNames(6000).flatMap(Object.values));

@@ -20,7 +20,7 @@ async function throughAlbum(file) {
   return sharp(await organiser.download(api.getPhotoFile, { params: { id } }));
 }
 
-describe.skipIf(!hasPublicData)("public sample files (skipped without ../shared/data)", () => {
+describe.skipIf(!hasPublicData)("public sample files (skipped without them)", () => {
   test("all eight orientations come out as the same upright picture", async () => {
     let upright: Buffer | undefined;
     for (const file of filesIn("photos/orientation")) {

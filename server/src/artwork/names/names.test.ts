@@ -134,7 +134,7 @@ test.skipIf(!hasPublicData).each([
   [130, 2028],
   [300, 2031],
 ])(
-  "%i public names cover the digits of %i (skipped without ../shared/data)",
+  "%i public names cover the digits of %i (skipped without the public sample files)",
   (count, year) => {
     const names = publicNames(count).map(({ firstName, surname }) => `${firstName} ${surname}`);
     const design = { ...BACK, year };
