@@ -13,7 +13,7 @@ services:
       - 127.0.0.1:3000:3000
     volumes:
       - data:/data
-      # The keys for push: see docs/push.md.
+      # The keys for push: see docs/phone-apps.md.
       - ./keys:/keys:ro
     stop_grace_period: 30s
 
