@@ -11,7 +11,6 @@ export const positionSchema = z.enum(POSITIONS);
 
 export const PRINT_SOURCES = ["motto", "names", "picture"] as const;
 const sourceSchema = z.enum(PRINT_SOURCES);
-export type PrintSource = z.infer<typeof sourceSchema>;
 
 export const letteringSchema = z.object({
   style: letteringStyleSchema,

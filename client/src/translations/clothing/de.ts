@@ -107,8 +107,6 @@ export const de: Translated<typeof en> = {
       "Danach kann niemand mehr bestellen, ändern oder stornieren. Der Jahrgang wird informiert.",
     reopenHour: "Für eine Stunde öffnen",
     reopenTitle: "Für eine Stunde wieder öffnen?",
-    reopenMessage:
-      "Der Jahrgang wird informiert. Die Liste für die Druckerei gibt es erst danach wieder.",
     history: "Änderungen",
     by: "{{name}}, {{when}}",
     formerMember: "Ein ehemaliges Mitglied",

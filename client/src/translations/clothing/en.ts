@@ -97,8 +97,6 @@ export const en = {
     closeMessage: "Nobody can order, change or cancel after this. The class is told.",
     reopenHour: "Reopen for an hour",
     reopenTitle: "Reopen for an hour?",
-    reopenMessage:
-      "The class is told. The printer's list cannot be exported until it closes again.",
     history: "Changes",
     by: "{{name}}, {{when}}",
     formerMember: "A former member",

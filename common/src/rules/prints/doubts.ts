@@ -30,7 +30,7 @@ export function heightMmOf({ picture, widthMm }: Doubted, artwork?: Artwork | nu
 }
 
 /** What an ordinary press can print there. */
-export function usualRoom(garment: Garment, position: Position) {
+function usualRoom(garment: Garment, position: Position) {
   const { mostWidthMm, mostHeightMm } = USUAL_SIZES[position];
   const hasPocket = position === "front" && garment === "hoodie";
   return { widthMm: mostWidthMm, heightMm: hasPocket ? HOODIE_FRONT_MM : mostHeightMm };

@@ -20,7 +20,7 @@ export interface Inks {
 }
 
 /** Nothing for a name such as "Pantone 1235 C". */
-export function inkSwatch(ink: string): string | undefined {
+function inkSwatch(ink: string): string | undefined {
   const typed = ink.toLowerCase();
   if (/^#[0-9a-f]{6}$/.test(typed)) return typed;
   const stocked = INKS.find(({ en, de }) => [en, de].some((name) => name.toLowerCase() === typed));
