@@ -1,4 +1,4 @@
-import { sumOf, unitPriceOf } from "@yearbook/common/rules/clothing/price";
+import { orderSumOf, unitPriceOf } from "@yearbook/common/rules/clothing/price";
 import { compareNames, fullName } from "@yearbook/common/rules/names";
 import type { ItemOption } from "@yearbook/common/schemas/clothing";
 import { guestsOf } from "../models/clothing/guests";
@@ -47,7 +47,7 @@ function addPrices<Row extends OrderRow>(row: Row, item: Item): Row & PricedOrde
   const size = optionIn(item.sizeOptions, row.sizeId);
   const colour = optionIn(item.colourOptions, row.colourId);
   const unitPriceCents = unitPriceOf(item, size, row.personalText);
-  const sumCents = row.status === "active" ? sumOf(item, row.quantity, unitPriceCents) : 0;
+  const sumCents = row.status === "active" ? orderSumOf(item, row.quantity, unitPriceCents) : 0;
   return Object.assign(row, { item, size, colour, unitPriceCents, sumCents });
 }
 

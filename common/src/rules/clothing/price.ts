@@ -24,13 +24,13 @@ export const unitPriceFor = (
   );
 
 /** What all pieces of an order cost: nothing if its item is not being made. */
-export const sumOf = (
+export const orderSumOf = (
   { notMade }: Pick<ClothingItem, "notMade">,
   quantity: number,
   unitPriceCents: number,
 ): number => (notMade ? 0 : quantity * unitPriceCents);
 
-export const sumFor = (
+export const orderSumFor = (
   item: ClothingItem,
   order: Parameters<typeof unitPriceFor>[1] & { quantity: number },
-): number => sumOf(item, order.quantity, unitPriceFor(item, order));
+): number => orderSumOf(item, order.quantity, unitPriceFor(item, order));

@@ -9,7 +9,7 @@ import {
 } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { optionById, unavailableAmong } from "@yearbook/common/rules/clothing/options";
-import { sumFor, unitPriceFor } from "@yearbook/common/rules/clothing/price";
+import { orderSumFor, unitPriceFor } from "@yearbook/common/rules/clothing/price";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import type { NamedOrder } from "@yearbook/common/schemas/orders";
 import { View } from "react-native";
@@ -90,7 +90,7 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
             <Body className="min-w-0 shrink">
               {describeOrder(order, showOwner ? item.name : undefined)}
             </Body>
-            {!showOwner && !item.notMade && <Label>{money(sumFor(item, order))}</Label>}
+            {!showOwner && !item.notMade && <Label>{money(orderSumFor(item, order))}</Label>}
           </View>
           {order.enteredByName !== null && (
             <Caption>{t("line.enteredBy", { name: order.enteredByName })}</Caption>

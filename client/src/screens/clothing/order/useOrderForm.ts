@@ -1,6 +1,6 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { printedLength } from "@yearbook/common/rules/clothing/personalText";
-import { sumFor, unitPriceFor } from "@yearbook/common/rules/clothing/price";
+import { orderSumFor, unitPriceFor } from "@yearbook/common/rules/clothing/price";
 import { cleanLine } from "@yearbook/common/rules/text";
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
 import { orderChoiceSchema, type Order } from "@yearbook/common/schemas/orders";
@@ -84,7 +84,7 @@ export function useOrderForm(item: ClothingItem, order: Choice, isOpen: boolean)
     // Shown by the button too, as the field may be below the fold.
     missing: errors.size?.message ?? errors.colour?.message,
     printedText: shown.personalText,
-    sumCents: sumFor(item, shown),
+    sumCents: orderSumFor(item, shown),
     /** Of the fields as they are now, which a save may have merged with another's change. */
     unitPriceCents: () => unitPriceFor(item, choiceOf(form.getValues())),
   };

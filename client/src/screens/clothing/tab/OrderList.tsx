@@ -1,6 +1,6 @@
 import { mdiBullhornOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
-import { sumFor } from "@yearbook/common/rules/clothing/price";
+import { orderSumFor } from "@yearbook/common/rules/clothing/price";
 import type { Round } from "@yearbook/common/schemas/rounds";
 import { Button } from "../../../components/buttons/Button";
 import { Row } from "../../../components/cards/Row";
@@ -29,7 +29,7 @@ export function OrderList({ title, round, lines, canChange }: Props) {
   const { money } = useFormats();
   const { isOrganiser } = useCurrentClass();
   const stranded = lines.find(useUnavailableText());
-  const sum = lines.reduce((cents, { order, item }) => cents + sumFor(item, order), 0);
+  const sum = lines.reduce((cents, { order, item }) => cents + orderSumFor(item, order), 0);
   const isReady = lines.some(({ order }) => order.standing === "ready");
   return (
     <Section title={title}>
