@@ -1,4 +1,5 @@
 import type { PollStatus, Question } from "../schemas/polls";
+import { sumOf } from "./arrays";
 
 /** A poll is closed from its closing time on, whether or not anything has recorded that yet. */
 export const statusAt = (
@@ -32,7 +33,7 @@ export const leaders = <Entry extends { rank: number; count: number }>(
 export function runOffEntries<Entry extends { rank: number; count: number }>(
   ranking: readonly Entry[],
 ): Entry[] {
-  const total = ranking.reduce((sum, { count }) => sum + count, 0);
+  const total = sumOf(ranking, ({ count }) => count);
   if (ranking.some(({ count }) => count * 2 > total)) return [];
   return ranking.filter(({ rank, count }) => rank <= 2 && count > 0);
 }

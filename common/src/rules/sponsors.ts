@@ -1,9 +1,9 @@
 import type { SponsorFields, SponsorTotals } from "../schemas/sponsors";
+import { sumOf } from "./arrays";
 
 type Counted = Pick<SponsorFields, "amountCents" | "paid" | "wantsCopy">;
 
-const sum = (sponsors: readonly Counted[]) =>
-  sponsors.reduce((cents, sponsor) => cents + sponsor.amountCents, 0);
+const sum = (sponsors: readonly Counted[]) => sumOf(sponsors, ({ amountCents }) => amountCents);
 
 export const sponsorTotals = (sponsors: readonly Counted[]): SponsorTotals => ({
   count: sponsors.length,

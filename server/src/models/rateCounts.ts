@@ -1,3 +1,4 @@
+import { sumOf } from "@yearbook/common/rules/arrays";
 import type { Db } from "./database/database";
 
 /** Adds to a counter, starting a new window if the old one is over. */
@@ -28,7 +29,7 @@ export async function sumOfCounts(db: Db, firstId: string, lastId: string): Prom
     .where("id", ">=", firstId)
     .where("id", "<=", lastId)
     .execute();
-  return rows.reduce((sum, { count }) => sum + count, 0);
+  return sumOf(rows, ({ count }) => count);
 }
 
 export const countDown = (db: Db, id: string) =>

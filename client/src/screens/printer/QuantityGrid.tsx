@@ -1,4 +1,5 @@
-import { inBands, sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
+import { inBands } from "@yearbook/common/rules/printer/grids";
 import type { ItemOption } from "@yearbook/common/schemas/clothing";
 import type { Grid } from "@yearbook/common/schemas/printer";
 import { Text, useWindowDimensions, View } from "react-native";

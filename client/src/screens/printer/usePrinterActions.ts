@@ -1,4 +1,4 @@
-import { sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import type { Overview } from "@yearbook/common/schemas/printer";
 import { showToast } from "../../hooks/prompts/toast";
 import { confirm } from "../../hooks/prompts/confirm";

@@ -1,6 +1,6 @@
 import { mdiMagnifyMinusOutline, mdiMagnifyPlusOutline } from "@mdi/js";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { BOARD } from "@yearbook/common/rules/prints/garmentShapes";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { useRef, useState, type ReactNode } from "react";
 import { Platform, View, type GestureResponderEvent, type ViewStyle } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";

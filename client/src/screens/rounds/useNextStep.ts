@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import type { Grid, NextStep, Overview } from "@yearbook/common/schemas/printer";
 import type { Round } from "@yearbook/common/schemas/rounds";
 import type { ButtonProps } from "../../components/buttons/Button";

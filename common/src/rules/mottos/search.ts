@@ -1,4 +1,5 @@
 import type { Motto } from "../../schemas/mottos";
+import { sumOf } from "../arrays";
 import { foldWords } from "./fold";
 import { WEIGHTS, searchIndexOf, type SearchIndex } from "./searchIndex";
 import { formMatches, phraseMatches, termMatches, type Matches } from "./termMatches";
@@ -23,7 +24,7 @@ function inAll([first = new Map(), ...others]: Matches[]): Matches {
   for (const entry of first.keys()) {
     if (!others.every((each) => each.has(entry))) continue;
     const all = [first, ...others].flatMap((each: Matches) => each.get(entry) ?? []);
-    const score = all.reduce((sum, match) => sum + match.score, 0) / all.length;
+    const score = sumOf(all, (match) => match.score) / all.length;
     matches.set(entry, { score, found: all.flatMap(({ found }) => found) });
   }
   return matches;

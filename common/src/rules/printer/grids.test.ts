@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { gridsOf, inBands, sumOf } from "./grids";
+import { sumOf } from "../arrays";
+import { gridsOf, inBands } from "./grids";
 
 const option = (id: string, unavailable = false) => ({ id, name: id, swatch: null, unavailable });
 const item: any = {

@@ -32,8 +32,7 @@ export interface Count extends Variant {
   personalised: number;
 }
 
-export const sumOf = <Entry>(entries: readonly Entry[], amount: (entry: Entry) => number): number =>
-  entries.reduce((sum, entry) => sum + amount(entry), 0);
+export { sumOf } from "../arrays";
 
 export const variantOf = ({ itemId, sizeId, colourId }: Variant): string =>
   `${itemId} ${sizeId} ${colourId}`;

@@ -1,4 +1,4 @@
-import { sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { GAP, ROW_HEIGHT, type Slot, type Tag } from "./tags";
 
 /** How many names are tried as the last but one of a slot. */

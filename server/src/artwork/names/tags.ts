@@ -1,4 +1,4 @@
-import { sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { setLine, type SetLine } from "../../typesetting/glyphs";
 import { FACES } from "../faces";
 import type { Sheet } from "../sheet";

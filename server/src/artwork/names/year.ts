@@ -1,4 +1,4 @@
-import { sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { Figure } from "../figure";
 import { HAIRLINE } from "../sheet";
 import { digitContours, stretchesOf } from "./digits";

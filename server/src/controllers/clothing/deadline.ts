@@ -1,9 +1,9 @@
 import type * as api from "@yearbook/common/endpoints/clothing";
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { kindOfChange, requireOpen, roundState } from "@yearbook/common/rules/clothing/deadline";
 import { HOUR, later } from "@yearbook/common/rules/durations";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { Round } from "@yearbook/common/schemas/rounds";
 import { newId } from "../../adapters/ids";

@@ -2,7 +2,7 @@ import { fillPath } from "@yearbook/common/endpoints/endpoint";
 import * as api from "@yearbook/common/endpoints/exports";
 import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
 import { Refusal } from "@yearbook/common/refusals/refusal";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { later } from "@yearbook/common/rules/durations";
 import type { Language } from "@yearbook/common/schemas/basics";
 import { digest, randomToken } from "../../adapters/secrets";

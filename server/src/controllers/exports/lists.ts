@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { EXPORT_LIMITS } from "@yearbook/common/limits/exports";
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { hasClosed } from "@yearbook/common/rules/clothing/deadline";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { changesBetween, hasChanges } from "@yearbook/common/rules/printer/lists";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { PrinterList } from "@yearbook/common/schemas/printer";

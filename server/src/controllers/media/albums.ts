@@ -1,6 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/media";
 import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { newId } from "../../adapters/ids";
 import {
   albumById,
@@ -73,7 +74,7 @@ async function requireRoomIn({ db, classId }: MemberContext, albumId: string): P
   if (found(albums.find(({ id }) => id === albumId)).photoCount >= photosPerAlbum) {
     throw new Refusal("album_full", { limit: photosPerAlbum });
   }
-  if (albums.reduce((sum, album) => sum + album.photoCount, 0) >= albumPhotosPerClass) {
+  if (sumOf(albums, ({ photoCount }) => photoCount) >= albumPhotosPerClass) {
     throw new Refusal("too_many_photos", { limit: albumPhotosPerClass });
   }
 }

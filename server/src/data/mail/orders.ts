@@ -1,6 +1,6 @@
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { unavailableAmong } from "@yearbook/common/rules/clothing/options";
 import { formatMoney, type Currency } from "@yearbook/common/rules/money";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { PricedOrder } from "../../views/activeOrders";
 import type { Wordings } from "./frame";

@@ -1,6 +1,6 @@
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { formatMoney } from "@yearbook/common/rules/money";
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
 import { variantName } from "@yearbook/common/rules/printer/lists";
 import type { Language } from "@yearbook/common/schemas/basics";
 import { surnameCell } from "../names";

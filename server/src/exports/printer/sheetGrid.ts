@@ -1,4 +1,5 @@
-import { inBands, sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
+import { inBands } from "@yearbook/common/rules/printer/grids";
 import type { Grid } from "@yearbook/common/schemas/printer";
 import type { PrintOnGrid } from "../prints/designs";
 import { drawPrintLines, PRINT_HEIGHT } from "../prints/printLines";

@@ -1,4 +1,5 @@
 import { mdiAccountPlus, mdiFormatListBulleted, mdiMagnify, mdiPencil } from "@mdi/js";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { matchesFilter } from "@yearbook/common/rules/clothing/orderFilter";
 import type { OrderFilter } from "@yearbook/common/schemas/orders";
 import { useState } from "react";
@@ -39,7 +40,7 @@ export default function AllOrdersScreen({ navigation, route }: ScreenProps<"AllO
   const all = orders.data ?? [];
   const named = searchPeople(all, typed, ({ ownerName }) => ownerName);
   const matches = named.filter((order) => matchesFilter(order, filter));
-  const pieces = matches.reduce((sum, { quantity }) => sum + quantity, 0);
+  const pieces = sumOf(matches, ({ quantity }) => quantity);
 
   function showAll() {
     setTyped("");

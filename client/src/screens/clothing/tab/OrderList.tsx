@@ -1,5 +1,6 @@
 import { mdiBullhornOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import { orderSumFor } from "@yearbook/common/rules/clothing/price";
 import type { Round } from "@yearbook/common/schemas/rounds";
 import { Button } from "../../../components/buttons/Button";
@@ -29,7 +30,7 @@ export function OrderList({ title, round, lines, canChange }: Props) {
   const { money } = useFormats();
   const { isOrganiser } = useCurrentClass();
   const stranded = lines.find(useUnavailableText());
-  const sum = lines.reduce((cents, { order, item }) => cents + orderSumFor(item, order), 0);
+  const sum = sumOf(lines, ({ order, item }) => orderSumFor(item, order));
   const isReady = lines.some(({ order }) => order.standing === "ready");
   return (
     <Section title={title}>

@@ -1,5 +1,5 @@
 import { buffer } from "node:stream/consumers";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import type { Language } from "@yearbook/common/schemas/basics";
 import PDFDocument from "pdfkit";
 import { mainFont, NOTO_SANS } from "../../../typesetting/fonts";

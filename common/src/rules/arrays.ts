@@ -1,0 +1,2 @@
+export const sumOf = <Entry>(entries: readonly Entry[], amount: (entry: Entry) => number): number =>
+  entries.reduce((sum, entry) => sum + amount(entry), 0);
