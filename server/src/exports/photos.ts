@@ -1,3 +1,4 @@
+import { groupBy } from "@yearbook/common/rules/arrays";
 import { PHOTO_FORMATS } from "@yearbook/common/schemas/media";
 import type { Db } from "../models/database/database";
 import { photosOfClass, type PhotoRow } from "../models/photos";
@@ -5,12 +6,7 @@ import type { Folder } from "./folder";
 
 /** Looks up the photos of an album or a profile, in the order of uploading. */
 export async function photoLookup(db: Db, classId: string, owner: "albumId" | "profileId") {
-  const groups = new Map<string | null, PhotoRow[]>();
-  for (const photo of await photosOfClass(db, classId, owner)) {
-    const group = groups.get(photo[owner]) ?? [];
-    group.push(photo);
-    groups.set(photo[owner], group);
-  }
+  const groups = groupBy(await photosOfClass(db, classId, owner), (photo) => photo[owner]);
   return (id: string): PhotoRow[] => groups.get(id) ?? [];
 }
 

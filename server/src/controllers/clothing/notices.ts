@@ -1,4 +1,5 @@
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
+import { groupBy } from "@yearbook/common/rules/arrays";
 import { HOUR } from "@yearbook/common/rules/durations";
 import type { Wordings } from "../../data/mail/frame";
 import { withUnavailable, type OrderTerms } from "../../data/mail/orders";
@@ -48,13 +49,10 @@ export async function tellOwners(
   orders: readonly PricedOrder[],
   wordingsFor: (own: PricedOrder[], terms: OrderTerms) => Wordings | null,
 ): Promise<number> {
-  const byOwner = new Map<string, PricedOrder[]>();
-  for (const order of orders) {
-    if (order.userId) byOwner.set(order.userId, [...(byOwner.get(order.userId) ?? []), order]);
-  }
   const terms = await termsOf(context, round);
   const mails = new Map<string, Wordings>();
-  for (const [userId, own] of byOwner) {
+  for (const [userId, own] of groupBy(orders, (order) => order.userId)) {
+    if (!userId) continue;
     const wordings = wordingsFor(own, terms);
     if (wordings) mails.set(userId, withUnavailable(wordings, own, terms));
   }

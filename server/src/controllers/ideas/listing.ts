@@ -1,4 +1,5 @@
 import type * as api from "@yearbook/common/endpoints/ideas";
+import { groupBy } from "@yearbook/common/rules/arrays";
 import { sortLiked } from "@yearbook/common/rules/likes";
 import type { Idea } from "@yearbook/common/schemas/ideas";
 import type { Likes } from "@yearbook/common/schemas/likes";
@@ -68,11 +69,7 @@ export const listIdeas: Controller<typeof api.listIdeas> = async (call) => {
   const rows = await ideasOf(db, call);
   const nameOf = await nameLookup(db, classId);
   const likesOf = await ideaLikes.lookup(db, call);
-  const merged = new Map<string, IdeaRow[]>();
-  for (const row of rows) {
-    if (row.mergedIntoId)
-      merged.set(row.mergedIntoId, [...(merged.get(row.mergedIntoId) ?? []), row]);
-  }
+  const merged = groupBy(rows, (row) => row.mergedIntoId);
   const items = rows
     .filter((row) => visibleTo(call, row, likesOf(row.id)))
     .map((row) => present(call, row, nameOf(row.authorId), likesOf(row.id), merged.get(row.id)));

@@ -1,5 +1,6 @@
 import type * as api from "@yearbook/common/endpoints/reports";
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import { groupBy } from "@yearbook/common/rules/arrays";
 import type { Report } from "@yearbook/common/schemas/reports";
 import { breathe } from "../../adapters/breathe";
 import { classById, lockClass } from "../../models/classes";
@@ -45,16 +46,13 @@ async function present(call: HandlerCall, newest: ReportRow, notes: ReportRow[])
 }
 
 export async function listReports(call: HandlerCall) {
-  const bySubject = new Map<string, { newest: ReportRow; all: ReportRow[] }>();
-  for (const newest of await reportsFor(call.db, handlerOf(call))) {
-    const key = `${newest.classId} ${newest.subjectId}`;
-    bySubject.set(key, { newest, all: [...(bySubject.get(key)?.all ?? []), newest] });
-  }
+  const reports = await reportsFor(call.db, handlerOf(call));
+  const bySubject = groupBy(reports, ({ classId, subjectId }) => `${classId} ${subjectId}`);
   const items: Report[] = [];
-  for (const { newest, all } of bySubject.values()) {
+  for (const all of bySubject.values()) {
     await breathe();
     try {
-      items.push(await present(call, newest, all));
+      items.push(await present(call, all.at(-1)!, all));
     } catch (error) {
       // A read holds no lock, so a subject may go while the list is made.
       if (!(error instanceof Refusal)) throw error;

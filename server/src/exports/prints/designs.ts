@@ -1,3 +1,4 @@
+import { groupBy } from "@yearbook/common/rules/arrays";
 import { heightMmOf } from "@yearbook/common/rules/prints/doubts";
 import { inkFor } from "@yearbook/common/rules/prints/inks";
 import type { Grid } from "@yearbook/common/schemas/printer";
@@ -43,13 +44,14 @@ export type Design = ReturnType<typeof designsOf>[number];
 /** With the garments' colours, where the inks differ by colour. */
 function inksOf(print: PlannedPrint, { rows }: Grid, { language }: DrawnJob): string {
   const words = PRINT_WORDS[language];
-  const coloursByInk = new Map<string, string[]>();
-  for (const { colour } of rows) {
-    const ink = inkFor(print, colour.swatch).name || words.ownColours;
-    coloursByInk.set(ink, [...(coloursByInk.get(ink) ?? []), colour.name]);
-  }
-  return [...coloursByInk]
-    .map(([ink, colours]) => (coloursByInk.size > 1 ? words.inkOn(ink, colours.join(", ")) : ink))
+  const byInk = groupBy(
+    rows,
+    ({ colour }) => inkFor(print, colour.swatch).name || words.ownColours,
+  );
+  return [...byInk]
+    .map(([ink, inked]) =>
+      byInk.size > 1 ? words.inkOn(ink, inked.map(({ colour }) => colour.name).join(", ")) : ink,
+    )
     .join("; ");
 }
 
