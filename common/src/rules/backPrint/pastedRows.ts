@@ -1,7 +1,7 @@
 import { BACK_PRINT_LIMITS } from "../../limits/backPrint";
 import { Refusal } from "../../refusals/refusal";
 import type { NameOrder } from "../../schemas/backPrint";
-import { pastedCells, splitAt } from "../clothing/pastedCells";
+import { pastedCells, splitAt } from "../pastedCells";
 import { splitName } from "./nameParts";
 
 /** One row of a pasted list, cut down to what names a person. */

@@ -1,7 +1,7 @@
 import { CLOTHING_LIMITS } from "../../limits/clothing";
 import { Refusal } from "../../refusals/refusal";
 import type { SizeTable } from "../../schemas/clothing";
-import { pastedCells } from "./pastedCells";
+import { pastedCells } from "../pastedCells";
 import { looksLikeSize, spellSize } from "./sizes";
 
 type Rows = string[][];

@@ -8,7 +8,7 @@ import { classMotto, deleteClassMotto, saveClassMotto } from "../../models/class
 import { ideaById, ideaCounts, ideasWithTextKey, unhiddenIdeas } from "../../models/ideas";
 import { latestMottoVote, markPast } from "../../models/mottoVotes";
 import type { Controller, MemberContext } from "../call";
-import { announce, unannounce } from "./announce";
+import { announce, unannounce } from "../announce";
 import { currentVote, runningVote } from "./mottoVote";
 import { repeatOrRefuse } from "./repeats";
 

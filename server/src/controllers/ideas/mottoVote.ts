@@ -18,7 +18,7 @@ import { found, type Controller, type MemberContext, type SlowController } from 
 import { ballotStates } from "../polls/ballot";
 import { discardPoll, draftPoll, steerPoll } from "../polls/lifeCycle";
 import { chooseOption, countedOptions, ownOption } from "../polls/oneChoice";
-import { announce, unannounce } from "./announce";
+import { announce, unannounce } from "../announce";
 import { isListed } from "./listing";
 
 const alphabetically = (a: MottoOption, b: MottoOption) => compareText(inOneLine(a), inOneLine(b));

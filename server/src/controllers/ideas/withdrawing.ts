@@ -3,7 +3,7 @@ import { classMotto } from "../../models/classMotto";
 import { ideasMergedInto, type IdeaRow } from "../../models/ideas";
 import { latestMottoVote, type MottoVoteRow } from "../../models/mottoVotes";
 import type { MemberContext } from "../call";
-import { unannounce } from "./announce";
+import { unannounce } from "../announce";
 import { ideaBehind, removeMotto } from "./classMotto";
 import { runningVote } from "./mottoVote";
 

@@ -8,7 +8,7 @@ import { classById } from "../../models/classes";
 import { designOptionsOf, insertDesignOptions } from "../../models/designOptions";
 import { pollById, pollsOf, type PollRow } from "../../models/polls";
 import { found, type Controller, type MemberContext, type SlowController } from "../call";
-import { announce, unannounce } from "../ideas/announce";
+import { announce, unannounce } from "../announce";
 import { eraseSpareFiles, takeUpFile } from "../prints/files";
 import { ballotStates } from "./ballot";
 import { discardPoll, draftPoll, steerPoll } from "./lifeCycle";

@@ -5,7 +5,7 @@ import { View, useWindowDimensions } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Section } from "../../../components/cards/Section";
 import { Backdrop } from "../../../components/clothing/Backdrop";
-import { ItemPortrait } from "../../../components/clothing/ItemPortrait";
+import { ItemPortrait } from "./ItemPortrait";
 import { Swatch } from "../../../components/clothing/Swatch";
 import { Icon } from "../../../components/icons/Icon";
 import { useColumns } from "../../../hooks/screen/useColumns";

@@ -1,4 +1,4 @@
-import { cleanLine } from "../text";
+import { cleanLine } from "./text";
 
 const cellPattern = (separator: string) =>
   new RegExp(

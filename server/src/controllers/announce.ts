@@ -1,10 +1,10 @@
 import { IDEA_LIMITS } from "@yearbook/common/limits/ideas";
 import { DAY } from "@yearbook/common/rules/durations";
-import type { Wordings } from "../../data/mail/frame";
-import { deleteTopic } from "../../models/outbox";
-import type { MemberContext } from "../call";
-import { notify } from "../notify";
-import { spend } from "../rates";
+import type { Wordings } from "../data/mail/frame";
+import { deleteTopic } from "../models/outbox";
+import type { MemberContext } from "./call";
+import { notify } from "./notify";
+import { spend } from "./rates";
 
 const PAGES = { motto: "ideas", mottoVote: "mottoVote", designVote: "designVotes" } as const;
 type Kind = keyof typeof PAGES;

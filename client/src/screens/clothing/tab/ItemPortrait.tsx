@@ -1,7 +1,7 @@
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { View } from "react-native";
-import { useHasBackPrint } from "../../hooks/prints/usePrints";
-import { ItemDrawing } from "./ItemDrawing";
+import { useHasBackPrint } from "../../../hooks/prints/usePrints";
+import { ItemDrawing } from "../../../components/clothing/ItemDrawing";
 
 const SHARE_OF_BACK = 0.44;
 
