@@ -11,6 +11,8 @@ export const splitAt = (separator: string) => (line: string) =>
     quoted === undefined ? plain : quoted.replace(/""/g, '"'),
   );
 
+export const splitAtGaps = (line: string) => line.trim().split(/ {2,}/);
+
 /** The spaces inside "51 cm", "96 - 101", "20 1/2", "Chest width" and "S (36/38)" part no cells. */
 const BETWEEN_CELLS = /\s+(?![(½¼¾]|[-–]\s\d|[1-7]\/[248]\b)(?=[\dA-ZÄÖÜ–-])/g;
 
@@ -33,7 +35,7 @@ function splitterFor(lines: string[]): (line: string) => string[] {
   if (inSeveral(/;/)) return splitAt(";");
   // A comma between digits may be a decimal mark.
   if (inSeveral(/[^\d],|,[^\d]|,\d+,/)) return splitAt(",");
-  if (inSeveral(/\S {2,}\S/)) return (line) => line.trim().split(/ {2,}/);
+  if (inSeveral(/\S {2,}\S/)) return splitAtGaps;
   return splitAtSpaces;
 }
 

@@ -1,7 +1,7 @@
 import { BACK_PRINT_LIMITS } from "../../limits/backPrint";
 import { Refusal } from "../../refusals/refusal";
 import type { NameOrder } from "../../schemas/backPrint";
-import { pastedCells, splitAt } from "../pastedCells";
+import { pastedCells, splitAt, splitAtGaps } from "../pastedCells";
 import { splitName } from "./nameParts";
 
 /** One row of a pasted list, cut down to what names a person. */
@@ -75,11 +75,9 @@ function splitterFor(lines: string[]) {
   if (several(/;/)) return splitAt(";");
   if (several(/\|/)) return splitAt("|");
   if (several(/,\S|",|,.*, /)) return splitAt(",");
-  if (mostOf(filled, (line) => /\p{L} {2,}\S/u.test(line))) return splitAt2Spaces;
+  if (mostOf(filled, (line) => /\p{L} {2,}\S/u.test(line))) return splitAtGaps;
   return splitAt("\t");
 }
-
-const splitAt2Spaces = (line: string) => line.trim().split(/ {2,}/);
 
 function rowOf(cells: readonly string[], named: string[], form: PastedRow["form"]): PastedRow {
   const text = cells.filter(Boolean).join(", ");
