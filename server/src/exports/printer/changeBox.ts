@@ -1,11 +1,9 @@
 import { spellFact, spellText } from "@yearbook/common/rules/printer/changeWords";
 import { hasChanges, signed, variantName } from "@yearbook/common/rules/printer/lists";
 import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
+import { BOLD, PLAIN } from "../writers/pdf/textStyles";
 import type { PrintJob } from "./job";
 import { WORDS } from "./words";
-
-const PLAIN: TextStyle = { size: 10 };
-const BOLD: TextStyle = { size: 10, weight: "bold" };
 
 /**
  * This list's changes, then those of earlier lists that changed anything to print, since the

@@ -1,5 +1,6 @@
 import { formatInstant } from "@yearbook/common/rules/timeZones";
 import { INK, PAGE, Paper } from "../writers/pdf/paper";
+import { BOLD } from "../writers/pdf/textStyles";
 import { classTitle, listTitle, type PrintJob } from "./job";
 import { WORDS } from "./words";
 
@@ -27,7 +28,7 @@ export function startPaper(job: PrintJob, title: string) {
   stamp += paper.write(date, { ...right, y: stamp }, { size: 10, colour: INK.grey }) + 2;
   if (list.number > 1) {
     const replaces = words.replaces(list.number - 1);
-    paper.write(replaces, { ...right, y: stamp }, { size: 10, weight: "bold" });
+    paper.write(replaces, { ...right, y: stamp }, BOLD);
   }
 
   paper.rule(y + 9, 1.5, INK.black);

@@ -1,6 +1,7 @@
 import { onOneLine, spellDay } from "@yearbook/common/rules/printer/changeWords";
 import { designsOf, printsOnGrid } from "../prints/designs";
 import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
+import { BOLD, HEADING, PLAIN } from "../writers/pdf/textStyles";
 import { drawChanges } from "./changeBox";
 import { orderedGrids, type DrawnJob, type PrintJob } from "./job";
 import { startPaper } from "./letterhead";
@@ -9,9 +10,6 @@ import { drawGrid } from "./sheetGrid";
 import { WORDS, type Words } from "./words";
 
 const LABEL: TextStyle = { size: 8.5, colour: INK.grey };
-const PLAIN: TextStyle = { size: 10 };
-const BOLD: TextStyle = { size: 10, weight: "bold" };
-const LARGE: TextStyle = { size: 14, weight: "bold" };
 
 // Line breaks would let a short contact outgrow the page.
 const CONTACT_LINES = 6;
@@ -22,8 +20,8 @@ function drawKeyFacts(paper: Paper, { pieces, details, language }: PrintJob, wor
   const lines = details.contact.split(/\n+/);
   const contact = lines.join(lines.length > CONTACT_LINES ? " · " : "\n");
   const facts = [
-    { label: words.total, text: words.pieces(pieces), style: LARGE, x: 0, width: 110 },
-    { label: words.delivery, text: date, style: LARGE, x: 122, width: 150 },
+    { label: words.total, text: words.pieces(pieces), style: HEADING, x: 0, width: 110 },
+    { label: words.delivery, text: date, style: HEADING, x: 122, width: 150 },
     { label: words.contact, text: contact, style: PLAIN, x: 284, width: PAGE.width - 284 },
   ];
   const top = paper.y;
@@ -33,7 +31,7 @@ function drawKeyFacts(paper: Paper, { pieces, details, language }: PrintJob, wor
     // What was left open becomes a line to fill in by hand.
     if (!text)
       paper.rectangle({ ...box, y: box.y + 17, width: width - 12 }, 0.5, { fill: INK.grey });
-    paper.y = Math.max(paper.y, box.y + paper.write(text || " ", box, text ? style : LARGE));
+    paper.y = Math.max(paper.y, box.y + paper.write(text || " ", box, text ? style : HEADING));
   }
 }
 

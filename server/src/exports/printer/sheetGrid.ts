@@ -4,12 +4,10 @@ import type { Grid } from "@yearbook/common/schemas/printer";
 import type { PrintOnGrid } from "../prints/designs";
 import { drawPrintLines, PRINT_HEIGHT } from "../prints/printLines";
 import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
+import { BOLD, HEADING, PLAIN } from "../writers/pdf/textStyles";
 import { itemFacts, itemWarnings, starred } from "./itemNotes";
 import type { Words } from "./words";
 
-const HEADING: TextStyle = { size: 14, weight: "bold" };
-const PLAIN: TextStyle = { size: 10 };
-const BOLD: TextStyle = { size: 10, weight: "bold" };
 const NONE: TextStyle = { size: 10, colour: INK.line };
 
 const COLUMN = { colour: 118, total: 52, leastSize: 32, mostSize: 110 };

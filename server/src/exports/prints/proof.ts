@@ -10,11 +10,11 @@ import { WORDS } from "../printer/words";
 import { drawGarment } from "../writers/pdf/garment";
 import { artworkStamp } from "../writers/pdf/outlines";
 import { INK, PAGE, type Paper, type TextStyle } from "../writers/pdf/paper";
+import { HEADING } from "../writers/pdf/textStyles";
 import { designsOf, printsOnGrid, type Design, type PrintOnGrid } from "./designs";
 import { drawPrintLines, PRINT_HEIGHT } from "./printLines";
 import { PRINT_WORDS } from "./words";
 
-const HEADING: TextStyle = { size: 14, weight: "bold" };
 const SMALL: TextStyle = { size: 8.5, colour: INK.grey };
 const CAPTION: TextStyle = { size: 9, weight: "bold" };
 const GUTTER = 8;
