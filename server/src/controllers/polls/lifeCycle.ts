@@ -14,7 +14,8 @@ import {
   type PollRow,
 } from "../../models/polls";
 import { clearTimer, setTimer, type Timer } from "../../models/timers";
-import { hasVotes, scrambleSome } from "../../models/votes";
+import { hasVotes } from "../../models/votes";
+import { scrambleSome } from "../../models/voteScrambling";
 import type { Context, MemberContext } from "../call";
 
 export const CLOSING_TIMER = "pollCloses";
