@@ -9,6 +9,8 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone;
+
 export const LOCALES = { en: "en-GB", de: "de-DE" } as const;
 
 /** A language, or English as a region writes it, such as "en-US". */

@@ -1,3 +1,4 @@
+import { deviceTimeZone } from "@yearbook/common/rules/timeZones";
 import { useCreateClass } from "../../hooks/account/useClasses";
 import type { ScreenProps } from "../../routes/types";
 import { useAccountText } from "../../translations/account";
@@ -10,7 +11,7 @@ export default function CreateClassScreen({ navigation }: ScreenProps<"CreateCla
     <ClassForm
       action={t("schoolClass.create")}
       onSave={async (details) => {
-        const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+        const timeZone = deviceTimeZone();
         await createClass.mutateAsync({ body: { ...details, timeZone } });
         navigation.reset({ index: 1, routes: [{ name: "Tabs" }, { name: "Invitation" }] });
       }}

@@ -1,4 +1,5 @@
 import { mdiPackageVariantClosed } from "@mdi/js";
+import { deviceTimeZone } from "@yearbook/common/rules/timeZones";
 import {
   SAMPLE_STATUSES,
   type SampleRequest,
@@ -21,7 +22,7 @@ export default function SampleRequestsScreen() {
   const [answering, setAnswering] = useState<SampleRequest>();
   const having = (wanted: SampleStatus) =>
     samples.data?.items.filter(({ status }) => status === wanted) ?? [];
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const timeZone = deviceTimeZone();
 
   return (
     <>

@@ -1,5 +1,5 @@
 import { mdiDownload } from "@mdi/js";
-import { formatInstant } from "@yearbook/common/rules/timeZones";
+import { deviceTimeZone, formatInstant } from "@yearbook/common/rules/timeZones";
 import type { Report } from "@yearbook/common/schemas/reports";
 import { useState } from "react";
 import { View } from "react-native";
@@ -18,7 +18,7 @@ export function ReportCard({ desk, report }: { desk: Desk; report: Report }) {
   const { id, kind, school, text, photoIds, file, notes } = report;
   const t = useReportsText();
   const locale = useDateLocale();
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  const timeZone = deviceTimeZone();
   const { removal, dismissal, download } = useReportActions(desk);
   const [isCut, setCut] = useState(text.length > LETTERS_AT_FIRST);
   const name = report.name ?? t("list.formerMember");
