@@ -11,6 +11,11 @@ export const backPrintRefusals = {
     en: "It is ambiguous whether the surname or the first name comes first in “{example}”. Choose the order, or put a header such as “Surname, First name” on top.",
     de: "Bei „{example}“ ist nicht eindeutig, ob der Nachname oder der Vorname vorn steht. Wähle die Reihenfolge oder setze eine Kopfzeile wie „Nachname, Vorname“ darüber.",
   },
+  name_locked: {
+    status: 409,
+    en: "An organiser has corrected or struck your name on the back print, so only organisers can change it. Tell one of them what you want.",
+    de: "Das Orga-Team hat deinen Namen für den Rückendruck korrigiert oder gestrichen und kann ihn nur selbst ändern. Sag dort Bescheid, was du möchtest.",
+  },
   too_many_pasted_rows: {
     status: 413,
     en: "A pasted list can have at most {limit} rows.",

@@ -28,8 +28,10 @@ export const listedNameSchema = z.object({
   accountName: z.string().nullable(),
   /** Why it is not printed. */
   omitted: omissionSchema.nullable(),
-  /** Its owner has said that it is right, or has changed it. */
+  /** Its owner has said that it is right, or has changed it. Classmates always read false. */
   confirmed: z.boolean(),
+  /** An organiser has corrected or struck it, so its owner cannot change it. Likewise. */
+  locked: z.boolean(),
   /** What to look at. Empty once an organiser has checked the name. */
   doubts: z.array(nameDoubtSchema),
 });
@@ -57,6 +59,8 @@ export const nameChangeSchema = z
     /** Null puts a member back on the list. */
     omitted: z.null(),
     checked: z.literal(true),
+    /** Lets its owner change it again. */
+    locked: z.literal(false),
   })
   .partial();
 

@@ -104,6 +104,8 @@ export const answerSchema = z.object({
   backPrintName: z.string().nullable(),
   /** They have confirmed, changed or declined it. */
   backPrintChosen: z.boolean(),
+  /** An organiser has corrected or struck it, so they cannot change it. */
+  backPrintLocked: z.boolean(),
 });
 export type Answer = z.infer<typeof answerSchema>;
 

@@ -30,10 +30,11 @@ export async function nameAnswersOf(db: Db, { id: roundId, nameStyle }: RoundRow
     ? ownNameRow(db, { roundId, userId: onlyId })
     : nameRowsOf(db, { roundId }));
   const printed = new Map(printedAmong(rows, nameStyle).map(({ userId, name }) => [userId, name]));
-  const confirmed = new Set(rows.filter((row) => row.confirmed).map(({ userId }) => userId));
+  const byOwner = new Map(rows.map((row) => [row.userId, row]));
   return (userId: string) => ({
     backPrintName: printed.get(userId) ?? null,
-    backPrintChosen: confirmed.has(userId),
+    backPrintChosen: byOwner.get(userId)?.confirmed === 1,
+    backPrintLocked: byOwner.get(userId)?.locked === 1,
   });
 }
 
@@ -57,6 +58,7 @@ export async function listedNamesOf(db: Db, round: RoundRow): Promise<ListedName
     userId: row.userId,
     accountName: memberOf(row)?.distinctName ?? null,
     confirmed: row.confirmed === 1,
+    locked: row.locked === 1,
     ...rest,
   });
   return [

@@ -1,11 +1,12 @@
 import { deleteMe, updateMe } from "@yearbook/common/endpoints/accounts";
 import * as api from "@yearbook/common/endpoints/backPrint";
 import { removeMember, updateMember } from "@yearbook/common/endpoints/classes";
-import { closeRound, reopenRound } from "@yearbook/common/endpoints/clothing";
+import { closeRound, reopenRound, setDeadline } from "@yearbook/common/endpoints/clothing";
 import { getAnswer, updateAnswer } from "@yearbook/common/endpoints/orders";
 import { getOverview } from "@yearbook/common/endpoints/printer";
 import { checkPrinterPack, setPrint } from "@yearbook/common/endpoints/prints";
 import { discardRound, startRound } from "@yearbook/common/endpoints/rounds";
+import { DAY } from "@yearbook/common/rules/durations";
 import { expect, test } from "vitest";
 import { exportOf } from "../exportFiles";
 import { one, openShop } from "../shop";
@@ -125,6 +126,48 @@ test("an insult is corrected or struck after closing, and its owner is told", as
   ]);
   expect((await ben.call(api.listNames)).omitted).toHaveLength(1);
   expect((await clara.call(api.listNames)).omitted).toEqual([]);
+});
+
+test("a student cannot undo a correction, until an organiser allows it", async () => {
+  const { organiser, students, names, correct, entry } = await openList(["Lena Müller"]);
+  const [lena] = students;
+  await spell(lena, "Ben stinks");
+  await correct("Ben stinks", "Lena Müller");
+  for (const backPrintName of ["Ben stinks", null]) {
+    const refusal = await lena.refusal(updateAnswer, { body: { backPrintName } });
+    expect(refusal).toMatchObject({ status: 409, code: "name_locked" });
+  }
+  await rename(lena, "says Ben stinks");
+  expect(await spell(lena, "Lena Müller")).toMatchObject({ backPrintLocked: true });
+  expect(await names()).toEqual(["Lena Müller"]);
+  expect((await world.takeMail(lena)).at(-1).text).toContain("tell an organiser");
+
+  const body = { locked: false } as const;
+  await organiser.call(api.correctName, { ...(await entry("Lena Müller")), body });
+  expect(await spell(lena, "Leni")).toMatchObject({ backPrintName: "Leni" });
+});
+
+test("a struck name stays off, also in the next round, until it is put back", async () => {
+  const { organiser, students, names, strike, entry } = await openList(["Lena Müller"]);
+  const [lena] = students;
+  await strike("Lena Müller");
+  await organiser.call(closeRound);
+  await organiser.call(startRound, { body: { name: "Shirts" } });
+  await organiser.call(setDeadline, { body: { deadline: world.in(DAY) } });
+  const refusal = await lena.refusal(updateAnswer, { body: { backPrintName: "Lena Müller" } });
+  expect([refusal.code, await names()]).toEqual(["name_locked", []]);
+  const body = { omitted: null };
+  await organiser.call(api.correctName, { ...(await entry("Lena Müller")), body });
+  expect(await spell(lena, "Leni")).toMatchObject({ backPrintName: "Leni" });
+});
+
+test("classmates cannot tell from the list who has ordered and confirmed", async () => {
+  const { organiser, students } = await openList(["Lena Müller", "Ben Zimmer"]);
+  const [lena, ben] = students;
+  await lena.call(updateAnswer, { body: { backPrintChosen: true } });
+  const confirmedFor = async (reader) =>
+    (await reader.call(api.listNames)).items.filter(({ confirmed }) => confirmed).length;
+  expect(await Promise.all([organiser, lena, ben].map(confirmedFor))).toEqual([1, 1, 0]);
 });
 
 test("a pasted list adds who is missing, and reports the rest", async () => {

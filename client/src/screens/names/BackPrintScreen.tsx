@@ -74,12 +74,13 @@ function BackPrintForm({ answer, roundId }: { answer: Answer; roundId: string })
 
 function Closed({ answer, hasOpened }: { answer: Answer; hasOpened: boolean }) {
   const t = useNamesText();
+  const reason = answer.backPrintLocked ? "locked" : hasOpened ? "frozen" : "notOpened";
   return (
     <Screen>
       <RowGroup>
         <Row label={t("own.name")} detail={answer.backPrintName ?? t("own.notPrinted")} />
       </RowGroup>
-      <Notice text={t(hasOpened ? "own.frozen" : "own.notOpened")} />
+      <Notice text={t(`own.${reason}`)} />
       <ListLink />
     </Screen>
   );
@@ -96,7 +97,7 @@ export default function BackPrintScreen() {
       {({ id }) => (
         <QueryView query={answer}>
           {(own) =>
-            wasOpen ? (
+            wasOpen && !own.backPrintLocked ? (
               <BackPrintForm answer={own} roundId={id} />
             ) : (
               <Closed answer={own} hasOpened={phase === "closed"} />

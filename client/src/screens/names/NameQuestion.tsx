@@ -12,9 +12,10 @@ export function NameQuestion() {
   const t = useNamesText();
   const navigation = useNavigation();
   const { phase, query } = useOrdering();
-  const { state, backPrintChosen, backPrintName } = useAnswer().data ?? {};
+  const { state, backPrintChosen, backPrintName, backPrintLocked } = useAnswer().data ?? {};
   const update = useUpdateAnswer();
-  if (phase !== "open" || state !== "ordered" || backPrintChosen || !backPrintName) return null;
+  const isSettled = backPrintChosen || backPrintLocked || !backPrintName;
+  if (phase !== "open" || state !== "ordered" || isSettled) return null;
   const confirmName = () =>
     update.run({ body: { backPrintChosen: true, roundId: query.data?.id } });
   return (

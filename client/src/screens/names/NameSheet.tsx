@@ -30,7 +30,7 @@ function NameForm({ listed, onClose }: Props) {
   const correct = useCorrectName();
   const strike = useStrikeName();
   const form = useEditForm(schema, listed, { fields: { name: t("own.name") } });
-  const { id, name, userId, accountName, omitted, doubts } = listed;
+  const { id, name, userId, accountName, omitted, doubts, locked } = listed;
   const entry = { params: { id }, about: name };
 
   const mayOverrule = () =>
@@ -56,6 +56,10 @@ function NameForm({ listed, onClose }: Props) {
     if (isSure && (await strike.run(entry))) close();
   }
 
+  async function unlock() {
+    if (await correct.run({ ...entry, body: { locked: false } })) close();
+  }
+
   const isOnlyChecked = doubts.length > 0 && form.watch("name") === name;
   const label = isOnlyChecked ? t("sheet.looksRight") : kit("save");
   const isOwnerTold = accountName !== null && userId !== me.id;
@@ -74,6 +78,7 @@ function NameForm({ listed, onClose }: Props) {
         onSubmitEditing={save}
       />
       <SubmitButton form={form} label={omitted ? t("sheet.putOn") : label} onPress={save} />
+      {locked && <Button variant="outlined" label={t("sheet.unlock")} onPress={unlock} />}
       {!omitted && (
         <Button
           variant="destructive"

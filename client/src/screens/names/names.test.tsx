@@ -8,7 +8,7 @@ import NamesScreen from "./NamesScreen";
 
 const listed = (name: string, rest = {}) => ({
   ...{ id: name, name, ...splitName(name), userId: `user ${name}`, accountName: name },
-  ...{ omitted: null, confirmed: false, doubts: [], ...rest },
+  ...{ omitted: null, confirmed: false, locked: false, doubts: [], ...rest },
 });
 const BEN = listed("ben zimmer", { doubts: ["lowerCase"] });
 const LIST = {
@@ -39,6 +39,15 @@ test("a correction that fails keeps what was typed", async () => {
   await screen.findByText(/3 min/);
   expect(sent).toMatchObject([{ body: { name: "Ben Zimmer", seen: { name: "ben zimmer" } } }]);
   expect(screen.getByDisplayValue("Ben Zimmer")).toBeTruthy();
+});
+
+test("an organiser lets the owner of a corrected name change it again", async () => {
+  serve(listNames, { ...LIST, items: [listed("Lena Müller", { locked: true })] });
+  const sent = serve(correctName, listed("Lena Müller"));
+  await renderScreen(NamesScreen, { role: "organiser" });
+  fireEvent.press(await screen.findByText("Lena Müller"));
+  fireEvent.press(await screen.findByText("Let its owner change it"));
+  await waitFor(() => expect(sent).toMatchObject([{ body: { locked: false } }]));
 });
 
 test("an unclear order and a similar name are decided before anything is added", async () => {

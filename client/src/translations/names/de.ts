@@ -11,6 +11,7 @@ export const de: Translated<typeof en> = {
     notPrinted: "Wird nicht gedruckt",
     frozen:
       "Die Bestellung ist geschlossen. Wenn dein Name falsch ist oder fehlt, sag es dem Orga-Team.",
+    locked: "Das hat das Orga-Team festgelegt. Sag dort Bescheid, wenn du es anders möchtest.",
     notOpened: "Du kannst deinen Namen ändern, sobald die Bestellung läuft.",
     proofread: "Alle Namen prüfen",
   },
@@ -54,7 +55,8 @@ export const de: Translated<typeof en> = {
   },
   omitted: { declined: "Möchte nicht", struck: "Gestrichen", late: "Kam nach der Frist" },
   sheet: {
-    ownerIsTold: "{{name}} erfährt von jeder Änderung.",
+    ownerIsTold: "{{name}} erfährt von jeder Änderung und kann sie nicht zurücknehmen.",
+    unlock: "Zum Ändern freigeben",
     looksRight: "Stimmt so",
     strike: "Von der Liste streichen",
     strikeTitle: "„{{name}}“ streichen?",

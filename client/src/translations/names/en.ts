@@ -7,6 +7,7 @@ export const en = {
     yours: "Your name",
     notPrinted: "Not printed",
     frozen: "Ordering has closed. If your name is wrong or missing, tell an organiser.",
+    locked: "An organiser has decided this. If you want it changed, tell one of them.",
     notOpened: "You can change your name once ordering has opened.",
     proofread: "Proofread all names",
   },
@@ -49,7 +50,8 @@ export const en = {
   },
   omitted: { declined: "Declined", struck: "Struck", late: "Came after the closing" },
   sheet: {
-    ownerIsTold: "{{name}} is told of any change.",
+    ownerIsTold: "{{name}} is told of any change, and cannot undo it.",
+    unlock: "Let its owner change it",
     looksRight: "It's right as it is",
     strike: "Strike from the list",
     strikeTitle: "Strike “{{name}}”?",

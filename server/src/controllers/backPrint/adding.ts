@@ -7,7 +7,7 @@ import { listedNamesOf } from "../../views/backPrints";
 import type { Call, Controller } from "../call";
 import { roundMeant } from "../clothing/roundMeant";
 import { newNameRow } from "./following";
-import { nameListOf } from "./names";
+import { nameListOf, PUT_BACK } from "./names";
 
 const skippedIn = ({ rows }: PastePlan) =>
   rows.flatMap(({ row, name, reason, isAdded }) =>
@@ -28,7 +28,7 @@ export const addNames: Controller<typeof api.addNames> = async (call) => {
     .map((planned): names.NameRow => {
       const { match, reason } = planned;
       const member = match?.omitted && reason !== "similar" && byId.get(match.id);
-      return member ? { ...member, omitted: null, admitted: 1 } : newNameRow(round, planned);
+      return member ? { ...member, ...PUT_BACK } : newNameRow(round, planned);
     });
   const limit = BACK_PRINT_LIMITS.addedNames;
   if ([...stored, ...rows].filter(({ userId }) => userId === null).length > limit) {

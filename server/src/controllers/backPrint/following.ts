@@ -25,6 +25,7 @@ export const newNameRow = (round: RoundRow, { firstName, surname }: PersonName):
   admitted: 1,
   confirmed: 0,
   checked: 0,
+  locked: 0,
 });
 
 /** In a frozen list, whoever is on it stays as they are, and nobody else gets on. */
@@ -34,7 +35,10 @@ function followed(row: NameRow, member: Member, isFrozen: boolean): NameRow {
   const isRenamed = firstName !== row.firstName || surname !== row.surname;
   const admitted = isFrozen || removed ? 0 : 1;
   if (!isRenamed && admitted === row.admitted && row.userId) return row;
-  return { ...row, userId, firstName, surname, admitted, checked: isRenamed ? 0 : row.checked };
+  // Renaming the account would otherwise undo a correction.
+  const spelling = isRenamed && row.locked && !row.omitted ? wholeName(row) : row.spelling;
+  const checked = isRenamed ? 0 : row.checked;
+  return { ...row, userId, firstName, surname, spelling, admitted, checked };
 }
 
 const NAMELESS = { firstName: "", surname: "" };

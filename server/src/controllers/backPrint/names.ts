@@ -2,13 +2,13 @@ import type * as api from "@yearbook/common/endpoints/backPrint";
 import { BACK_PRINT_LIMITS } from "@yearbook/common/limits/backPrint";
 import { hasClosed } from "@yearbook/common/rules/clothing/deadline";
 import { HOUR } from "@yearbook/common/rules/durations";
-import type { NameList } from "@yearbook/common/schemas/backPrint";
+import type { ListedName, NameList } from "@yearbook/common/schemas/backPrint";
 import { nameChangedMail } from "../../data/mail/backPrint";
 import * as names from "../../models/clothing/backPrintNames";
 import type { NameRow } from "../../models/clothing/backPrintNames";
 import { changeRound, type RoundRow } from "../../models/clothing/rounds";
 import { shownName } from "../../models/members";
-import { listedNamesOf, nameAnswersOf } from "../../views/backPrints";
+import { isPrinted, listedNamesOf, nameAnswersOf } from "../../views/backPrints";
 import { roundOf } from "../../views/rounds";
 import { found, type Controller, type MemberContext } from "../call";
 import { roundMeant } from "../clothing/roundMeant";
@@ -16,16 +16,23 @@ import { notify } from "../notify";
 import { spentUntil } from "../rates";
 import { respelled } from "./spelling";
 
+export const PUT_BACK = { omitted: null, admitted: 1, locked: 0 } as const;
+
+const isClassmates = ({ userId }: NameRow, call: MemberContext) =>
+  userId !== null && userId !== call.userId;
+
 export async function nameListOf(call: MemberContext, round: RoundRow): Promise<NameList> {
   const all = await listedNamesOf(call.db, round);
+  const knowsOf = ({ userId }: ListedName) => call.role === "organiser" || userId === call.userId;
+  // People confirm their name after ordering, so that would tell classmates who has ordered.
+  const shown = (listed: ListedName) =>
+    knowsOf(listed) ? listed : { ...listed, confirmed: false, locked: false };
   return {
     roundId: round.id,
     style: round.nameStyle,
     frozen: hasClosed(round.deadline, call.now),
-    items: all.filter(({ omitted }) => !omitted),
-    omitted: all.filter(
-      ({ omitted, userId }) => omitted && (call.role === "organiser" || userId === call.userId),
-    ),
+    items: all.filter(({ omitted }) => !omitted).map(shown),
+    omitted: all.filter((listed) => listed.omitted && knowsOf(listed)),
   };
 }
 
@@ -63,23 +70,28 @@ async function saveAndTell(call: MemberContext, round: RoundRow, row: NameRow) {
   if (await spentUntil(call, { key: `name news ${classId} ${userId}`, limit, windowMs: HOUR }))
     return;
   const byName = (await shownName(db, classId, call.userId)) ?? "";
-  const wordings = nameChangedMail({ name, byName, isFrozen: hasClosed(round.deadline, now) });
+  const isFinal = row.locked === 1 || hasClosed(round.deadline, now);
+  const wordings = nameChangedMail({ name, byName, isFinal });
   await notify(call, { classId, to: [userId], page: "backPrint", topic: "name", wordings });
 }
 
 export const correctName: Controller<typeof api.correctName> = async (call) => {
   const { row, round } = await rowWithRound(call, call.params.id);
-  const { name, omitted } = call.body;
+  const { name, omitted, checked, locked } = call.body;
+  const spelled = name ? await respelled(call.db, round, row, name) : row;
   await saveAndTell(call, round, {
-    ...(name ? await respelled(call.db, round, row, name) : row),
-    ...(omitted === null && { omitted, admitted: 1 }),
-    ...((name || call.body.checked) && { checked: 1 }),
+    ...spelled,
+    ...(omitted === null && !isPrinted(row) && PUT_BACK),
+    ...((name || checked) && { checked: 1 }),
+    ...(spelled !== row && isClassmates(row, call) && { locked: 1 }),
+    ...(locked === false && { locked: 0 }),
   });
   return listedNameById(call, row.id);
 };
 
 export const strikeName: Controller<typeof api.strikeName> = async (call) => {
   const { row, round } = await rowWithRound(call, call.params.id);
+  const locked = isClassmates(row, call) ? 1 : 0;
   if (row.userId === null) await names.deleteNameRows(call.db, [row]);
-  else await saveAndTell(call, round, { ...row, omitted: row.omitted ?? "struck" });
+  else await saveAndTell(call, round, { ...row, omitted: row.omitted ?? "struck", locked });
 };

@@ -1,3 +1,4 @@
+import { Refusal } from "@yearbook/common/refusals/refusal";
 import { splitName } from "@yearbook/common/rules/backPrint/nameParts";
 import * as names from "../../models/clothing/backPrintNames";
 import type { NameRow } from "../../models/clothing/backPrintNames";
@@ -36,5 +37,8 @@ export async function chooseOwnName(
   const own = found((await names.ownNameRow(db, { roundId: round.id, userId }))[0]);
   const row: NameRow = name ? { ...(await respelled(db, round, own, name)), omitted: null } : own;
   const declined = name === null && ({ omitted: "declined", spelling: null } as const);
-  await names.saveNameRows(db, [{ ...row, ...declined, confirmed: 1 }]);
+  const chosen = { ...row, ...declined };
+  const isKept = chosen.omitted === own.omitted && chosen.spelling === own.spelling;
+  if (own.locked && !isKept) throw new Refusal("name_locked");
+  await names.saveNameRows(db, [{ ...chosen, confirmed: 1 }]);
 }

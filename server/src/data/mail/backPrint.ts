@@ -4,14 +4,15 @@ interface NameChange {
   /** Null where it was struck. */
   name: string | null;
   byName: string;
-  isFrozen: boolean;
+  /** Its owner cannot change it. */
+  isFinal: boolean;
 }
 
-export function nameChangedMail({ name, byName, isFrozen }: NameChange): Wordings {
-  const en = isFrozen
+export function nameChangedMail({ name, byName, isFinal }: NameChange): Wordings {
+  const en = isFinal
     ? "If that is wrong, tell an organiser soon."
     : "If that is wrong, you can change it until ordering closes.";
-  const de = isFrozen
+  const de = isFinal
     ? "Wenn das nicht stimmt, sag bald dem Orga-Team Bescheid."
     : "Wenn das nicht stimmt, kannst du es bis zum Bestellschluss ändern.";
   if (name === null) {

@@ -14,6 +14,7 @@ async function createNames(db: Db) {
     .addColumn("admitted", "integer", required)
     .addColumn("confirmed", "integer", required)
     .addColumn("checked", "integer", required)
+    .addColumn("locked", "integer", required)
     .addUniqueConstraint("backPrintNames_owner", ["roundId", "userId"])
     .execute();
   await addIndex(db, "backPrintNames", "classId");
@@ -31,7 +32,7 @@ async function moveChoices(db: Db) {
         then nullif(a."backPrintName", trim(${firstName} || ' ' || ${surname})) end,
       0,
       case when a."backPrintChosen" = 1 and a."backPrintName" is null then 'declined' end,
-      1 - m.removed, coalesce(a."backPrintChosen", 0), 0
+      1 - m.removed, coalesce(a."backPrintChosen", 0), 0, 0
     from memberships m
     join users u on u.id = m."userId"
     left join "roundAnswers" a on a."roundId" = m."classId" and a."userId" = m."userId"`.execute(

@@ -18,6 +18,8 @@ export interface BackPrintTables {
     confirmed: 0 | 1;
     /** By an organiser, since it last changed. */
     checked: 0 | 1;
+    /** An organiser corrected or struck it, so its owner cannot change it. */
+    locked: 0 | 1;
   };
   /** One row for each run of a round's lists that gave a name unchanged. */
   sentNames: {
