@@ -44,6 +44,13 @@ const SCREENS = Object.entries<StackScreen>(STACK_SCREENS).map(([name, screen]) 
 
 const CLASS_SCREENS = new Set<string>(SCREENS.filter(isOfClass).map(({ name }) => name));
 
+const SCREENS_BESIDE = {
+  SignIn: SCREENS.filter(({ access }) => access === "public"),
+  // Nobody has to accept the house rules in order to delete their account.
+  GiveName: SCREENS.filter(({ access, name }) => access === "public" || name === "DeleteAccount"),
+  Tabs: SCREENS,
+};
+
 const STACK_OPTIONS: StackNavigationOptions = {
   headerMode: "screen",
   // Without it a browser gives lists no height, and they render every row.
@@ -96,17 +103,15 @@ export function RootNavigator() {
           component={HOMES[home]}
           options={{ headerShown: home !== "Tabs" }}
         />
-        {SCREENS.filter(({ access }) => home === "Tabs" || access === "public").map(
-          ({ name, component, title }) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              navigationKey={home}
-              component={component}
-              options={{ title: title[language] }}
-            />
-          ),
-        )}
+        {SCREENS_BESIDE[home].map(({ name, component, title }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            navigationKey={home}
+            component={component}
+            options={{ title: title[language] }}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

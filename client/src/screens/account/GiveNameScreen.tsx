@@ -5,6 +5,7 @@ import { Caption } from "../../components/text/Typography";
 import { useSignOut, useUpdateMe } from "../../hooks/account/useAccount";
 import { useMe } from "../../hooks/account/useSession";
 import { useServiceInfo } from "../../hooks/api/useServiceInfo";
+import { useScreenLink } from "../../hooks/screen/useScreenLink";
 import type { ScreenProps } from "../../routes/types";
 import { useAccountText } from "../../translations/account";
 import { HouseRules } from "../about/HouseRules";
@@ -19,6 +20,7 @@ export default function GiveNameScreen({ navigation }: ScreenProps<"GiveName">) 
   const me = useMe();
   const updateMe = useUpdateMe();
   const signOut = useSignOut();
+  const deletion = useScreenLink()("DeleteAccount");
   const hasTerms = Boolean(useServiceInfo().data?.terms);
   const consent = (
     <>
@@ -62,6 +64,7 @@ export default function GiveNameScreen({ navigation }: ScreenProps<"GiveName">) 
         </>
       )}
       <Button variant="text" label={t("settings.signOut")} onPress={signOut} />
+      <Button variant="text" label={deletion.label} onPress={deletion.open} />
     </Screen>
   );
 }
