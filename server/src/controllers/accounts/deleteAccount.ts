@@ -12,7 +12,7 @@ import {
 import { deleteEntriesFor } from "../../models/outbox";
 import { deleteCodes } from "../../models/mailedCodes";
 import { deleteUser, userById } from "../../models/users";
-import { memberChanged, type Context, type Controller } from "../call";
+import { memberChanged, type Call, type Context, type Controller } from "../call";
 
 async function leaveForGood(context: Context, member: MemberKey, successorId?: string) {
   const { db, services } = context;
@@ -34,14 +34,16 @@ async function leaveForGood(context: Context, member: MemberKey, successorId?: s
   }
 }
 
+export const chosenHeirId = ({ body }: Call<typeof api.deleteMe>, classId: string) =>
+  body?.successors?.find((choice) => choice.classId === classId)?.userId;
+
 export const deleteMe: Controller<typeof api.deleteMe> = async (call) => {
   const { db, userId } = call;
   const { email } = await userById(db, userId);
   // A sign-in at this moment could otherwise join a class that the loop below does not see.
   await lock(db, `address ${email}`);
   for (const classId of await classIdsEverJoined(db, userId)) {
-    const successor = call.body?.successors?.find((choice) => choice.classId === classId);
-    await leaveForGood(call, { classId, userId }, successor?.userId);
+    await leaveForGood(call, { classId, userId }, chosenHeirId(call, classId));
   }
 
   await deleteCodes(db, email);

@@ -10,6 +10,7 @@ import {
 } from "../../models/steps";
 import type { Call, Context } from "../call";
 import { eraseSurplusUploads } from "../media/storage";
+import { chosenHeirId } from "./deleteAccount";
 
 async function firstWithSurplus<Item>(items: Item[], thinOut: (item: Item) => Promise<boolean>) {
   for (const item of items) if (await thinOut(item)) return true;
@@ -63,7 +64,7 @@ export async function thinOutAccount(call: Call<typeof api.deleteMe>): Promise<b
   const deserted: string[] = [];
   for (const classId of await classIdsEverJoined(db, userId)) {
     await lockClass(db, classId);
-    const heirId = call.body?.successors?.find((choice) => choice.classId === classId)?.userId;
+    const heirId = chosenHeirId(call, classId);
     // The deletion may be refused over this heir, and then nothing must be missing.
     if (heirId && (heirId === userId || !(await countMembers(db, classId, [heirId])))) return false;
     const own = await countMembers(db, classId, [userId]);

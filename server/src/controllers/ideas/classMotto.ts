@@ -9,7 +9,7 @@ import { ideaById, ideaCounts, ideasWithTextKey, unhiddenIdeas } from "../../mod
 import { latestMottoVote, markPast } from "../../models/mottoVotes";
 import type { Controller, MemberContext } from "../call";
 import { announce, unannounce } from "../announce";
-import { currentVote, runningVote } from "./mottoVote";
+import { currentVote, requireNoRunningVote, runningVote } from "./mottoVote";
 import { repeatOrRefuse } from "./repeats";
 
 /** The idea that stands for these words: it has them, had them in the vote, or was merged with that. */
@@ -37,7 +37,7 @@ export const getMottoState: Controller<typeof api.getMottoState> = async (call) 
 export const decideMotto: Controller<typeof api.decideMotto> = async (call) => {
   const { db, classId, now } = call;
   const { text, subline = "", ideaId } = call.body;
-  if (await runningVote(call)) throw new Refusal("motto_vote_open");
+  await requireNoRunningVote(call);
   const motto = { text, subline, decidedAt: now };
   await repeatOrRefuse(call, motto);
   if (ideaId && (await unhiddenIdeas(db, classId, [ideaId])).length === 0) {

@@ -31,6 +31,10 @@ export async function runningVote({ db, classId, now }: MemberContext) {
   return vote && statusAt(vote.poll, now) === "open" ? vote : undefined;
 }
 
+export async function requireNoRunningVote(call: MemberContext): Promise<void> {
+  if (await runningVote(call)) throw new Refusal("motto_vote_open");
+}
+
 /** The options whose idea the class may still see. They follow a correction of its capitals. */
 async function standingOptions({ db, classId }: MemberContext, { options }: MottoVoteRow) {
   const ideas = await unhiddenIdeas(
@@ -65,7 +69,7 @@ async function open(
   { closesAt, isRunOff }: { closesAt?: string | null; isRunOff: boolean },
 ) {
   const { db, classId } = call;
-  if (await runningVote(call)) throw new Refusal("motto_vote_open");
+  await requireNoRunningVote(call);
   const draft = draftPoll(call, { kind: "motto", title: "", questions: "[]" });
   const poll = await steerPoll(call, draft, { status: "open", closesAt });
   const options = ideas
