@@ -2,12 +2,7 @@ import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import { Backdrop } from "../../components/clothing/Backdrop";
 import { GarmentDrawing } from "../../components/clothing/GarmentDrawing";
 import { ItemDrawing } from "../../components/clothing/ItemDrawing";
-
-/** The colour that stands for an item: the one asked for, or else the first that can be had. */
-export const colourToShow = ({ colourOptions }: ClothingItem, colourId?: string | null) =>
-  colourOptions.find(({ id }) => id === colourId) ??
-  colourOptions.find(({ unavailable }) => !unavailable) ??
-  colourOptions[0];
+import { colourToShow } from "./colourToShow";
 
 interface Props {
   item: ClothingItem;

@@ -13,7 +13,7 @@ import { useServerNow } from "../../hooks/api/useServerNow";
 import { useClothingText } from "../../translations/clothing";
 import { ItemThumb } from "./ItemThumb";
 import { hindranceOf } from "./offer";
-import { useUnavailableText, withItems } from "./order/OrderLine";
+import { useUnavailableText, withItems } from "./order/lines";
 import { useFormats } from "./useFormats";
 
 /** Further ahead, a weekday alone could mean this week's. */

@@ -20,7 +20,7 @@ import { useItemParams } from "../../hooks/prints/usePrints";
 import { useOwnPrintedName } from "../../hooks/prints/useOwnPrintedName";
 import type { ScreenProps } from "../../routes/types";
 import { usePrintsText } from "../../translations/prints";
-import { colourToShow } from "../clothing/ItemThumb";
+import { colourToShow } from "../clothing/colourToShow";
 import { DrawingFailure } from "./DrawingFailure";
 import { boxesOf, focusOnName } from "./findName";
 import { WithPrints, type Printed } from "./WithPrints";

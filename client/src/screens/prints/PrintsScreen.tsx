@@ -23,7 +23,7 @@ import { useItemParams } from "../../hooks/prints/usePrints";
 import type { ScreenProps } from "../../routes/types";
 import { useLanguage } from "../../translations/i18n";
 import { usePrintsText } from "../../translations/prints";
-import { colourToShow } from "../clothing/ItemThumb";
+import { colourToShow } from "../clothing/colourToShow";
 import { DesignVotesLink } from "../designVotes/DesignVoteLinks";
 import { DrawingFailure } from "./DrawingFailure";
 import { WithPrints, type Printed } from "./WithPrints";

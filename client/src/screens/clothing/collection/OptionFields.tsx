@@ -9,7 +9,7 @@ import { Chip } from "../../../components/inputs/Chip";
 import { Labelled } from "../../../components/inputs/Labelled";
 import { useClothingText } from "../../../translations/clothing";
 import { useLanguage } from "../../../translations/i18n";
-import { rowFor } from "../order/SizeTableView";
+import { rowFor } from "../measurements";
 import { OptionList } from "./OptionList";
 import type { ItemForm } from "./useItemForm";
 

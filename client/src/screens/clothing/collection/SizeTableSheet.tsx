@@ -20,7 +20,7 @@ import { useErrorText } from "../../../hooks/api/useErrorText";
 import { useForm } from "../../../hooks/forms/useForm";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
-import { MEASURES, rowFor } from "../order/SizeTableView";
+import { MEASURES, rowFor } from "../measurements";
 import { useFormats } from "../useFormats";
 
 const unitSchema = sizeTableSchema.shape.unit;

@@ -15,7 +15,7 @@ import { useMoveOrders } from "../../../hooks/clothing/useCollection";
 import { useOrdering } from "../../../hooks/clothing/useRound";
 import { useClothingText } from "../../../translations/clothing";
 import { available } from "../offer";
-import { useOwnerName } from "../order/OrderLine";
+import { useOwnerName } from "../order/lines";
 
 export function useOwnerList() {
   const ownerName = useOwnerName();

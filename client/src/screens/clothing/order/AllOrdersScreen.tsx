@@ -21,8 +21,9 @@ import { useClothingText } from "../../../translations/clothing";
 import { ItemThumb } from "../ItemThumb";
 import { hindranceOf } from "../offer";
 import { GuestSheet, type Guest } from "./GuestSheet";
+import { withItems, type Line } from "./lines";
 import { OrderFilters } from "./OrderFilters";
-import { OrderLine, withItems, type Line } from "./OrderLine";
+import { OrderLine } from "./OrderLine";
 import { TextLine } from "./TextLine";
 
 export default function AllOrdersScreen({ navigation, route }: ScreenProps<"AllOrders">) {

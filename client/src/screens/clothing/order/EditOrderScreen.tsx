@@ -23,9 +23,10 @@ import type { ScreenProps } from "../../../routes/types";
 import { useClothingText } from "../../../translations/clothing";
 import { WithItem } from "../WithItem";
 import { describeOrder, useFormats } from "../useFormats";
+import { useOwnerName } from "./lines";
 import { OrderFields } from "./OrderFields";
 import { OrderFooter } from "./OrderFooter";
-import { OrderLine, useOwnerName } from "./OrderLine";
+import { OrderLine } from "./OrderLine";
 import { UnlistedOrder } from "./UnlistedOrder";
 import { useOrderForm } from "./useOrderForm";
 

@@ -9,7 +9,7 @@ import { Swatch } from "../../../components/clothing/Swatch";
 import { ChoiceField, StepperField } from "../../../components/fields/ChoiceFields";
 import { Label } from "../../../components/text/Typography";
 import { useClothingText } from "../../../translations/clothing";
-import { colourToShow } from "../ItemThumb";
+import { colourToShow } from "../colourToShow";
 import { MinimumProgress } from "../MinimumProgress";
 import { useFormats } from "../useFormats";
 import { PersonalTextField } from "./PersonalTextField";

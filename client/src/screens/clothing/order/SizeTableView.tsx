@@ -1,15 +1,10 @@
-import { optionKey } from "@yearbook/common/rules/clothing/options";
 import type { ItemOption, SizeTable } from "@yearbook/common/schemas/clothing";
 import { View } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Body, Caption, Label } from "../../../components/text/Typography";
 import { useClothingText } from "../../../translations/clothing";
+import { MEASURES, rowFor } from "../measurements";
 import { useFormats } from "../useFormats";
-
-export const MEASURES = ["chest", "length"] as const;
-
-export const rowFor = (table: SizeTable | null | undefined, size: string) =>
-  table?.rows.find((row) => optionKey("size", row.size) === optionKey("size", size));
 
 interface Props {
   table: SizeTable;

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { Row } from "../../../components/cards/Row";
 import { describeOrder } from "../useFormats";
-import { useOwnerName, type Line } from "./OrderLine";
+import { useOwnerName, type Line } from "./lines";
 
 /** An order with its personal text first, for reading them all through. */
 export function TextLine({ order, item, canChange }: Line & { canChange: boolean }) {

@@ -7,7 +7,7 @@ import { useCollection } from "../../../hooks/clothing/useCollection";
 import { useMyOrders } from "../../../hooks/clothing/useOrders";
 import { useRounds } from "../../../hooks/clothing/useRounds";
 import { useClothingText } from "../../../translations/clothing";
-import { withItems } from "../order/OrderLine";
+import { withItems } from "../order/lines";
 import { OrdersNotLoaded } from "./MyOrders";
 import { OrderList, isSettled } from "./OrderList";
 

@@ -9,7 +9,7 @@ import { useOrderWrites } from "../../../hooks/clothing/useOrders";
 import { useRounds } from "../../../hooks/clothing/useRounds";
 import { useClothingText } from "../../../translations/clothing";
 import { useKitText } from "../../../translations/kit";
-import { withItems } from "../order/OrderLine";
+import { withItems } from "../order/lines";
 import { OrderList } from "./OrderList";
 
 interface Props {

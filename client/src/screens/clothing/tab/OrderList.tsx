@@ -11,7 +11,8 @@ import { Notice } from "../../../components/feedback/Notice";
 import { Title } from "../../../components/text/Typography";
 import { useCurrentClass } from "../../../hooks/account/useSession";
 import { useClothingText } from "../../../translations/clothing";
-import { OrderLine, useUnavailableText, type Line } from "../order/OrderLine";
+import { useUnavailableText, type Line } from "../order/lines";
+import { OrderLine } from "../order/OrderLine";
 import { useFormats } from "../useFormats";
 
 export const isSettled = ({ order }: Line) => ["collected", "notMade"].includes(order.standing);

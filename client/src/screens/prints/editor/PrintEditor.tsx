@@ -16,7 +16,7 @@ import { confirm } from "../../../hooks/prompts/confirm";
 import { useIsTyping } from "../../../hooks/screen/useIsTyping";
 import { useKitText } from "../../../translations/kit";
 import { usePrintsText } from "../../../translations/prints";
-import { colourToShow } from "../../clothing/ItemThumb";
+import { colourToShow } from "../../clothing/colourToShow";
 import { DrawingFailure } from "../DrawingFailure";
 import type { Printed } from "../WithPrints";
 import { FileField } from "./FileField";
