@@ -3,6 +3,7 @@ import { DAY, later } from "@yearbook/common/rules/durations";
 import { newId } from "../adapters/ids";
 import { inSlices, type Db } from "./database/database";
 import { insertMany } from "./database/insertMany";
+import type { MemberKey } from "./members";
 import type { Tables } from "./tables";
 
 export type OutboxRow = Tables["outbox"];
@@ -46,6 +47,9 @@ export const deleteEntriesOnTopic = (db: Db, classId: string, topic: string, use
 
 export const deleteTopic = (db: Db, classId: string, topic: string) =>
   db.deleteFrom("outbox").where("classId", "=", classId).where("topic", "=", topic).execute();
+
+export const deleteNoticesTo = (db: Db, { classId, userId }: MemberKey) =>
+  db.deleteFrom("outbox").where("classId", "=", classId).where("userId", "=", userId).execute();
 
 interface Turn {
   kind: OutboxKind;

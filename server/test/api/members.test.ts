@@ -1,4 +1,5 @@
 import * as accounts from "@yearbook/common/endpoints/accounts";
+import { sendBroadcast } from "@yearbook/common/endpoints/broadcasts";
 import * as api from "@yearbook/common/endpoints/classes";
 import { placeOrder } from "@yearbook/common/endpoints/orders";
 import { castBallot, createPoll, updatePoll } from "@yearbook/common/endpoints/polls";
@@ -104,4 +105,15 @@ test("a sign-in that names a language makes it the language of mail", async () =
   const { email } = await people.signIn({ language: "en" });
   expect((await signInOnly(email, undefined, "de")).language).toBe("de");
   expect((await signInOnly(email)).language).toBe("de");
+});
+
+test("class mail that still waits does not follow someone who leaves or is removed", async () => {
+  const { organiser, students } = await openShop(world);
+  const [leaver, removed] = students;
+  await organiser.call(sendBroadcast, { body: { subject: "The prank", body: "Keep it quiet" } });
+  await leaver.call(api.removeMember, who(leaver));
+  await organiser.call(api.removeMember, who(removed));
+  const counts = [];
+  for (const student of students) counts.push((await world.takeMail(student)).length);
+  expect(counts).toEqual([0, 0, 1]);
 });

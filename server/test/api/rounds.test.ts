@@ -110,6 +110,16 @@ test("a round starts only after closing, and one without orders can be discarded
   expect([await subjects(students[0]), await subjects(organiser)]).toEqual([[], []]);
 });
 
+test("a discarded round's opening is not announced by mail that still waits", async () => {
+  const { organiser, students, clearMail } = await openShop(world);
+  await organiser.call(clothing.closeRound);
+  await clearMail();
+  const next = await organiser.call(api.startRound, { body: { name: "Shirts" } });
+  await organiser.call(clothing.setDeadline, { body: { deadline: world.in(3 * DAY) } });
+  await organiser.call(api.discardRound, one(next));
+  expect(await subjects(students[0])).toEqual([]);
+});
+
 test("another class's round or item cannot be named", async () => {
   const [ours, theirs] = [await openShop(world), await openShop(world)];
   const query = { roundId: theirs.item.roundId };

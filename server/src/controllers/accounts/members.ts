@@ -2,6 +2,7 @@ import type * as api from "@yearbook/common/endpoints/classes";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { compareNames } from "@yearbook/common/rules/names";
 import { membersOf, updateMembership, type MemberRow } from "../../models/members";
+import { deleteNoticesTo } from "../../models/outbox";
 import { found, memberChanged, requireOrganiser, type Controller } from "../call";
 import { requireRoom } from "./invitations";
 
@@ -46,6 +47,7 @@ export const removeMember: Controller<typeof api.removeMember> = async (call) =>
   // The role goes too, so that every organiser is an active member and a restored one starts plain.
   await updateMembership(db, params, { removed: 1, hasLeft: isLeaving ? 1 : 0, role: "member" });
   if (removed) return;
+  await deleteNoticesTo(db, params);
   await memberChanged(call, params);
   for (const hooks of services.hooks) await hooks.onMemberRemoved?.(call, params);
 };

@@ -6,6 +6,7 @@ import type { ItemOption } from "@yearbook/common/schemas/clothing";
 import { newId } from "../../adapters/ids";
 import { countedItemsOf, insertItem, itemsAmong } from "../../models/clothing/items";
 import { changeRound, deleteRound, insertRound, type RoundRow } from "../../models/clothing/rounds";
+import { deleteTopic } from "../../models/outbox";
 import { clearTimer } from "../../models/timers";
 import { placedRoundsOf, roundOf } from "../../views/rounds";
 import { followClass } from "../backPrint/following";
@@ -14,6 +15,7 @@ import { CONFIRMATION_TIMER } from "./confirmation";
 import { eraseSpareFiles } from "../prints/files";
 import { copyPrints } from "../prints/prints";
 import { clearDeadlineTimers, roundReply, type DeadlineCall } from "./deadline";
+import { DEADLINE_NEWS } from "./notices";
 
 export async function startFirstRound(context: Context, classId: string): Promise<void> {
   const round = { id: newId(), classId, number: 1, name: "", nameStyle: "full" } as const;
@@ -89,5 +91,6 @@ export const discardRound: Controller<typeof api.discardRound> = async (call) =>
   if (params.id !== newest?.id) return;
   await followClass(call, earlier);
   await clearDeadlineTimers(call);
+  await deleteTopic(db, classId, DEADLINE_NEWS.topic);
   await clearTimer(db, { classId, kind: CONFIRMATION_TIMER });
 };
