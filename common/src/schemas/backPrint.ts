@@ -15,7 +15,6 @@ export type NameDoubt = z.infer<typeof nameDoubtSchema>;
 
 /** `late` is someone who joined, or gave their name, after ordering had closed. */
 const omissionSchema = z.enum(["declined", "struck", "late"]);
-export type Omission = z.infer<typeof omissionSchema>;
 
 export const listedNameSchema = z.object({
   id: z.string(),
