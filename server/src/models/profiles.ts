@@ -28,23 +28,26 @@ export const submittedProfilesOf = async (db: Db, classId: string) =>
   (await inPages(100, "id", submitted(db, classId).selectAll())).map(decode);
 
 export const profileCardsOf = (db: Db, classId: string, reader?: MemberKey) =>
-  submitted(db, classId)
-    .where(isUnblocked(reader, "profiles.userId"))
-    .select(({ selectFrom }) => [
-      "id",
-      "userId",
-      selectFrom("photos")
-        .select(({ fn }) => fn.min("photos.id").as("id"))
-        .whereRef("photos.profileId", "=", "profiles.id")
-        .as("photoId"),
-      selectFrom("comments")
-        .select(({ fn }) => fn.countAll<number>().as("count"))
-        .whereRef("comments.profileId", "=", "profiles.id")
-        .where(isUnblocked(reader, "comments.authorId"))
-        .$asScalar()
-        .as("commentCount"),
-    ])
-    .execute();
+  inPages(
+    300,
+    "id",
+    submitted(db, classId)
+      .where(isUnblocked(reader, "profiles.userId"))
+      .select(({ selectFrom }) => [
+        "id",
+        "userId",
+        selectFrom("photos")
+          .select(({ fn }) => fn.min("photos.id").as("id"))
+          .whereRef("photos.profileId", "=", "profiles.id")
+          .as("photoId"),
+        selectFrom("comments")
+          .select(({ fn }) => fn.countAll<number>().as("count"))
+          .whereRef("comments.profileId", "=", "profiles.id")
+          .where(isUnblocked(reader, "comments.authorId"))
+          .$asScalar()
+          .as("commentCount"),
+      ]),
+  );
 
 export function saveProfile(db: Db, profile: ProfileRow) {
   const row = { ...profile, answers: JSON.stringify(profile.answers) };

@@ -8,7 +8,7 @@ import type { Checked, Drawing, Finding } from "@yearbook/common/schemas/prints"
 import { orderedGrids } from "../../exports/printer/job";
 import { takeSums } from "../../exports/printer/snapshot";
 import type { RoundRow } from "../../models/clothing/rounds";
-import type { Db } from "../../models/database/database";
+import { giveWay, type Db } from "../../models/database/database";
 import { listedNamesOf } from "../../views/backPrints";
 import { printsOfItems } from "../../views/printMaterial";
 import { positionsOn } from "../../views/prints";
@@ -19,6 +19,7 @@ import { roundMeant } from "../clothing/roundMeant";
 /** The items that the shop is to make, and their prints as drawn. */
 async function drawnOrder(db: Db, round: RoundRow) {
   const grids = orderedGrids(await takeSums(db, round.id));
+  await giveWay(db);
   const prints = [];
   for (const print of await printsOfItems(
     db,

@@ -55,9 +55,14 @@ export function parcelsOf(orders: readonly ActiveOrder[]): Parcel[] {
   return parcels;
 }
 
+/** An ordinary class has under a hundred, and its overview need not wait its turn twice. */
+const MANY_COUNTS = 1000;
+
 /** The database does the summing, so this reads no single order. */
 export async function takeSums(db: Db, roundId: string) {
-  const grids = gridsOf(await itemsOf(db, roundId), await countsOf(db, { roundId }));
+  const [items, counts] = [await itemsOf(db, roundId), await countsOf(db, { roundId })];
+  if (counts.length > MANY_COUNTS) await giveWay(db);
+  const grids = gridsOf(items, counts);
   return {
     grids,
     pieces: sumOf(grids, ({ pieces }) => pieces),
