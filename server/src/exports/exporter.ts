@@ -1,7 +1,7 @@
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { Db } from "../models/database/database";
 import type { Folder } from "./folder";
-import type { Table } from "./table";
+import type { LongTable } from "./table";
 
 export interface ExportContext {
   db: Db;
@@ -17,4 +17,4 @@ export interface ExportContext {
  * Yields the rows of `KIND.csv`, and only reads. The files that it adds to `folder` are read later,
  * one at a time.
  */
-export type Exporter = (context: ExportContext) => Promise<Table>;
+export type Exporter = (context: ExportContext) => Promise<LongTable>;

@@ -14,6 +14,11 @@ export interface Table {
   rows: readonly (readonly Cell[])[];
 }
 
+/** With `parts` where its rows are too many to hold at once. They follow `rows`. */
+export interface LongTable extends Table {
+  parts?: AsyncIterable<Table["rows"]>;
+}
+
 const FLAG_WORDS = { en: ["no", "yes"], de: ["nein", "ja"] } as const;
 
 export const flagWord = (flag: boolean, language: Language): string =>

@@ -11,6 +11,12 @@ const world = await startWorld();
 const newClass = () => world.people.newClass(["Zoe Zimmer", "Emre Özdemir", "Clara von Arnim"]);
 const asking = (count) => Array.from({ length: count }, (_, n) => ({ text: `Question ${n}` }));
 
+async function exportedRows(context) {
+  const rows = [];
+  for await (const part of (await exportRankings(context)).parts) rows.push(...part);
+  return rows;
+}
+
 test("a draft is the organisers' alone until it opens", async () => {
   const { organiser, students } = await newClass();
   const [zoe] = students;
@@ -120,7 +126,7 @@ test("ties share a rank, alphabetically, and the export holds closed polls only"
     "1. Zoe Zimmer: 1",
   ]);
   const context: any = { db: world.db, classId, language: "en", now: world.now() };
-  const { rows } = await exportRankings(context);
+  const rows = await exportedRows(context);
   expect(rows).toHaveLength(5);
   expect(rows.slice(3)).toEqual([
     ["Ten years on", "Who will be late?", 1, "Zimmer", "Zoe", 2],
@@ -152,7 +158,7 @@ test("the turnout counts current members, and a question without votes is export
   expect((await emre.call(api.listPolls)).items).toMatchObject([{ voterCount: 2, memberCount: 3 }]);
   await poll.close();
   const context: any = { db: world.db, classId, language: "en", now: world.now() };
-  expect((await exportRankings(context)).rows.slice(1)).toEqual([
+  expect((await exportedRows(context)).slice(1)).toEqual([
     ["Ten years on", "Who will be late?", null, null, null, 0],
   ]);
 });

@@ -7,7 +7,7 @@ import { Folder, type ZipEntry } from "../../exports/folder";
 import { EXPORTERS } from "../../exports/kinds";
 import { listTitle } from "../../exports/printer/job";
 import { WORDS } from "../../exports/printer/words";
-import type { Table } from "../../exports/table";
+import type { LongTable } from "../../exports/table";
 import { workbookParts } from "../../exports/workbookParts";
 import { csvPieces } from "../../exports/writers/csv";
 import { tableSheet } from "../../exports/writers/xlsx";
@@ -38,7 +38,7 @@ const BUNDLE_WORDS = {
 async function readTables(
   call: ExportCall,
   kinds: readonly BundleKind[],
-  use?: (kind: ExportKind, table: Table) => Promise<unknown>,
+  use?: (kind: ExportKind, table: LongTable) => Promise<unknown>,
 ): Promise<ZipEntry[]> {
   const uploads = new Folder();
   const { db, classId, language, now } = call;

@@ -1,6 +1,5 @@
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { statusAt } from "@yearbook/common/rules/polls";
-import { breathe } from "../../adapters/breathe";
 import { pollsOf } from "../../models/polls";
 import { rankingsOf } from "../../views/rankings";
 import type { Exporter } from "../exporter";
@@ -14,16 +13,15 @@ const COLUMNS = {
 export const exportRankings: Exporter = async ({ db, classId, language, now }) => {
   const polls = await pollsOf(db, classId, "ranking");
   const closed = polls.filter((poll) => statusAt(poll, now) === "closed").reverse();
-  const rows = [];
-  for (const poll of closed) {
-    for (const { text, ranking } of await rankingsOf(db, classId, poll)) {
-      await breathe();
-      if (ranking.length === 0) rows.push([poll.title, text, null, null, null, 0]);
-      for (const { rank, member, count } of ranking) {
-        const firstName = withNamesakeNumber(member.firstName, member.namesakeNumber);
-        rows.push([poll.title, text, rank, member.surname, firstName, count]);
+  async function* byQuestion() {
+    for (const poll of closed) {
+      for (const { text, ranking } of await rankingsOf(db, classId, poll)) {
+        yield ranking.map(({ rank, member, count }) => {
+          const firstName = withNamesakeNumber(member.firstName, member.namesakeNumber);
+          return [poll.title, text, rank, member.surname, firstName, count];
+        });
       }
     }
   }
-  return { columns: COLUMNS[language], rows };
+  return { columns: COLUMNS[language], rows: [], parts: byQuestion() };
 };

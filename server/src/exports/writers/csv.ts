@@ -1,6 +1,6 @@
 import type { Language } from "@yearbook/common/schemas/basics";
 import { stringify } from "csv-stringify/sync";
-import { flagWord, type Money, type Table } from "../table";
+import { flagWord, type LongTable, type Money, type Table } from "../table";
 
 export const CSV_TYPE = "text/csv; charset=utf-8";
 
@@ -36,9 +36,7 @@ function encode(rows: Table["rows"], language: Language, bom: boolean): Buffer {
   return Buffer.from(text);
 }
 
-/** The file in pieces that are each quick to make, however many and long the rows. */
-export function* csvPieces({ columns, rows }: Table, language: Language): Generator<Buffer> {
-  yield encode([columns], language, true);
+function* rowPieces(rows: Table["rows"], language: Language): Generator<Buffer> {
   let [start, characters] = [0, 0];
   for (const [index, row] of rows.entries()) {
     for (const cell of row) if (typeof cell === "string") characters += cell.length;
@@ -49,6 +47,15 @@ export function* csvPieces({ columns, rows }: Table, language: Language): Genera
   }
 }
 
+const headerOf = ({ columns }: Table, language: Language) => encode([columns], language, true);
+
+/** The file in pieces that are each quick to make, however many and long the rows. */
+export async function* csvPieces(table: LongTable, language: Language): AsyncGenerator<Buffer> {
+  yield headerOf(table, language);
+  yield* rowPieces(table.rows, language);
+  for await (const rows of table.parts ?? []) yield* rowPieces(rows, language);
+}
+
 /** UTF-8 with a byte-order mark, as a spreadsheet in that language expects. No cell is a formula. */
 export const writeCsv = (table: Table, language: Language): Buffer =>
-  Buffer.concat([...csvPieces(table, language)]);
+  Buffer.concat([headerOf(table, language), ...rowPieces(table.rows, language)]);

@@ -28,10 +28,10 @@ const BLOCK_BYTES = 0xffff;
 const deflate = promisify(deflateRaw);
 
 /** Pieces that end on a flush can follow one another in a single deflate stream. */
-export async function pack(pieces: Iterable<Buffer>): Promise<PackedFile> {
+export async function pack(pieces: Iterable<Buffer> | AsyncIterable<Buffer>): Promise<PackedFile> {
   const file: PackedFile = { deflated: [], crc: 0, bytes: 0 };
   const options = { level: constants.Z_BEST_SPEED, finishFlush: constants.Z_SYNC_FLUSH };
-  for (const piece of pieces) {
+  for await (const piece of pieces) {
     file.crc = crc32(piece, file.crc);
     file.bytes += piece.length;
     file.deflated.push(await deflate(piece, options));
