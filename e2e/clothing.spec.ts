@@ -143,7 +143,7 @@ test("a student orders in four taps, edits and cancels", async ({ people, open }
   await shot(page, "clothing-back-print");
   await tap(page, "Save");
   await expect(page.getByRole("button", { name: /Name on the back.*-Lena-/ })).toBeVisible();
-  expect(await students[0].call(orders.getAnswer)).toMatchObject({ state: "notOrdering" });
+  expect(await students[0].call(orders.getParticipation)).toMatchObject({ state: "notOrdering" });
 });
 
 test("the deadline passes while the form is open", async ({ people, open }) => {

@@ -1,6 +1,6 @@
 import { addNames, listNames } from "@yearbook/common/endpoints/backPrint";
 import { closeRound, createItem, setDeadline } from "@yearbook/common/endpoints/clothing";
-import { placeOrder, updateAnswer } from "@yearbook/common/endpoints/orders";
+import { placeOrder, updateParticipation } from "@yearbook/common/endpoints/orders";
 import { DAY, later } from "@yearbook/common/rules/durations";
 import { HOODIE } from "../server/test/shop";
 import { expect, expectAccessible, fill, shot, shown, tap, test } from "./support/fixtures";
@@ -48,7 +48,7 @@ test("a student is asked once after ordering, and proofreads the list", async ({
 
 test("an organiser finishes the list after closing", async ({ people, open }) => {
   const { organiser, students, inviteCode, names } = await openList(people);
-  await students[2].call(updateAnswer, { body: { backPrintName: "big ben 🎉" } });
+  await students[2].call(updateParticipation, { body: { backPrintName: "big ben 🎉" } });
   await organiser.call(closeRound);
   await people.signIn("Tom Adler", inviteCode);
   const page = await open(organiser, LIST);

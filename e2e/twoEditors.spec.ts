@@ -11,7 +11,7 @@ import {
   updateText,
 } from "@yearbook/common/endpoints/media";
 import { createMotto, getMotto } from "@yearbook/common/endpoints/mottos";
-import { getAnswer, placeOrder } from "@yearbook/common/endpoints/orders";
+import { getParticipation, placeOrder } from "@yearbook/common/endpoints/orders";
 import { createPoll, getPoll } from "@yearbook/common/endpoints/polls";
 import { getOverview } from "@yearbook/common/endpoints/printer";
 import * as profiles from "@yearbook/common/endpoints/profiles";
@@ -94,7 +94,7 @@ const KINDS = {
     await by.call(placeOrder, {
       body: { itemId: item.id, size: "M", colour: "Navy", quantity: 1 },
     });
-    const read = () => by.call(getAnswer);
+    const read = () => by.call(getParticipation);
     return { path: "/app/clothing/back-print", both: /^Name as printed/, read };
   },
   async comment(by, lena) {

@@ -1,8 +1,8 @@
 import { z } from "zod";
 import { listOf } from "../schemas/basics";
 import {
-  answerChangeSchema,
-  answerSchema,
+  participationChangeSchema,
+  participationSchema,
   guestSchema,
   namedOrderSchema,
   orderFilterSchema,
@@ -77,23 +77,23 @@ export const orderTotals = endpoint({
   output: listOf(totalSchema),
 });
 
-export const getAnswer = endpoint({
+export const getParticipation = endpoint({
   method: "GET",
   path: "/classes/:classId/clothing/answer",
   summary: "Whether the caller has answered, and their name for the back print",
   access: "member",
   query: roundQuerySchema,
-  output: answerSchema,
+  output: participationSchema,
 });
 
-export const updateAnswer = endpoint({
+export const updateParticipation = endpoint({
   method: "PATCH",
   path: "/classes/:classId/clothing/answer",
   summary: "Say that one is not ordering, or set or decline the name for the back print",
   access: "member",
   query: roundQuerySchema,
-  body: answerChangeSchema,
-  output: answerSchema,
+  body: participationChangeSchema,
+  output: participationSchema,
 });
 
 export const getRoster = endpoint({

@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { listOf } from "../schemas/basics";
-import { newSampleSchema, sampleAnswerSchema, sampleSchema } from "../schemas/samples";
+import { newSampleSchema, sampleResponseSchema, sampleSchema } from "../schemas/samples";
 import { endpoint } from "./endpoint";
 
 export const listSamples = endpoint({
@@ -47,11 +47,11 @@ export const listAllSamples = endpoint({
   output: listOf(sampleSchema),
 });
 
-export const answerSample = endpoint({
+export const respondToSample = endpoint({
   method: "PATCH",
   path: "/samples/:id",
   summary: "Set a request's status; the requester is told",
   access: "operator",
-  body: sampleAnswerSchema,
+  body: sampleResponseSchema,
   output: sampleSchema,
 });

@@ -93,13 +93,13 @@ export const totalSchema = orderSchema.pick({
 });
 export type OrderTotal = z.infer<typeof totalSchema>;
 
-export const answerStateSchema = z.enum(["ordered", "notOrdering", "noAnswer"]);
-export type AnswerState = z.infer<typeof answerStateSchema>;
+export const participationStateSchema = z.enum(["ordered", "notOrdering", "noAnswer"]);
+export type ParticipationState = z.infer<typeof participationStateSchema>;
 
 export const backPrintNameSchema = line(LIMITS.backPrintLength);
 
-export const answerSchema = z.object({
-  state: answerStateSchema,
+export const participationSchema = z.object({
+  state: participationStateSchema,
   /** The person's name in the list's style, until they choose another. Null if it is not printed. */
   backPrintName: z.string().nullable(),
   /** They have confirmed, changed or declined it. */
@@ -107,9 +107,9 @@ export const answerSchema = z.object({
   /** An organiser has corrected or struck it, so they cannot change it. */
   backPrintLocked: z.boolean(),
 });
-export type Answer = z.infer<typeof answerSchema>;
+export type Participation = z.infer<typeof participationSchema>;
 
-export const answerChangeSchema = z
+export const participationChangeSchema = z
   .object({
     ...roundChoice,
     notOrdering: z.boolean(),
@@ -120,7 +120,7 @@ export const answerChangeSchema = z
   .partial();
 
 export const rosterSchema = z.object({
-  items: z.array(answerSchema.extend({ userId: z.string(), name: z.string() })),
+  items: z.array(participationSchema.extend({ userId: z.string(), name: z.string() })),
   /** Set while organisers must wait before they remind again. */
   nextReminderAt: instantSchema.nullable(),
 });

@@ -13,7 +13,7 @@ export const newSampleSchema = z.object({
   address: paragraphs(SAMPLE_LIMITS.addressLength),
 });
 
-export const sampleAnswerSchema = z.object({
+export const sampleResponseSchema = z.object({
   status: z.enum(SAMPLE_STATUSES).optional(),
   /** For the requester: a tracking number, or the reason for a rejection. */
   note: paragraphs(SAMPLE_LIMITS.noteLength, 0).optional(),

@@ -5,7 +5,7 @@ import { APP_PAGES } from "@yearbook/common/rules/links";
 import { DAY } from "@yearbook/common/rules/durations";
 import type { SampleRequest } from "@yearbook/common/schemas/samples";
 import { newId } from "../adapters/ids";
-import { sampleAnswered, sampleRequested } from "../data/mail/samples";
+import { sampleResponseMail, sampleRequested } from "../data/mail/samples";
 import { lockClass } from "../models/classes";
 import type { Db } from "../models/database/database";
 import { deleteSample, insertSample, sampleRequests, updateSample } from "../models/samples";
@@ -66,7 +66,7 @@ export const listAllSamples: Controller<typeof api.listAllSamples> = async ({ db
 
 export const rereadSample = ({ db }: Context, id = "") => sampleById(db, id);
 
-export const answerSample: Controller<typeof api.answerSample> = async (call) => {
+export const respondToSample: Controller<typeof api.respondToSample> = async (call) => {
   const { db, params, body } = call;
   await lockClass(db, (await sampleById(db, params.id)).classId, "organisers");
   // It may have been withdrawn while this waited for the lock.
@@ -80,7 +80,7 @@ export const answerSample: Controller<typeof api.answerSample> = async (call) =>
     classId: before.classId,
     to: before.requesterRemoved ? "organisers" : [before.requesterId],
     page: "samples",
-    wordings: sampleAnswered(after),
+    wordings: sampleResponseMail(after),
   });
   return after;
 };

@@ -10,7 +10,7 @@ export const seenSchema = z
   .optional()
   .describe("Fields as the sender last read them. If one has changed since, nothing is saved.");
 
-/** How to read the record that a PATCH or PUT is about to change, if it answers with one. */
+/** How to read the record that a PATCH or PUT is about to change, if it replies with one. */
 export function editedRecordOf(route: Route, routes: readonly Route[]): Reread | undefined {
   const { method, body } = route.endpoint;
   const isEdit = (method === "PATCH" || method === "PUT") && body && !route.slow;
@@ -27,7 +27,7 @@ export function seenCheck(route: Route, routes: readonly Route[]) {
     if (!seen) throw new Refusal("invalid_input", { cause: "seen: must be an object" });
     const record = await read(call, call.params.id, authorization);
     if (!record) return;
-    // Only what the write would answer is compared, so no stored column can be guessed at.
+    // Only what the write would reply with is compared, so no stored column can be guessed at.
     const current = route.endpoint.output?.parse(record) as object;
     const fields = changedSince(seen, current).join(", ");
     if (fields) throw new Refusal("changed_meanwhile", { fields, current });

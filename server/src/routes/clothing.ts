@@ -54,8 +54,8 @@ export const clothingFeature: Feature = {
     route(orderApi.cancelOrder, orders.cancelOrder, ORDER),
     route(orderApi.renameGuest, renameGuest, { record: "guests", tells: "organisers" }),
     route(orderApi.orderTotals, orderTotals),
-    route(orderApi.getAnswer, roster.getAnswer),
-    route(orderApi.updateAnswer, roster.updateAnswer, {
+    route(orderApi.getParticipation, roster.getParticipation),
+    route(orderApi.updateParticipation, roster.updateParticipation, {
       // A name shows in the prints.
       tells: ({ body }) =>
         body.backPrintName !== undefined || body.backPrintChosen ? "class" : "organisers",

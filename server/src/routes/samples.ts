@@ -12,6 +12,6 @@ export const samplesFeature: Feature = {
       tells: ["organisers", "operators"],
     }),
     route(api.listAllSamples, samples.listAllSamples),
-    route(api.answerSample, samples.answerSample, { reread: samples.rereadSample }),
+    route(api.respondToSample, samples.respondToSample, { reread: samples.rereadSample }),
   ],
 };

@@ -23,8 +23,8 @@ export function printedAmong(rows: readonly NameRow[], style: NameStyle) {
 export const backPrintsOf = async (db: Db, round: RoundRow) =>
   printedAmong(await nameRowsOf(db, { roundId: round.id }), round.nameStyle).sort(compareNames);
 
-/** Looks up what members' answers say of their names. With `onlyId`, it need know no one else. */
-export async function nameAnswersOf(db: Db, { id: roundId, nameStyle }: RoundRow, onlyId?: string) {
+/** Looks up a member's printed name, and whether they confirmed it. `onlyId` is the only one asked for. */
+export async function ownNamesOf(db: Db, { id: roundId, nameStyle }: RoundRow, onlyId?: string) {
   // A short name depends on its namesakes.
   const rows = await (onlyId && nameStyle === "full"
     ? ownNameRow(db, { roundId, userId: onlyId })

@@ -2,7 +2,7 @@ import { deleteMe, updateMe } from "@yearbook/common/endpoints/accounts";
 import * as api from "@yearbook/common/endpoints/backPrint";
 import { removeMember, updateMember } from "@yearbook/common/endpoints/classes";
 import { closeRound, reopenRound, setDeadline } from "@yearbook/common/endpoints/clothing";
-import { getAnswer, updateAnswer } from "@yearbook/common/endpoints/orders";
+import { getParticipation, updateParticipation } from "@yearbook/common/endpoints/orders";
 import { getOverview } from "@yearbook/common/endpoints/printer";
 import { checkPrinterPack, setPrint } from "@yearbook/common/endpoints/prints";
 import { discardRound, startRound } from "@yearbook/common/endpoints/rounds";
@@ -39,7 +39,8 @@ async function openList(people?: string[]) {
   };
 }
 
-const spell = (student, backPrintName) => student.call(updateAnswer, { body: { backPrintName } });
+const spell = (student, backPrintName) =>
+  student.call(updateParticipation, { body: { backPrintName } });
 const rename = (student, surname) => student.call(updateMe, { body: { surname } });
 
 test("the list follows the class until closing, and again after reopening", async () => {
@@ -63,7 +64,7 @@ test("the list follows the class until closing, and again after reopening", asyn
     accountName: "Lena Schabernack",
     doubts: ["unlikeAccount"],
   });
-  expect(await late.call(getAnswer)).toMatchObject({ backPrintName: null });
+  expect(await late.call(getParticipation)).toMatchObject({ backPrintName: null });
 
   await organiser.call(reopenRound);
   expect(await names()).toEqual(["Tom Adler", "Clara Kunz", "Lena Schabernack"]);
@@ -94,14 +95,14 @@ test("an organiser puts a latecomer on, by their entry or by pasting the name", 
 test("confirming or saving the default name does not freeze it", async () => {
   const { students, names } = await openList(["Lena Müller", "Ben Zimmer"]);
   const [lena, ben] = students;
-  expect(await lena.call(getAnswer)).toMatchObject({ backPrintChosen: false });
+  expect(await lena.call(getParticipation)).toMatchObject({ backPrintChosen: false });
   await spell(lena, "Leni");
   expect(await spell(lena, "Lena Müller")).toMatchObject({ backPrintChosen: true });
-  await ben.call(updateAnswer, { body: { backPrintChosen: true } });
+  await ben.call(updateParticipation, { body: { backPrintChosen: true } });
   await rename(lena, "Meier");
   await rename(ben, "Zeller");
   expect(await names()).toEqual(["Lena Meier", "Ben Zeller"]);
-  expect(await ben.call(getAnswer)).toMatchObject({ backPrintChosen: true });
+  expect(await ben.call(getParticipation)).toMatchObject({ backPrintChosen: true });
 });
 
 test("an insult is corrected or struck after closing, and its owner is told", async () => {
@@ -134,7 +135,7 @@ test("a student cannot undo a correction, until an organiser allows it", async (
   await spell(lena, "Ben stinks");
   await correct("Ben stinks", "Lena Müller");
   for (const backPrintName of ["Ben stinks", null]) {
-    const refusal = await lena.refusal(updateAnswer, { body: { backPrintName } });
+    const refusal = await lena.refusal(updateParticipation, { body: { backPrintName } });
     expect(refusal).toMatchObject({ status: 409, code: "name_locked" });
   }
   await rename(lena, "says Ben stinks");
@@ -154,7 +155,9 @@ test("a struck name stays off, also in the next round, until it is put back", as
   await organiser.call(closeRound);
   await organiser.call(startRound, { body: { name: "Shirts" } });
   await organiser.call(setDeadline, { body: { deadline: world.in(DAY) } });
-  const refusal = await lena.refusal(updateAnswer, { body: { backPrintName: "Lena Müller" } });
+  const refusal = await lena.refusal(updateParticipation, {
+    body: { backPrintName: "Lena Müller" },
+  });
   expect([refusal.code, await names()]).toEqual(["name_locked", []]);
   const body = { omitted: null };
   await organiser.call(api.correctName, { ...(await entry("Lena Müller")), body });
@@ -164,7 +167,7 @@ test("a struck name stays off, also in the next round, until it is put back", as
 test("classmates cannot tell from the list who has ordered and confirmed", async () => {
   const { organiser, students } = await openList(["Lena Müller", "Ben Zimmer"]);
   const [lena, ben] = students;
-  await lena.call(updateAnswer, { body: { backPrintChosen: true } });
+  await lena.call(updateParticipation, { body: { backPrintChosen: true } });
   const confirmedFor = async (reader) =>
     (await reader.call(api.listNames)).items.filter(({ confirmed }) => confirmed).length;
   expect(await Promise.all([organiser, lena, ben].map(confirmedFor))).toEqual([1, 1, 0]);
@@ -223,7 +226,7 @@ test("a style shortens every name but nicknames and teachers, and keeps namesake
   await correct("Lena Me.", "Lena Meier");
   const printed = ["Frau Dr. Albrecht", "Klara", "Lena Meier", "Lena", "Big B"];
   expect(await names()).toEqual(printed);
-  expect(await students[0].call(getAnswer)).toMatchObject({ backPrintName: "Lena" });
+  expect(await students[0].call(getParticipation)).toMatchObject({ backPrintName: "Lena" });
   await order(organiser);
   await organiser.call(closeRound);
   const file = (await exportOf(organiser)).text("back-print-names.txt");

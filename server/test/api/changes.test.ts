@@ -3,11 +3,11 @@ import { getBroadcastReach } from "@yearbook/common/endpoints/broadcasts";
 import { getChanges } from "@yearbook/common/endpoints/changes";
 import { renewInvitation, updateMember } from "@yearbook/common/endpoints/classes";
 import { createMotto } from "@yearbook/common/endpoints/mottos";
-import { updateAnswer, updateOrder } from "@yearbook/common/endpoints/orders";
+import { updateParticipation, updateOrder } from "@yearbook/common/endpoints/orders";
 import { createPoll, deletePoll, updatePoll } from "@yearbook/common/endpoints/polls";
 import { saveMyProfile, setTemplate } from "@yearbook/common/endpoints/profiles";
 import { createQuote } from "@yearbook/common/endpoints/quotes";
-import { answerSample, requestSample } from "@yearbook/common/endpoints/samples";
+import { respondToSample, requestSample } from "@yearbook/common/endpoints/samples";
 import { createSponsor } from "@yearbook/common/endpoints/sponsors";
 import { DAY, HOUR } from "@yearbook/common/rules/durations";
 import { expect, test } from "vitest";
@@ -67,7 +67,7 @@ test("members learn nothing of sponsors and samples", async () => {
   const request = async () =>
     (sample = await organiser.call(requestSample, { body: { line: "eco", address: "Street 1" } }));
   expect(await whoHears(request)).toBe("organiser operator");
-  const answer = () => operator.call(answerSample, { ...one(sample), body: { note: "Soon" } });
+  const answer = () => operator.call(respondToSample, { ...one(sample), body: { note: "Soon" } });
   expect(await whoHears(answer)).toBe("organiser operator");
 });
 
@@ -95,7 +95,7 @@ test("of a classmate's order, a member learns only the number of pieces", async 
   expect(await whoHears(async () => (order = await shop.order(lena)))).toBe(CLASS);
   expect(await whoHears(change(lena, { size: "L" }))).toBe("organiser lena");
   expect(await whoHears(change(organiser, { size: "S" }))).toBe("organiser lena");
-  const rename = () => lena.call(updateAnswer, { body: { backPrintName: "Leni" } });
+  const rename = () => lena.call(updateParticipation, { body: { backPrintName: "Leni" } });
   expect(await whoHears(rename)).toBe("organiser lena ben");
   expect(await whoHears(() => world.advance(HOUR).then(world.runJobs))).toBe("");
 });

@@ -70,7 +70,9 @@ async function useEverything(leaver: Caller) {
   const order = await leaver.call(orders.placeOrder, { body: choice });
   await leaver.call(orders.placeOrder, { body: { ...choice, userId: student.userId } });
   await organiser.call(orders.placeOrder, { body: { ...choice, userId } });
-  await leaver.call(orders.updateAnswer, { body: { backPrintName: "Xaverl", notOrdering: false } });
+  await leaver.call(orders.updateParticipation, {
+    body: { backPrintName: "Xaverl", notOrdering: false },
+  });
   await leaver.call(printer.updatePrinterDetails, { body: { contact: "Xaver, 0170 1" } });
   await organiser.call(printer.updatePrinterDetails, { body: { note: "Two boxes" } });
   await leaver.call(uploadPrintPicture, { file: await somePhoto() });

@@ -9,9 +9,9 @@ const world = await startWorld();
 
 test("not ordering, then ordering and cancelling, leaves no answer", async () => {
   const { students, order } = await openShop(world);
-  await students[0].call(orders.updateAnswer, { body: { notOrdering: true } });
+  await students[0].call(orders.updateParticipation, { body: { notOrdering: true } });
   await students[0].call(orders.cancelOrder, one(await order(students[0])));
-  expect((await students[0].call(orders.getAnswer)).state).toBe("noAnswer");
+  expect((await students[0].call(orders.getParticipation)).state).toBe("noAnswer");
 });
 
 test("an order that its owner changes is no longer entered by someone else", async () => {

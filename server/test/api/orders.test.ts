@@ -141,7 +141,7 @@ test("removal cancels orders only while open, and deleting an account erases the
   await order(lena, { size: "S" });
   await order(ben, { size: "M" });
   await order(clara, { size: "L" });
-  await clara.call(api.updateAnswer, { body: { backPrintName: "Clärchen" } });
+  await clara.call(api.updateParticipation, { body: { backPrintName: "Clärchen" } });
   await organiser.call(removeMember, { params: { userId: lena.userId } });
   await organiser.call(closeRound);
   await organiser.call(removeMember, { params: { userId: ben.userId } });

@@ -2,7 +2,7 @@ import { decideMotto } from "@yearbook/common/endpoints/classMotto";
 import * as clothing from "@yearbook/common/endpoints/clothing";
 import { createExport } from "@yearbook/common/endpoints/exports";
 import { removeMember } from "@yearbook/common/endpoints/classes";
-import { cancelOrder, updateAnswer } from "@yearbook/common/endpoints/orders";
+import { cancelOrder, updateParticipation } from "@yearbook/common/endpoints/orders";
 import * as api from "@yearbook/common/endpoints/printer";
 import { DAY } from "@yearbook/common/rules/durations";
 import { describe, expect, test } from "vitest";
@@ -89,8 +89,8 @@ async function awkwardExport() {
     body: { ...body, articleNumber: "04329" },
   });
   await order(students[0], { itemId: item.id, size: "3/4", colour: "=1+1", quantity: 2 });
-  await students[0].call(updateAnswer, { body: { backPrintName: "-Lena-" } });
-  await students[1].call(updateAnswer, { body: { backPrintName: null } });
+  await students[0].call(updateParticipation, { body: { backPrintName: "-Lena-" } });
+  await students[1].call(updateParticipation, { body: { backPrintName: null } });
   await organiser.call(clothing.closeRound);
   return exportOf(organiser);
 }

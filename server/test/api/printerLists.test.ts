@@ -1,7 +1,7 @@
 import { deleteMe } from "@yearbook/common/endpoints/accounts";
 import { updateMember } from "@yearbook/common/endpoints/classes";
 import * as clothing from "@yearbook/common/endpoints/clothing";
-import { cancelOrder, updateAnswer, updateOrder } from "@yearbook/common/endpoints/orders";
+import { cancelOrder, updateParticipation, updateOrder } from "@yearbook/common/endpoints/orders";
 import * as api from "@yearbook/common/endpoints/printer";
 import { expect, test } from "vitest";
 import { exportOf, hasPdfToText, NEEDS_PDFTOTEXT } from "../exportFiles";
@@ -59,7 +59,9 @@ test("the number rises only when the content has changed", async () => {
   await exportOf(organiser, ["orders", "quotes"], "de");
   expect(await lists()).toEqual(["1: 10"]);
 
-  await reopenedFor(() => students[1].call(updateAnswer, { body: { backPrintName: "Benny" } }));
+  await reopenedFor(() =>
+    students[1].call(updateParticipation, { body: { backPrintName: "Benny" } }),
+  );
   await exportOf(organiser);
   expect(await lists()).toEqual(["2: 10", "1: 10 outdated"]);
 });

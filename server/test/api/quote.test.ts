@@ -202,7 +202,7 @@ test.skipIf(!hasPdfToText)(`the box of changes has old and new ${NEEDS_PDFTOTEXT
 
   await organiser.call(clothing.reopenRound);
   await students[0].call(orders.updateOrder, { ...one(placed), body: { personalText: "Lenchi" } });
-  await students[1].call(orders.updateAnswer, { body: { backPrintName: "Benny" } });
+  await students[1].call(orders.updateParticipation, { body: { backPrintName: "Benny" } });
   await organiser.call(clothing.closeRound);
   await change({ articleNumber: "HD-300" });
   await organiser.call(printer.updatePrinterDetails, { body: { deliveryDate: "2090-05-04" } });

@@ -37,7 +37,7 @@ test("from the deadline nobody changes anything, until a later one reopens", asy
       await caller.refusal(orders.placeOrder, { body: choice }),
       await caller.refusal(orders.updateOrder, { ...one(placed), body: { quantity: 2 } }),
       await caller.refusal(orders.cancelOrder, one(placed)),
-      await caller.refusal(orders.updateAnswer, { body: { backPrintName: "Late" } }),
+      await caller.refusal(orders.updateParticipation, { body: { backPrintName: "Late" } }),
     ]) {
       expect(refusal).toMatchObject({ status: 409, message: "Ordering has closed" });
     }
@@ -94,11 +94,13 @@ test("each change is told to the class and listed with who made it", async () =>
 test("the roster shows each answer and back-print name", async () => {
   const { organiser, students, order } = await openShop(world);
   const [lena, ben] = students;
-  await lena.call(orders.updateAnswer, { body: { notOrdering: true, backPrintName: "-Lena-" } });
+  await lena.call(orders.updateParticipation, {
+    body: { notOrdering: true, backPrintName: "-Lena-" },
+  });
   await order(lena);
-  await ben.call(orders.updateAnswer, { body: { backPrintName: null } });
-  await ben.call(orders.updateAnswer, { body: { notOrdering: true } });
-  const refusal = await lena.refusal(orders.updateAnswer, { body: { notOrdering: true } });
+  await ben.call(orders.updateParticipation, { body: { backPrintName: null } });
+  await ben.call(orders.updateParticipation, { body: { notOrdering: true } });
+  const refusal = await lena.refusal(orders.updateParticipation, { body: { notOrdering: true } });
   expect(refusal.code).toBe("still_has_orders");
   const { items } = await organiser.call(orders.getRoster);
   expect(items.map(({ state, backPrintName }) => [state, backPrintName])).toEqual([
@@ -113,7 +115,7 @@ test("one reminder reaches the silent a day ahead, and organisers hear of the cl
   const { organiser, students, order, deadline, clearMail } = await openShop(world);
   const [lena, ben, clara] = students;
   await order(lena, { quantity: 3 });
-  await ben.call(orders.updateAnswer, { body: { notOrdering: true } });
+  await ben.call(orders.updateParticipation, { body: { notOrdering: true } });
   await world.setClock(later(deadline, -DAY - MINUTE));
   await clearMail();
 

@@ -19,7 +19,7 @@ async function inSecondRound() {
   const shop = await openShop(world);
   const { organiser, students, item } = shop;
   const hoodie = await shop.order(students[0]);
-  await students[1].call(orders.updateAnswer, { body: { notOrdering: true } });
+  await students[1].call(orders.updateParticipation, { body: { notOrdering: true } });
   await organiser.call(printer.updatePrinterDetails, { body: { note: "Hoodies by size" } });
   await organiser.call(clothing.closeRound);
   await exportOf(organiser);

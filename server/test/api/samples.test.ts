@@ -22,7 +22,7 @@ async function requested(address = "Lindenweg 12\n04329 Leipzig") {
   const body = { line: "eco", address } as const;
   const request = await requester.call(api.requestSample, { body });
   const params = { id: request.id };
-  const answer = (body) => operator.call(api.answerSample, { params, body });
+  const answer = (body) => operator.call(api.respondToSample, { params, body });
   return { organiser, requester, request, body, params, answer };
 }
 

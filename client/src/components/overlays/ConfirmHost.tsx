@@ -9,22 +9,22 @@ export function ConfirmHost() {
   const question = useOpenQuestion();
   if (!question) return null;
 
-  const answer = (isConfirmed: boolean) => () => question.answer(isConfirmed);
+  const decide = (isConfirmed: boolean) => () => question.decide(isConfirmed);
   return (
     <Dialog
       title={question.title}
-      onClose={answer(false)}
+      onClose={decide(false)}
       footer={
         <>
           <Button
             label={question.action}
             variant={question.destructive ? "destructive" : "filled"}
-            onPress={answer(true)}
+            onPress={decide(true)}
           />
           <Button
             label={question.cancel ?? t("cancel")}
             variant="outlined"
-            onPress={answer(false)}
+            onPress={decide(false)}
           />
         </>
       }

@@ -24,8 +24,8 @@ export function useLinkedAccount(isSignedIn: boolean): boolean {
   /** Resolves to whether the person has signed out. */
   async function offerSwitch(title: string) {
     const message = t("link.signedInAs", { email: userStore.get()?.email ?? "" });
-    const answers = { action: t("link.switch"), cancel: t("link.stay") };
-    if (await confirm({ title, message, ...answers })) await signOut();
+    const choices = { action: t("link.switch"), cancel: t("link.stay") };
+    if (await confirm({ title, message, ...choices })) await signOut();
     return userStore.get() === null;
   }
 

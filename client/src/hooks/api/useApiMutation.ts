@@ -15,7 +15,7 @@ import { useOnReconnect } from "./useIsOnline";
 type Args<E extends Endpoint> = CallArgs<E> & Label;
 
 interface Options<E extends Endpoint> {
-  /** Shows the change before the server has answered. It is taken back on failure. */
+  /** Shows the change before the server has replied. It is taken back on failure. */
   optimistic?: (cache: ReplyCache, args: CallArgs<E>) => void;
   onSuccess?: (reply: OutputOf<E>, cache: ReplyCache, args: CallArgs<E>) => unknown;
   /** Sends one call to this path at a time, so that the last of several quick taps wins. */

@@ -47,7 +47,7 @@ function useSharedOptions(
 
   const shared = {
     queryKey: queryKey as QueryKey,
-    // Asked, not followed with `useIsFocused`, which would redraw a screen as another covers it.
+    // A function, because the `useIsFocused` hook would redraw this screen whenever another covers it.
     meta: { isFocused: () => navigation?.isFocused() ?? true } satisfies ScreenMeta,
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...(!persist && { persister: undefined }),

@@ -41,7 +41,10 @@ export function usePlaceOrder() {
     for (const roundId of [undefined, order.roundId]) {
       changeOrders(cache, (orders) => [...without(order.id, orders), named], mineIn(roundId));
     }
-    cache.update(api.getAnswer, (answer) => ({ ...answer, state: "ordered" as const }));
+    cache.update(api.getParticipation, (participation) => ({
+      ...participation,
+      state: "ordered" as const,
+    }));
   }
   return useApiMutation(api.placeOrder, { onSuccess: showAtOnce });
 }
@@ -76,9 +79,10 @@ export const useOrderWrites = (naming?: string): Write[] =>
     ...useWrites(api.cancelOrder, naming),
   ].filter(({ status }) => status !== "saved");
 
-export const useAnswer = (roundId?: string) => useApiQuery(api.getAnswer, ofRound(roundId));
+export const useParticipation = (roundId?: string) =>
+  useApiQuery(api.getParticipation, ofRound(roundId));
 
-export const useUpdateAnswer = () =>
-  useApiMutation(api.updateAnswer, {
-    onSuccess: (answer, cache) => cache.update(api.getAnswer, () => answer),
+export const useUpdateParticipation = () =>
+  useApiMutation(api.updateParticipation, {
+    onSuccess: (participation, cache) => cache.update(api.getParticipation, () => participation),
   });

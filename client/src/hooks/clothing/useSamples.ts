@@ -8,4 +8,4 @@ export const useWithdrawSample = () => useApiMutation(api.withdrawSample);
 
 /** Other people's home addresses are not kept on the operator's device. */
 export const useAllSamples = () => useApiQuery(api.listAllSamples, {}, { persist: false });
-export const useAnswerSample = () => useApiMutation(api.answerSample);
+export const useRespondToSample = () => useApiMutation(api.respondToSample);

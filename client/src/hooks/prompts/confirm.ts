@@ -14,31 +14,31 @@ interface Question {
   destructive?: boolean;
 }
 
-type OpenQuestion = Question & { answer: (isConfirmed: boolean) => void };
+type OpenQuestion = Question & { decide: (isConfirmed: boolean) => void };
 
 const openQuestion = createStore<OpenQuestion | undefined>(undefined);
 
 export function confirm(question: Question) {
   // On a small phone the keyboard would leave no room for the question.
   if (Platform.OS !== "web") Keyboard.dismiss();
-  openQuestion.get()?.answer(false);
+  openQuestion.get()?.decide(false);
   return new Promise<boolean>((resolve) => {
-    function answer(isConfirmed: boolean) {
+    function decide(isConfirmed: boolean) {
       openQuestion.set(undefined);
       resolve(isConfirmed);
     }
-    openQuestion.set({ ...question, answer });
+    openQuestion.set({ ...question, decide });
   });
 }
 
-/** The question that waits for an answer. It lapses with the screen that asked it. */
+/** The question that waits for a decision. It lapses with the screen that asked it. */
 export function useOpenQuestion() {
   const question = useStore(openQuestion);
   useEffect(() => {
     if (!question || !navigationRef.isReady()) return;
     const asker = navigationRef.getCurrentRoute()?.key;
     return navigationRef.addListener("state", () => {
-      if (navigationRef.getCurrentRoute()?.key !== asker) question.answer(false);
+      if (navigationRef.getCurrentRoute()?.key !== asker) question.decide(false);
     });
   }, [question]);
   return question;

@@ -12,7 +12,7 @@ import { QueryView } from "../../components/feedback/QueryView";
 import { Screen } from "../../components/screen/Screen";
 import { Heading } from "../../components/text/Typography";
 import { useCollection } from "../../hooks/clothing/useCollection";
-import { useAnswer, useMyOrders } from "../../hooks/clothing/useOrders";
+import { useParticipation, useMyOrders } from "../../hooks/clothing/useOrders";
 import { useOrdering } from "../../hooks/clothing/useRound";
 import { useRoundName, useRounds } from "../../hooks/clothing/useRounds";
 import { useOverview } from "../../hooks/clothing/usePrinter";
@@ -29,7 +29,7 @@ import { PrintsNudge } from "../prints/PrintsNudge";
 import { RoundCard } from "./round/RoundCard";
 import { EarlierOrders } from "./tab/EarlierOrders";
 import { ItemGrid } from "./tab/ItemGrid";
-import { MyAnswer } from "./tab/MyAnswer";
+import { MyParticipation } from "./tab/MyParticipation";
 import { MyOrders } from "./tab/MyOrders";
 import { OrganiserLinks } from "./tab/OrganiserLinks";
 
@@ -46,7 +46,7 @@ export default function ClothingScreen() {
   const collection = useCollection(earlierId);
   const ordering = useOrdering(earlierId);
   const orders = useMyOrders(earlierId);
-  const answer = useAnswer();
+  const participation = useParticipation();
   const round = ordering.query.data;
   const roundName = useRoundName(round?.id);
   const hasOverview = isOrganiser && !!round;
@@ -56,7 +56,7 @@ export default function ClothingScreen() {
     collection,
     ordering.query,
     orders,
-    answer,
+    participation,
     ...(hasOverview ? [overview] : []),
   ];
   const isOpen = ordering.phase === "open";
@@ -125,8 +125,8 @@ export default function ClothingScreen() {
                   onPress={addItem}
                 />
               )}
-              {answer.data && !earlierId && ordering.deadline !== null && (
-                <MyAnswer answer={answer.data} canChange={isOpen} />
+              {participation.data && !earlierId && ordering.deadline !== null && (
+                <MyParticipation participation={participation.data} canChange={isOpen} />
               )}
             </>
           )

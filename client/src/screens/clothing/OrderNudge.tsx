@@ -7,7 +7,7 @@ import { Card } from "../../components/cards/Card";
 import { Icon } from "../../components/icons/Icon";
 import { Caption, Title } from "../../components/text/Typography";
 import { useCollection } from "../../hooks/clothing/useCollection";
-import { useAnswer, useMyOrders } from "../../hooks/clothing/useOrders";
+import { useParticipation, useMyOrders } from "../../hooks/clothing/useOrders";
 import { useOrdering } from "../../hooks/clothing/useRound";
 import { useServerNow } from "../../hooks/api/useServerNow";
 import { useClothingText } from "../../translations/clothing";
@@ -49,7 +49,7 @@ export function OrderNudge() {
   const { when } = useFormats();
   const now = useServerNow(MINUTE);
   const { phase, deadline } = useOrdering();
-  const answer = useAnswer().data;
+  const participation = useParticipation().data;
   const items = useCollection().data ?? [];
   const unavailableText = useUnavailableText();
   const stranded = withItems(useMyOrders().data ?? [], items).find(unavailableText);
@@ -71,7 +71,7 @@ export function OrderNudge() {
     );
   }
   const item = items.find((candidate) => !hindranceOf(candidate));
-  if (phase !== "open" || answer?.state !== "noAnswer" || !item) return null;
+  if (phase !== "open" || participation?.state !== "noAnswer" || !item) return null;
   return (
     <NudgeCard
       surface="accent"

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getRound, listItems } from "@yearbook/common/endpoints/clothing";
-import { getAnswer, listOrders, placeOrder } from "@yearbook/common/endpoints/orders";
+import { getParticipation, listOrders, placeOrder } from "@yearbook/common/endpoints/orders";
 import { settleRequest } from "@yearbook/common/endpoints/requests";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { DAY } from "@yearbook/common/rules/durations";
@@ -43,7 +43,7 @@ function serveShop(orders: object[] = []) {
   serve(listItems, { items: [HOODIE] });
   serve(getRound, { deadline, state: "open" });
   serve(listOrders, { items: orders });
-  serve(getAnswer, { state: orders.length ? "ordered" : "noAnswer", backPrintName: "Lena" });
+  serve(getParticipation, { state: orders.length ? "ordered" : "noAnswer", backPrintName: "Lena" });
 }
 
 async function chooseLarge() {

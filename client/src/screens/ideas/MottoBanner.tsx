@@ -47,7 +47,7 @@ export function MottoBanner({ home = false }) {
   const t = useIdeasText();
   const navigation = useNavigation();
   const { data, error } = useMottoState();
-  // Holding the space keeps the tab from jumping when the answer comes.
+  // Holding the space keeps the tab from jumping when the reply comes.
   if (!data && !error) return <View className="h-[60px] rounded-2xl bg-idea-soft" />;
   if (!data && !home) return null;
   const { motto, awaitingCount = 0 } = data ?? {};

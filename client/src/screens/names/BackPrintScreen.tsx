@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
-import { backPrintNameSchema, type Answer } from "@yearbook/common/schemas/orders";
+import { backPrintNameSchema, type Participation } from "@yearbook/common/schemas/orders";
 import { useState } from "react";
 import { z } from "zod";
 import { Button } from "../../components/buttons/Button";
@@ -14,7 +14,7 @@ import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/screen/Screen";
 import { Body } from "../../components/text/Typography";
-import { useAnswer, useUpdateAnswer } from "../../hooks/clothing/useOrders";
+import { useParticipation, useUpdateParticipation } from "../../hooks/clothing/useOrders";
 import { useOrdering } from "../../hooks/clothing/useRound";
 import { useEditForm } from "../../hooks/forms/useEditForm";
 import { useMe } from "../../hooks/account/useSession";
@@ -35,13 +35,19 @@ function ListLink() {
   return <Button variant="outlined" label={t("own.proofread")} onPress={open} />;
 }
 
-function BackPrintForm({ answer, roundId }: { answer: Answer; roundId: string }) {
+function BackPrintForm({
+  participation,
+  roundId,
+}: {
+  participation: Participation;
+  roundId: string;
+}) {
   const t = useNamesText();
   const kit = useKitText();
   const navigation = useNavigation();
-  const update = useUpdateAnswer();
+  const update = useUpdateParticipation();
   const { displayName } = useMe();
-  const form = useEditForm(schema, answer, {
+  const form = useEditForm(schema, participation, {
     valuesOf: ({ backPrintName }) => ({
       isPrinted: backPrintName !== null,
       name: backPrintName ?? displayName,
@@ -72,13 +78,19 @@ function BackPrintForm({ answer, roundId }: { answer: Answer; roundId: string })
   );
 }
 
-function Closed({ answer, hasOpened }: { answer: Answer; hasOpened: boolean }) {
+function Closed({
+  participation,
+  hasOpened,
+}: {
+  participation: Participation;
+  hasOpened: boolean;
+}) {
   const t = useNamesText();
-  const reason = answer.backPrintLocked ? "locked" : hasOpened ? "frozen" : "notOpened";
+  const reason = participation.backPrintLocked ? "locked" : hasOpened ? "frozen" : "notOpened";
   return (
     <Screen>
       <RowGroup>
-        <Row label={t("own.name")} detail={answer.backPrintName ?? t("own.notPrinted")} />
+        <Row label={t("own.name")} detail={participation.backPrintName ?? t("own.notPrinted")} />
       </RowGroup>
       <Notice text={t(`own.${reason}`)} />
       <ListLink />
@@ -87,7 +99,7 @@ function Closed({ answer, hasOpened }: { answer: Answer; hasOpened: boolean }) {
 }
 
 export default function BackPrintScreen() {
-  const answer = useAnswer();
+  const participation = useParticipation();
   const { phase, query } = useOrdering();
   // A form that is open at the deadline stays, with its text, and its save says why it fails.
   const [wasOpen, setWasOpen] = useState(false);
@@ -95,12 +107,12 @@ export default function BackPrintScreen() {
   return (
     <QueryView query={query}>
       {({ id }) => (
-        <QueryView query={answer}>
+        <QueryView query={participation}>
           {(own) =>
             wasOpen && !own.backPrintLocked ? (
-              <BackPrintForm answer={own} roundId={id} />
+              <BackPrintForm participation={own} roundId={id} />
             ) : (
-              <Closed answer={own} hasOpened={phase === "closed"} />
+              <Closed participation={own} hasOpened={phase === "closed"} />
             )
           }
         </QueryView>

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Card } from "../../components/cards/Card";
 import { Caption, Heading, Title } from "../../components/text/Typography";
-import { useAnswer, useUpdateAnswer } from "../../hooks/clothing/useOrders";
+import { useParticipation, useUpdateParticipation } from "../../hooks/clothing/useOrders";
 import { useOrdering } from "../../hooks/clothing/useRound";
 import { useNamesText } from "../../translations/names";
 
@@ -12,8 +12,8 @@ export function NameQuestion() {
   const t = useNamesText();
   const navigation = useNavigation();
   const { phase, query } = useOrdering();
-  const { state, backPrintChosen, backPrintName, backPrintLocked } = useAnswer().data ?? {};
-  const update = useUpdateAnswer();
+  const { state, backPrintChosen, backPrintName, backPrintLocked } = useParticipation().data ?? {};
+  const update = useUpdateParticipation();
   const isSettled = backPrintChosen || backPrintLocked || !backPrintName;
   if (phase !== "open" || state !== "ordered" || isSettled) return null;
   const confirmName = () =>

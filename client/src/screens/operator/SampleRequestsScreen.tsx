@@ -13,13 +13,13 @@ import { ListScreen } from "../../components/screen/ListScreen";
 import { SampleCard } from "../../components/samples/SampleCard";
 import { useAllSamples } from "../../hooks/clothing/useSamples";
 import { useSamplesText } from "../../translations/samples";
-import { SampleAnswerSheet } from "./SampleAnswerSheet";
+import { SampleResponseSheet } from "./SampleResponseSheet";
 
 export default function SampleRequestsScreen() {
   const t = useSamplesText();
   const samples = useAllSamples();
   const [shownStatus, setShownStatus] = useState<SampleStatus>("requested");
-  const [answering, setAnswering] = useState<SampleRequest>();
+  const [respondingTo, setRespondingTo] = useState<SampleRequest>();
   const having = (wanted: SampleStatus) =>
     samples.data?.items.filter(({ status }) => status === wanted) ?? [];
   const timeZone = deviceTimeZone();
@@ -50,7 +50,7 @@ export default function SampleRequestsScreen() {
               variant="outlined"
               label={t("operator.answer")}
               aria-label={t("operator.answerFor", { school: request.school })}
-              onPress={() => setAnswering(request)}
+              onPress={() => setRespondingTo(request)}
             />
           </SampleCard>
         )}
@@ -62,8 +62,8 @@ export default function SampleRequestsScreen() {
           />
         }
       />
-      {answering && (
-        <SampleAnswerSheet request={answering} onClose={() => setAnswering(undefined)} />
+      {respondingTo && (
+        <SampleResponseSheet request={respondingTo} onClose={() => setRespondingTo(undefined)} />
       )}
     </>
   );

@@ -88,7 +88,7 @@ export function NextStepCard({ round, query }: { round: Round; query: Loadable<O
   const kit = useKitText();
   const errorText = useErrorText();
   if (query.data) return <StepCard round={round} overview={query.data} />;
-  // Holding the space keeps the tab from jumping when the answer comes.
+  // Holding the space keeps the tab from jumping when the reply comes.
   if (!query.error) return <View className="h-48 rounded-2xl bg-card" />;
   return (
     <Notice mood="warn" title={t("step.notLoaded")} text={errorText(query.error)}>

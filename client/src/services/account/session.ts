@@ -5,7 +5,7 @@ import { tabStorage } from "../storage/tabStorage";
 
 export const tokenStore = createSavedStore<string | null>("token", null, secretStorage);
 
-/** The last answer of `GET /me`, so that the app starts without a connection. */
+/** The last reply of `GET /me`, so that the app starts without a connection. */
 export const userStore = createSavedStore<User | null>("user", null);
 
 /** A tab keeps its class, so that a link opened beside it takes no draft elsewhere. */

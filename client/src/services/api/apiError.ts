@@ -15,7 +15,7 @@ export class ApiError extends Error {
      * `tooLate`: it arrived before it was discarded or edited.
      */
     readonly kind: "refusal" | "offline" | "timeout" | "lost" | "unconfirmed" | "tooLate",
-    /** The request left the device but no answer came, so the server may have acted on it. */
+    /** The request left the device but no reply came, so the server may have acted on it. */
     readonly mayHaveArrived: boolean,
     readonly refusal?: RefusalReply,
   ) {

@@ -123,7 +123,7 @@ export async function requireConnection() {
   if (connectionStore.get() !== "online") throw new ApiError("offline", false);
 }
 
-/** `call` for an endpoint that answers with a file. */
+/** `call` for an endpoint that replies with a file. */
 export function callForFile<E extends Endpoint>(endpoint: E, args: CallArgs<E>) {
   const filled = withClass(endpoint, args as AnyArgs, currentClass()?.id);
   const options = { asFile: true, timeoutMs: FILE_TIMEOUT_MS } as const;

@@ -21,8 +21,8 @@ export function askAgain() {
   woken.forEach((wake) => wake());
 }
 
-/** Asks until the server gives an answer, and only ever in the name of the write's author. */
-async function untilAnswered<Reply>({ userId }: Write, ask: () => Promise<Reply>) {
+/** Asks until the server replies, and only ever in the name of the write's author. */
+async function untilReplied<Reply>({ userId }: Write, ask: () => Promise<Reply>) {
   for (;;) {
     try {
       if (userStore.get()?.id === userId) return await ask();
@@ -33,7 +33,7 @@ async function untilAnswered<Reply>({ userId }: Write, ask: () => Promise<Reply>
   }
 }
 
-/** No answer, an expired token, too many requests, or trouble on the server. */
+/** No reply, an expired token, too many requests, or trouble on the server. */
 export function isPassing(error: unknown) {
   if (!isRefusal(error)) return error instanceof ApiError;
   const { status } = error.refusal;
@@ -53,7 +53,7 @@ export async function request(write: Write): Promise<unknown> {
 
 /** Whether it took effect. After a no, the server refuses any copy that is still under way. */
 export const hasArrived = (write: Write) =>
-  untilAnswered(
+  untilReplied(
     write,
     async () => (await call(settleRequest, { body: { key: write.key } })).arrived,
   );
@@ -66,7 +66,7 @@ export async function settle(write: Write, cause: unknown = new ApiError("lost",
 
 /** The reply to a write that has arrived, which the server gives again for its key. */
 const repeatReply = (write: Write) =>
-  untilAnswered(write, () => request(write)).catch(() => {
+  untilReplied(write, () => request(write)).catch(() => {
     throw new Refusal("already_done");
   });
 

@@ -91,7 +91,7 @@ const likeKeys = (person: PersonName) => [
   looseKey(`${looseWords(person.firstName)[0] ?? ""} ${person.surname}`),
 ];
 
-/** Finds who a pasted name is. Each known person answers for one row, so namesakes count. */
+/** Finds who a pasted name is. Each known person matches one row at most, so namesakes count. */
 function matcherAmong(known: readonly Known[]) {
   const same = new Map<string, Known[]>();
   const alike = new Map<string, Known>();

@@ -8,7 +8,7 @@ import * as names from "../../models/clothing/backPrintNames";
 import type { NameRow } from "../../models/clothing/backPrintNames";
 import { changeRound, type RoundRow } from "../../models/clothing/rounds";
 import { shownName } from "../../models/members";
-import { isPrinted, listedNamesOf, nameAnswersOf } from "../../views/backPrints";
+import { isPrinted, listedNamesOf, ownNamesOf } from "../../views/backPrints";
 import { roundOf } from "../../views/rounds";
 import { found, type Controller, type MemberContext } from "../call";
 import { roundMeant } from "../clothing/roundMeant";
@@ -61,7 +61,7 @@ async function saveAndTell(call: MemberContext, round: RoundRow, row: NameRow) {
   const { db, classId, now } = call;
   const { userId } = row;
   if (userId === null || userId === call.userId) return names.saveNameRows(db, [row]);
-  const printed = async () => (await nameAnswersOf(db, round, userId))(userId).backPrintName;
+  const printed = async () => (await ownNamesOf(db, round, userId))(userId).backPrintName;
   const before = await printed();
   await names.saveNameRows(db, [row]);
   const name = await printed();

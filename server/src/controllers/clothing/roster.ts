@@ -4,10 +4,10 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { requireOpen } from "@yearbook/common/rules/clothing/deadline";
 import { HOUR, later } from "@yearbook/common/rules/durations";
 import { reminderMail } from "../../data/mail/round";
-import { answerOf, rosterOf, saveAnswer } from "../../models/clothing/roster";
+import { participationOf, rosterOf, saveParticipation } from "../../models/clothing/roster";
 import { changeRound, keyOf, type RoundRow } from "../../models/clothing/rounds";
 import type { Timer } from "../../models/timers";
-import { nameAnswersOf } from "../../views/backPrints";
+import { ownNamesOf } from "../../views/backPrints";
 import { roundOf } from "../../views/rounds";
 import { chooseOwnName } from "../backPrint/spelling";
 import { found, type Context, type Controller, type MemberContext } from "../call";
@@ -16,28 +16,29 @@ import { waitDetails } from "../rates";
 import { DEADLINE_NEWS, tellOfChange } from "./notices";
 import { openDeadline, roundMeant } from "./roundMeant";
 
-const answerIn = async ({ db, userId }: MemberContext, round: RoundRow) => ({
-  ...found(await answerOf(db, { ...keyOf(round), userId })),
-  ...(await nameAnswersOf(db, round, userId))(userId),
+const participationIn = async ({ db, userId }: MemberContext, round: RoundRow) => ({
+  ...found(await participationOf(db, { ...keyOf(round), userId })),
+  ...(await ownNamesOf(db, round, userId))(userId),
 });
 
-export const getAnswer: Controller<typeof api.getAnswer> = async (call) =>
-  answerIn(call, await roundMeant(call));
+export const getParticipation: Controller<typeof api.getParticipation> = async (call) =>
+  participationIn(call, await roundMeant(call));
 
-export const updateAnswer: Controller<typeof api.updateAnswer> = async (call) => {
+export const updateParticipation: Controller<typeof api.updateParticipation> = async (call) => {
   const { db, userId, body, now } = call;
   const round = await roundMeant(call);
   requireOpen(round.deadline, now);
   const key = { ...keyOf(round), userId };
   const { notOrdering, backPrintName } = body;
-  if (notOrdering && found(await answerOf(db, key)).state === "ordered") {
+  if (notOrdering && found(await participationOf(db, key)).state === "ordered") {
     throw new Refusal("still_has_orders");
   }
-  if (notOrdering !== undefined) await saveAnswer(db, key, { notOrdering: notOrdering ? 1 : 0 });
+  if (notOrdering !== undefined)
+    await saveParticipation(db, key, { notOrdering: notOrdering ? 1 : 0 });
   if (backPrintName !== undefined || body.backPrintChosen) {
     await chooseOwnName(db, round, userId, backPrintName);
   }
-  return answerIn(call, round);
+  return participationIn(call, round);
 };
 
 function nextReminderAt(remindedAt: string | null, now: string): string | null {
@@ -48,7 +49,7 @@ function nextReminderAt(remindedAt: string | null, now: string): string | null {
 export const getRoster: Controller<typeof api.getRoster> = async (call) => {
   const round = await roundMeant(call);
   const roster = await rosterOf(call.db, keyOf(round));
-  const nameOf = await nameAnswersOf(call.db, round);
+  const nameOf = await ownNamesOf(call.db, round);
   return {
     items: roster.map((entry) => ({ ...entry, ...nameOf(entry.userId), name: entry.distinctName })),
     nextReminderAt: nextReminderAt(round.remindedAt, call.now),

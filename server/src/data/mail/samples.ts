@@ -13,7 +13,7 @@ const OUTCOMES = {
   rejected: { en: "cannot be sent", de: "kann leider nicht verschickt werden" },
 };
 
-export function sampleAnswered({ line, status, note }: SampleRequest): Wordings {
+export function sampleResponseMail({ line, status, note }: SampleRequest): Wordings {
   const postscript = note && `\n\n${note}`;
   return {
     en: {

@@ -1,21 +1,21 @@
 import { compareNames } from "@yearbook/common/rules/names";
-import type { AnswerState } from "@yearbook/common/schemas/orders";
+import type { ParticipationState } from "@yearbook/common/schemas/orders";
 import type { Db } from "../database/database";
 import type { Tables } from "../tables";
 import { prepared } from "../database/prepared";
 import { membersOf } from "../members";
 import type { RoundKey } from "./rounds";
 
-type AnswerRow = Tables["roundAnswers"];
-type AnswerKey = Pick<AnswerRow, "roundId" | "userId">;
+type ParticipationRow = Tables["participations"];
+type ParticipationKey = Pick<ParticipationRow, "roundId" | "userId">;
 
-function answersIn(db: Db, { classId, roundId }: RoundKey) {
+function participationsIn(db: Db, { classId, roundId }: RoundKey) {
   return db
     .selectFrom("memberships")
-    .leftJoin("roundAnswers", (join) =>
+    .leftJoin("participations", (join) =>
       join
-        .on("roundAnswers.roundId", "=", roundId)
-        .onRef("roundAnswers.userId", "=", "memberships.userId"),
+        .on("participations.roundId", "=", roundId)
+        .onRef("participations.userId", "=", "memberships.userId"),
     )
     .select(({ selectFrom }) => [
       "memberships.userId",
@@ -40,42 +40,46 @@ function answersIn(db: Db, { classId, roundId }: RoundKey) {
     .where("memberships.classId", "=", classId);
 }
 
-const answerRows = prepared((db, key: RoundKey & AnswerKey) =>
-  answersIn(db, key).where("memberships.userId", "=", key.userId),
+const participationRows = prepared((db, key: RoundKey & ParticipationKey) =>
+  participationsIn(db, key).where("memberships.userId", "=", key.userId),
 );
 
-function toAnswer(row: Awaited<ReturnType<typeof answerRows>>[number]) {
+function toParticipation(row: Awaited<ReturnType<typeof participationRows>>[number]) {
   const unordered = row.notOrdering ? "notOrdering" : "noAnswer";
-  const state: AnswerState = row.someOrderId ? "ordered" : unordered;
+  const state: ParticipationState = row.someOrderId ? "ordered" : unordered;
   return { state };
 }
 
-export const answerOf = async (db: Db, key: RoundKey & AnswerKey) =>
-  (await answerRows(db, key)).map(toAnswer)[0];
+export const participationOf = async (db: Db, key: RoundKey & ParticipationKey) =>
+  (await participationRows(db, key)).map(toParticipation)[0];
 
-/** Every active member by surname, with their answer. */
+/** Every active member by surname, with their participation. */
 export async function rosterOf(db: Db, round: RoundKey) {
-  const answers = new Map(
-    (await answersIn(db, round).execute()).map((row) => [row.userId, toAnswer(row)]),
+  const participations = new Map(
+    (await participationsIn(db, round).execute()).map((row) => [row.userId, toParticipation(row)]),
   );
   return (await membersOf(db, round.classId)).sort(compareNames).flatMap((member) => {
-    const answer = answers.get(member.userId);
-    return answer && !member.removed ? [Object.assign(member, answer)] : [];
+    const participation = participations.get(member.userId);
+    return participation && !member.removed ? [Object.assign(member, participation)] : [];
   });
 }
 
-export const saveAnswer = (db: Db, { roundId, userId }: AnswerKey, change: Partial<AnswerRow>) =>
+export const saveParticipation = (
+  db: Db,
+  { roundId, userId }: ParticipationKey,
+  change: Partial<ParticipationRow>,
+) =>
   db
-    .insertInto("roundAnswers")
+    .insertInto("participations")
     .values({ roundId, userId, notOrdering: 0, ...change })
     .onConflict((conflict) =>
       conflict.columns(["roundId", "userId"]).doUpdateSet({ userId, ...change }),
     )
     .execute();
 
-export const takeBackNotOrdering = prepared((db, { roundId, userId }: AnswerKey) =>
+export const takeBackNotOrdering = prepared((db, { roundId, userId }: ParticipationKey) =>
   db
-    .updateTable("roundAnswers")
+    .updateTable("participations")
     .set({ notOrdering: 0 })
     .where("roundId", "=", roundId)
     .where("userId", "=", userId)

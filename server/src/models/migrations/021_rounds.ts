@@ -44,20 +44,20 @@ async function addRoundIds(db: Db) {
   }
 }
 
-async function moveAnswers(db: Db) {
+async function moveParticipations(db: Db) {
   await db.schema
-    .createTable("roundAnswers")
+    .createTable("participations")
     .addColumn("roundId", "text", ownedBy("rounds"))
     .addColumn("userId", "text", ownedBy("users"))
     .addColumn("notOrdering", "integer", required)
     .addColumn("backPrintChosen", "integer", required)
     .addColumn("backPrintName", "text")
-    .addPrimaryKeyConstraint("roundAnswers_key", ["roundId", "userId"])
+    .addPrimaryKeyConstraint("participations_key", ["roundId", "userId"])
     .execute();
-  await addIndex(db, "roundAnswers", "userId");
+  await addIndex(db, "participations", "userId");
   // An order takes back "I'm not ordering".
   await sql`
-    insert into "roundAnswers"
+    insert into "participations"
     select "classId", "userId",
       case when exists (
         select 1 from orders o
@@ -89,6 +89,6 @@ async function renumberLists(db: Db) {
 export async function addRounds(db: Db): Promise<void> {
   await createRounds(db);
   await addRoundIds(db);
-  await moveAnswers(db);
+  await moveParticipations(db);
   await renumberLists(db);
 }

@@ -35,11 +35,11 @@ async function moveChoices(db: Db) {
       1 - m.removed, coalesce(a."backPrintChosen", 0), 0, 0
     from memberships m
     join users u on u.id = m."userId"
-    left join "roundAnswers" a on a."roundId" = m."classId" and a."userId" = m."userId"`.execute(
+    left join "participations" a on a."roundId" = m."classId" and a."userId" = m."userId"`.execute(
     db,
   );
   for (const column of ["backPrintChosen", "backPrintName"]) {
-    await db.schema.alterTable("roundAnswers").dropColumn(column).execute();
+    await db.schema.alterTable("participations").dropColumn(column).execute();
   }
 }
 

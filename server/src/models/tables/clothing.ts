@@ -83,7 +83,7 @@ export interface ClothingTables {
     version: number;
     updatedAt: string;
   };
-  roundAnswers: {
+  participations: {
     roundId: string;
     userId: string;
     notOrdering: 0 | 1;

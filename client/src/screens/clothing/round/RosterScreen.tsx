@@ -1,7 +1,7 @@
 import { mdiAccountGroup, mdiBellRing, mdiCheckAll } from "@mdi/js";
 import { CLOTHING_LIMITS } from "@yearbook/common/limits/clothing";
 import { HOUR } from "@yearbook/common/rules/durations";
-import type { AnswerState, Roster } from "@yearbook/common/schemas/orders";
+import type { ParticipationState, Roster } from "@yearbook/common/schemas/orders";
 import { useState } from "react";
 import { Button } from "../../../components/buttons/Button";
 import { Card } from "../../../components/cards/Card";
@@ -18,7 +18,7 @@ import { useAccountText } from "../../../translations/account";
 import { useClothingText } from "../../../translations/clothing";
 import { useFormats } from "../useFormats";
 
-const STATES: AnswerState[] = ["noAnswer", "ordered", "notOrdering"];
+const STATES: ParticipationState[] = ["noAnswer", "ordered", "notOrdering"];
 
 interface RemindProps {
   count: number;
@@ -71,8 +71,8 @@ export default function RosterScreen() {
   const t = useClothingText();
   const roster = useRoster();
   const { phase, deadline } = useOrdering();
-  const [shown, setShown] = useState<AnswerState>("noAnswer");
-  const inState = (state: AnswerState) =>
+  const [shown, setShown] = useState<ParticipationState>("noAnswer");
+  const inState = (state: ParticipationState) =>
     roster.data?.items.filter((person) => person.state === state) ?? [];
   const silent = inState("noAnswer").length;
   const choices = STATES.map((state) => ({

@@ -1,37 +1,43 @@
 import { useNavigation } from "@react-navigation/native";
-import type { Answer } from "@yearbook/common/schemas/orders";
+import type { Participation } from "@yearbook/common/schemas/orders";
 import { Row } from "../../../components/cards/Row";
 import { RowGroup } from "../../../components/cards/RowGroup";
 import { Toggle } from "../../../components/inputs/Toggle";
 import { useCurrentClass } from "../../../hooks/account/useSession";
-import { useUpdateAnswer } from "../../../hooks/clothing/useOrders";
+import { useUpdateParticipation } from "../../../hooks/clothing/useOrders";
 import { useOrdering } from "../../../hooks/clothing/useRound";
 import { useScreenLink } from "../../../hooks/screen/useScreenLink";
 import { useClothingText } from "../../../translations/clothing";
 
-export function MyAnswer({ answer, canChange }: { answer: Answer; canChange: boolean }) {
+export function MyParticipation({
+  participation,
+  canChange,
+}: {
+  participation: Participation;
+  canChange: boolean;
+}) {
   const t = useClothingText();
   const navigation = useNavigation();
   // Organisers have the list among their own links.
   const { isOrganiser } = useCurrentClass();
   const names = useScreenLink()("Names");
-  const update = useUpdateAnswer();
+  const update = useUpdateParticipation();
   const roundId = useOrdering().query.data?.id;
   return (
     <RowGroup>
       <Row
         label={t("tab.backPrint")}
-        detail={answer.backPrintName ?? t("tab.notPrinted")}
+        detail={participation.backPrintName ?? t("tab.notPrinted")}
         onPress={() => navigation.navigate("BackPrint")}
       />
       {!isOrganiser && <Row label={names.label} onPress={names.open} />}
-      {canChange && answer.state !== "ordered" && (
+      {canChange && participation.state !== "ordered" && (
         <Toggle
           inset
           kind="checkbox"
           label={t("tab.notOrdering")}
           detail={t("tab.notOrderingDetail")}
-          value={answer.state === "notOrdering"}
+          value={participation.state === "notOrdering"}
           disabled={update.isPending}
           onChange={(notOrdering) => update.run({ body: { notOrdering, roundId } })}
         />

@@ -1,7 +1,7 @@
 import { SAMPLE_LIMITS } from "@yearbook/common/limits/samples";
 import {
   SAMPLE_STATUSES,
-  sampleAnswerSchema,
+  sampleResponseSchema,
   type SampleRequest,
 } from "@yearbook/common/schemas/samples";
 import { useEffect } from "react";
@@ -12,7 +12,7 @@ import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
 import { useEditForm } from "../../hooks/forms/useEditForm";
-import { useAnswerSample } from "../../hooks/clothing/useSamples";
+import { useRespondToSample } from "../../hooks/clothing/useSamples";
 import { useKitText } from "../../translations/kit";
 import { useSamplesText } from "../../translations/samples";
 
@@ -21,14 +21,14 @@ interface Props {
   onClose: () => void;
 }
 
-export function SampleAnswerSheet({ request, onClose }: Props) {
+export function SampleResponseSheet({ request, onClose }: Props) {
   const { id, school, status, note } = request;
   const t = useSamplesText();
   const kit = useKitText();
-  const answer = useAnswerSample();
-  const isAnswered = status !== "requested";
+  const respond = useRespondToSample();
+  const hasResponse = status !== "requested";
   const close = useWhileShown(onClose);
-  const form = useEditForm(sampleAnswerSchema, request, {
+  const form = useEditForm(sampleResponseSchema, request, {
     valuesOf: ({ status, note }) => ({ status: status === "requested" ? "shipped" : status, note }),
     fields: {
       status: {
@@ -42,11 +42,11 @@ export function SampleAnswerSheet({ request, onClose }: Props) {
   const { watch, getFieldState, setValue } = form;
   const chosen = watch("status");
   useEffect(() => {
-    if (isAnswered && !getFieldState("note").isDirty)
+    if (hasResponse && !getFieldState("note").isDirty)
       setValue("note", chosen === status ? note : "");
-  }, [chosen, isAnswered, status, note, getFieldState, setValue]);
+  }, [chosen, hasResponse, status, note, getFieldState, setValue]);
   const save = form.submit(async (_, { whole }) => {
-    await answer.mutateAsync({ params: { id }, body: whole });
+    await respond.mutateAsync({ params: { id }, body: whole });
     showToast(kit("saved"));
     close();
   });
