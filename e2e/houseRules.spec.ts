@@ -36,19 +36,6 @@ test("someone who has a name is asked once, and then gets the page they wanted",
   await expect(shown(page, "No quotes yet")).toBeVisible();
 });
 
-test("someone who declines the rules can delete their account", async ({ open, people }) => {
-  const { inviteCode } = await people.newClass([]);
-  const known = await people.arrive(undefined, inviteCode);
-  await known.call(updateMe, { body: { firstName: "Kai", surname: "Kühn" } });
-  const page = await open(known, "/");
-  await tap(page, "Delete account");
-  await expect(shown(page, "What is deleted")).toBeVisible();
-  await tap(page, "Delete account");
-  await page.getByRole("dialog").getByRole("button", { name: "Delete for good" }).click();
-  await expect(page.getByRole("textbox", { name: /mail/i })).toBeVisible();
-  expect((await known.refusal(getMe)).status).toBe(401);
-});
-
 test("the operator's terms are read on the way, and the typed name stays", async ({ open }) => {
   const server = await startRealServer({ TERMS: "Only for pupils of <b>our</b> school." });
   try {

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { deleteMe } from "@yearbook/common/endpoints/accounts";
 import { listMembers } from "@yearbook/common/endpoints/classes";
 import { ME, serve } from "../test/render";
 import { AppProviders } from "./provider/AppProviders";
@@ -26,6 +27,18 @@ test("someone without a class reaches the More tab, and nothing of a class in it
   fireEvent.press(screen.getByLabelText("More"));
   await screen.findByRole("button", { name: "Settings" });
   expect(screen.queryByRole("button", { name: "Members" })).toBeNull();
+});
+
+test("someone who declines the house rules can delete their account", async () => {
+  const sent = serve(deleteMe, undefined);
+  await beginSession("token-1", { ...ME, hasAcceptedRules: false });
+  renderApp();
+  fireEvent.press(await screen.findByRole("button", { name: "Delete account" }));
+  await screen.findByText("What is deleted");
+  fireEvent.press(screen.getByRole("button", { name: "Delete account" }));
+  fireEvent.press(await screen.findByText("Delete for good"));
+  await screen.findByRole("button", { name: "Send code" });
+  expect(sent).toHaveLength(1);
 });
 
 test("a screen that crashes leaves a way back", async () => {
