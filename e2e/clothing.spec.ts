@@ -210,7 +210,7 @@ test("offline fails at once, and a lost reply still makes one order", async ({ p
   await expect(shown(page, "Not confirmed yet")).toBeVisible();
   await expect(page.getByRole("radio", { name: "L", exact: true })).toBeChecked();
   await shot(page, "clothing-unconfirmed");
-  await page.unroute(ORDERS);
+  await page.unrouteAll({ behavior: "wait" });
   await expect(shown(page, "Ordered: 1 × Hoodie, L, Navy")).toBeVisible({ timeout: 15_000 });
   expect(await saved()).toEqual(["Lena Müller: 1 L Navy"]);
 });

@@ -12,8 +12,9 @@ test("Tab visits re-sorted quotes from top to bottom", async ({ people, open }) 
   async function expectTabOrder(texts: string[]) {
     await expect(hearts.nth(1)).toHaveAccessibleName(new RegExp(texts[1]));
     await hearts.first().focus();
-    for (const text of texts) {
-      await expect(page.locator(":focus")).toHaveAccessibleName(new RegExp(`^Like: ${text}`));
+    const stops = texts.flatMap((text) => [`Report: ${text}`, `Like: ${text}`]).slice(1);
+    for (const stop of stops) {
+      await expect(page.locator(":focus")).toHaveAccessibleName(new RegExp(`^${stop}`));
       // Past its button for reporting.
       await page.keyboard.press("Tab");
       await page.keyboard.press("Tab");
