@@ -91,7 +91,6 @@ export const totalSchema = orderSchema.pick({
   colour: true,
   quantity: true,
 });
-export type OrderTotal = z.infer<typeof totalSchema>;
 
 export const participationStateSchema = z.enum(["ordered", "notOrdering", "noAnswer"]);
 export type ParticipationState = z.infer<typeof participationStateSchema>;
