@@ -16,6 +16,7 @@ export const exportRankings: Exporter = async ({ db, classId, language, now }) =
   async function* byQuestion() {
     for (const poll of closed) {
       for (const { text, ranking } of await rankingsOf(db, classId, poll)) {
+        if (ranking.length === 0) yield [[poll.title, text, null, null, null, 0]];
         yield ranking.map(({ rank, member, count }) => {
           const firstName = withNamesakeNumber(member.firstName, member.namesakeNumber);
           return [poll.title, text, rank, member.surname, firstName, count];
