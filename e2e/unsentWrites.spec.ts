@@ -163,7 +163,7 @@ test("a broadcast whose reply is lost cannot be sent a second time", async ({ pe
   await expect(shown(page, "Not confirmed yet")).toBeVisible();
   await expect(page.getByLabel("Subject")).not.toBeEditable();
   await shot(page, "broadcast-unconfirmed");
-  await page.unroute("**/broadcasts");
+  await page.unrouteAll({ behavior: "wait" });
   await expect(shown(page, /^Sent to/)).toBeVisible();
   expect((await organiser.call(listBroadcasts)).items).toHaveLength(1);
 });
