@@ -153,7 +153,7 @@ test("comments are written, edited, moderated and exported", async ({ people, op
     tap(organising, "Export"),
   ]);
   const zip = unzipSync(readFileSync(await download.path()));
-  expect(Object.keys(zip)).toEqual(["comments.csv"]);
+  expect(Object.keys(zip)).toEqual(["comments.csv", "comments.xlsx"]);
   expect(parse(Buffer.from(zip["comments.csv"]), { bom: true })).toEqual([
     ["Profile owner", "Author", "Comment"],
     ["Lena Müller", "Finn Kühn", "Never change!"],
