@@ -1,7 +1,7 @@
 import { PRINT_LIMITS } from "@yearbook/common/limits/prints";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { HOUR } from "@yearbook/common/rules/durations";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import type { Drawing } from "@yearbook/common/schemas/prints";
 import { LRUCache } from "lru-cache";
 import { takingTurns } from "../adapters/turns";

@@ -32,8 +32,6 @@ export interface Count extends Variant {
   personalised: number;
 }
 
-export { sumOf } from "../arrays";
-
 export const variantOf = ({ itemId, sizeId, colourId }: Variant): string =>
   `${itemId} ${sizeId} ${colourId}`;
 

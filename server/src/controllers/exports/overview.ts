@@ -1,7 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/printer";
 import { hasClosed, roundState } from "@yearbook/common/rules/clothing/deadline";
 import { nextStepOf } from "@yearbook/common/rules/clothing/progress";
-import { sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
 import type { ListChanges } from "@yearbook/common/schemas/printer";
 import { LRUCache } from "lru-cache";
 import { takeSums } from "../../exports/printer/snapshot";

@@ -1,4 +1,5 @@
-import { gridsOf, sumOf } from "@yearbook/common/rules/printer/grids";
+import { sumOf } from "@yearbook/common/rules/arrays";
+import { gridsOf } from "@yearbook/common/rules/printer/grids";
 import type { Grid, PrinterDetails } from "@yearbook/common/schemas/printer";
 import { classById, type ClassRow } from "../../models/classes";
 import { classMotto } from "../../models/classMotto";
