@@ -1,4 +1,6 @@
+import { setTimeout as sleep } from "node:timers/promises";
 import { MINUTE, later } from "@yearbook/common/rules/durations";
+import { PAUSE_BETWEEN_STEPS_MS } from "../adapters/breathe";
 import type { Services } from "../controllers/call";
 import { lockClass } from "../models/classes";
 import { clearTimer, dueTimers, setTimer, type Timer } from "../models/timers";
@@ -29,6 +31,9 @@ async function fire(services: Services, timer: Timer): Promise<void> {
 /** Runs one batch of timers. Says whether any was due. */
 export async function fireDue(services: Services): Promise<boolean> {
   const due = await dueTimers(services.database.read, services.clock(), BATCH);
-  for (const timer of due) await fire(services, timer);
+  for (const timer of due) {
+    await fire(services, timer);
+    await sleep(PAUSE_BETWEEN_STEPS_MS);
+  }
   return due.length > 0;
 }
