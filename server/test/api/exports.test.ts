@@ -28,6 +28,10 @@ test("one ZIP has a CSV for each kind at its top, and every file that a row name
   const tables = zip.names.filter((name) => name.endsWith(".csv"));
   expect(tables).toEqual(EXPORT_KINDS.map((kind) => `${kind}.csv`));
   for (const table of tables) expect(zip.csv(table).length, table).toBeGreaterThan(0);
+  for (const kind of EXPORT_KINDS.filter((kind) => kind !== "orders")) {
+    const [sheet] = Object.values<any>(await zip.workbook(`${kind}.xlsx`));
+    expect(sheet.slice(1), kind).toHaveLength(zip.csv(`${kind}.csv`).length);
+  }
 
   const uploads = zip.names.filter((name) => name.includes("/") && !name.startsWith("artwork/"));
   const cells = tables.flatMap((table) => zip.csv(table).flat()).join();
@@ -37,6 +41,17 @@ test("one ZIP has a CSV for each kind at its top, and every file that a row name
     "comments.csv",
     "comments.xlsx",
   ]);
+});
+
+test("a snapshot does not see, or hold up, what is written meanwhile", async () => {
+  const { organiser } = await world.people.newClass([]);
+  const albums = (db) => db.selectFrom("albums").select("id").execute();
+  await world.services.database.snapshot(async (db) => {
+    const before = await albums(db);
+    await organiser.call(createAlbum, { body: { name: "Meanwhile" } });
+    expect(await albums(db)).toEqual(before);
+    expect(await albums(world.db)).toHaveLength(before.length + 1);
+  });
 });
 
 test("no kinds, or an unknown one, is refused with the cause", async () => {

@@ -3,7 +3,7 @@ import { EXPORT_KINDS, type ExportKind } from "@yearbook/common/schemas/exports"
 import { wallClockAt } from "@yearbook/common/rules/wallClock";
 import { breathe } from "../../adapters/breathe";
 import { downloadName } from "../../exports/downloadName";
-import { Folder } from "../../exports/folder";
+import { Folder, type ZipEntry } from "../../exports/folder";
 import { EXPORTERS } from "../../exports/kinds";
 import { listTitle } from "../../exports/printer/job";
 import { WORDS } from "../../exports/printer/words";
@@ -12,7 +12,7 @@ import { workbookParts } from "../../exports/workbookParts";
 import { csvPieces } from "../../exports/writers/csv";
 import { tableSheet } from "../../exports/writers/xlsx";
 import { heldBytesOf, pack, writeZip } from "../../exports/writers/zip";
-import { classById, classKey } from "../../models/classes";
+import { classById } from "../../models/classes";
 import type { BundleKind } from "../../models/exports/downloadLinks";
 import { withWorker, type RunTask } from "../../workers/pool";
 import type { Download, SlowController } from "../call";
@@ -34,32 +34,29 @@ const BUNDLE_WORDS = {
   },
 };
 
-/** The rows of every kind but orders, as of one instant, and their stored files. */
+/** Reads every kind but orders as of one instant, one at a time, and gives their stored files. */
 async function readTables(
   { services, classId, language, now }: ExportCall,
   kinds: readonly BundleKind[],
-) {
+  use?: (kind: ExportKind, table: LongTable) => Promise<unknown>,
+): Promise<ZipEntry[]> {
   const uploads = new Folder();
-  const tables = new Map<ExportKind, LongTable>();
-  const wanted = EXPORT_KINDS.filter((kind) => kind !== "orders").filter((kind) =>
-    kinds.includes(kind),
-  );
-  if (wanted.length > 0) {
-    await services.database.hold(classKey(classId), async ({ read: db }) => {
-      const { timeZone } = await classById(db, classId);
-      for (const kind of wanted) {
-        await breathe();
-        const folder = uploads.addFolder(kind);
-        tables.set(kind, await EXPORTERS[kind]({ db, classId, language, now, timeZone, folder }));
-      }
-    });
-  }
-  return { tables, uploads: uploads.entries };
+  await services.database.snapshot(async (db) => {
+    const { timeZone } = await classById(db, classId);
+    for (const kind of EXPORT_KINDS) {
+      if (kind === "orders" || !kinds.includes(kind)) continue;
+      await breathe();
+      const folder = uploads.addFolder(kind);
+      const table = await EXPORTERS[kind]({ db, classId, language, now, timeZone, folder });
+      await use?.(kind, table);
+    }
+  });
+  return uploads.entries;
 }
 
 /** It waits for the class's turn like the export, which bounds the rows in memory. */
 export const uploadsOf = (call: ExportCall, kinds: readonly BundleKind[]) =>
-  withWorker(call.classId, async () => (await readTables(call, kinds)).uploads);
+  withWorker(call.classId, () => readTables(call, kinds));
 
 export const yearbookFileName = async ({ db, classId, language }: ExportCall) =>
   downloadName(BUNDLE_WORDS[language].subject, await classById(db, classId), ".zip");
@@ -73,13 +70,19 @@ async function writeBundle(kinds: readonly BundleKind[], call: ExportCall, run: 
   const forShop = kinds.includes("printerPack");
   const job = forShop || kinds.includes("orders") ? await issueList(call) : undefined;
   const root = new Folder();
-  const { tables, uploads } = await readTables(call, kinds);
-  for (const [kind, table] of tables) {
-    root.addFile(`${kind}.csv`, await pack(csvPieces(table, language)));
-    for (const part of workbookParts(table)) {
-      root.addFile(`${kind}.xlsx`, await run("writeXlsx", [tableSheet(kind, part)], language));
+  const uploads = await readTables(call, kinds, async (kind, table) => {
+    const workbooks: Buffer[] = [];
+    // A long table can be read only once, so each part goes into both files.
+    async function* parts() {
+      for await (const part of workbookParts(table)) {
+        workbooks.push(await run("writeXlsx", [tableSheet(kind, part)], language));
+        yield part.rows;
+      }
     }
-  }
+    const csv = csvPieces({ columns: table.columns, rows: [], parts: parts() }, language);
+    root.addFile(`${kind}.csv`, await pack(csv));
+    for (const workbook of workbooks) root.addFile(`${kind}.xlsx`, workbook);
+  });
   const schoolClass = await classById(call.db, classId);
   const subject = forShop ? WORDS[language].printOrder : WORDS[language].orders;
   const fileName =

@@ -14,10 +14,12 @@ export interface Database {
    */
   write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /**
-   * For a long read that must be one snapshot. Writes that lock `key` wait until `work` ends, and
+   * For a long read whose result is written back. Writes that lock `key` wait until `work` ends, and
    * all others go on. The writes of `work` itself must not lock `key`.
    */
   hold<Result>(key: string, work: (held: Held) => Promise<Result>): Promise<Result>;
+  /** For a long read that writes nothing. It sees one instant, and holds up nobody. */
+  snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 

@@ -20,7 +20,11 @@ export function requireNotHeld(db: Db, key: string): void {
 type Commit = <Result>(work: () => Promise<Result>) => Promise<Result>;
 
 /** A write that meets a hold is undone, and runs again afterwards, so the writer stays free. */
-export function withHolds(read: Db, writer: Db, commit: Commit): Omit<Database, "close"> {
+export function withHolds(
+  read: Db,
+  writer: Db,
+  commit: Commit,
+): Pick<Database, "read" | "write" | "hold"> {
   const held = new Map<string, Promise<void>>();
   heldKeys.set(writer, held);
 

@@ -38,6 +38,7 @@ export function openPostgres(connectionString: string, log: Logger): Database {
         await lock(transaction, key);
         return work({ read: transaction, write: (step) => step(transaction) });
       }),
+    snapshot: (work) => db.transaction().setIsolationLevel("repeatable read").execute(work),
     close: () => db.destroy(),
   };
 }

@@ -55,6 +55,15 @@ export function openSqlite(file = IN_MEMORY): Database {
   });
   return {
     ...withHolds(queriesOn(reader), writeDb, commit),
+    async snapshot(work) {
+      const source = file === IN_MEMORY ? await commit(async () => writer.serialize()) : file;
+      const connection = new Sqlite(source);
+      try {
+        return await work(queriesOn(connection.exec("BEGIN")));
+      } finally {
+        connection.close();
+      }
+    },
     async close() {
       // Lets queued writes finish; they report their own failures.
       await Promise.allSettled([commit(async () => {})]);
