@@ -43,15 +43,13 @@ export class Sheet {
   private smallestType = Infinity;
 
   addFigure(figure: Figure): void {
-    const commands = figure
-      .merged()
-      .contours.flatMap((points): PathCommand[] => [
-        ...points.map(({ x, y }, index): PathCommand => ({
-          command: index ? "lineTo" : "moveTo",
-          args: [x, y],
-        })),
-        { command: "closePath", args: [] },
-      ]);
+    const commands = figure.merged().contours.flatMap((points): PathCommand[] => [
+      ...points.map(({ x, y }, index): PathCommand => ({
+        command: index ? "lineTo" : "moveTo",
+        args: [x, y],
+      })),
+      { command: "closePath", args: [] },
+    ]);
     if (commands.length > 0)
       this.places.push(this.shapes.push(relativePath(commands, 1)) - 1, 0, 0);
     this.smallestType = Math.min(this.smallestType, figure.typeSize);
