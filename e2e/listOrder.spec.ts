@@ -15,8 +15,6 @@ test("Tab visits re-sorted quotes from top to bottom", async ({ people, open }) 
     const stops = texts.flatMap((text) => [`Report: ${text}`, `Like: ${text}`]).slice(1);
     for (const stop of stops) {
       await expect(page.locator(":focus")).toHaveAccessibleName(new RegExp(`^${stop}`));
-      // Past its button for reporting.
-      await page.keyboard.press("Tab");
       await page.keyboard.press("Tab");
     }
   }
