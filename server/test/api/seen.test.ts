@@ -67,6 +67,7 @@ test("every PATCH and PUT with a reply takes `seen`, unless it edits no shared r
   });
   expect(unchecked.map(({ endpoint }) => endpoint.path).sort()).toEqual([
     "/classes/:classId/round/ready",
+    "/design-votes/:id/choice",
     "/me/email",
     "/motto-votes/:id/choice",
     "/polls/:id/votes",

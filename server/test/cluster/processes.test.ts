@@ -64,7 +64,7 @@ test("started at once they migrate once, and share codes, rate limits and files"
       new Caller(urlOf(n)).send(requestCode, { body: { email: "bo@example.org" } }),
     ),
   );
-  expect(requests.filter(({ ok }) => ok)).toHaveLength(ACCOUNT_LIMITS.codesPerAddress);
+  expect(requests.filter(({ ok }) => ok)).toHaveLength(ACCOUNT_LIMITS.codesPerAddressAndNetwork);
   expect(new Set(requests.map(({ status }) => status))).toEqual(new Set([200, 429]));
 
   const { organiser } = await people.newClass([]);
