@@ -44,8 +44,8 @@ standIn.services.clock = () => now;
 const replies: Record<string, unknown> = {};
 const headers = { authorization: `Bearer ${organiser.token}` };
 for (const { path } of await everyRead(standIn.services.database.read, classId)) {
-  // A later release brings its own archive.
-  if (path.startsWith("/mottos")) continue;
+  // A later release brings its own archive, which also changes the feed's stamp.
+  if (path.startsWith("/mottos") || path === "/changes") continue;
   const reply = await fetch(standIn.url + path, { headers });
   if (reply.ok) replies[path] = await reply.json();
 }

@@ -20,6 +20,7 @@ import { Caller } from "../../src/standIn/caller";
 import { memoryStore } from "../../src/standIn/memoryAdapters";
 import { startStandIn } from "../../src/standIn/standIn";
 import { everyRead } from "../everyRead";
+import { somePhoto } from "../pictures";
 import { scratchPostgres } from "../postgres";
 import { scratchFolder } from "../scratch";
 
@@ -40,8 +41,9 @@ const withoutAddress = (reply: object) =>
     return path ? expect.stringContaining(path) : value;
   });
 
-// The fixtures hold no uploads.
-const anyFile = { ...memoryStore(new Map()), open: async () => Readable.from(Buffer.from("file")) };
+// The fixtures hold no uploads, and the proof has to draw a print's picture.
+const picture = (await somePhoto()).bytes;
+const anyFile = { ...memoryStore(new Map()), open: async () => Readable.from(picture) };
 
 /** The release's rows in its own schema, on the database under test. */
 async function databaseOf(release: string): Promise<Database> {

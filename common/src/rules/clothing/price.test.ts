@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { sumFor } from "./price";
+import { orderSumFor } from "./price";
 
 const cents = fc.nat(1_000_000);
 const item = fc.record({
@@ -14,7 +14,7 @@ test("each surcharge is paid once a piece, by those who chose it, for an item th
   fc.assert(
     fc.property(item, fc.integer({ min: 1, max: 10 }), (item: any, quantity) => {
       const sum = (sizeId: string, personalText: string | null) =>
-        sumFor(item, { sizeId, personalText, quantity });
+        orderSumFor(item, { sizeId, personalText, quantity });
       const pieces = item.notMade ? 0 : quantity;
       expect(sum("m", null)).toBe(pieces * item.priceCents);
       expect(sum("m", "")).toBe(sum("m", null));
