@@ -3,10 +3,10 @@ export const MEDIA_LIMITS = {
   /** A PNG pixel can take eight bytes of memory, a JPEG pixel four. */
   megapixels: { jpeg: 70, png: 35 },
   /**
-   * The memory that reading one photo may take. A camera's file never passes it. A progressive JPEG
-   * does from 37 megapixels if it is held sideways or has full colour resolution, and from 25 if both.
+   * The memory that reading one photo may take. A camera's 64 megapixels stay below it. A progressive JPEG
+   * does from 33 megapixels if it is held sideways or has full colour resolution, and from 22 if both.
    */
-  photoMemoryBytes: 216 * 2 ** 20,
+  photoMemoryBytes: 192 * 2 ** 20,
   /** A process works on one photo at a time that takes more memory than this. */
   largePhotoMemoryBytes: 72 * 2 ** 20,
   photoSidePixels: 20_000,

@@ -248,6 +248,6 @@ test("a progressive photo is refused, with its cause, where it would take too mu
   const { code, message } = await mia.refusal(api.uploadPhoto, args(await progressive(6400, 6000)));
   expect([code, message]).toEqual([
     "photo_too_demanding",
-    expect.stringContaining("37 megapixels"),
+    expect.stringContaining("33 megapixels"),
   ]);
 });
