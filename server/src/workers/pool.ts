@@ -12,17 +12,37 @@ export type RunTask = <Name extends TaskName>(
   ...args: Parameters<Task<Name>>
 ) => Promise<Awaited<ReturnType<Task<Name>>>>;
 
-const pool = new Piscina<Uint8Array, Uint8Array>({
-  filename: new URL("./poolThread.js", import.meta.url).href,
-  minThreads: 0,
-  maxThreads: WORKER_LIMITS.threads,
-  // An idle thread gives its fonts and its heap back.
-  idleTimeout: 10_000,
-  resourceLimits: {
-    maxOldGenerationSizeMb: WORKER_LIMITS.threadHeapBytes / 2 ** 20,
-    maxYoungGenerationSizeMb: 16,
-  },
-});
+const newPool = () =>
+  new Piscina<Uint8Array, Uint8Array>({
+    filename: new URL("./poolThread.js", import.meta.url).href,
+    minThreads: 0,
+    maxThreads: WORKER_LIMITS.threads,
+    // An idle thread gives its fonts and its heap back.
+    idleTimeout: 10_000,
+    closeTimeout: WORKER_LIMITS.taskSeconds * 1000,
+    resourceLimits: {
+      maxOldGenerationSizeMb: WORKER_LIMITS.threadHeapBytes / 2 ** 20,
+      maxYoungGenerationSizeMb: 16,
+    },
+  });
+
+let pool = newPool();
+
+/** A thread keeps the memory that a large job took, and starting anew costs little beside such a job. */
+const LARGE_JOB_MS = 4000;
+
+async function runJob<Result>(work: (run: RunTask) => Promise<Result>): Promise<Result> {
+  const start = performance.now();
+  try {
+    return await work(run);
+  } finally {
+    if (performance.now() - start > LARGE_JOB_MS) {
+      // piscina cannot end a single thread. Another class's task finishes first.
+      void Promise.allSettled([pool.close()]);
+      pool = newPool();
+    }
+  }
+}
 
 const busy = () => new Refusal("files_busy", { retryAfterSeconds: 10 });
 
@@ -52,4 +72,4 @@ const run: RunTask = async (name, ...args) => {
  * one thread at most. Read a task's data inside `work`, so that waiting requests hold none.
  */
 export const withWorker = <Result>(owner: string, work: (run: RunTask) => Promise<Result>) =>
-  turns(owner, (inTurn) => inTurn(() => work(run)));
+  turns(owner, (inTurn) => inTurn(() => runJob(work)));
