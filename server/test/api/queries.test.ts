@@ -18,7 +18,8 @@ const takeQueries = () =>
     spy.mockClear();
     return contexts.map(({ source, database }: any, at) => ({
       source,
-      plan: () => database.prepare(`explain query plan ${source}`).all(...calls[at]),
+      database,
+      plan: (connection) => connection.prepare(`explain query plan ${source}`).all(...calls[at]),
     }));
   });
 
@@ -55,9 +56,11 @@ test("no route makes more queries in a larger class", () => {
 test("no route reads through a whole table", async () => {
   const { rows } = await sql<any>`select name from sqlite_schema`.execute(large.db);
   const tables = rows.map(({ name }) => name).filter((name) => !READ_WHOLE.includes(name));
+  // An export reads on a connection of its own, which is closed by now.
+  const [{ database }] = large.queries["GET /me"];
   const scans = Object.entries(large.queries).flatMap(([route, queries]) =>
     queries
-      .flatMap(({ plan }) => plan())
+      .flatMap(({ plan }) => plan(database))
       .filter(({ detail }) => tables.includes(/^SCAN (\w+)/.exec(detail)?.[1]))
       .map(({ detail }) => `${route}: ${detail}`),
   );
