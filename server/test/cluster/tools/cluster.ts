@@ -35,6 +35,8 @@ function relay(url: string, { raw, method, headers }: FastifyRequest, reply: Fas
   let answered = false;
   const onward = forward(url, { path: raw.url, method, headers }, (response) => {
     answered = true;
+    // The rest of a refused upload would block the next request on this connection.
+    response.once("end", () => raw.unpipe(onward).resume());
     void reply.code(response.statusCode!).headers(response.headers).send(response);
   });
   // A worker may refuse a request and hang up before all of it was sent.
