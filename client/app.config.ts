@@ -26,6 +26,7 @@ const config: ExpoConfig = {
   slug: "yearbook-planner",
   version,
   scheme: APP_SCHEME,
+  platforms: ["ios", "android"],
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   backgroundColor: palette.light.background,
@@ -66,7 +67,6 @@ const config: ExpoConfig = {
       data: ["/join/", "/app/"].map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
     })),
   },
-  web: { bundler: "metro", output: "single", favicon: "./assets/roundedIcon.png" },
   plugins: [
     // Built with Xcode 27, an app without a scene manifest ends at launch.
     ["expo-build-properties", { ios: { enableSceneSupport: true } }],

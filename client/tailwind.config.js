@@ -11,7 +11,7 @@ const inPixels = (scale) =>
 
 /** @type {import("tailwindcss").Config} */
 module.exports = {
-  content: ["./src/**/*.{ts,tsx}", "!./src/**/*.test.{ts,tsx}"],
+  content: { relative: true, files: ["./src/**/*.{ts,tsx}", "!./src/**/*.test.{ts,tsx}"] },
   presets: [require("nativewind/preset")],
   darkMode: "class",
   theme: {

@@ -36,7 +36,7 @@ test("the class shows before the app's files arrive, and stays when the app take
   const page = await open(null, "/health");
   let release = () => {};
   const held = new Promise<void>((resolve) => (release = resolve));
-  await page.route("**/_expo/**/*.js", (route) => held.then(() => route.continue()));
+  await page.route("**/assets/*.js", (route) => held.then(() => route.continue()));
   await page.route(`**${getInvitation.path.replace(":code", "*")}`, () => {});
   await page.goto(`/join/${inviteCode}`, { waitUntil: "commit" });
   await expect(shown(page, "Gymnasium am Park")).toBeVisible();

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import type { Page } from "@playwright/test";
 import { getMe } from "@yearbook/common/endpoints/accounts";
 import { removeMember } from "@yearbook/common/endpoints/classes";
-import { writeServiceWorker } from "../scripts/webRelease";
+import { writeServiceWorker } from "../scripts/serviceWorker";
 import { expect, openTab, shown, tap, test } from "./support/fixtures";
 import { WEB_ROOT, startStandInWithApp } from "./support/standIn";
 
@@ -26,7 +26,7 @@ const savedText = (page: Page) => page.evaluate(() => JSON.stringify(localStorag
 
 /** Gives every script another name and removes the old one, as a release does. */
 function release(folder: string) {
-  const rename = (text: string) => text.replace(/-([0-9a-f]{32})\.js/g, "-$1next.js");
+  const rename = (text: string) => text.replace(/-([\w-]{8})\.js/g, "-$1next.js");
   for (const name of readdirSync(folder, { recursive: true, encoding: "utf8" })) {
     const file = join(folder, name);
     if (/\.(br|gz)$/.test(name)) rmSync(file);
@@ -48,7 +48,7 @@ test("with the server gone, a reload shows what was seen and opens any screen", 
   await appIsStored(page);
   await page.reload();
   await expect(shown(page, "Emre Özdemir")).toBeVisible();
-  const others = (await storedFiles(page)).filter((path) => !/^\/(_expo|assets)\//.test(path));
+  const others = (await storedFiles(page)).filter((path) => !path.startsWith("/assets/"));
   expect(others).toEqual(["/"]);
 
   const devTools = await page.context().newCDPSession(page);
@@ -80,7 +80,7 @@ test("a new release reaches a reloaded tab, the store and a tab left open", asyn
 
     await reloaded.reload();
     await expect(shown(reloaded, "Licences")).toBeVisible();
-    expect(await scripts(reloaded)).toContainEqual(expect.stringMatching(/index-\w+next\.js/));
+    expect(await scripts(reloaded)).toContainEqual(expect.stringMatching(/index-[\w-]+next\.js/));
     const outdated = async () =>
       (await storedFiles(reloaded)).filter((path) => /(?<!next)\.js$/.test(path));
     await expect.poll(outdated, { timeout: 60_000 }).toEqual([]);
@@ -88,7 +88,7 @@ test("a new release reaches a reloaded tab, the store and a tab left open", asyn
 
     await tap(leftOpen, "Licences");
     await expect(shown(leftOpen, "react-native-paper").first()).toBeVisible();
-    expect(await scripts(leftOpen)).toContainEqual(expect.stringMatching(/index-\w+next\.js/));
+    expect(await scripts(leftOpen)).toContainEqual(expect.stringMatching(/index-[\w-]+next\.js/));
   } finally {
     await standIn.close();
     rmSync(webRoot, { recursive: true });
@@ -128,4 +128,28 @@ test("signing out offline clears the device, and ends the token on reconnecting"
   await page.context().setOffline(false);
   await expect.poll(async () => (await lena.send(getMe)).status).toBe(401);
   await expect.poll(() => savedText(page)).not.toContain(lena.token);
+});
+
+test("a screen whose code does not arrive opens at the next try, if need be by a reload", async ({
+  open,
+  people,
+}) => {
+  const { organiser } = await people.newClass([]);
+  const page = await open(organiser, "/app/more");
+  let loads = 0;
+  page.on("load", () => loads++);
+  // As in a browser that never fetches a failed script again.
+  await page.route("**/assets/Licences*.js", (route) => (loads ? route.continue() : route.abort()));
+  await page.route("**/assets/Imprint*.js", (route) => route.abort(), { times: 1 });
+
+  await tap(page, "Imprint");
+  await tap(page, "Try again");
+  await expect(shown(page, "has not published an imprint")).toBeVisible();
+  expect(loads).toBe(0);
+
+  await tap(page, "Back");
+  await tap(page, "Licences");
+  await tap(page, "Try again");
+  await expect(shown(page, "react-native-paper").first()).toBeVisible();
+  expect(loads).toBe(1);
 });

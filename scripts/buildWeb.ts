@@ -1,14 +1,14 @@
-import { execSync } from "node:child_process";
-import { mkdirSync, readdirSync, renameSync, rmSync } from "node:fs";
+import { readdirSync, renameSync, rmSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, gzip } from "node:zlib";
-import { compileWhileLoading, deferSharedCode, writeServiceWorker } from "./webRelease";
+import { build } from "vite";
+import { writeServiceWorker } from "./serviceWorker";
 
 const TARGET = "dist/web";
-// Expo exports only into its own project. A running server keeps the old build until the swap.
-const STAGING = "client/dist/web";
+// A running server keeps the old build until the swap.
+const STAGING = "dist/nextWeb";
 const COMPRESSIBLE = /\.(js|css|html|json|ico|svg|webmanifest)$/;
 const ENCODERS = { br: promisify(brotliCompress), gz: promisify(gzip) };
 
@@ -19,14 +19,13 @@ async function precompress(file: string) {
   }
 }
 
-execSync("npx expo export --platform web --output-dir dist/web", {
-  cwd: "client",
-  stdio: ["ignore", "ignore", "inherit"],
-  env: { ...process.env, NODE_ENV: "production", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+// Vite would otherwise bundle the libraries' development builds wherever NODE_ENV says so.
+process.env.NODE_ENV = "production";
+await build({
+  root: "client",
+  logLevel: "error",
+  build: { outDir: join("..", STAGING), emptyOutDir: true },
 });
-rmSync(join(STAGING, "metadata.json"), { force: true });
-deferSharedCode(STAGING);
-compileWhileLoading(STAGING);
 writeServiceWorker(STAGING);
 
 const files = readdirSync(STAGING, { recursive: true, encoding: "utf8" });
@@ -35,5 +34,4 @@ await Promise.all(
 );
 
 rmSync(TARGET, { recursive: true, force: true });
-mkdirSync("dist", { recursive: true });
 renameSync(STAGING, TARGET);

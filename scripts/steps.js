@@ -25,9 +25,10 @@ export const BUILDS = {
     label: "Building the web app",
     command: "npx tsx scripts/buildWeb.ts",
     sources: [
+      "package.json",
       "package-lock.json",
       "scripts/buildWeb.ts",
-      "scripts/webRelease.ts",
+      "scripts/serviceWorker.ts",
       "common/src",
       "client",
     ],

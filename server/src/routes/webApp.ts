@@ -8,7 +8,7 @@ import { invitationPage } from "../data/pages/invitation";
 import { preferredLanguage } from "../middleware/validation";
 
 const PAGES = ["/", "/app", "/app/*"];
-const NAMED_BY_CONTENT = /^\/(_expo|assets)\//;
+const NAMED_BY_CONTENT = "/assets/";
 
 /** Serves the built web app, and its one HTML file at each of its pages. */
 export async function serveWebApp(
@@ -24,7 +24,7 @@ export async function serveWebApp(
     dotfiles: "ignore",
   });
   app.addHook("onSend", (request, reply, payload, done) => {
-    const unchanging = reply.statusCode < 400 && NAMED_BY_CONTENT.test(request.url);
+    const unchanging = reply.statusCode < 400 && request.url.startsWith(NAMED_BY_CONTENT);
     reply.header("cache-control", unchanging ? "public, max-age=31536000, immutable" : "no-cache");
     done(null, payload);
   });

@@ -5,7 +5,6 @@ import { MINUTE } from "@yearbook/common/rules/durations";
 import { useState } from "react";
 import { showToast } from "../prompts/toast";
 import { isRefusal } from "../../services/api/apiError";
-import { warmUpChunks } from "../../services/chunks/chunks";
 import { call } from "../../services/api/http";
 import {
   arrivalStore,
@@ -45,7 +44,6 @@ export async function sendCode(email: string) {
   const { inviteCode } = arrivalStore.get();
   try {
     const { validForMinutes } = await call(requestCode, { body: { email, inviteCode } });
-    warmUpChunks();
     mailedCodeStore.set(null);
     await changeArrival({
       codeSent: { email, validUntil: serverNow() + validForMinutes * MINUTE },

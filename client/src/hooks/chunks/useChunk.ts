@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { loadChunk, loadChunkAhead } from "../../services/chunks/chunks";
+import { recoverChunks } from "../../services/chunks/chunks";
 import { useIsOnline } from "../api/useIsOnline";
 
 const loaded = new WeakMap<() => unknown, unknown>();
@@ -14,10 +14,16 @@ export function useChunk<Chunk>(load: () => Promise<Chunk>) {
   useEffect(() => {
     if (chunk) return;
     setError(undefined);
-    loadChunk(load).then((arrived) => {
-      loaded.set(load, arrived);
-      setChunk(arrived);
-    }, setError);
+    load().then(
+      (arrived) => {
+        loaded.set(load, arrived);
+        setChunk(arrived);
+      },
+      async (failure: unknown) => {
+        await Promise.allSettled([recoverChunks(attempt > 0)]);
+        setError(failure);
+      },
+    );
   }, [load, chunk, attempt, isOnline]);
 
   return { chunk, error, isOnline, retry: () => setAttempt(attempt + 1) };
@@ -29,7 +35,7 @@ const AHEAD_PAUSE_MS = 300;
 export function useChunksAhead(loads: readonly (() => Promise<unknown>)[]) {
   useEffect(() => {
     async function loadAll() {
-      for (const load of loads) loaded.set(load, await loadChunkAhead(load));
+      for (const load of loads) loaded.set(load, await load());
     }
     const timer = setTimeout(() => void Promise.allSettled([loadAll()]), AHEAD_PAUSE_MS);
     return () => clearTimeout(timer);

@@ -1,4 +1,5 @@
 import { forgetCode, sendCode, signIn } from "../../hooks/account/useSignIn";
+import { useChunksAhead } from "../../hooks/chunks/useChunk";
 import { useAccountText } from "../../translations/account";
 import { CodeForm } from "./CodeForm";
 import { Greeting } from "./Greeting";
@@ -9,8 +10,12 @@ interface Props {
   wasAskedForHere: boolean;
 }
 
+/** The person waits for a mail anyway. This brings the code that the screens share. */
+const LOADED_AHEAD = [() => import("./StartScreen")];
+
 export function CodeStep({ email, mailedCode, wasAskedForHere }: Props) {
   const t = useAccountText();
+  useChunksAhead(LOADED_AHEAD);
   return (
     <>
       <Greeting
