@@ -43,7 +43,7 @@ const drawnFields = {
   /** Left out, the class's. For names it is the heading's. */
   style: letteringStyleSchema.optional(),
   accent: z.boolean().optional(),
-  /** Empty for the class's motto, whatever it becomes. */
+  /** Empty for the class's motto, which it follows for as long as its round is the newest. */
   text: line(IDEA_LIMITS.textLength, 0).default(""),
   subline: line(IDEA_LIMITS.sublineLength, 0).default(""),
   layout: namesLayoutSchema.default("year"),

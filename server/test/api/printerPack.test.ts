@@ -1,9 +1,10 @@
 import { execFileSync } from "node:child_process";
-import { decideMotto } from "@yearbook/common/endpoints/classMotto";
+import { updateClass } from "@yearbook/common/endpoints/classes";
+import { clearMotto, decideMotto } from "@yearbook/common/endpoints/classMotto";
 import { closeRound, createItem } from "@yearbook/common/endpoints/clothing";
 import { getOverview, updatePrinterDetails } from "@yearbook/common/endpoints/printer";
 import * as api from "@yearbook/common/endpoints/prints";
-import { startRound } from "@yearbook/common/endpoints/rounds";
+import { discardRound, startRound } from "@yearbook/common/endpoints/rounds";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { exportOf, hasPdfToText, NEEDS_PDFTOTEXT, openZip } from "../exportFiles";
@@ -176,5 +177,52 @@ describe.skipIf(!hasPdfToText)(`the PDFs ${NEEDS_PDFTOTEXT}`, async () => {
         "Shirt, print on the right sleeve: changed",
       ].join("\n"),
     );
+  });
+});
+
+describe("an earlier round", () => {
+  const keysIn = async (by, roundId?) =>
+    (await by.call(api.listPrints, { query: { roundId } })).items.map((each) => each.drawingKey);
+  async function changeClass(organiser, text, year) {
+    await organiser.call(decideMotto, { body: { text } });
+    await organiser.call(api.setLettering, { body: { style: "arcade" } });
+    await organiser.call(updateClass, { body: { year, label: text, school: text } });
+  }
+
+  test("keeps the motto, year and class of its last export", async () => {
+    const { organiser, item } = await printedShop();
+    const { roundId } = item;
+    await organiser.call(closeRound);
+    const [keys, delivered] = [await keysIn(organiser), await packOf(organiser)];
+    await changeClass(organiser, "ABI Vegas", 2031);
+    const followed = await keysIn(organiser);
+    expect(followed[0]).not.toBe(keys[0]);
+    await organiser.call(startRound, { body: { name: "Reorder", copyItemIds: [item.id] } });
+    expect(await keysIn(organiser)).toEqual(followed.slice(0, 3));
+    await changeClass(organiser, "KebABI", 2032);
+
+    const query = { roundId };
+    expect(await keysIn(organiser, roundId)).toEqual(keys);
+    expect((await organiser.call(getOverview, { query })).changesSinceLastList).toBeNull();
+    const again = await packOf(organiser, { query });
+    for (const name of [ARTWORK[1], ARTWORK[3]])
+      expect(again.bytes(name)).toEqual(delivered.bytes(name));
+  });
+
+  test("that was never exported stays as it was left, and follows again as the newest", async () => {
+    const { organiser, item } = await printedShop();
+    await organiser.call(closeRound);
+    const keys = await keysIn(organiser);
+    const next = () => organiser.call(startRound, { body: { name: "Shirts" } });
+    const { id } = await next();
+    await organiser.call(clearMotto);
+    await changeClass(organiser, "ABI Vegas", 2031);
+    expect(await keysIn(organiser, item.roundId)).toEqual(keys);
+
+    await organiser.call(discardRound, { params: { id } });
+    const followed = await keysIn(organiser);
+    expect(followed[0]).not.toBe(keys[0]);
+    await next();
+    expect(await keysIn(organiser, item.roundId)).toEqual(followed);
   });
 });

@@ -8,6 +8,7 @@ import { countedItemsOf, insertItem, itemsAmong } from "../../models/clothing/it
 import { changeRound, deleteRound, insertRound, type RoundRow } from "../../models/clothing/rounds";
 import { deleteTopic } from "../../models/outbox";
 import { clearTimer } from "../../models/timers";
+import { classAsItIs } from "../../views/printedWith";
 import { placedRoundsOf, roundOf } from "../../views/rounds";
 import { followClass } from "../backPrint/following";
 import { found, type Context, type Controller } from "../call";
@@ -51,6 +52,12 @@ async function copyItems({ db }: Context, ids: string[], { id: roundId, classId 
   }
 }
 
+/** An exported round has what the printer got, which the class may have changed since. */
+async function keepAsPrinted({ db }: Context, { id, classId, listedAt, printedWith }: RoundRow) {
+  if (listedAt && printedWith) return;
+  await changeRound(db, id, { printedWith: JSON.stringify(await classAsItIs(db, classId)) });
+}
+
 export const startRound: Controller<typeof api.startRound> = async (call) => {
   const { db, classId, body, now } = call;
   const rounds = await placedRoundsOf(db, classId);
@@ -58,6 +65,7 @@ export const startRound: Controller<typeof api.startRound> = async (call) => {
   if (!hasClosed(last.deadline, now)) throw new Refusal("round_not_closed");
   const limit = CLOTHING_LIMITS.roundsPerClass;
   if (rounds.length >= limit) throw new Refusal("too_many_rounds", { limit });
+  await keepAsPrinted(call, last);
   const round = await insertRound(db, {
     id: newId(),
     classId,

@@ -13,7 +13,7 @@ import { fingerprintOf, listContentOf } from "../../exports/printer/listContent"
 import { takeSnapshot } from "../../exports/printer/snapshot";
 import { noteChange } from "../../models/changes";
 import { classKey } from "../../models/classes";
-import { changeRound, keyOf, type RoundRow } from "../../models/clothing/rounds";
+import { changeRound, keyOf } from "../../models/clothing/rounds";
 import { giveWay, type Db, type Held } from "../../models/database/database";
 import {
   insertList,
@@ -21,7 +21,7 @@ import {
   storedLists,
   type StoredList,
 } from "../../models/exports/printerLists";
-import { roundOf } from "../../views/rounds";
+import { roundOf, type PlacedRound } from "../../views/rounds";
 import type { Context } from "../call";
 
 /** Without a round, it is about the newest. */
@@ -42,7 +42,7 @@ export async function describeLists(db: Db, roundId: string): Promise<PrinterLis
 }
 
 /** The round as it is now, beside its last list. `changes` is null if that is current, or missing. */
-export async function compareWithLastList(db: Db, round: RoundRow) {
+export async function compareWithLastList(db: Db, round: PlacedRound) {
   const snapshot = await takeSnapshot(db, round);
   await giveWay(db);
   const fingerprint = fingerprintOf(snapshot);
@@ -78,7 +78,8 @@ export const issueList = ({ services, classId, roundId, language }: ExportCall) 
     const { snapshot, content, lastNumber, changes } = await compareWithLastList(db, round);
     const step: Held["write"] = (work) => sleep(PAUSE_BETWEEN_STEPS_MS).then(() => write(work));
     async function markListed(writer: Db) {
-      await changeRound(writer, round.id, { listedAt: now });
+      const printedWith = JSON.stringify(snapshot.printedWith);
+      await changeRound(writer, round.id, { listedAt: now, printedWith });
       await noteChange(writer, "class", { classId });
     }
     if (lastNumber === 0 || changes) {

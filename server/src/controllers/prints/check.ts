@@ -7,17 +7,17 @@ import type { Grid } from "@yearbook/common/schemas/printer";
 import type { Checked, Drawing, Finding } from "@yearbook/common/schemas/prints";
 import { orderedGrids } from "../../exports/printer/job";
 import { takeSums } from "../../exports/printer/snapshot";
-import type { RoundRow } from "../../models/clothing/rounds";
 import { giveWay, type Db } from "../../models/database/database";
 import { listedNamesOf } from "../../views/backPrints";
 import { printsOfItems } from "../../views/printMaterial";
 import { positionsOn } from "../../views/prints";
+import type { PlacedRound } from "../../views/rounds";
 import { drawFor } from "../../workers/drawings";
 import type { SlowController } from "../call";
 import { roundMeant } from "../clothing/roundMeant";
 
 /** The items that the shop is to make, and their prints as drawn. */
-async function drawnOrder(db: Db, round: RoundRow) {
+async function drawnOrder(db: Db, round: PlacedRound) {
   const grids = orderedGrids(await takeSums(db, round.id));
   await giveWay(db);
   const prints = [];
@@ -38,7 +38,7 @@ export function requireDrawn(drawings: Iterable<Drawing>): void {
 }
 
 /** Comes before the shop's ZIP takes a list's number, so that a refused one takes none. */
-export const requirePrintable = async (db: Db, round: RoundRow) =>
+export const requirePrintable = async (db: Db, round: PlacedRound) =>
   requireDrawn((await drawnOrder(db, round)).prints);
 
 export const checkPrinterPack: SlowController<typeof api.checkPrinterPack> = async (call) => {

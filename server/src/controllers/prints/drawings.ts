@@ -1,6 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/prints";
 import { letteringOf, saveLettering } from "../../models/prints/lettering";
-import { materialFor, mottoToPrint, printsOfItems } from "../../views/printMaterial";
+import { classAsItIs } from "../../views/printedWith";
+import { materialFor, printsOfItems } from "../../views/printMaterial";
 import { planOf } from "../../views/prints";
 import { drawFor } from "../../workers/drawings";
 import { found, type Controller, type SlowController } from "../call";
@@ -30,7 +31,8 @@ export const letterWords: SlowController<typeof api.letterWords> = async (call) 
     layout: "year",
     heading: "",
   });
-  return drawFor(classId, planOf(design, { motto: await mottoToPrint(db, classId), names: [] }));
+  const { motto } = await classAsItIs(db, classId);
+  return drawFor(classId, planOf(design, { motto, names: [] }));
 };
 
 export const getLettering: Controller<typeof api.getLettering> = ({ db, classId }) =>

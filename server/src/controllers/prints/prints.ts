@@ -9,12 +9,11 @@ import { positionSchema, type Print } from "@yearbook/common/schemas/prints";
 import { newId } from "../../adapters/ids";
 import type { Reread } from "../../middleware/reread";
 import { itemsOf, offerOf, type Item } from "../../models/clothing/items";
-import type { RoundRow } from "../../models/clothing/rounds";
 import type { Db } from "../../models/database/database";
 import { deletePrint, printsOn, roundOfPrint, savePrint } from "../../models/prints/prints";
 import { printsOfItems } from "../../views/printMaterial";
 import { positionsOn, printKeyOf } from "../../views/prints";
-import { roundOf } from "../../views/rounds";
+import { roundOf, type PlacedRound } from "../../views/rounds";
 import { found, type Call, type Context, type Controller, type MemberContext } from "../call";
 import { roundMeant } from "../clothing/roundMeant";
 import { designOf } from "./design";
@@ -22,7 +21,7 @@ import { eraseSpareFiles, takeUpFile } from "./files";
 
 async function printsInRound(
   { db, language }: Context & { language: Language },
-  round: RoundRow,
+  round: PlacedRound,
 ): Promise<Print[]> {
   const items = await itemsOf(db, round.id);
   const prints = await printsOfItems(db, round, items);

@@ -2,14 +2,15 @@ import { sumOf } from "@yearbook/common/rules/arrays";
 import { gridsOf } from "@yearbook/common/rules/printer/grids";
 import type { Grid, PrinterDetails } from "@yearbook/common/schemas/printer";
 import { classById, type ClassRow } from "../../models/classes";
-import { classMotto } from "../../models/classMotto";
 import { countsOf } from "../../models/clothing/counts";
 import { itemsOf } from "../../models/clothing/items";
-import { keyOf, printerDetailsOf, type RoundRow } from "../../models/clothing/rounds";
+import { keyOf, printerDetailsOf } from "../../models/clothing/rounds";
 import { giveWay, type Db } from "../../models/database/database";
 import { activeOrdersOf, type ActiveOrder, type Owner } from "../../views/activeOrders";
 import { backPrintsOf } from "../../views/backPrints";
+import { printedWithOf, type PrintedWith } from "../../views/printedWith";
 import { plannedPrints, type PlannedPrint } from "../../views/prints";
+import type { PlacedRound } from "../../views/rounds";
 import { orderedGrids } from "./job";
 
 export interface Parcel {
@@ -21,6 +22,7 @@ export interface Parcel {
 /** Everything that the printer's files say. They read nothing else, and get it as plain data. */
 export interface Snapshot {
   schoolClass: ClassRow;
+  printedWith: PrintedWith;
   /** Empty for a first round that has no name. */
   roundName: string;
   motto: string;
@@ -71,9 +73,10 @@ export async function takeSums(db: Db, roundId: string) {
   };
 }
 
-export async function takeSnapshot(db: Db, round: RoundRow): Promise<Snapshot> {
-  const schoolClass = await classById(db, round.classId);
-  const { text = "", subline = "" } = (await classMotto(db, round.classId)) ?? {};
+export async function takeSnapshot(db: Db, round: PlacedRound): Promise<Snapshot> {
+  const printedWith = await printedWithOf(db, round);
+  const { school, label, motto } = printedWith;
+  const schoolClass = { ...(await classById(db, round.classId)), school, label, year: motto.year };
   const sums = await takeSums(db, round.id);
   await giveWay(db);
   const backPrints = await backPrintsOf(db, round);
@@ -82,14 +85,15 @@ export async function takeSnapshot(db: Db, round: RoundRow): Promise<Snapshot> {
   await giveWay(db);
   return {
     schoolClass,
+    printedWith,
     roundName: round.name,
-    motto: [text, subline].filter(Boolean).join("\n"),
+    motto: [motto.text, motto.subline].filter(Boolean).join("\n"),
     details: printerDetailsOf(round),
     ...sums,
     parcels: parcelsOf(orders),
     backPrints,
     prints: await plannedPrints(db, itemIds, () => ({
-      motto: { text, subline, year: schoolClass.year },
+      motto,
       names: backPrints.map(({ name }) => name),
     })),
   };

@@ -29,6 +29,7 @@ import { addIdeaApproval } from "./026_ideaApproval";
 import { createReports } from "./027_reports";
 import { addLeaving } from "./028_accounts";
 import { createDesignVotes } from "./030_designVotes";
+import { addPrintedWith } from "./031_printedWith";
 
 /** In order. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -62,4 +63,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "028_accounts": addLeaving,
   "029_tickIds": addTickIds,
   "030_designVotes": createDesignVotes,
+  "031_printedWith": addPrintedWith,
 };

@@ -47,6 +47,8 @@ export interface ClothingTables {
     /** When an organiser last sent a reminder. */
     remindedAt: string | null;
     nameStyle: NameStyle;
+    /** JSON: a `PrintedWith`, from its last export, or else from when the next round began. */
+    printedWith: string | null;
   };
   roundChanges: {
     id: string;
