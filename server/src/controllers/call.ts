@@ -6,6 +6,7 @@ import type { Language } from "@yearbook/common/schemas/basics";
 import type { Dependencies } from "../dependencies";
 import type { Audience } from "../models/changes";
 import type { Db } from "../models/database/database";
+import type { Deletion } from "../models/deletions";
 import type { MemberKey } from "../models/members";
 import type { Timer } from "../models/timers";
 
@@ -85,6 +86,8 @@ export type Call<E extends Endpoint> = ContextOf<E> & {
   /** From Accept-Language. */
   language: Language;
   networkAddress: string;
+  /** The large deletions that it has begun, for which its reply waits. */
+  unfinished: Deletion[];
 };
 
 /**

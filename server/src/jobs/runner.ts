@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { HOUR } from "@yearbook/common/rules/durations";
 import { PAUSE_BETWEEN_STEPS_MS } from "../adapters/breathe";
 import type { Services } from "../controllers/call";
+import { resumeDeletion } from "../controllers/deletions/inSteps";
 import { OUTBOX_KINDS } from "./deliveries";
 import { OutboxQueue } from "./outbox";
 import { fireDue } from "./timers";
@@ -26,6 +27,7 @@ async function cleanUp(services: Services): Promise<boolean> {
 /** Each kind has its own loop, so a broadcast or a dead gateway holds up no sign-in code. */
 const jobsOf = (services: Services): Job[] => [
   { step: () => fireDue(services), pauseMs: 500 },
+  { step: () => resumeDeletion(services), pauseMs: 5000 },
   ...OUTBOX_KINDS.map((kind) => {
     const queue = new OutboxQueue(services, kind);
     return { step: () => queue.step(), pauseMs: kind === "signIn" ? 100 : 500 };

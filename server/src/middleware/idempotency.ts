@@ -79,5 +79,5 @@ export function idempotency(route: Route, routes: readonly Route[]) {
     return reply;
   }
 
-  return { once, repeat, firstUse };
+  return { once, repeat };
 }

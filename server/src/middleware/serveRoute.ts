@@ -1,10 +1,11 @@
-import { setTimeout as sleep } from "node:timers/promises";
 import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 import { z } from "zod";
-import { PAUSE_BETWEEN_STEPS_MS, breathe } from "../adapters/breathe";
+import { breathe } from "../adapters/breathe";
 import type { Download, Services } from "../controllers/call";
+import { finishDeletion } from "../controllers/deletions/inSteps";
 import { asLongRead } from "../controllers/longReads";
 import type { Db } from "../models/database/database";
+import type { Deletion } from "../models/deletions";
 import type { Route } from "../routes/route";
 import { assertGuarded, authenticate, authorise, type Caller, type Claim } from "./access";
 import { recorded } from "./changes";
@@ -26,7 +27,7 @@ export function serveRoute(
   const { database } = services;
   const controller = route.controller as (call: object) => Promise<unknown>;
 
-  const { once, repeat, firstUse } = idempotency(route, routes);
+  const { once, repeat } = idempotency(route, routes);
   const requireAsSeen = seenCheck(route, routes);
 
   // Parsing drops every field that the schema does not name, so no stored column leaks.
@@ -41,6 +42,7 @@ export function serveRoute(
       now: services.clock(),
       language: preferredLanguage(request.headers["accept-language"]),
       networkAddress: request.ip,
+      unfinished: [] as Deletion[],
       ...(caller as Required<Caller>),
       ...validate(endpoint, claim),
     };
@@ -78,21 +80,18 @@ export function serveRoute(
       return json;
     });
 
-  const thinOutOnce = (request: FastifyRequest, claim: Claim) =>
-    database.write(async (db) => {
-      const call = await admit(request, claim, db, true);
-      return !(await firstUse(request, call)) && route.thinOut?.(call as never);
-    });
-
-  const runWrite = (request: FastifyRequest, claim: Claim) =>
-    database.write(async (db) => {
+  async function runWrite(request: FastifyRequest, claim: Claim) {
+    const { json, unfinished } = await database.write(async (db) => {
       const call = await admit(request, claim, db, true);
       async function act() {
         await requireAsSeen(call, claim);
         return recorded(route, call, () => controller(call));
       }
-      return encode(await once(request, call, act));
+      return { json: encode(await once(request, call, act)), unfinished: call.unfinished };
     });
+    for (const deletion of unfinished) await finishDeletion(services, deletion);
+    return json;
+  }
 
   async function handler(request: FastifyRequest, reply: FastifyReply) {
     const { params, query, body, headers } = request;
@@ -106,8 +105,6 @@ export function serveRoute(
       if (endpoint.download) return sendDownload(reply, result as Download, endpoint.download);
       json = encode(result);
     } else {
-      while (route.thinOut && (await thinOutOnce(request, claim)))
-        await sleep(PAUSE_BETWEEN_STEPS_MS);
       json = await runWrite(request, claim);
     }
     if (!json) return reply.code(204).send();

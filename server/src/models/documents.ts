@@ -2,8 +2,6 @@ import type { ExpressionBuilder } from "kysely";
 import type { Db } from "./database/database";
 import type { Tables } from "./tables";
 
-export type DocumentScope = Partial<Record<"id" | "classId" | "uploaderId", string>>;
-
 const isUsed = ({ exists, selectFrom }: ExpressionBuilder<Tables, "files">) =>
   exists(selectFrom("texts").select("texts.id").whereRef("texts.fileId", "=", "files.id"));
 
@@ -27,9 +25,5 @@ export const unusedDocumentsOf = (db: Db, uploaderId: string) =>
 export const insertDocument = (db: Db, row: Tables["files"]) =>
   db.insertInto("files").values(row).execute();
 
-export const deleteDocuments = (db: Db, scope: DocumentScope) =>
-  db
-    .deleteFrom("files")
-    .where((file) => file.and(scope))
-    .returning("storageKey")
-    .execute();
+export const deleteDocumentRow = (db: Db, id: string) =>
+  db.deleteFrom("files").where("id", "=", id).returning("storageKey").execute();

@@ -7,7 +7,7 @@ import type { Tables } from "./tables";
 export type PhotoRow = Tables["photos"];
 
 /** Picks photos by what they belong to. */
-export type PhotoScope = Partial<
+type PhotoScope = Partial<
   Record<"id" | "classId" | "albumId" | "profileId" | "uploaderId", string>
 >;
 
@@ -37,9 +37,5 @@ export const photosOfClass = (db: Db, classId: string, owner: "albumId" | "profi
 
 export const insertPhoto = (db: Db, row: PhotoRow) => db.insertInto("photos").values(row).execute();
 
-export const deletePhotos = (db: Db, scope: PhotoScope) =>
-  db
-    .deleteFrom("photos")
-    .where((row) => row.and(scope))
-    .returning("storageKey")
-    .execute();
+export const deletePhotoRow = (db: Db, id: string) =>
+  db.deleteFrom("photos").where("id", "=", id).returning("storageKey").execute();

@@ -16,6 +16,10 @@ const KEYS: Partial<Record<Table, string[]>> = {
   quoteLikes: ["subjectId", "userId"],
   ideaLikes: ["subjectId", "userId"],
   listTexts: ["listId", "orderId"],
+  participations: ["roundId", "userId"],
+  sentNames: ["roundId", "nameId", "firstList"],
+  blocks: ["userId", "classId", "blockedId"],
+  timers: ["classId", "kind", "subjectId"],
   handledRequests: ["userId", "keyHash"],
 };
 
@@ -39,44 +43,31 @@ export const rowsUnder = (table: Table, column: string, parents: Rows): Rows => 
   where: sql`${sql.ref(column)} in (select id from ${sql.table(parents.table)} where ${parents.where})`,
 });
 
-/** A photo must not go by cascade, which would leave its file behind. */
-export const profilesWithoutPhotos = (classId: string): Rows => ({
-  table: "profiles",
-  where: sql`"classId" = ${classId}
-    and not exists (select 1 from photos where "profileId" = profiles.id)`,
-});
-
-function oneStepOf({ table, where }: Rows, skip: number) {
+function someOf({ table, where }: Rows, limit: number) {
   const key = sql.join((KEYS[table] ?? ["id"]).map((column) => sql.ref(column)));
-  return sql`(${key}) in (select ${key} from ${sql.table(table)} where ${where}
-    limit ${rowsPerStep(table)} offset ${skip})`;
+  return sql`(${key}) in (select ${key} from ${sql.table(table)} where ${where} limit ${limit})`;
 }
 
-// A surplus is what lies beyond one step. An ordinary deletion has none, and stays one transaction.
-const surplusOf = (rows: Rows) => oneStepOf(rows, rowsPerStep(rows.table));
+const countChanged = async (db: Db, statement: RawBuilder<unknown>) =>
+  Number((await statement.execute(db)).numAffectedRows);
 
-const changesAny = async (db: Db, statement: RawBuilder<unknown>) =>
-  Boolean((await statement.execute(db)).numAffectedRows);
+/** Says how many it deleted. */
+export const deleteSome = (db: Db, rows: Rows, limit = rowsPerStep(rows.table)) =>
+  countChanged(db, sql`delete from ${sql.table(rows.table)} where ${someOf(rows, limit)}`);
 
-/** Deletes one step of the surplus. Says whether there was any. */
-export const deleteSurplus = (db: Db, rows: Rows) =>
-  changesAny(db, sql`delete from ${sql.table(rows.table)} where ${surplusOf(rows)}`);
-
-/** As `deleteSurplus`, for rows that stay without their author. */
-export const disownSurplus = (db: Db, rows: Rows) =>
-  changesAny(
+/** As `deleteSome`, for rows that stay without their author. */
+export const disownSome = (db: Db, rows: Rows, limit: number) =>
+  countChanged(
     db,
-    sql`update ${sql.table(rows.table)} set "authorId" = null where ${surplusOf(rows)}`,
+    sql`update ${sql.table(rows.table)} set "authorId" = null where ${someOf(rows, limit)}`,
   );
 
-export async function deleteSurplusUploads(db: Db, rows: Rows) {
+export async function deleteSomeUploads(db: Db, rows: Rows, limit: number) {
   const statement = sql<{ storageKey: string }>`
-    delete from ${sql.table(rows.table)} where ${surplusOf(rows)} returning "storageKey"`;
+    delete from ${sql.table(rows.table)} where ${someOf(rows, limit)} returning "storageKey"`;
   return (await statement.execute(db)).rows;
 }
 
 /** Deletes one step of the rows whose `column` is no later than `instant`. Says whether any was. */
-export function deleteExpired(db: Db, table: Table, column: string, instant: string) {
-  const expired = oneStepOf({ table, where: sql`${sql.ref(column)} <= ${instant}` }, 0);
-  return changesAny(db, sql`delete from ${sql.table(table)} where ${expired}`);
-}
+export const deleteExpired = async (db: Db, table: Table, column: string, instant: string) =>
+  (await deleteSome(db, { table, where: sql`${sql.ref(column)} <= ${instant}` })) > 0;

@@ -8,7 +8,6 @@ import * as invitations from "../controllers/accounts/invitations";
 import * as me from "../controllers/accounts/me";
 import * as members from "../controllers/accounts/members";
 import * as signIn from "../controllers/accounts/signIn";
-import { thinOutAccount } from "../controllers/accounts/thinOut";
 import { route, slowRoute, type Feature } from "./route";
 
 export const accountsFeature: Feature = {
@@ -22,7 +21,7 @@ export const accountsFeature: Feature = {
     }),
     slowRoute(accounts.requestAddressCode, address.requestAddressCode),
     slowRoute(accounts.changeAddress, address.changeAddress),
-    route(accounts.deleteMe, deleteMe, { thinOut: thinOutAccount }),
+    route(accounts.deleteMe, deleteMe),
     route(api.createClass, classes.createClass),
     route(api.getClass, classes.getClass),
     route(api.updateClass, classes.updateClass),

@@ -8,10 +8,7 @@ export const forumFeature: Feature = {
     route(api.listThreads, threads.listThreads),
     route(api.createThread, threads.createThread),
     route(api.getThread, threads.getThread, { record: "threads" }),
-    route(api.deleteThread, threads.deleteThread, {
-      record: "threads",
-      thinOut: threads.thinOutThread,
-    }),
+    route(api.deleteThread, threads.deleteThread, { record: "threads" }),
     route(api.listPosts, posts.listPosts, { record: "threads" }),
     route(api.createPost, posts.createPost, { record: "threads" }),
     route(api.getPost, posts.getPost, { record: "posts" }),

@@ -2,7 +2,6 @@ import * as api from "@yearbook/common/endpoints/media";
 import * as albums from "../controllers/media/albums";
 import * as documents from "../controllers/media/documents";
 import * as photos from "../controllers/media/photos";
-import { eraseUploads } from "../controllers/media/storage";
 import * as texts from "../controllers/media/texts";
 import { route, slowRoute, type Feature } from "./route";
 
@@ -12,7 +11,7 @@ export const mediaFeature: Feature = {
     route(api.createAlbum, albums.createAlbum),
     route(api.getAlbum, albums.getAlbum, { record: "albums" }),
     route(api.renameAlbum, albums.renameAlbum, { record: "albums" }),
-    route(api.deleteAlbum, albums.deleteAlbum, { record: "albums", thinOut: albums.thinOutAlbum }),
+    route(api.deleteAlbum, albums.deleteAlbum, { record: "albums" }),
     slowRoute(api.uploadPhoto, albums.uploadPhoto, { record: "albums", recordField: "albumId" }),
     route(api.getPhoto, photos.getPhoto, { record: "photos" }),
     slowRoute(api.getPhotoFile, photos.getPhotoFile, { record: "photos" }),
@@ -28,9 +27,6 @@ export const mediaFeature: Feature = {
     route(api.updateText, texts.updateText, { record: "texts" }),
     route(api.deleteText, texts.deleteText, { record: "texts" }),
   ],
-  onAccountDeleted: (context, { classId, userId }) =>
-    eraseUploads(context, { classId, uploaderId: userId }),
-  onClassDeleted: (context, classId) => eraseUploads(context, { classId }),
   timers: { [documents.UNUSED_TIMER]: documents.eraseIfUnused },
   timersTell: { [documents.UNUSED_TIMER]: "nobody" },
 };

@@ -15,11 +15,7 @@ export const pollsFeature: Feature = {
     route(api.createPoll, rankings.createPoll, { tells: pollAudience }),
     route(api.getPoll, rankings.getPoll, poll),
     route(api.updatePoll, rankings.updatePoll, { ...poll, tells: pollAudience }),
-    route(api.deletePoll, rankings.deletePoll, {
-      ...poll,
-      thinOut: rankings.thinOutPoll,
-      tells: pollAudience,
-    }),
+    route(api.deletePoll, rankings.deletePoll, { ...poll, tells: pollAudience }),
     route(api.getBallot, rankings.getBallot, poll),
     slowRoute(api.castBallot, rankings.castBallot, ballot),
     route(api.getPollResults, rankings.getPollResults, poll),

@@ -22,7 +22,6 @@ export const profilesFeature: Feature = {
     route(api.deleteProfile, gallery.deleteProfile, {
       record: "profiles",
       tells: (call) => profileAudience(call, call.params),
-      thinOut: gallery.thinOutProfile,
     }),
     route(api.listComments, comments.listComments, { record: "profiles" }),
     route(api.createComment, comments.createComment, { record: "profiles" }),

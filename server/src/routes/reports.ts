@@ -7,16 +7,15 @@ import { createReport, dropReportsOfDeparted } from "../controllers/reports/repo
 import { route, slowRoute, type Feature } from "./route";
 
 const unmarked = { tells: "nobody" } as const;
-const removal = { ...unmarked, thinOut: handling.thinOutReported };
 
 export const reportsFeature: Feature = {
   routes: [
     route(api.createReport, createReport, unmarked),
     route(api.listReports, handling.listReports),
-    route(api.removeReported, handling.removeReported, { ...removal, record: "reports" }),
+    route(api.removeReported, handling.removeReported, { ...unmarked, record: "reports" }),
     route(api.dismissReport, handling.dismissReport, { ...unmarked, record: "reports" }),
     route(api.listOperatorReports, handling.listReports),
-    route(api.removeAsOperator, handling.removeReported, removal),
+    route(api.removeAsOperator, handling.removeReported, unmarked),
     route(api.dismissAsOperator, handling.dismissReport, unmarked),
     slowRoute(api.getReportedPhoto, handling.getReportedPhoto),
     slowRoute(api.getReportedFile, handling.getReportedFile),

@@ -17,11 +17,6 @@ export interface RouteOptions<In = never> {
    * the writer or the operators). A function is asked before and after, and both results count.
    */
   tells?: Audience | readonly Audience[] | ((call: In) => Audience | Promise<Audience>);
-  /**
-   * For a deletion that can be large. Runs before the controller, a transaction at a time, for as
-   * long as it says that it deleted something. It must make the controller's checks first.
-   */
-  thinOut?(call: In): Promise<boolean>;
   /** For a GET of all a class's orders: it takes turns, and its reply is made in steps. */
   isLong?(call: In): boolean;
   /** Reads the reply anew for a repeated Idempotency-Key or `seen`, where no GET route gives it. */

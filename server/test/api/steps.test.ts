@@ -1,11 +1,13 @@
 import { deleteMe, getMe } from "@yearbook/common/endpoints/accounts";
+import { getInvitation, listMembers } from "@yearbook/common/endpoints/classes";
 import * as forum from "@yearbook/common/endpoints/forum";
 import * as media from "@yearbook/common/endpoints/media";
 import { deletePoll, getPoll } from "@yearbook/common/endpoints/polls";
 import { settleRequest } from "@yearbook/common/endpoints/requests";
-import { DAY } from "@yearbook/common/rules/durations";
-import { expect, test, vi } from "vitest";
+import { DAY, MINUTE } from "@yearbook/common/rules/durations";
+import { describe, expect, test, vi } from "vitest";
 import { newId } from "../../src/adapters/ids";
+import { createLogger } from "../../src/adapters/log";
 import { insertMany } from "../../src/models/database/insertMany";
 import { openPoll } from "../polls";
 import { one } from "../shop";
@@ -99,6 +101,74 @@ test("a large account goes in steps and leaves its posts; its class goes with th
 
   expect(await transactionsOf(() => organiser.call(deleteMe))).toBeGreaterThanOrEqual(inSteps);
   expect(await stored("posts", { classId })).toEqual([]);
+});
+
+/** Runs `work` on a server whose database goes away after one transaction. */
+async function stoppingAfterOneStep(work: () => Promise<unknown>) {
+  const { database, log } = world.services;
+  const write = database.write.bind(database);
+  const spies = [
+    vi.spyOn(database, "write").mockImplementationOnce(write).mockRejectedValue(new Error("Stop")),
+    vi.spyOn(log, "child").mockReturnValue(createLogger("silent") as any),
+  ];
+  await expect(work()).rejects.toThrow("server_fault");
+  for (const spy of spies) spy.mockRestore();
+}
+
+const restart = () => world.advance(MINUTE).then(world.runJobs);
+
+describe.skipIf(process.env.ON_CLUSTER)("in one process", () => {
+  test("a deletion that was cut off finishes by itself, whatever happened meanwhile", async () => {
+    const { mia, tom, classId, thread, album, removals } = await crowded();
+    const headers = { "idempotency-key": "cut off" };
+    await stoppingAfterOneStep(() => mia.call(forum.deleteThread, { ...one(thread), headers }));
+    await stoppingAfterOneStep(() => mia.call(media.deleteAlbum, one(album)));
+    expect(await removals()).toBeLessThan(3 * MANY);
+    await tom.call(forum.createPost, { ...one(thread), body: { body: "Still here?" } });
+    expect(await mia.call(settleRequest, { body: { key: "cut off" } })).toEqual({ arrived: true });
+
+    const removed = vi.spyOn(world.services.files, "remove");
+    await restart();
+    for (const table of ["threads", "posts", "albums", "photos", "deletions"]) {
+      expect(await stored(table, { classId }), table).toEqual([]);
+    }
+    expect(removed.mock.calls.filter(([key]) => key.startsWith(classId))).toHaveLength(3 * MANY);
+    removed.mockRestore();
+  });
+
+  test("nobody gets into an account or class that is half gone", async () => {
+    const { organiser, mia, tom, classId } = await crowded();
+    const [{ inviteCode }] = await stored("classes", { id: classId });
+    await stoppingAfterOneStep(() => mia.call(deleteMe));
+    expect((await mia.refusal(getMe)).status).toBe(401);
+    expect((await tom.call(listMembers)).items).toHaveLength(2);
+    const again = await world.people.signIn({ email: mia.email });
+    expect(again.userId).not.toBe(mia.userId);
+
+    await tom.call(deleteMe);
+    await stoppingAfterOneStep(() => organiser.call(deleteMe));
+    expect((await again.refusal(getInvitation, { params: { code: inviteCode } })).status).toBe(404);
+
+    await restart();
+    const everything = JSON.stringify(await world.dump());
+    for (const id of [classId, mia.userId, organiser.userId]) expect(everything).not.toContain(id);
+    expect((await again.call(getMe)).email).toBe(mia.email);
+  });
+
+  test("tables that are each smaller than a step do not go in one transaction", async () => {
+    const { organiser, classId } = await world.people.newClass([]);
+    const thread = await organiser.call(forum.createThread, { body: { title: "Short" } });
+    const made = () => ({ id: newId(), classId, createdAt: world.now() });
+    await store("posts", 450, () => ({ ...made(), threadId: thread.id, body: "Hi", deleted: 0 }));
+    await store("quotes", 450, () => ({ ...made(), text: "Hi", speaker: "Me" }));
+    expect(await transactionsOf(() => organiser.call(deleteMe))).toBeGreaterThan(1);
+  });
+
+  test("an ordinary account and its class go in one transaction", async () => {
+    const { organiser } = await world.people.newClass([]);
+    await organiser.call(forum.createThread, { body: { title: "Short", body: "Hi" } });
+    expect(await transactionsOf(() => organiser.call(deleteMe))).toBe(1);
+  });
 });
 
 test("a large poll is closed at once, counts the same throughout, and ends up scrambled", async () => {

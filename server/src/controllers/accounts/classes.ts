@@ -11,7 +11,7 @@ import { memberChanged, type Context, type Controller, type MemberContext } from
 
 const DEFAULTS = { timeZone: "Europe/Berlin", currency: "EUR", schoolYears: null } as const;
 
-const newInviteCode = () => randomToken(15);
+export const newInviteCode = () => randomToken(15);
 
 export const describeClass = ({ services }: Context, row: ClassRow, role: Role): SchoolClass => ({
   ...row,

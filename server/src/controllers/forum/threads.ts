@@ -3,21 +3,9 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { newId } from "../../adapters/ids";
 import { nameLookup, shownName } from "../../models/members";
 import { hasPostsOfOthers } from "../../models/posts";
-import { deleteSurplus, rowsWith } from "../../models/steps";
-import {
-  deleteThreadRow,
-  insertThread,
-  threadAuthor,
-  threadById,
-  threadPage,
-} from "../../models/threads";
-import {
-  found,
-  requireAuthorOrOrganiser,
-  type Call,
-  type Controller,
-  type MemberContext,
-} from "../call";
+import { insertThread, threadAuthor, threadById, threadPage } from "../../models/threads";
+import { found, requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
+import { deleteInSteps } from "../deletions/inSteps";
 import { requireRoomToWrite } from "../room";
 import { addPost } from "./posts";
 
@@ -48,19 +36,12 @@ export const createThread: Controller<typeof api.createThread> = async (call) =>
   return shownThread(call, id);
 };
 
-async function threadToDelete(call: Call<typeof api.deleteThread>): Promise<string> {
+export const deleteThread: Controller<typeof api.deleteThread> = async (call) => {
   const { db, userId, role, params } = call;
   const thread = found(await threadAuthor(db, params.id));
   requireAuthorOrOrganiser(call, thread.authorId);
   if (role !== "organiser" && (await hasPostsOfOthers(db, thread.id, userId))) {
     throw new Refusal("thread_has_replies");
   }
-  return thread.id;
-}
-
-export const thinOutThread = async (call: Call<typeof api.deleteThread>) =>
-  deleteSurplus(call.db, rowsWith("posts", "threadId", await threadToDelete(call)));
-
-export const deleteThread: Controller<typeof api.deleteThread> = async (call) => {
-  await deleteThreadRow(call.db, await threadToDelete(call));
+  await deleteInSteps(call, "thread", thread.id);
 };

@@ -3,19 +3,13 @@ import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { sumOf } from "@yearbook/common/rules/arrays";
 import { newId } from "../../adapters/ids";
-import {
-  albumById,
-  albumsOf,
-  deleteAlbumRow,
-  insertAlbum,
-  setAlbumName,
-} from "../../models/albums";
+import { albumById, albumsOf, insertAlbum, setAlbumName } from "../../models/albums";
 import { nameLookup } from "../../models/members";
 import { photosIn } from "../../models/photos";
 import { found, requireAuthorOrOrganiser } from "../call";
-import type { Call, Controller, MemberContext, SlowController } from "../call";
+import type { Controller, MemberContext, SlowController } from "../call";
+import { deleteInSteps } from "../deletions/inSteps";
 import { receivePhoto } from "./receivePhoto";
-import { erasePhotos, eraseSurplusUploads } from "./storage";
 
 export const listAlbums: Controller<typeof api.listAlbums> = async (call) => ({
   items: await albumsOf(call.db, call.classId, call),
@@ -48,7 +42,7 @@ export const renameAlbum: Controller<typeof api.renameAlbum> = async (call) => {
   return { ...album, name: call.body.name };
 };
 
-async function albumToDelete(call: Call<typeof api.deleteAlbum>): Promise<string> {
+export const deleteAlbum: Controller<typeof api.deleteAlbum> = async (call) => {
   const { db, userId } = call;
   const { id: albumId, createdBy, photoCount } = found(await albumById(db, call.params.id));
   requireAuthorOrOrganiser(call, createdBy);
@@ -56,16 +50,7 @@ async function albumToDelete(call: Call<typeof api.deleteAlbum>): Promise<string
   if (call.role !== "organiser" && own.length < photoCount) {
     throw new Refusal("album_has_others_photos");
   }
-  return albumId;
-}
-
-export const thinOutAlbum = async (call: Call<typeof api.deleteAlbum>) =>
-  eraseSurplusUploads(call, "albumId", await albumToDelete(call));
-
-export const deleteAlbum: Controller<typeof api.deleteAlbum> = async (call) => {
-  const albumId = await albumToDelete(call);
-  await erasePhotos(call, { albumId });
-  await deleteAlbumRow(call.db, albumId);
+  await deleteInSteps(call, "album", albumId);
 };
 
 async function requireRoomIn({ db, classId }: MemberContext, albumId: string): Promise<void> {

@@ -11,7 +11,7 @@ import { setTimer, type Timer } from "../../models/timers";
 import { found } from "../call";
 import type { Context, Controller, MemberContext, SlowController } from "../call";
 import { requireRoomToStore } from "../room";
-import { eraseDocuments, storeProvisionally, uploadName } from "./storage";
+import { eraseDocument, storeProvisionally, uploadName } from "./storage";
 
 export const UNUSED_TIMER = "unusedDocument";
 
@@ -63,5 +63,5 @@ export const getDocumentFile: Controller<typeof api.getDocumentFile> = async (ca
 
 export async function eraseIfUnused(context: Context, { subjectId: id }: Timer): Promise<void> {
   const document = await documentById(context.db, id);
-  if (document && !document.textId) await eraseDocuments(context, { id });
+  if (document && !document.textId) await eraseDocument(context, id);
 }

@@ -4,7 +4,7 @@ import { photoById, type PhotoRow } from "../../models/photos";
 import { found, requireAuthorOrOrganiser } from "../call";
 import type { Call, Context, Controller, MemberContext } from "../call";
 import { profileAudience, visibleProfile } from "../profiles/visibility";
-import { erasePhotos, keyOfSize } from "./storage";
+import { erasePhoto, keyOfSize } from "./storage";
 
 export async function visiblePhoto(context: MemberContext, id: string) {
   const photo = found((await photoById(context.db, { id }))[0]);
@@ -34,7 +34,7 @@ export const getPhotoFile: Controller<typeof api.getPhotoFile> = async (call) =>
 export const deletePhoto: Controller<typeof api.deletePhoto> = async (call) => {
   const { id, uploaderId } = await visiblePhoto(call, call.params.id);
   requireAuthorOrOrganiser(call, uploaderId);
-  await erasePhotos(call, { id });
+  await erasePhoto(call, id);
 };
 
 export async function photoAudience(call: Call<typeof api.deletePhoto>) {

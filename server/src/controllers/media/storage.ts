@@ -2,10 +2,10 @@ import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { cleanLine } from "@yearbook/common/rules/text";
 import { HOUR, later } from "@yearbook/common/rules/durations";
 import { photoSizeSchema, type PhotoSize } from "@yearbook/common/schemas/media";
-import { deleteDocuments, type DocumentScope } from "../../models/documents";
+import { deleteDocumentRow } from "../../models/documents";
 import { enqueue, withdrawEntries } from "../../models/outbox";
-import { deletePhotos, type PhotoScope } from "../../models/photos";
-import { deleteSurplusUploads, rowsWith } from "../../models/steps";
+import { deletePhotoRow } from "../../models/photos";
+import { deleteSomeUploads, type Rows } from "../../models/steps";
 import { newId } from "../../adapters/ids";
 import type { Context, Services } from "../call";
 
@@ -31,30 +31,17 @@ const inAllSizes = (photos: readonly { storageKey: string }[]) =>
     photoSizeSchema.options.map((size) => ({ storageKey: keyOfSize(storageKey, size) })),
   );
 
-export const erasePhotos = async (context: Context, scope: PhotoScope) =>
-  removeFiles(context, inAllSizes(await deletePhotos(context.db, scope)));
+export const erasePhoto = async (context: Context, id: string) =>
+  removeFiles(context, inAllSizes(await deletePhotoRow(context.db, id)));
 
-export const eraseDocuments = async (context: Context, scope: DocumentScope) =>
-  removeFiles(context, await deleteDocuments(context.db, scope));
+export const eraseDocument = async (context: Context, id: string) =>
+  removeFiles(context, await deleteDocumentRow(context.db, id));
 
-export async function eraseUploads(context: Context, scope: PhotoScope & DocumentScope) {
-  await erasePhotos(context, scope);
-  await eraseDocuments(context, scope);
-}
-
-/** One step of erasing many uploads. Says whether there were that many. */
-export async function eraseSurplusUploads(
-  context: Context,
-  owner: "classId" | "uploaderId" | "albumId",
-  id: string,
-): Promise<boolean> {
-  const { db } = context;
-  const files = inAllSizes(await deleteSurplusUploads(db, rowsWith("photos", owner, id)));
-  if (owner !== "albumId") {
-    files.push(...(await deleteSurplusUploads(db, rowsWith("files", owner, id))));
-  }
-  await removeFiles(context, files);
-  return files.length > 0;
+/** For one step of a deletion. Says how many photos or documents it erased. */
+export async function eraseSomeUploads(context: Context, rows: Rows, limit: number) {
+  const uploads = await deleteSomeUploads(context.db, rows, limit);
+  await removeFiles(context, rows.table === "photos" ? inAllSizes(uploads) : uploads);
+  return uploads.length;
 }
 
 /**

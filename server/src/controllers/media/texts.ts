@@ -15,7 +15,7 @@ import {
 } from "../../models/texts";
 import { found, requireAuthor, requireAuthorOrOrganiser } from "../call";
 import type { Controller, MemberContext } from "../call";
-import { eraseDocuments } from "./storage";
+import { eraseDocument } from "./storage";
 
 async function shownText({ db, classId }: MemberContext, id: string) {
   const text = found(await textById(db, id));
@@ -59,7 +59,7 @@ export const updateText: Controller<typeof api.updateText> = async (call) => {
   const { id, title, kind, body, fileId } = { ...before, ...call.body };
   await requireContent(call, { id, body, fileId });
   await changeText(call.db, id, { title, kind, body: body || null, fileId, updatedAt: call.now });
-  if (before.fileId && before.fileId !== fileId) await eraseDocuments(call, { id: before.fileId });
+  if (before.fileId && before.fileId !== fileId) await eraseDocument(call, before.fileId);
   return shownText(call, id);
 };
 
@@ -67,5 +67,5 @@ export const deleteText: Controller<typeof api.deleteText> = async (call) => {
   const { id, authorId, fileId } = found(await textById(call.db, call.params.id));
   requireAuthorOrOrganiser(call, authorId);
   await deleteTextRow(call.db, id);
-  if (fileId) await eraseDocuments(call, { id: fileId });
+  if (fileId) await eraseDocument(call, fileId);
 };

@@ -6,12 +6,12 @@ import type { Poll } from "@yearbook/common/schemas/polls";
 import { newId } from "../../adapters/ids";
 import { countMembers } from "../../models/members";
 import { pollById, questionsOf, pollsOf, type PollRow } from "../../models/polls";
-import { deleteSurplus, rowsWith } from "../../models/steps";
 import { hasVotes } from "../../models/votes";
 import { rankingsOf } from "../../views/rankings";
 import { found, type Controller, type MemberContext, type SlowController } from "../call";
+import { deleteInSteps } from "../deletions/inSteps";
 import { ballotStates, cast, ownChoices, requireOpen } from "./ballot";
-import { discardPoll, draftPoll, steerPoll } from "./lifeCycle";
+import { draftPoll, steerPoll } from "./lifeCycle";
 
 type PollCall = MemberContext & { params: { id: string } };
 
@@ -80,11 +80,8 @@ export const updatePoll: Controller<typeof api.updatePoll> = async (call) => {
   return presentOne(call, await steerPoll(call, edited, body));
 };
 
-export const thinOutPoll = async (call: PollCall) =>
-  deleteSurplus(call.db, rowsWith("votes", "pollId", (await rankingPoll(call)).id));
-
 export const deletePoll: Controller<typeof api.deletePoll> = async (call) =>
-  discardPoll(call, await rankingPoll(call));
+  deleteInSteps(call, "poll", (await rankingPoll(call)).id);
 
 export const getBallot: Controller<typeof api.getBallot> = async (call) => {
   const choices = await ownChoices(call, await rankingPoll(call));

@@ -2,12 +2,11 @@ import type * as api from "@yearbook/common/endpoints/profiles";
 import { answersTo } from "@yearbook/common/rules/profileAnswers";
 import { activeMembersOf, shownName } from "../../models/members";
 import { photosIn } from "../../models/photos";
-import { deleteProfileRow, profileCardsOf, type ProfileRow } from "../../models/profiles";
+import { profileCardsOf, type ProfileRow } from "../../models/profiles";
 import { templateOf } from "../../models/profileTemplates";
-import { deleteSurplus, rowsWith } from "../../models/steps";
 import { withOwners } from "../../views/profileOwners";
-import { requireAuthorOrOrganiser, type Call, type Controller, type MemberContext } from "../call";
-import { erasePhotos } from "../media/storage";
+import { requireAuthorOrOrganiser, type Controller, type MemberContext } from "../call";
+import { deleteInSteps } from "../deletions/inSteps";
 import { visibleProfile } from "./visibility";
 
 export async function shownProfile({ db, classId }: MemberContext, profile: ProfileRow) {
@@ -32,17 +31,8 @@ export const getProfile: Controller<typeof api.getProfile> = async (call) => {
   return { ...(await shownProfile(call, profile)), name };
 };
 
-async function profileToDelete(call: Call<typeof api.deleteProfile>): Promise<string> {
+export const deleteProfile: Controller<typeof api.deleteProfile> = async (call) => {
   const { id, userId } = await visibleProfile(call, call.params.id);
   requireAuthorOrOrganiser(call, userId);
-  return id;
-}
-
-export const thinOutProfile = async (call: Call<typeof api.deleteProfile>) =>
-  deleteSurplus(call.db, rowsWith("comments", "profileId", await profileToDelete(call)));
-
-export const deleteProfile: Controller<typeof api.deleteProfile> = async (call) => {
-  const id = await profileToDelete(call);
-  await erasePhotos(call, { profileId: id });
-  await deleteProfileRow(call.db, id);
+  await deleteInSteps(call, "profile", id);
 };

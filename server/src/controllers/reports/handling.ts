@@ -84,11 +84,6 @@ export async function dismissReport(call: ReportCall): Promise<void> {
   await deleteReportsUpTo(call.db, await heldReport(call, "nobody"));
 }
 
-export async function thinOutReported(call: ReportCall): Promise<boolean> {
-  const report = await heldReport(call, "nobody");
-  return SUBJECTS[report.kind].thinOut?.(asOrganiser(call, report)) ?? false;
-}
-
 export async function removeReported(call: ReportCall): Promise<void> {
   const report = await heldReport(call, "class");
   const { kind, classId, subjectId } = report;

@@ -10,13 +10,13 @@ import { threadById } from "../../models/threads";
 import { removeMember } from "../accounts/members";
 import { found, type MemberContext } from "../call";
 import { deletePost } from "../forum/posts";
-import { deleteThread, thinOutThread } from "../forum/threads";
+import { deleteThread } from "../forum/threads";
 import { deleteIdea } from "../ideas/changing";
 import { visibleIdea } from "../ideas/listing";
 import { deletePhoto, visiblePhoto } from "../media/photos";
 import { deleteText } from "../media/texts";
 import { deleteComment } from "../profiles/comments";
-import { deleteProfile, shownProfile, thinOutProfile } from "../profiles/gallery";
+import { deleteProfile, shownProfile } from "../profiles/gallery";
 import { visibleProfile } from "../profiles/visibility";
 import { deleteQuote } from "../quotes";
 
@@ -36,7 +36,6 @@ interface Subject {
   /** Refuses what does not exist, and what the caller's role may not see. */
   read(call: SubjectCall): Promise<Content>;
   remove(call: SubjectCall): Promise<void>;
-  thinOut?(call: SubjectCall): Promise<boolean>;
 }
 
 export const subjectCall = (call: MemberContext, id: string) =>
@@ -55,7 +54,6 @@ export const SUBJECTS: Record<ReportKind, Subject> = {
       return written(thread, thread.title);
     },
     remove: deleteThread,
-    thinOut: thinOutThread,
   },
   post: {
     async read({ db, params }) {
@@ -105,7 +103,6 @@ export const SUBJECTS: Record<ReportKind, Subject> = {
       return { classId, reportedId: userId, paragraphs, photoIds };
     },
     remove: deleteProfile,
-    thinOut: thinOutProfile,
   },
   idea: {
     async read(call) {

@@ -3,7 +3,7 @@ import type { ListContent, ListText } from "@yearbook/common/rules/printer/lists
 import { sql } from "kysely";
 import { giveWay, inSlices, type Db, type Held } from "../database/database";
 import { insertMany } from "../database/insertMany";
-import { deleteSurplus, rowsUnder } from "../steps";
+import { deleteSome, rowsUnder } from "../steps";
 import type { Tables } from "../tables";
 import { insertSentNames, sentNamesSince } from "./sentNames";
 
@@ -56,7 +56,7 @@ type Step = Held["write"];
 async function deleteHiddenList(step: Step, roundId: string): Promise<void> {
   const where = sql`"roundId" = ${roundId} and number = ${HIDDEN}`;
   const texts = rowsUnder("listTexts", "listId", { table: "printerLists", where });
-  while (await step((db) => deleteSurplus(db, texts)));
+  while (await step((db) => deleteSome(db, texts)));
   await step((db) => sql`delete from "printerLists" where ${where}`.execute(db));
 }
 

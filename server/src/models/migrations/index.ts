@@ -30,6 +30,7 @@ import { createReports } from "./027_reports";
 import { addLeaving } from "./028_accounts";
 import { createDesignVotes } from "./030_designVotes";
 import { addPrintedWith } from "./031_printedWith";
+import { createDeletions } from "./032_deletions";
 
 /** In order. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
@@ -64,4 +65,5 @@ export const MIGRATIONS: Record<string, (db: Db) => Promise<void>> = {
   "029_tickIds": addTickIds,
   "030_designVotes": createDesignVotes,
   "031_printedWith": addPrintedWith,
+  "032_deletions": createDeletions,
 };

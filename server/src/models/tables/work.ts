@@ -18,6 +18,15 @@ export interface WorkTables {
     expiresAt: string;
   };
   timers: { classId: string; kind: string; subjectId: string; dueAt: string };
+  /** The large deletions that are under way. */
+  deletions: {
+    /** Of what is being deleted. */
+    id: string;
+    kind: "class" | "account" | "thread" | "album" | "profile" | "poll";
+    /** Null for an account. */
+    classId: string | null;
+    dueAt: string;
+  };
   /** What the change feed is made of. A write gives its row a new mark. */
   changes: {
     id: string;
