@@ -5,4 +5,6 @@ export const MAIL_LIMITS = {
   triesWhenUnclear: 6,
   /** The share of `MAIL_PER_HOUR` that notices leave to sign-in codes. */
   percentKeptForCodes: 20,
+  /** The share of `MAIL_PER_HOUR` that is left to codes for existing accounts. */
+  percentKeptForAccounts: 10,
 } as const;

@@ -20,10 +20,13 @@ async function bylineOf(db: Db, entryId: string): Promise<string> {
   return name ? byline(name, parties.language) : "";
 }
 
+const sendCode: Delivery = async ({ mailer, secret }, { target, payload }) =>
+  mailer.send({ ...JSON.parse(await unseal(secret, payload)), to: target, isSignIn: true });
+
 /** Sign-in codes come first. */
 const DELIVER: Record<OutboxKind, Delivery> = {
-  signIn: async ({ mailer, secret }, { target, payload }) =>
-    mailer.send({ ...JSON.parse(await unseal(secret, payload)), to: target, isSignIn: true }),
+  signIn: sendCode,
+  signUp: sendCode,
   async mail({ mailer, database }, { id, broadcastId, target, payload }) {
     const { subject, text } = JSON.parse(payload);
     const opening = broadcastId ? await bylineOf(database.read, id) : "";

@@ -9,6 +9,7 @@ import {
   claimEntries,
   deleteEntry,
   dueInTurn,
+  isCode,
   updateEntry,
   type OutboxKind,
   type OutboxRow,
@@ -109,7 +110,7 @@ export class OutboxQueue {
     const db = this.services.database.read;
     const isWaiting = now < this.waitsUntil;
     // A new code is always tried once, so that one refused address keeps nobody from signing in.
-    if (isWaiting && kind !== "signIn") return [];
+    if (isWaiting && !isCode(kind)) return [];
     if (allowance && (await sentInLastHour(db, now)) >= allowance) return [];
     // After a wait, a single message finds out whether the server takes mail again.
     const limit = this.failures > 0 && !isWaiting ? 1 : BATCH;

@@ -3,6 +3,7 @@ import { HOUR } from "@yearbook/common/rules/durations";
 import { PAUSE_BETWEEN_STEPS_MS } from "../adapters/breathe";
 import type { Services } from "../controllers/call";
 import { resumeDeletion } from "../controllers/deletions/inSteps";
+import { isCode } from "../models/outbox";
 import { OUTBOX_KINDS } from "./deliveries";
 import { OutboxQueue } from "./outbox";
 import { fireDue } from "./timers";
@@ -30,7 +31,7 @@ const jobsOf = (services: Services): Job[] => [
   { step: () => resumeDeletion(services), pauseMs: 5000 },
   ...OUTBOX_KINDS.map((kind) => {
     const queue = new OutboxQueue(services, kind);
-    return { step: () => queue.step(), pauseMs: kind === "signIn" ? 100 : 500 };
+    return { step: () => queue.step(), pauseMs: isCode(kind) ? 100 : 500 };
   }),
   { step: () => cleanUp(services), pauseMs: HOUR },
 ];

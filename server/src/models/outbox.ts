@@ -11,7 +11,9 @@ export type OutboxEntry = Pick<OutboxRow, "kind" | "target"> & Partial<OutboxRow
 
 export type OutboxKind = OutboxRow["kind"];
 
-export const isMail = (kind: OutboxKind): boolean => kind === "signIn" || kind === "mail";
+export const isCode = (kind: OutboxKind): boolean => kind === "signIn" || kind === "signUp";
+
+export const isMail = (kind: OutboxKind): boolean => isCode(kind) || kind === "mail";
 
 const KEEP_TRYING = MAIL_LIMITS.daysTried * DAY;
 

@@ -130,13 +130,25 @@ test("notices leave room for codes in the hourly allowance, and refusals use non
   replyTo = () => undefined;
   await runAfter(MINUTE);
   expect(await mails()).toEqual({ waiting: 9, failed: 0 });
-  for (let n = 0; n < 6; n++) await askForCode(`new${n}@example.org`);
+  for (const { email } of large.students.slice(0, 6)) await askForCode(email);
   await world.runJobs();
   expect(smtp.inbox).toHaveLength(20);
   await runAfter(58 * MINUTE);
   expect(smtp.inbox).toHaveLength(20);
   await runAfter(4 * MINUTE);
   expect(await mails()).toEqual({ waiting: 0, failed: 0 });
+});
+
+test("codes for made-up addresses leave room for people with an account, and tell nothing", async () => {
+  settings.mailPerHour = 20;
+  let toStranger;
+  for (let n = 0; n < 40; n++) toStranger = await askForCode(`nobody${n}@example.org`);
+  await world.runJobs();
+  expect(tried).toHaveLength(18);
+
+  expect(await askForCode(small.organiser.email)).toEqual(toStranger);
+  await world.runJobs();
+  expect(tried.slice(18)).toEqual([small.organiser.email]);
 });
 
 test("a newer notice replaces the waiting one on its topic, for its own recipients", async () => {

@@ -14,6 +14,7 @@ import {
   type CodeRow,
 } from "../../models/mailedCodes";
 import { enqueue } from "../../models/outbox";
+import { userByEmail } from "../../models/users";
 import type { Context } from "../call";
 import { leftOf, refund, spend, waitDetails, type Rate } from "../rates";
 
@@ -68,7 +69,9 @@ export async function mailCode(
     const expiresAt = later(now, CODE_LIFE);
     const tries = { wrongTries: 0, wrongTriesElsewhere: 0 };
     await insertCode(db, { id: newId(), ...purpose, ...hashes, ...tries, expiresAt });
-    await enqueue(db, now, [{ kind: "signIn", userId, target: email, payload, expiresAt }]);
+    // Apart, so that codes for made-up addresses hold up nobody who has an account.
+    const kind = (await userByEmail(db, email)) ? "signIn" : "signUp";
+    await enqueue(db, now, [{ kind, userId, target: email, payload, expiresAt }]);
   });
   return { validForMinutes: LIMITS.codeMinutes };
 }

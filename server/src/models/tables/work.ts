@@ -2,7 +2,8 @@ export interface WorkTables {
   migrations: { name: string };
   outbox: {
     id: string;
-    kind: "signIn" | "mail" | "push" | "removeFile";
+    /** `signUp` is a code to an address that has no account. */
+    kind: "signIn" | "signUp" | "mail" | "push" | "removeFile";
     userId: string | null;
     classId: string | null;
     /** The address, push token or file key. */
