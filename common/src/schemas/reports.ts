@@ -30,6 +30,8 @@ export const reportSchema = z.object({
   school: z.string(),
   /** The person, or the author. Null once their account is gone. */
   name: z.string().nullable(),
+  /** A class keeps one organiser, so this person cannot be removed. */
+  isLastOrganiser: z.boolean(),
   text: z.string(),
   photoIds: z.array(z.string()),
   file: z.object({ id: z.string(), name: z.string() }).nullable(),

@@ -197,6 +197,19 @@ test("one cannot report oneself, a draft, another class's things, or without end
   expect(await codeOf("person", ben.userId)).toBe("too_many_reports");
 });
 
+test("the operator is told that a last organiser stays, until there is another", async () => {
+  const { organiser, lena, ben } = await classWithProfiles(world, "Last");
+  await lena.call(api.createReport, about("person", organiser.userId));
+  const [report] = await operatorsReports("Last");
+  expect(report.isLastOrganiser).toBe(true);
+  expect((await operator.refusal(api.removeAsOperator, one(report))).code).toBe("last_organiser");
+
+  await promote(organiser, ben);
+  expect(await operatorsReports("Last")).toMatchObject([{ isLastOrganiser: false }]);
+  await operator.call(api.removeAsOperator, one(report));
+  expect((await organiser.refusal(listMembers)).code).toBe("not_a_member");
+});
+
 test("an operator who organises gets no report about themselves", async () => {
   const founder = { name: "Sam Operator", email: OPERATOR_EMAIL };
   const { organiser, students } = await world.people.newClass(["Lena Müller", "Ben Roth"], {

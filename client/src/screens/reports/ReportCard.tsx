@@ -15,7 +15,7 @@ import { useReportsText } from "../../translations/reports";
 const LETTERS_AT_FIRST = 600;
 
 export function ReportCard({ desk, report }: { desk: Desk; report: Report }) {
-  const { id, kind, school, text, photoIds, file, notes } = report;
+  const { id, kind, school, text, photoIds, file, notes, isLastOrganiser } = report;
   const t = useReportsText();
   const locale = useDateLocale();
   const timeZone = deviceTimeZone();
@@ -73,6 +73,7 @@ export function ReportCard({ desk, report }: { desk: Desk; report: Report }) {
           <Body tone={note ? undefined : "muted"}>{note || t("list.noNote")}</Body>
         </View>
       ))}
+      {isLastOrganiser && <Body tone="muted">{t("list.lastOrganiser")}</Body>}
       <View className="flex-row flex-wrap justify-end gap-2">
         <Button
           compact
@@ -81,13 +82,15 @@ export function ReportCard({ desk, report }: { desk: Desk; report: Report }) {
           busy={dismissal.isPending}
           onPress={() => dismissal.run({ params: { id } })}
         />
-        <Button
-          compact
-          variant="destructive"
-          {...labelled(t("list.remove"))}
-          busy={removal.isPending}
-          onPress={remove}
-        />
+        {!isLastOrganiser && (
+          <Button
+            compact
+            variant="destructive"
+            {...labelled(t("list.remove"))}
+            busy={removal.isPending}
+            onPress={remove}
+          />
+        )}
       </View>
     </Card>
   );

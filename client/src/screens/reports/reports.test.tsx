@@ -51,3 +51,12 @@ test("a long text opens on request, and its report can be dismissed", async () =
   await press("Dismiss: Text · Former member");
   await waitFor(() => expect(dismissed.map(({ url }) => url)).toEqual(["/reports/report-1"]));
 });
+
+test("a last organiser's removal is not offered, with the reason", async () => {
+  const person = { id: "report-1", kind: "person", name: "Ben Roth", isLastOrganiser: true };
+  serve(listReports, { items: [{ ...person, text: "", photoIds: [], notes: [] }] });
+  await renderScreen(ReportsScreen, { role: "organiser" });
+  await screen.findByText(/only organiser/);
+  expect(screen.getByRole("button", { name: "Dismiss: Person · Ben Roth" })).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: /^Remove/ })).toBeNull();
+});

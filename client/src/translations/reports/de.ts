@@ -37,6 +37,8 @@ export const de: Translated<typeof en> = {
     noNote: "Ohne Begründung gemeldet",
     photo: "Gemeldetes Foto {{number}}",
     showAll: "Alles zeigen",
+    lastOrganiser:
+      "Das ist die einzige Person im Orga-Team. Sie lässt sich erst entfernen, wenn es eine zweite gibt. Ihre Beiträge kannst du entfernen, wenn sie gemeldet werden.",
     dismiss: "Verwerfen",
     remove: "Entfernen",
     actionFor: "{{action}}: {{about}}",

@@ -34,6 +34,8 @@ export const en = {
     noNote: "Reported without a note",
     photo: "Reported photo {{number}}",
     showAll: "Show all",
+    lastOrganiser:
+      "This is the class's only organiser, who cannot be removed until there is another. What they added can be removed if it is reported.",
     dismiss: "Dismiss",
     remove: "Remove",
     actionFor: "{{action}}: {{about}}",

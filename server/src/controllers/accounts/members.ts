@@ -9,9 +9,11 @@ import { requireRoom } from "./invitations";
 const memberIn = (members: MemberRow[], userId: string) =>
   found(members.find((member) => member.userId === userId));
 
+export const isLastOrganiser = (members: MemberRow[], userId: string) =>
+  !members.some((member) => member.role === "organiser" && member.userId !== userId);
+
 function requireAnotherOrganiser(members: MemberRow[], userId: string): void {
-  const remains = (member: MemberRow) => member.role === "organiser" && member.userId !== userId;
-  if (!members.some(remains)) throw new Refusal("last_organiser");
+  if (isLastOrganiser(members, userId)) throw new Refusal("last_organiser");
 }
 
 export const listMembers: Controller<typeof api.listMembers> = async (call) => {

@@ -38,11 +38,11 @@ const asOrganiser = (call: HandlerCall, { classId, subjectId }: ReportRow) =>
 async function present(call: HandlerCall, newest: ReportRow, notes: ReportRow[]): Promise<Report> {
   const { id, kind, classId, reportedId } = newest;
   const content = await SUBJECTS[kind].read(asOrganiser(call, newest));
-  const { paragraphs = [], photoIds = [], file = null } = content;
+  const { paragraphs = [], photoIds = [], file = null, isLastOrganiser = false } = content;
   const { school } = await classById(call.db, classId);
   const name = await shownName(call.db, classId, reportedId);
   const text = paragraphs.filter(Boolean).join("\n\n");
-  return { id, kind, school, name, text, photoIds, file, notes };
+  return { id, kind, school, name, isLastOrganiser, text, photoIds, file, notes };
 }
 
 export async function listReports(call: HandlerCall) {

@@ -1,13 +1,13 @@
 import type { ReportKind } from "@yearbook/common/schemas/reports";
 import { inOneLine } from "@yearbook/common/rules/ideas";
 import { commentsWhere } from "../../models/comments";
-import { membershipOf } from "../../models/members";
+import { membersOf, membershipOf } from "../../models/members";
 import { postById } from "../../models/posts";
 import { templateOf } from "../../models/profileTemplates";
 import { quoteById } from "../../models/quotes";
 import { textById } from "../../models/texts";
 import { threadById } from "../../models/threads";
-import { removeMember } from "../accounts/members";
+import { isLastOrganiser, removeMember } from "../accounts/members";
 import { found, type MemberContext } from "../call";
 import { deletePost } from "../forum/posts";
 import { deleteThread } from "../forum/threads";
@@ -27,6 +27,7 @@ interface Content {
   classId: string;
   /** The person, or the author. */
   reportedId: string | null;
+  isLastOrganiser?: boolean;
   paragraphs?: (string | null | undefined)[];
   photoIds?: string[];
   file?: { id: string; name: string } | null;
@@ -113,8 +114,10 @@ export const SUBJECTS: Record<ReportKind, Subject> = {
   },
   person: {
     async read({ db, params }) {
-      found((await membershipOf(db, params))[0]);
-      return { classId: params.classId, reportedId: params.userId };
+      const { classId, userId } = params;
+      const { role } = found((await membershipOf(db, params))[0]);
+      const isLast = role === "organiser" && isLastOrganiser(await membersOf(db, classId), userId);
+      return { classId, reportedId: userId, isLastOrganiser: isLast };
     },
     remove: removeMember,
   },
