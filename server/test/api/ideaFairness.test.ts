@@ -2,6 +2,7 @@ import { updateClass } from "@yearbook/common/endpoints/classes";
 import * as motto from "@yearbook/common/endpoints/classMotto";
 import * as api from "@yearbook/common/endpoints/ideas";
 import { setLettering } from "@yearbook/common/endpoints/prints";
+import * as reports from "@yearbook/common/endpoints/reports";
 import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 import { saveMottos } from "../../src/models/mottos";
@@ -56,6 +57,45 @@ describe("a run-off", () => {
     await close();
     expect(await refused(organiser, motto.openRunOff, one(vote))).toBe("no_tie");
   });
+});
+
+async function removeAsReported(organiser, idea, reporter) {
+  await reporter.call(reports.createReport, { body: { kind: "idea", subjectId: idea.id } });
+  const [report] = (await organiser.call(reports.listReports)).items;
+  await organiser.call(reports.removeReported, one(report));
+}
+
+test.each([
+  ["hidden", (organiser, idea) => organiser.call(api.updateIdea, one(idea, { hidden: true }))],
+  ["deleted", (organiser, idea) => organiser.call(api.deleteIdea, one(idea))],
+  ["removed after a report", removeAsReported],
+])("an idea that is %s leaves an open ballot, and gives no voter away", async (_, remove) => {
+  const { organiser, zoe, emre, ida, ideas, vote, close } = await voting(0, 0, 1);
+  const ballots = async () => {
+    const { votes, voterReceipts } = await world.dump();
+    return { votes, voterReceipts };
+  };
+  const before = await ballots();
+  await remove(organiser, ideas[0], ida);
+  expect(await ballots()).toEqual(before);
+  expect(await world.takeMail(emre)).toEqual([]);
+  expect(JSON.stringify(await state(emre))).not.toContain("Alpha");
+  expect((await state(organiser)).vote).toMatchObject({
+    status: "open",
+    voterCount: 3,
+    withdrawnCount: 1,
+    result: null,
+  });
+
+  const choiceOf = async (voter) => (await voter.call(motto.getMottoChoice, one(vote))).optionId;
+  expect([await choiceOf(emre), await choiceOf(ida)]).toEqual([null, ideas[1].id]);
+  const choosing = ({ id }) => one(vote, { optionId: id });
+  expect(await refused(zoe, motto.chooseMotto, choosing(ideas[0]))).toBe("unknown_motto_option");
+  await emre.call(motto.chooseMotto, choosing(ideas[1]));
+  expect((await close()).result).toMatchObject([
+    { text: "Beta", count: 2 },
+    { text: "Gamma", count: 0 },
+  ]);
 });
 
 describe.each([

@@ -38,10 +38,13 @@ import { useMottoDecision } from "./useMottoDecision";
 interface ActionsProps {
   idea: Idea;
   holdsMotto: boolean;
+  /** What goes with the idea if it is hidden or deleted, in sentences. */
+  alsoLost: string[];
+  isOnBallot: boolean;
   canDecide: boolean;
 }
 
-function OrganiserActions({ idea, holdsMotto, canDecide }: ActionsProps) {
+function OrganiserActions({ idea, holdsMotto, alsoLost, isOnBallot, canDecide }: ActionsProps) {
   const t = useIdeasText();
   const navigation = useNavigation();
   const mark = useMarkIdea();
@@ -50,8 +53,11 @@ function OrganiserActions({ idea, holdsMotto, canDecide }: ActionsProps) {
   const isListed = !idea.hidden && !idea.awaitsApproval;
 
   async function setHidden(hidden: boolean) {
-    const question = { title: t("idea.hideMottoTitle"), message: t("idea.takesMotto") };
-    const asks = hidden && holdsMotto;
+    const question = {
+      title: t(holdsMotto ? "idea.hideMottoTitle" : "idea.hideOnBallotTitle"),
+      message: alsoLost.join(" "),
+    };
+    const asks = hidden && alsoLost.length > 0;
     if (asks && !(await confirm({ ...question, action: t("approval.hide"), destructive: true })))
       return;
     await mark.run({ params, body: { hidden } });
@@ -68,7 +74,7 @@ function OrganiserActions({ idea, holdsMotto, canDecide }: ActionsProps) {
         />
       )}
       <Toggle inset label={t("idea.hide")} value={idea.hidden} onChange={setHidden} />
-      {!idea.hidden && (
+      {!idea.hidden && !isOnBallot && (
         <Row
           icon={mdiCallMerge}
           label={t("idea.merge")}
@@ -98,9 +104,13 @@ function IdeaDetails({ idea }: { idea: Idea }) {
   const isOnBallot = isVoting && vote.options.some((option) => option.id === id);
   const mottoId = idea.mottoId ?? idea.mergedMottoIds[0];
   const name = useAuthorName(idea);
+  const alsoLost = [
+    ...(holdsMotto ? [t("idea.takesMotto")] : []),
+    ...(isOnBallot ? [t("idea.leavesBallot")] : []),
+  ];
 
   async function remove() {
-    const message = t("idea.deleteText", { text }) + (holdsMotto ? ` ${t("idea.takesMotto")}` : "");
+    const message = [t("idea.deleteText", { text }), ...alsoLost].join(" ");
     const question = { title: t("idea.deleteTitle"), message };
     if (!(await confirm({ ...question, action: t("idea.delete"), destructive: true }))) return;
     if (!(await deleting.run({ params: { id } }))) return;
@@ -155,10 +165,13 @@ function IdeaDetails({ idea }: { idea: Idea }) {
           />
         )}
       </RowGroup>
-      {isOrganiser && !isOnBallot && (
-        <OrganiserActions idea={idea} holdsMotto={holdsMotto} canDecide={!isVoting && !isMotto} />
+      {isOrganiser && (
+        <OrganiserActions
+          {...{ idea, holdsMotto, alsoLost, isOnBallot }}
+          canDecide={!isVoting && !isMotto}
+        />
       )}
-      {(isOrganiser || (isMine && !holdsMotto)) && !isOnBallot && (
+      {(isOrganiser || (isMine && !holdsMotto && !isOnBallot)) && (
         <Button
           variant="destructive"
           label={t("idea.delete")}

@@ -4,6 +4,7 @@ import type { MottoVote } from "@yearbook/common/schemas/ideas";
 import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { Card } from "../../components/cards/Card";
+import { Notice } from "../../components/feedback/Notice";
 import { Toggle } from "../../components/inputs/Toggle";
 import {
   useChooseMotto,
@@ -18,12 +19,18 @@ import { useDiscardVote } from "./useDiscardVote";
 export function MottoBallot({ vote, onRefresh }: { vote: MottoVote; onRefresh: () => unknown }) {
   const t = useIdeasText();
   const navigation = useNavigation();
+  const cast = useMottoChoice(vote.id).data?.optionId;
+  const notice = vote.withdrawnCount > 0 && (
+    <Notice
+      title={vote.hasVoted && cast === null ? t("vote.chooseAgain") : undefined}
+      text={t("vote.withdrawn", { count: vote.withdrawnCount })}
+    />
+  );
   return (
     <OneChoiceBallot
-      {...{ vote, onRefresh }}
-      action={<ShareButton shows="vote" vote={vote} />}
+      {...{ vote, cast, notice, onRefresh }}
+      action={vote.options.length > 0 && <ShareButton shows="vote" vote={vote} />}
       question={t(vote.isRunOff ? "vote.runOffQuestion" : "vote.question")}
-      cast={useMottoChoice(vote.id).data?.optionId}
       choosing={useChooseMotto()}
       update={useUpdateMottoVote()}
       cancel={useDiscardVote(vote)}

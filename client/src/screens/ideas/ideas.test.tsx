@@ -141,3 +141,15 @@ test("without its lettering the poster shows the words, and an organiser applies
   await press("Use the new spelling");
   await waitFor(() => expect(sent[0]?.body).toEqual({ text: "KebABI", subline: "", ideaId: "a" }));
 });
+
+test("someone whose choice was taken off the ballot is asked to choose again", async () => {
+  const left = { ...vote, options: [options[1]], withdrawnCount: 1, hasVoted: true };
+  serve(getMottoState, { motto: null, vote: left });
+  serve(getMottoChoice, { optionId: null });
+  const sent = serve(chooseMotto, left);
+  await renderScreen(MottoVoteScreen);
+  await screen.findByText(/Please choose again/);
+  await press(/^Beta/, "radio");
+  await press(/^Change/);
+  await waitFor(() => expect(sent).toHaveLength(1));
+});

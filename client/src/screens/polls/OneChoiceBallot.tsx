@@ -15,7 +15,7 @@ import { BallotControls } from "./BallotControls";
 type Choice = { params: { id: string }; body: { optionId: string } };
 
 interface Props {
-  vote: BallotState;
+  vote: BallotState & { options: { id: string }[] };
   question: string;
   /** The option that the person has voted for. */
   cast: string | null | undefined;
@@ -25,6 +25,8 @@ interface Props {
   onRefresh: () => unknown;
   /** A button for the header. */
   action?: ReactNode;
+  /** Stands above the options. */
+  notice?: ReactNode;
   /** The options, each with a radio button. */
   children: (optionId: string | null | undefined, pick: (optionId: string) => void) => ReactNode;
 }
@@ -35,14 +37,15 @@ export function OneChoiceBallot(props: Props) {
   const t = usePollsText();
   const { isOrganiser, timeZone } = useCurrentClass();
   const [picked, pick] = useState<string>();
-  const optionId = picked ?? cast;
+  // A picked option may have been removed since.
+  const optionId = vote.options.some(({ id }) => id === picked) ? picked : cast;
   const send = optionId
     ? () => choosing.run({ params: { id: vote.id }, body: { optionId } })
     : undefined;
   const isChanged = optionId !== cast;
 
   const footer =
-    vote.hasVoted && !isChanged ? (
+    vote.hasVoted && cast !== null && !isChanged ? (
       <Notice mood="success" icon={mdiCheckCircle} title={t("ballot.yours")} />
     ) : (
       <Button
@@ -56,6 +59,7 @@ export function OneChoiceBallot(props: Props) {
   return (
     <Screen action={props.action} footer={footer} onRefresh={onRefresh}>
       <Heading className="pl-1">{question}</Heading>
+      {props.notice}
       <View role="radiogroup" aria-label={question} className="gap-3">
         {children(optionId, pick)}
       </View>

@@ -82,7 +82,10 @@ export const de: Translated<typeof en> = {
     goneTitle: "Diese Idee ist weg",
     goneText: "Sie wurde gelöscht, ausgeblendet oder mit einer anderen zusammengeführt.",
     toList: "Alle Ideen ansehen",
-    inVote: "Über diese Idee wird gerade abgestimmt, deshalb bleibt sie vorerst so.",
+    inVote: "Über diese Idee wird gerade abgestimmt, deshalb bleibt ihr Wortlaut vorerst so.",
+    hideOnBallotTitle: "Aus der Abstimmung nehmen?",
+    leavesBallot:
+      "Sie fällt aus der laufenden Abstimmung. Ihre Stimmen zählen nicht, und wer sie gewählt hat, kann neu wählen.",
     edit: "Bearbeiten",
     adapt: "Als neue Idee abwandeln",
     inArchive: "Im Archiv ansehen",
@@ -163,10 +166,11 @@ export const de: Translated<typeof en> = {
     noMajority: "Keine Mehrheit",
     noMajorityText:
       "Keine Idee hat mehr als die Hälfte der Stimmen. Das Orga-Team kann eine Stichwahl zwischen den beiden besten ansetzen.",
+    chooseAgain: "Deine Wahl wurde aus der Abstimmung entfernt. Bitte wähle neu.",
     noneLeft: "Keine Idee mit Stimmen ist übrig",
-    withdrawn_one: "{{count}} Idee wurde nach der Abstimmung entfernt. Ihre Stimmen zählen nicht.",
+    withdrawn_one: "{{count}} Idee wurde aus der Abstimmung entfernt. Ihre Stimmen zählen nicht.",
     withdrawn_other:
-      "{{count}} Ideen wurden nach der Abstimmung entfernt. Ihre Stimmen zählen nicht.",
+      "{{count}} Ideen wurden aus der Abstimmung entfernt. Ihre Stimmen zählen nicht.",
   },
   approval: {
     choice: "Neue Ideen erst nach Freigabe zeigen",

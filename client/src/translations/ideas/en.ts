@@ -77,7 +77,10 @@ export const en = {
     goneTitle: "This idea is gone",
     goneText: "It was deleted, hidden or merged into another.",
     toList: "See all ideas",
-    inVote: "The class is voting on this idea, so it stays as it is for now.",
+    inVote: "The class is voting on this idea, so its words stay as they are for now.",
+    hideOnBallotTitle: "Take it off the ballot?",
+    leavesBallot:
+      "It leaves the open vote. Votes for it do not count, and those who cast them can choose again.",
     edit: "Edit",
     adapt: "Adapt as a new idea",
     inArchive: "See it in the archive",
@@ -157,11 +160,10 @@ export const en = {
     noMajority: "No majority",
     noMajorityText:
       "No idea has more than half of the votes. The organisers can hold a run-off between the top two.",
+    chooseAgain: "Your choice was taken off the ballot. Please choose again.",
     noneLeft: "No idea with votes is left",
-    withdrawn_one:
-      "{{count}} idea was taken off the list after the vote, and its votes do not count.",
-    withdrawn_other:
-      "{{count}} ideas were taken off the list after the vote, and their votes do not count.",
+    withdrawn_one: "{{count}} idea was taken off the ballot, and its votes do not count.",
+    withdrawn_other: "{{count}} ideas were taken off the ballot, and their votes do not count.",
   },
   approval: {
     choice: "Approve new ideas before the class sees them",

@@ -114,12 +114,17 @@ export const deleteMottoVote: Controller<typeof api.deleteMottoVote> = async (ca
   await discardPoll(call, poll);
 };
 
-export const getMottoChoice: Controller<typeof api.getMottoChoice> = async (call) =>
-  ownOption(call, (await voteMeant(call)).poll);
+export const getMottoChoice: Controller<typeof api.getMottoChoice> = async (call) => {
+  const vote = await voteMeant(call);
+  const { optionId } = await ownOption(call, vote.poll);
+  const options = await standingOptions(call, vote);
+  return { optionId: options.some(({ id }) => id === optionId) ? optionId : null };
+};
 
 export const chooseMotto: SlowController<typeof api.chooseMotto> = ({ write }) =>
   write(async (call) => {
     const vote = await voteMeant(call);
-    await chooseOption(call, vote, "unknown_motto_option");
+    const options = await standingOptions(call, vote);
+    await chooseOption(call, { poll: vote.poll, options }, "unknown_motto_option");
     return presentVote(call, vote);
   });

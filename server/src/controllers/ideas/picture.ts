@@ -30,7 +30,8 @@ async function wordsShown(call: MemberContext, query: MottoPictureQuery): Promis
   if (shows === "words") return [{ text, subline }];
   if (shows === "motto") return [found(await classMotto(call.db, call.classId))];
   const vote = await currentVote(call);
-  if (shows === "vote") return found(vote?.status === "open" ? vote.options : undefined);
+  if (shows === "vote")
+    return found(vote?.status === "open" && vote.options.length > 0 ? vote.options : undefined);
   const first = leaders(vote?.result ?? []);
   return found(first.length === 1 ? first : undefined);
 }

@@ -20,12 +20,14 @@ export async function requireOutsideVote(call: MemberContext, idea: IdeaRow): Pr
 
 /**
  * Takes an idea that is being hidden or deleted out of the places that hold a copy of its words: news
- * that still waits, and the class's motto. A vote leaves it out as it is read.
+ * that still waits, and the class's motto. A vote leaves it out as it is read, so no ballot is
+ * touched, and the turnout tells nothing of who had chosen it.
  */
 export async function withdraw(call: MemberContext, idea: IdeaRow): Promise<void> {
   const { db, classId, role } = call;
-  await requireOutsideVote(call, idea);
-  if (!(await runningVote(call))) await unannounce(call, "mottoVote");
+  if (role !== "organiser") await requireOutsideVote(call, idea);
+  const running = await runningVote(call);
+  if (!running || (await isOn(call, running, idea))) await unannounce(call, "mottoVote");
 
   const motto = await classMotto(db, classId);
   if (!motto || (await ideaBehind(call, motto)) !== idea.id) return;
