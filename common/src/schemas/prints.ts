@@ -93,6 +93,7 @@ export type Finding = z.infer<typeof findingSchema>;
 
 export const printSchema = letteringSchema.extend({
   id: z.string(),
+  roundId: z.string(),
   itemId: z.string(),
   position: positionSchema,
   source: sourceSchema,

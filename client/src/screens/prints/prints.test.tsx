@@ -1,11 +1,19 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { listNames } from "@yearbook/common/endpoints/backPrint";
 import { getMottoState } from "@yearbook/common/endpoints/classMotto";
 import { getRound, listItems } from "@yearbook/common/endpoints/clothing";
 import * as api from "@yearbook/common/endpoints/prints";
 import { getDocumentAsync } from "expo-document-picker";
-import { ME, NO_CONNECTION, navigationRef, renderScreen, serve } from "../../../test/render";
-import { refreshAfterWrite } from "../../services/storage/queryClient";
+import {
+  ME,
+  NO_CONNECTION,
+  goOffline,
+  navigationRef,
+  renderScreen,
+  serve,
+} from "../../../test/render";
+import { queryClient, refreshAfterWrite } from "../../services/storage/queryClient";
 import PrintEditorScreen from "./editor/PrintEditorScreen";
 import GarmentScreen from "./GarmentScreen";
 import PrinterFilesScreen from "./PrinterFilesScreen";
@@ -21,6 +29,7 @@ const HOODIE = {
 };
 const FRONT = {
   id: "front",
+  roundId: "round",
   itemId: "hoodie",
   position: "front",
   source: "motto",
@@ -35,11 +44,11 @@ const FRONT = {
   inkOnLight: null,
   picture: null,
   original: null,
-  drawingKey: "motto",
+  drawingKey: "motto-1",
   alsoOn: [],
   warnings: [],
 };
-const BACK = { ...FRONT, id: "back", position: "back", source: "names", drawingKey: "names" };
+const BACK = { ...FRONT, id: "back", position: "back", source: "names", drawingKey: "names-1" };
 const DRAWING = {
   names: ["Ben Z.", "Lena M."],
   problem: null,
@@ -103,6 +112,29 @@ test("a print that did not load does not pass for a plain garment", async () => 
   serve(api.getDrawing, DRAWING);
   await press("Try again");
   await waitFor(() => expect(screen.queryByText("The print cannot be shown")).toBeNull());
+});
+
+test("saved prints are drawn after an offline restart, and a replaced drawing leaves the device", async () => {
+  const kept = async () =>
+    (await AsyncStorage.getAllKeys())
+      .flatMap((key) => /(motto|names)-\d/.exec(key)?.[0] ?? [])
+      .sort();
+  serveItem(FRONT, BACK);
+  serve(listNames, { items: [{ userId: ME.id, name: "Lena M." }] });
+  const first = await look();
+  await waitFor(async () => expect(await kept()).toEqual(["motto-1", "names-1"]));
+  const drawn = serveItem(FRONT, { ...BACK, drawingKey: "names-2" });
+  await refreshAfterWrite();
+  await waitFor(async () => expect(await kept()).toEqual(["motto-1", "names-2"]));
+
+  first.unmount();
+  queryClient.clear();
+  goOffline();
+  await look();
+  await press("Find my name");
+  expect(screen.getByText("Printed 2 times as “Lena M.”")).toBeOnTheScreen();
+  expect(screen.queryByText("The print cannot be shown")).toBeNull();
+  expect(drawn).toHaveLength(1);
 });
 
 test("a new back has the names in the front's style and ink, and takes the width that works", async () => {

@@ -6,19 +6,26 @@ import { userStore } from "../account/session";
 
 export type ScreenMeta = { isFocused: () => boolean };
 
-const persister = experimental_createQueryPersister({
+const ON_DEVICE = {
   prefix: "yearbook.cache",
   maxAge: Infinity,
-  refetchOnRestore: "always",
   storage: {
     ...cacheStorage,
     // A reply that arrives after signing out must not be written.
-    setItem(key, value) {
+    setItem(key: string, value: string) {
       const user = userStore.get();
       return user && key.includes(user.id) ? cacheStorage.setItem(key, value) : undefined;
     },
   },
-});
+};
+
+const persister = experimental_createQueryPersister({ ...ON_DEVICE, refetchOnRestore: "always" });
+
+/** For a reply whose key names all that it depends on, so that the device's copy is always right. */
+export const keptForGood = experimental_createQueryPersister({
+  ...ON_DEVICE,
+  refetchOnRestore: false,
+}).persisterFn;
 
 // Replies that arrive within one frame draw their screen once.
 notifyManager.setScheduler((notify) => requestAnimationFrame(notify));

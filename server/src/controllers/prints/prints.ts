@@ -7,7 +7,6 @@ import { positionsOf } from "@yearbook/common/rules/prints/positions";
 import type { Language } from "@yearbook/common/schemas/basics";
 import { positionSchema, type Print } from "@yearbook/common/schemas/prints";
 import { newId } from "../../adapters/ids";
-import type { Reread } from "../../middleware/reread";
 import { itemsOf, offerOf, type Item } from "../../models/clothing/items";
 import type { Db } from "../../models/database/database";
 import { deletePrint, printsOn, roundOfPrint, savePrint } from "../../models/prints/prints";
@@ -35,6 +34,7 @@ async function printsInRound(
     });
     return {
       ...print,
+      roundId: round.id,
       alsoOn: prints.flatMap((other, at) =>
         at !== index && keys[at] === keys[index] ? other.itemId : [],
       ),
@@ -63,8 +63,8 @@ export const listPrints: Controller<typeof api.listPrints> = async (call) => ({
 export const getPrint: Controller<typeof api.getPrint> = (call) => printWith(call, call.params.id);
 
 /** A write names a print by its item and position, and not by its id. */
-export const rereadPrint: Reread = async (call) => {
-  const { id = "", position } = call.params;
+export const rereadPrint = async (call: Call<typeof api.setPrint>) => {
+  const { id, position } = call.params;
   const print = (await printsOn(call.db, [id])).find((each) => each.position === position);
   return print && printWith(call, print.id);
 };

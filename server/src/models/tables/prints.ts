@@ -11,7 +11,10 @@ export interface PrintsTables {
     /** Until then it is kept although no print has it. Null once a print has had it. */
     waitsUntil: string | null;
   };
-  prints: Omit<Print, "accent" | "picture" | "original" | "drawingKey" | "alsoOn" | "warnings"> & {
+  prints: Omit<
+    Print,
+    "roundId" | "accent" | "picture" | "original" | "drawingKey" | "alsoOn" | "warnings"
+  > & {
     classId: string;
     accent: 0 | 1;
     pictureId: string | null;

@@ -17,7 +17,10 @@ const schema = printDraftSchema
   .required()
   .extend({ picture: printFileSchema.nullable(), original: printFileSchema.nullable() });
 
-export type Draft = Omit<Print, "id" | "itemId" | "position" | "drawingKey" | "warnings">;
+export type Draft = Omit<
+  Print,
+  "id" | "roundId" | "itemId" | "position" | "drawingKey" | "warnings"
+>;
 
 interface Start {
   position: Position;
