@@ -3,7 +3,7 @@ import type { ClothingItem } from "@yearbook/common/schemas/clothing";
 import type { ReactNode } from "react";
 import { useCollection } from "../../hooks/clothing/useCollection";
 import { useClothingText } from "../../translations/clothing";
-import { Missing } from "./Missing";
+import { Missing } from "../../components/screen/Missing";
 
 interface Props {
   itemId: string;

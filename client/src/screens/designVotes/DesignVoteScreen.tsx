@@ -26,7 +26,7 @@ import {
 import { confirm } from "../../hooks/prompts/confirm";
 import type { ScreenProps } from "../../routes/types";
 import { useDesignVotesText } from "../../translations/designVotes";
-import { Missing } from "../clothing/Missing";
+import { Missing } from "../../components/screen/Missing";
 import { OneChoiceBallot } from "../polls/OneChoiceBallot";
 import { OptionPicture } from "./OptionPicture";
 

@@ -1,3 +1,6 @@
+import { Refusal } from "../../refusals/refusal";
+import type { ClothingItem } from "../../schemas/clothing";
+
 export interface Counted {
   /** The same for items that share their minimum. */
   minimumGroup: string | null;
@@ -19,3 +22,7 @@ export const piecesTowardsMinimum = (item: Counted, items: readonly Counted[]): 
     (sum, { notMade, orderedQuantity }) => sum + (notMade ? 0 : orderedQuantity),
     item.orderedQuantity,
   );
+
+export function requireMade({ name, notMade }: Pick<ClothingItem, "name" | "notMade">): void {
+  if (notMade) throw new Refusal("item_not_made", { name });
+}

@@ -1,6 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/clothing";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { requireOpen } from "@yearbook/common/rules/clothing/deadline";
+import { requireMade } from "@yearbook/common/rules/clothing/minimums";
 import { optionById, optionsOf } from "@yearbook/common/rules/clothing/options";
 import { availableAgainMail, movedMail, unavailableMail } from "../../data/mail/orders";
 import { offerOf, saveItem } from "../../models/clothing/items";
@@ -36,7 +37,7 @@ export const moveOrders: Controller<typeof api.moveOrders> = async (call) => {
   const { db, classId, params, body, now } = call;
   const { item, deadline } = found(await offerOf(db, classId, params.id));
   requireOpen(deadline, now);
-  if (item.notMade) throw new Refusal("item_not_made", { name: item.name });
+  requireMade(item);
   const { kind, option: from } = found(optionById(item, params.optionId));
   if (!from.unavailable) throw new Refusal("option_still_available", { name: from.name });
   const to = optionsOf(item, kind).find(({ id }) => id === body.toOptionId);

@@ -1,6 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/orders";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { requireOpen } from "@yearbook/common/rules/clothing/deadline";
+import { requireMade } from "@yearbook/common/rules/clothing/minimums";
 import { requireOptions } from "@yearbook/common/rules/clothing/options";
 import { requirePersonalText } from "@yearbook/common/rules/clothing/personalText";
 import { unitPriceOf } from "@yearbook/common/rules/clothing/price";
@@ -28,7 +29,7 @@ async function itemOnOffer({ db, classId, now }: MemberContext, itemId: string):
 /** `held` is how many pieces of this item the order had before; a withdrawn item allows no more. */
 function checkChoice(item: Item, choice: Omit<OrderChoice, "itemId">, held: number) {
   const { quantity, seenPriceCents } = choice;
-  if (item.notMade) throw new Refusal("item_not_made", { name: item.name });
+  requireMade(item);
   if (item.withdrawn && quantity > held) throw new Refusal("item_withdrawn", { name: item.name });
   const { size, colour } = requireOptions(item, choice);
   const personalText = requirePersonalText(item, choice.personalText);

@@ -28,7 +28,7 @@ import { OrderFields } from "./OrderFields";
 import { OrderFooter } from "./OrderFooter";
 import { OrderLine } from "./OrderLine";
 import { UnlistedOrder } from "./UnlistedOrder";
-import { useOrderForm } from "./useOrderForm";
+import { awaitsOutcome, useOrderForm } from "./useOrderForm";
 
 function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
   const t = useClothingText();
@@ -42,7 +42,7 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
   const updateOrder = useUpdateOrder();
   const cancelOrder = useCancelOrder();
   const writes = useOrderWrites(order.id);
-  const isFrozen = form.isSubmitting || writes.some(({ status }) => status !== "failed");
+  const isFrozen = awaitsOutcome(form, writes);
   const line = describeOrder(order, item.name);
   const params = { id: order.id };
   const { version } = order;

@@ -15,7 +15,7 @@ import { describeOrder, useFormats } from "../useFormats";
 import { OrderFields } from "./OrderFields";
 import { OrderFooter } from "./OrderFooter";
 import { RecipientFields, ownerOf, useRecipientForm } from "./RecipientFields";
-import { firstChoice, useOrderForm } from "./useOrderForm";
+import { awaitsOutcome, firstChoice, useOrderForm } from "./useOrderForm";
 
 type Props = ScreenProps<"NewOrder">;
 
@@ -31,7 +31,7 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
   const placeOrder = usePlaceOrder();
   const writes = useOrderWrites(item.id);
   const earlier = useMyOrders().data?.filter(({ itemId }) => itemId === item.id) ?? [];
-  const isFrozen = form.isSubmitting || writes.some(({ status }) => status !== "failed");
+  const isFrozen = awaitsOutcome(form, writes);
 
   const submit = recipientForm.submit((recipient) =>
     form.submit(async (choice) => {

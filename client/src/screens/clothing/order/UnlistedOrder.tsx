@@ -3,7 +3,7 @@ import type { ComponentProps } from "react";
 import { isRefusal } from "../../../hooks/api/useErrorText";
 import { useOrder } from "../../../hooks/clothing/useOrders";
 import { useClothingText } from "../../../translations/clothing";
-import { Missing } from "../Missing";
+import { Missing } from "../../../components/screen/Missing";
 
 type Props = { orderId: string; list: ComponentProps<typeof Missing>["query"] };
 

@@ -5,6 +5,7 @@ import { cleanLine } from "@yearbook/common/rules/text";
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
 import { orderChoiceSchema, type Order } from "@yearbook/common/schemas/orders";
 import { z } from "zod";
+import type { Write } from "../../../hooks/api/useWrites";
 import { useEditForm } from "../../../hooks/forms/useEditForm";
 import { useLeaveGuard } from "../../../hooks/forms/useLeaveGuard";
 import { useClothingText } from "../../../translations/clothing";
@@ -91,3 +92,7 @@ export function useOrderForm(item: ClothingItem, order: Choice, isOpen: boolean)
 }
 
 export type OrderForm = ReturnType<typeof useOrderForm>;
+
+/** The form locks at the tap, and stays so until it is known what became of the order. */
+export const awaitsOutcome = (form: OrderForm, writes: readonly Write[]) =>
+  form.isSubmitting || writes.some(({ status }) => status !== "failed");

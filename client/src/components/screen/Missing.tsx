@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { EmptyState } from "../../components/feedback/EmptyState";
-import { LoadFailure, type Loadable } from "../../components/feedback/QueryView";
-import { Spinner } from "../../components/feedback/Spinner";
-import { Screen } from "../../components/screen/Screen";
+import { EmptyState } from "../feedback/EmptyState";
+import { LoadFailure, type Loadable } from "../feedback/QueryView";
+import { Spinner } from "../feedback/Spinner";
+import { Screen } from "./Screen";
 import { useKitText } from "../../translations/kit";
 
 interface Props {
