@@ -8,7 +8,7 @@ import { handledRequest, saveOutcome } from "../models/handledRequests";
 import type { Route } from "../routes/route";
 import { rereadOf, type Reread } from "./reread";
 
-type WriteCall = Parameters<Reread>[0] & { body: unknown };
+type WriteCall = Parameters<Reread>[0];
 type Outcome = { id?: string } & Record<string, unknown>;
 
 const isCountOrFlag = (value: unknown) => typeof value === "number" || typeof value === "boolean";

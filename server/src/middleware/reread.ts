@@ -1,13 +1,15 @@
 import type { Language } from "@yearbook/common/schemas/basics";
 import { z } from "zod";
 import type { MemberContext } from "../controllers/call";
-import { roundIdIn } from "../controllers/clothing/roundMeant";
+import { roundIdIn, type RoundCall } from "../controllers/clothing/roundMeant";
 import type { Route } from "../routes/route";
 import { authorise, type Claim } from "./access";
 import { validate } from "./validation";
 
-export type Reread = (
-  call: MemberContext & { params: Claim["params"]; language: Language },
+type AnyWrite = MemberContext & Omit<Claim, "authorization"> & { language: Language };
+
+export type Reread<Write = AnyWrite> = (
+  call: Write,
   id: string | undefined,
   authorization: string | undefined,
 ) => Promise<unknown>;
@@ -30,7 +32,7 @@ function fieldHolding({ endpoint: { output } }: Route, wanted: z.ZodType) {
  */
 export function rereadOf(write: Route, routes: readonly Route[]): Reread | undefined {
   const { output } = write.endpoint;
-  if (write.reread || !output) return write.reread;
+  if (write.reread || !output) return write.reread as Reread | undefined;
   // Only routes that the write's sender may call: an operator may be in no class.
   const barred = write.endpoint.access === "operator" ? ["member", "organiser"] : ["operator"];
   const reads = routes.filter(
@@ -45,7 +47,7 @@ export function rereadOf(write: Route, routes: readonly Route[]): Reread | undef
     // Founding or joining a class names none in its path, but replies with that class.
     const classId = call.classId ?? (read.endpoint.path.includes(":classId") ? id : undefined);
     const params = { ...call.params, ...(classId && { classId }), ...(id && { id }) };
-    const query = { classId, roundId: roundIdIn(call as never) };
+    const query = { classId, roundId: roundIdIn(call as RoundCall) };
     const claim = { authorization, params, query, body: undefined };
     const caller = await authorise(call.services, call.db, read, claim, false);
     const asked = { ...call, ...caller, ...validate(read.endpoint, claim) };

@@ -9,10 +9,7 @@ const NAME = { record: "backPrintNames" } as const;
 export const backPrintFeature: Feature = {
   routes: [
     route(api.listNames, names.listNames),
-    route(api.addNames, addNames, {
-      reread: (call) => rereadAddedNames(call as never),
-      keeps: ["added"],
-    }),
+    route(api.addNames, addNames, { reread: rereadAddedNames, keeps: ["added"] }),
     route(api.setNameStyle, names.setNameStyle),
     route(api.correctName, names.correctName, { ...NAME, reread: names.listedNameById }),
     route(api.strikeName, names.strikeName, NAME),

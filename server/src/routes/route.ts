@@ -20,7 +20,7 @@ export interface RouteOptions<In = never> {
   /** For a GET of all a class's orders: it takes turns, and its reply is made in steps. */
   isLong?(call: In): boolean;
   /** Reads the reply anew for a repeated Idempotency-Key or `seen`, where no GET route gives it. */
-  reread?: Reread;
+  reread?: Reread<In>;
   /** Fields of the first reply that a repeat gets unchanged. Never a person's words or id. */
   keeps?: readonly string[];
 }

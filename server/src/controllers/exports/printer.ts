@@ -9,7 +9,7 @@ import { classById } from "../../models/classes";
 import { changeRound, clearContactBy, printerDetailsOf } from "../../models/clothing/rounds";
 import type { MemberKey } from "../../models/members";
 import { withWorker } from "../../workers/pool";
-import type { Context, Controller, MemberContext, SlowController } from "../call";
+import type { Context, Controller, SlowController } from "../call";
 import { roundIdIn, roundMeant, type RoundCall } from "../clothing/roundMeant";
 import { drawJob } from "./drawnJob";
 import { issueList, stillAllowed } from "./lists";
@@ -29,8 +29,7 @@ export const updatePrinterDetails: Controller<typeof api.updatePrinterDetails> =
 };
 
 /** Without the rest of the overview, which takes too long for a transaction. */
-export const printerDetails = async (call: MemberContext) =>
-  printerDetailsOf(await roundMeant(call as MemberContext & RoundCall));
+export const printerDetails = async (call: RoundCall) => printerDetailsOf(await roundMeant(call));
 
 export async function forgetContact({ db }: Context, member: MemberKey): Promise<void> {
   await clearContactBy(db, member);
