@@ -8,6 +8,12 @@ export interface SentName {
   name: string | null;
 }
 
+/** Those of `names` whose own entry in `others` is missing, or reads differently. */
+export function alteredAmong(names: readonly SentName[], others: readonly SentName[]) {
+  const byId = new Map(others.map(({ id, name }) => [id, name]));
+  return names.filter(({ id, name }) => byId.get(id) !== name);
+}
+
 /** Those of `names` that `others` lacks, counting namesakes. */
 function lackingIn(others: readonly SentName[], names: readonly SentName[]) {
   const spare = countBy(others, ({ name }) => name ?? "");
@@ -24,8 +30,10 @@ export function changedNames(
   after: readonly SentName[],
 ): ListChanges["facts"] {
   const pairs = new Map<string, { from: string | null; to: string | null }>();
-  for (const { id, name } of lackingIn(after, before)) pairs.set(id, { from: name, to: "" });
-  for (const { id, name } of lackingIn(before, after)) {
+  // Entries that stayed go first, or one could be taken for its renamed namesake.
+  const [old, fresh] = [alteredAmong(before, after), alteredAmong(after, before)];
+  for (const { id, name } of lackingIn(fresh, old)) pairs.set(id, { from: name, to: "" });
+  for (const { id, name } of lackingIn(old, fresh)) {
     pairs.set(id, { from: "", ...pairs.get(id), to: name });
   }
   if (pairs.size === 0) return [];

@@ -1,4 +1,4 @@
-import type { SentName } from "@yearbook/common/rules/backPrint/changes";
+import { alteredAmong, type SentName } from "@yearbook/common/rules/backPrint/changes";
 import { inSlices, type Db } from "../database/database";
 import { insertMany } from "../database/insertMany";
 import type { MemberKey } from "../members";
@@ -16,11 +16,6 @@ export async function sentNamesSince(db: Db, roundId: string, oldest: number) {
     rows.filter(({ firstList, lastList }) => firstList <= number && number <= (lastList ?? number));
 }
 
-const without = (names: readonly SentName[], others: readonly SentName[]) => {
-  const byId = new Map(others.map(({ id, name }) => [id, name]));
-  return names.filter(({ id, name }) => byId.get(id) !== name);
-};
-
 /** Stores only what differs from the list before. */
 export async function insertSentNames(
   db: Db,
@@ -29,7 +24,7 @@ export async function insertSentNames(
 ): Promise<void> {
   const before = (await sentNamesSince(db, roundId, number))(number - 1);
   await inSlices(
-    without(before, names).map(({ id }) => id),
+    alteredAmong(before, names).map(({ id }) => id),
     (ids) =>
       db
         .updateTable("sentNames")
@@ -39,7 +34,7 @@ export async function insertSentNames(
         .execute(),
   );
   const run = { roundId, firstList: number, lastList: null };
-  const rows = without(names, before).map(({ id, name }) => ({ ...run, nameId: id, name }));
+  const rows = alteredAmong(names, before).map(({ id, name }) => ({ ...run, nameId: id, name }));
   await insertMany(db, "sentNames", rows);
 }
 
