@@ -154,6 +154,14 @@ test("a new back has the names in the front's style and ink, and takes the width
   ]);
 });
 
+test("an earlier round's print does not claim the class's new motto", async () => {
+  serveItem(FRONT);
+  serve(getRound, { id: "next", state: "closed", deadline: null });
+  await edit("front");
+  expect(await screen.findByText(/keeps the motto that this earlier order had/)).toBeOnTheScreen();
+  expect(screen.queryByPlaceholderText("ABIkalypse")).toBeNull();
+});
+
 test("a picture gets its dpi warning, and is saved without an ink", async () => {
   serveItem(FRONT);
   const assets = [{ uri: "file:///mock/cache/logo.png", name: "logo.png", size: 900 }];

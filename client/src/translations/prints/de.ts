@@ -54,6 +54,7 @@ export const de: Translated<typeof en> = {
     findings_one: "{{count}} Hinweis",
     findings_other: "{{count}} Hinweise",
     text: "Text",
+    keepsMotto: "Bleibt das leer, bleibt es beim Motto dieser früheren Bestellung.",
     followsMotto: "Bleibt das leer, wird euer Motto gedruckt.",
     subline: "Zweite Zeile",
     accent: "„ABI“ hervorheben",

@@ -47,6 +47,7 @@ export const en = {
     findings_one: "{{count}} warning",
     findings_other: "{{count}} warnings",
     text: "Words",
+    keepsMotto: "Left empty, it keeps the motto that this earlier order had.",
     followsMotto: "Left empty, it prints your class's motto.",
     subline: "Second line",
     accent: "Let “ABI” stand out",

@@ -120,7 +120,7 @@ export function PrintEditor({ item, prints, position, lettering }: Props) {
       />
       {!!preview.error && <DrawingFailure query={preview} />}
       <Findings at="top" {...{ form, findings, roundId }} />
-      {print.source === "motto" && <MottoFields form={form} />}
+      {print.source === "motto" && <MottoFields form={form} isNewest={!roundId} />}
       {print.source === "names" && <NamesFields form={form} />}
       {print.source === "picture" && (
         <FileField form={form} kind="picture" upload={uploads.picture} />

@@ -23,19 +23,20 @@ function StyleFields({ form, words }: { form: PrintForm; words: Words }) {
   );
 }
 
-export function MottoFields({ form }: { form: PrintForm }) {
+export function MottoFields({ form, isNewest }: { form: PrintForm; isNewest: boolean }) {
   const t = usePrintsText();
   const motto = useClassMotto();
   const { text = "", subline } = form.watch();
   const isOwn = text.trim() !== "";
+  const whenEmpty = isNewest ? motto && t("editor.followsMotto") : t("editor.keepsMotto");
   return (
     <>
       <TextField
         form={form}
         name="text"
         label={t("editor.text")}
-        placeholder={motto?.text}
-        hint={motto && !isOwn ? t("editor.followsMotto") : undefined}
+        placeholder={isNewest ? motto?.text : undefined}
+        hint={(!isOwn && whenEmpty) || undefined}
       />
       {isOwn && (
         <TextField
