@@ -133,6 +133,15 @@ describe.skipIf(!hasPdfToText)(`the PDFs ${NEEDS_PDFTOTEXT}`, async () => {
     }
   });
 
+  test("a picture with an ink is not taken for one in its own colours", async () => {
+    expect(pack.pdf("proof.pdf")).toContain("Ink: as in the picture\n");
+    const inked = await printedShop();
+    await print(inked.organiser, inked.item, "leftSleeve", { source: "picture", ink: "White" });
+    await inked.organiser.call(closeRound);
+    const proof = (await packOf(inked.organiser)).pdf("proof.pdf");
+    expect(proof).toMatch(/Ink: White · Print\sit\sin\sthis\sink\sonly/);
+  });
+
   test.each([
     [ARTWORK[0], 250],
     [ARTWORK[2], 280],

@@ -63,11 +63,17 @@ export function printsOnGrid(grid: Grid, designs: readonly Design[], job: DrawnJ
     .map((print) => {
       const design = designs.find(({ uses }) => uses.includes(print))!;
       const paths = design.fileNames.map((name) => `${ARTWORK_FOLDER}/${name}`);
+      const facts = [
+        words.sources[print.source],
+        design.size,
+        `${words.ink}: ${inksOf(print, grid, job)}`,
+        ...(print.picture && print.ink ? [words.inInkOnly] : []),
+      ];
       return {
         print,
         design,
         place: words.positions[print.position],
-        facts: `${words.sources[print.source]} · ${design.size} · ${words.ink}: ${inksOf(print, grid, job)}`,
+        facts: facts.join(" · "),
         files: paths.length > 0 ? `${words.files}: ${paths.join(", ")}` : words.noArtwork,
       };
     });
