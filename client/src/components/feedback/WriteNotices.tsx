@@ -47,7 +47,7 @@ function WriteNotice({ write, alike }: Props) {
     );
   }
 
-  const words = wordsOf(write);
+  const words = file ? "" : wordsOf(write);
   const failure = file
     ? t("failedFile", { count: alike.length, name: file.name })
     : about
@@ -80,7 +80,7 @@ function WriteNotice({ write, alike }: Props) {
   );
 }
 
-/** One notice for each write, except that photos in one place and state share theirs. */
+/** One notice for each write, except that files in one place and state share theirs. */
 export function WriteNotices({ writes }: { writes: Write[] }) {
   const groups = new Map<string, [Write, ...Write[]]>();
   for (const write of writes.filter(({ status }) => status !== "saved")) {

@@ -1,7 +1,6 @@
 import { mdiAlert, mdiRefresh } from "@mdi/js";
 import { View } from "react-native";
-import { canRetry, retryWrite } from "../../hooks/api/useWrites";
-import { useUploadProgress, type PhotoUpload } from "../../hooks/photos/usePhotoUploads";
+import { canRetry, retryWrite, useUploadProgress, type Upload } from "../../hooks/api/useWrites";
 import { useAlbumsText } from "../../translations/albums";
 import { Touchable } from "../buttons/Touchable";
 import { ProgressBar } from "../feedback/ProgressBar";
@@ -11,7 +10,7 @@ import { PhotoFrame } from "./Photo";
 import { Picture } from "./Picture";
 
 /** Lies along the foot of a photo's frame. */
-export function UploadProgress({ upload: { id, file, status } }: { upload: PhotoUpload }) {
+export function UploadProgress({ upload: { id, file, status } }: { upload: Upload }) {
   const t = useAlbumsText();
   const progress = useUploadProgress(id);
   return (
@@ -28,7 +27,7 @@ export function UploadProgress({ upload: { id, file, status } }: { upload: Photo
 }
 
 /** A picked photo on its way, or one that failed, with its own retry. */
-export function UploadTile({ upload }: { upload: PhotoUpload }) {
+export function UploadTile({ upload }: { upload: Upload }) {
   const t = useAlbumsText();
   const { id, file, status } = upload;
   if (status !== "failed") {

@@ -4,13 +4,20 @@ import { useCallback, useEffect, useMemo, useSyncExternalStore } from "react";
 import { isRefusal } from "../../services/api/apiError";
 import type { CallArgs } from "../../services/api/callArgs";
 import { createStore } from "../../services/storage/store";
+import { progressStore } from "../../services/writes/deliver";
 import { isTo, type Write } from "../../services/writes/write";
 import { queueWrite, type Label } from "../../services/writes/writes";
 import { discardWrites, writesStore } from "../../services/writes/writeStore";
 import { useCurrentClass, useSession } from "../account/useSession";
 import { useStore } from "../device/useStore";
 
-export { canRetry, errorOf, type Write } from "../../services/writes/write";
+export {
+  canRetry,
+  errorOf,
+  isUnderWay,
+  type Upload,
+  type Write,
+} from "../../services/writes/write";
 export { recallWrite, retryWrite } from "../../services/writes/writes";
 export { discardWrite } from "../../services/writes/writeStore";
 
@@ -28,8 +35,8 @@ const NONE: Write[] = [];
 const shownOnScreen = createStore<Filter[]>([]);
 
 /**
- * This class's writes to an endpoint, oldest first; with `naming`, those that name that id. The
- * caller has to show the unconfirmed and the failed ones, as the header then leaves them out.
+ * This class's writes to an endpoint, oldest first; with `naming`, those that name that id or form.
+ * The caller has to show the unconfirmed and the failed ones, as the header then leaves them out.
  */
 export function useWrites<E extends Endpoint>(endpoint: E, naming?: string, list?: List) {
   const classId = useCurrentClass().id;
@@ -39,7 +46,7 @@ export function useWrites<E extends Endpoint>(endpoint: E, naming?: string, list
     (write) =>
       isTo(endpoint)(write) &&
       write.classId === classId &&
-      (!naming || JSON.stringify(write.args).includes(`"${naming}"`)),
+      (!naming || write.form === naming || JSON.stringify(write.args).includes(`"${naming}"`)),
     [endpoint, classId, naming],
   );
   // Most writes are another screen's, and need not draw this one again.
@@ -55,6 +62,8 @@ export function useWrites<E extends Endpoint>(endpoint: E, naming?: string, list
   );
   return useMemo(() => writes.filter(isMeant) as WriteTo<E>[], [writes, isMeant]);
 }
+
+export const useUploadProgress = (id: string) => useStore(progressStore)[id] ?? 0;
 
 export const isListed = ({ savedAt }: Pick<Write, "savedAt">, { dataUpdatedAt }: List) =>
   savedAt !== undefined && savedAt < dataUpdatedAt;

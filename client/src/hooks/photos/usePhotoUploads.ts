@@ -3,20 +3,13 @@ import { useEffect, useEffectEvent, useState } from "react";
 import type { AnyArgs, CallArgs } from "../../services/api/callArgs";
 import type { UploadEndpoint } from "../../services/files/upload";
 import { pickPhotos } from "../../services/photos/pickPhotos";
-import { progressStore } from "../../services/writes/deliver";
-import type { Write } from "../../services/writes/write";
 import { queueUpload } from "../../services/writes/writes";
 import { discardWrite } from "../../services/writes/writeStore";
 import { useAlbumsText } from "../../translations/albums";
 import { useApiMutation } from "../api/useApiMutation";
-import { isListed, useWrites, type List } from "../api/useWrites";
-import { useStore } from "../device/useStore";
+import { isListed, useWrites, type List, type Upload } from "../api/useWrites";
 import { confirm } from "../prompts/confirm";
 import { showToast } from "../prompts/toast";
-
-export type PhotoUpload = Write & Required<Pick<Write, "file">>;
-
-export const useUploadProgress = (id: string) => useStore(progressStore)[id] ?? 0;
 
 /** The album or profile that the photos are for, as it was last fetched. */
 interface Place extends List {
@@ -31,7 +24,7 @@ export function usePhotoUploads<E extends UploadEndpoint>(
   place: Place,
 ) {
   const t = useAlbumsText();
-  const uploads = useWrites(endpoint, place.id, place) as PhotoUpload[];
+  const uploads = useWrites(endpoint, place.id, place) as Upload[];
   const [isDenied, setDenied] = useState(false);
   const [leftOut, setLeftOut] = useState<{ count: number; limit: number }>();
   const unlisted = uploads.filter(

@@ -1,10 +1,9 @@
 import * as api from "@yearbook/common/endpoints/media";
-import { DOCUMENT_FORMATS, type TextEntry } from "@yearbook/common/schemas/media";
+import type { TextEntry } from "@yearbook/common/schemas/media";
 import type { ReplyCache } from "../../services/storage/replyCache";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
 import { useDownload } from "../api/useDownload";
-import { useUpload } from "../api/useUpload";
 
 const SAVING = {
   onSuccess: (text: TextEntry, cache: ReplyCache) =>
@@ -20,8 +19,5 @@ export const useCreateText = () => useApiMutation(api.createText, SAVING);
 export const useUpdateText = () => useApiMutation(api.updateText, SAVING);
 
 export const useDeleteText = () => useApiMutation(api.deleteText);
-
-export const useDocumentUpload = () =>
-  useUpload(api.uploadDocument, Object.values(DOCUMENT_FORMATS));
 
 export const useDocumentDownload = () => useDownload(api.getDocumentFile);

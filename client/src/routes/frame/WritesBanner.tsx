@@ -20,8 +20,9 @@ export function WritesBanner() {
 
   function summary(state: "failed" | "checking", writes: Write[]) {
     const count = writes.length;
-    const about = count === 1 && writes[0]?.about;
-    if (state === "failed" && writes.every(({ file }) => file)) return t("failedPhotos", { count });
+    const about = count === 1 && (writes[0]?.form ? writes[0].file?.name : writes[0]?.about);
+    if (state === "failed" && writes.every(({ file, form }) => file && !form))
+      return t("failedPhotos", { count });
     return about ? t(`${state}This`, { about }) : t(`${state}Some`, { count });
   }
 

@@ -14,7 +14,7 @@ import { UploadNotices } from "../../components/photos/UploadNotices";
 import { UploadProgress, UploadTile } from "../../components/photos/UploadTile";
 import { Caption } from "../../components/text/Typography";
 import { useAlbum, useAlbumUploads } from "../../hooks/photos/useAlbums";
-import type { PhotoUpload } from "../../hooks/photos/usePhotoUploads";
+import type { Upload } from "../../hooks/api/useWrites";
 import { useCurrentClass, useMe } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useAlbumsText } from "../../translations/albums";
@@ -35,7 +35,7 @@ export default function AlbumScreen({ route, navigation }: ScreenProps<"Album">)
   const { name, photos = [] } = query.data ?? {};
   const { uploads } = picked;
   const unfinished = [...picked.unlisted].reverse();
-  const cells: (PhotoUpload | AlbumPhoto)[] = [...unfinished, ...photos];
+  const cells: (Upload | AlbumPhoto)[] = [...unfinished, ...photos];
   const add = {
     label: t("addPhotos"),
     icon: mdiImagePlus,
@@ -57,7 +57,7 @@ export default function AlbumScreen({ route, navigation }: ScreenProps<"Album">)
     [albumId, name, photoCount, mayDelete, isOrganiser, isCreator, navigation],
   );
 
-  function renderCell(cell: PhotoUpload | AlbumPhoto, index: number) {
+  function renderCell(cell: Upload | AlbumPhoto, index: number) {
     if ("file" in cell) return <UploadTile upload={cell} />;
     const upload = uploads.find(({ savedId }) => savedId === cell.id);
     const number = index - unfinished.length + 1;

@@ -1,18 +1,19 @@
 import { MEDIA_LIMITS } from "@yearbook/common/limits/media";
 import { refusalText } from "@yearbook/common/refusals/refusal";
 import { textInputSchema, textKindSchema, type TextEntry } from "@yearbook/common/schemas/media";
-import { useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 import type { z } from "zod";
 import { ChoiceField } from "../../components/fields/ChoiceFields";
 import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Screen } from "../../components/screen/Screen";
+import { isUnderWay } from "../../hooks/api/useWrites";
 import { useEditForm, type Edit } from "../../hooks/forms/useEditForm";
-import { useDocumentUpload } from "../../hooks/yearbook/useTexts";
+import { useDocumentUpload } from "../../hooks/yearbook/useDocumentUpload";
 import { useLanguage } from "../../translations/i18n";
 import { useKitText } from "../../translations/kit";
 import { useTextsText } from "../../translations/texts";
-import { DocumentField, type Attachment } from "./DocumentField";
+import { DocumentField } from "./DocumentField";
 
 type Values = z.output<typeof textInputSchema>;
 
@@ -26,14 +27,15 @@ const BLANK = { title: "", kind: "courseReport", body: "", fileId: null, fileNam
 export function TextForm({ text, onSave }: Props) {
   const t = useTextsText();
   const kit = useKitText();
-  const upload = useDocumentUpload();
   const saved = text ?? BLANK;
-  const [picked, setPicked] = useState<Attachment | null>(null);
+  const { upload, pick, discard } = useDocumentUpload(text?.id, [saved]);
+  const isUploading = !!upload && isUnderWay(upload);
   const schema = textInputSchema.refine((values) => values.body || values.fileId, {
     path: ["body"],
     params: { text: refusalText("text_is_empty", useLanguage()) },
   });
-  const nameOf = (id: string) => (id === picked?.id ? picked.name : (saved.fileName ?? ""));
+  const nameOf = (id: string) =>
+    id === upload?.savedId ? upload.file.name : (saved.fileName ?? "");
   const form = useEditForm(schema, saved, {
     valuesOf: ({ title, kind, body, fileId }) => ({ title, kind, body: body ?? "", fileId }),
     fields: {
@@ -44,20 +46,29 @@ export function TextForm({ text, onSave }: Props) {
     },
   });
   const fileId = form.watch("fileId");
-  const document = fileId ? { id: fileId, name: nameOf(fileId) } : null;
 
-  function attach(file: Attachment | null) {
-    setPicked(file);
-    form.setValue("fileId", file?.id ?? null, { shouldDirty: true });
-    if (!file) return;
+  const attach = useEffectEvent((id: string) => {
+    form.setValue("fileId", id, { shouldDirty: true });
     form.clearErrors("body");
     if (form.getValues("title")) return;
-    const stem = file.name.replace(/\.\w+$/, "");
+    const stem = nameOf(id).replace(/\.\w+$/, "");
     form.setValue("title", stem, { shouldDirty: true, shouldValidate: true });
+  });
+  const uploadedId = upload?.savedId;
+  useEffect(() => {
+    if (uploadedId) attach(uploadedId);
+  }, [uploadedId]);
+
+  // Whoever leaves has saved or discarded what the form showed. An upload under way goes on.
+  const leave = useEffectEvent(() => isUploading || discard());
+  useEffect(() => () => void leave(), []);
+
+  function remove() {
+    void discard();
+    form.setValue("fileId", null, { shouldDirty: true });
   }
 
   const kinds = textKindSchema.options.map((value) => ({ value, label: t(`kinds.${value}`) }));
-  const isUploading = upload.progress !== undefined;
   return (
     <Screen
       footer={
@@ -80,7 +91,12 @@ export function TextForm({ text, onSave }: Props) {
         lines={7}
         limit={MEDIA_LIMITS.textBodyLength}
       />
-      <DocumentField upload={upload} value={document} onChange={attach} />
+      <DocumentField
+        name={fileId ? nameOf(fileId) : undefined}
+        upload={upload}
+        onPick={pick}
+        onRemove={remove}
+      />
     </Screen>
   );
 }

@@ -11,9 +11,11 @@ import { Screen } from "../../components/screen/Screen";
 import { confirm } from "../../hooks/prompts/confirm";
 import { Body, Caption, Heading } from "../../components/text/Typography";
 import { useCurrentClass, useMe } from "../../hooks/account/useSession";
+import { useDocumentUpload } from "../../hooks/yearbook/useDocumentUpload";
 import { useDeleteText, useDocumentDownload, useText } from "../../hooks/yearbook/useTexts";
 import type { ScreenProps } from "../../routes/types";
 import { useTextsText } from "../../translations/texts";
+import { WaitingDocument } from "./WaitingDocument";
 
 export default function TextScreen({ route, navigation }: ScreenProps<"Text">) {
   const t = useTextsText();
@@ -23,6 +25,8 @@ export default function TextScreen({ route, navigation }: ScreenProps<"Text">) {
   const download = useDocumentDownload();
   const { isOrganiser } = useCurrentClass();
   const isAuthor = useMe().id === text.data?.authorId;
+  const { upload } = useDocumentUpload(id, text.data && [text.data]);
+  const edit = () => navigation.navigate("EditText", { id });
 
   async function remove() {
     const isSure = await confirm({ ...t("delete", { returnObjects: true }), destructive: true });
@@ -34,13 +38,7 @@ export default function TextScreen({ route, navigation }: ScreenProps<"Text">) {
       {text.data && (
         <ReportButton kind="text" id={id} by={text.data.authorId} about={text.data.title} />
       )}
-      {isAuthor && (
-        <IconButton
-          icon={mdiPencilOutline}
-          label={t("edit")}
-          onPress={() => navigation.navigate("EditText", { id })}
-        />
-      )}
+      {isAuthor && <IconButton icon={mdiPencilOutline} label={t("edit")} onPress={edit} />}
       {(isAuthor || isOrganiser) && (
         <IconButton icon={mdiTrashCanOutline} label={t("delete.action")} onPress={remove} />
       )}
@@ -53,6 +51,7 @@ export default function TextScreen({ route, navigation }: ScreenProps<"Text">) {
       action={action}
       onRefresh={text.refetch}
     >
+      {upload && <WaitingDocument upload={upload} onOpen={edit} />}
       <QueryView query={text}>
         {({ title, authorName, body, fileId, fileName }) => (
           <>

@@ -58,17 +58,22 @@ export const hasArrived = (write: Write) =>
     async () => (await call(settleRequest, { body: { key: write.key } })).arrived,
   );
 
-/** Resolves if a write that got no reply was saved, and rejects if it was not. */
-export async function settle(write: Write, cause: unknown = new ApiError("lost", false)) {
-  await changeWrite(write.id, { status: "unconfirmed" });
-  if (!(await hasArrived(write))) throw cause;
-}
-
 /** The reply to a write that has arrived, which the server gives again for its key. */
 const repeatReply = (write: Write) =>
   untilReplied(write, () => request(write)).catch(() => {
     throw new Refusal("already_done");
   });
+
+/** Resolves if a write that got no reply was saved, and rejects if it was not. */
+export async function settle(
+  write: Write,
+  needsReply: boolean,
+  cause: unknown = new ApiError("lost", false),
+) {
+  await changeWrite(write.id, { status: "unconfirmed" });
+  if (!(await hasArrived(write))) throw cause;
+  return needsReply ? repeatReply(write) : undefined;
+}
 
 /** Sends a write that must not be repeated unasked, and stays with it until its outcome is sure. */
 export async function deliverOnce(write: Write, needsReply: boolean): Promise<unknown> {
@@ -79,7 +84,6 @@ export async function deliverOnce(write: Write, needsReply: boolean): Promise<un
     // A server that fails unexpectedly may have done so after its commit.
     const isCrash = isRefusal(error) && error.refusal.status === 500;
     if (write.secret || !(isUnconfirmed(error) || isCrash)) throw error;
-    await settle(write, isCrash ? error : undefined);
-    return needsReply ? repeatReply(write) : undefined;
+    return settle(write, needsReply, isCrash ? error : undefined);
   }
 }

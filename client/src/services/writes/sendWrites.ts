@@ -4,7 +4,7 @@ import { connectionStore } from "../api/connection";
 import { newKey } from "../api/newKey";
 import { refreshAfterWrite } from "../storage/queryClient";
 import { askAgain, deliverOnce, hasArrived, isPassing, request, settle } from "./deliver";
-import { failureOf, type Write } from "./write";
+import { failureOf, isUnderWay, type Write } from "./write";
 import { changeWrite, discardWrite, findWrite, putWrite, writesStore } from "./writeStore";
 
 const FILES_AT_ONCE = 3;
@@ -27,7 +27,7 @@ export async function handle<Result>({ id }: Write, work: () => Promise<Result>)
 async function noteSaved({ id, isQueued, file }: Write, reply?: unknown) {
   const savedId = (reply as { id?: string } | undefined)?.id;
   await changeWrite(id, { status: "saved", savedAt: Date.now(), savedId });
-  // A queued write or a photo is dropped by the list that shows it, which may be closed by now.
+  // A queued write or a file is dropped by the screen that shows it, which may be closed by now.
   void refreshAfterWrite().then(() => (isQueued || file ? undefined : discardWrite(id)));
 }
 
@@ -57,13 +57,15 @@ async function finishRecall(write: Write) {
 /** Takes a write as far as it can go. False if it has to wait. */
 async function step(write: Write): Promise<boolean> {
   const { id, status, isQueued } = write;
+  const needsReply = write.form !== undefined;
   const isRecalled = () => findWrite(id)?.status === "recalled";
   try {
     if (status === "recalled") await finishRecall(write);
-    else if (!isQueued && status !== "waiting") await noteSaved(write, await settle(write));
+    else if (!isQueued && status !== "waiting")
+      await noteSaved(write, await settle(write, needsReply));
     else {
       await putWrite({ ...write, status: "sending", sentAt: Date.now() });
-      const reply = await (isQueued ? request(write) : deliverOnce(write, false));
+      const reply = await (isQueued ? request(write) : deliverOnce(write, needsReply));
       if (!isRecalled()) await noteSaved(write, reply);
     }
   } catch (error) {
@@ -80,7 +82,7 @@ export const advance = (write: Write) => handle(write, () => step(write));
 const isAnotherTabs = ({ status, sentAt = 0 }: Write) =>
   status === "sending" && Date.now() - sentAt < ABANDONED_AFTER_MS;
 
-/** Queued writes to one endpoint go in order, and photos a few at a time. */
+/** Queued writes to one endpoint go in order, and files a few at a time. */
 function isItsTurn(write: Write, open: Write[]) {
   const ahead = open.filter(({ path, turn }) => path === write.path && turn < write.turn);
   if (write.isQueued) return ahead.length === 0;
@@ -92,7 +94,7 @@ async function advanceAll(): Promise<unknown> {
   const open = writesStore
     .get()
     .filter(({ userId }) => userId === userStore.get()?.id)
-    .filter(({ status }) => status !== "saved" && status !== "failed");
+    .filter(isUnderWay);
   const due = open.filter(
     (write) => !inHand.has(write.id) && !isAnotherTabs(write) && isItsTurn(write, open),
   );

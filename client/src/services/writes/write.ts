@@ -19,6 +19,8 @@ export interface Write extends Route, Pick<Endpoint, "secret"> {
   /** It may be sent late, and again, without a question. */
   isQueued?: boolean;
   file?: Omit<PickedFile, "file">;
+  /** Names the form that needs the file's `savedId`. The write is kept until that has taken it. */
+  form?: string;
   /** Rises with each write, which the clock may not. */
   turn: number;
   createdAt: string;
@@ -36,6 +38,10 @@ export interface Write extends Route, Pick<Endpoint, "secret"> {
   replacement?: AnyArgs;
   failure?: { kind: ApiError["kind"]; refusal?: RefusalReply };
 }
+
+export type Upload = Write & Required<Pick<Write, "file">>;
+
+export const isUnderWay = ({ status }: Write) => status !== "saved" && status !== "failed";
 
 export const isTo = (route: Route) => (write: Write) =>
   write.method === route.method && write.path === route.path;

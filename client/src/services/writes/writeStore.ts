@@ -51,7 +51,7 @@ export async function loadWrites() {
     // Whatever was sending it has ended, so there is no reply to wait for.
     show(write.id, write.status === "sending" ? { ...write, sentAt: 0 } : write);
   }
-  await discardWrites(({ status, isQueued }) => status === "saved" && !isQueued);
+  await discardWrites(({ status, isQueued, form }) => status === "saved" && !isQueued && !form);
 }
 
 if (Platform.OS === "web") {

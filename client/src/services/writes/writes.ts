@@ -86,9 +86,14 @@ export async function queueWrite(endpoint: Endpoint, args: AnyArgs & Label, clas
   void sendWrites();
 }
 
-export async function queueUpload(endpoint: UploadEndpoint, picked: PickedFile, args: AnyArgs) {
+export async function queueUpload(
+  endpoint: UploadEndpoint,
+  picked: PickedFile,
+  args: AnyArgs,
+  form?: string,
+) {
   const { name, uri, size, mimeType } = picked;
-  const write = { ...newWrite(endpoint, args), file: { name, uri, size, mimeType } };
+  const write = { ...newWrite(endpoint, args), form, file: { name, uri, size, mimeType } };
   try {
     requireSizeFor(endpoint, picked);
   } catch (error) {

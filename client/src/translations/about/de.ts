@@ -75,7 +75,7 @@ export const de: Translated<typeof en> = {
     },
     offline: {
       title: "Was geht offline?",
-      text: "Du kannst alles lesen, was du schon einmal geöffnet hast. Steckbrief-Entwürfe, Forumsbeiträge und Fotos werden gesendet, sobald du wieder online bist. Abstimmen, Bestellen und Exportieren brauchen eine Verbindung.",
+      text: "Du kannst alles lesen, was du schon einmal geöffnet hast. Steckbrief-Entwürfe, Forumsbeiträge, Fotos und Dokumente werden gesendet, sobald du wieder online bist. Abstimmen, Bestellen und Exportieren brauchen eine Verbindung.",
     },
   },
 };

@@ -72,7 +72,7 @@ export const en = {
     },
     offline: {
       title: "What works offline?",
-      text: "You can read whatever you have opened before. Profile drafts, forum posts and photos are sent once you are back. Votes, orders and exports need a connection.",
+      text: "You can read whatever you have opened before. Profile drafts, forum posts, photos and documents are sent once you are back. Votes, orders and exports need a connection.",
     },
   },
 } as const;
