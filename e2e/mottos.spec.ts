@@ -137,11 +137,19 @@ test("the list under an opened motto draws no more rows, and keeps its place", a
   await page.mouse.move(200, 600);
   await page.mouse.wheel(0, 3000);
   await expect(shown(page, "Motto of the day")).not.toBeInViewport();
+  // Until the list has come to rest with a motto in the middle.
   const inMiddle = () =>
     page.evaluate(() => document.elementFromPoint(200, 500)?.closest("button")?.textContent);
-  await expect.poll(async () => (await page.mouse.wheel(0, 10), inMiddle())).toBeTruthy();
+  let opened: string | null | undefined;
+  await expect(async () => {
+    await page.mouse.wheel(0, 20);
+    await page.waitForTimeout(500);
+    opened = await inMiddle();
+    expect(opened).toBeTruthy();
+    await page.waitForTimeout(500);
+    expect(await inMiddle()).toBe(opened);
+  }).toPass();
 
-  const opened = await inMiddle();
   await page.mouse.click(200, 500);
   await expect(shown(page, "Similar mottos")).toBeVisible();
   await page.waitForLoadState("networkidle");

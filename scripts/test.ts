@@ -36,20 +36,24 @@ const stages = [
   { name: "App, iOS and Android", command: "npm test --workspace client -- --maxWorkers 2" },
   { name: "Three processes and S3", command: cluster && "npx vitest run --project cluster" },
   { name: "The server as a process", command: "npx vitest run --project process" },
-  { name: "API on PostgreSQL", command: postgres && "npx vitest run --project postgres" },
-  { name: "Rules, API on SQLite", command: "npx vitest run --project unit --project sqlite" },
+  { name: "API on PostgreSQL", command: postgres && 'npx vitest run --project "postgres*"' },
+  { name: "Rules, API on SQLite", command: 'npx vitest run --project unit --project "sqlite*"' },
 ].flatMap(({ name, command }) => (command ? [{ name, command }] : []));
 const maxProcesses = Math.ceil(availableParallelism() / 2);
-const { result } = concurrently(stages, {
+const { result, commands } = concurrently(stages, {
   maxProcesses,
   group: true,
   timings: true,
   prefix: "none",
 });
+const printed = new Map<string, string>();
+for (const { name, stdout, stderr } of commands)
+  for (const stream of [stdout, stderr])
+    stream.subscribe((text) => printed.set(name, `${printed.get(name) ?? ""}${text}`.slice(-6000)));
 const ended = await result.catch((events: CloseEvent[]) => events);
 const failed = ended.filter(({ exitCode }) => exitCode !== 0).map(({ command }) => command.name);
 
 console.log();
 for (const what of skipped) console.log(`${inCi ? "MISSING" : "Skipped"}: ${what}`);
-for (const name of failed) console.log(`FAILED: ${name}`);
+for (const name of failed) console.log(`${printed.get(name)}\nFAILED: ${name}`);
 process.exit(failed.length > 0 || (inCi && skipped.length > 0) ? 1 : 0);

@@ -160,4 +160,4 @@ test("no write changes a class's lists without changing the reader's stamp", asy
   });
   expect(untold).toEqual([]);
   expect(told).toBeGreaterThan(50);
-}, 120_000);
+});

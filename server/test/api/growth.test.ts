@@ -13,8 +13,7 @@ vi.mock("@yearbook/common/limits/clothing", async (load) => ({
   CLOTHING_LIMITS: { ...(await load()).CLOTHING_LIMITS, deadlineChangesPerRound: 2 },
 }));
 
-// With an option of its own, the world stays in this process, where the limits are lowered.
-const world = await startWorld({ webRoot: undefined });
+const world = await startWorld();
 
 test("one sign-in too many ends the oldest session", async () => {
   const devices = [];

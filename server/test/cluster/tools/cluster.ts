@@ -2,6 +2,7 @@ import { fork } from "node:child_process";
 import { once } from "node:events";
 import { request as forward } from "node:http";
 import { join } from "node:path";
+import { buffer } from "node:stream/consumers";
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { startStandIn, type StandIn } from "../../../src/standIn/standIn";
 import { scratchBucket } from "./bucket";
@@ -41,7 +42,14 @@ function relay(url: string, { raw, method, headers }: FastifyRequest, reply: Fas
   });
   // A worker may refuse a request and hang up before all of it was sent.
   onward.on("error", () => answered || raw.destroy());
-  raw.on("error", () => onward.destroy()).pipe(onward);
+  raw.on("error", () => onward.destroy());
+  // JSON goes in one write, as clients send it: a second write after the hang-up would lose the refusal.
+  if (headers["content-type"] !== "application/json") raw.pipe(onward);
+  else
+    buffer(raw).then(
+      (body) => onward.end(body),
+      () => {},
+    );
 }
 
 /**
