@@ -15,14 +15,17 @@ export const pollById = async (db: Db, id: string): Promise<PollRow | undefined>
   (await pollRows(db, { id }))[0];
 
 /** Newest first. */
-export const pollsOf = (db: Db, classId: string, kind: PollRow["kind"]) =>
+const pollRows = prepared((db, { classId, kind }: Pick<PollRow, "classId" | "kind">) =>
   db
     .selectFrom("polls")
     .selectAll()
     .where("classId", "=", classId)
     .where("kind", "=", kind)
-    .orderBy("id", "desc")
-    .execute();
+    .orderBy("id", "desc"),
+);
+
+export const pollsOf = (db: Db, classId: string, kind: PollRow["kind"]) =>
+  pollRows(db, { classId, kind });
 
 /** Of every class, including those whose closing time has passed unrecorded. */
 export const unsealedPolls = (db: Db) =>
