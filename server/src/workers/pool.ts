@@ -2,6 +2,7 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { deserialize, serialize } from "node:v8";
 import { WORKER_LIMITS } from "@yearbook/common/limits/workers";
 import { Refusal } from "@yearbook/common/refusals/refusal";
+import { MINUTE } from "@yearbook/common/rules/durations";
 import { Piscina } from "piscina";
 import { takingTurns } from "../adapters/turns";
 import type { TaskOutcome } from "./runTask";
@@ -17,8 +18,8 @@ const newPool = () =>
     filename: new URL("./poolThread.js", import.meta.url).href,
     minThreads: 0,
     maxThreads: WORKER_LIMITS.threads,
-    // An idle thread gives its fonts and its heap back.
-    idleTimeout: 10_000,
+    // An idle thread gives its fonts and its heap back, but not between two looks at a motto.
+    idleTimeout: 10 * MINUTE,
     closeTimeout: WORKER_LIMITS.taskSeconds * 1000,
     resourceLimits: {
       maxOldGenerationSizeMb: WORKER_LIMITS.threadHeapBytes / 2 ** 20,
