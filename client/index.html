@@ -11,7 +11,7 @@
     <meta name="theme-color" content="#e8ebf7" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#1e1e24" media="(prefers-color-scheme: dark)" />
     <link rel="manifest" href="/manifest.webmanifest" />
-    <link rel="icon" href="/icons/favicon48.png" />
+    <link rel="icon" href="./assets/favicon.png" />
     <link rel="apple-touch-icon" href="/icons/touch180.png" />
     <script type="module" src="/index.web.ts"></script>
     <style>

@@ -17,7 +17,8 @@ const ICONS = {
   "assets/adaptiveIcon": { size: 1024, drawing: shrunk(0.6) },
   "public/icons/maskable512": { size: 512, drawing: ground(0) + shrunk(0.8) },
   "assets/roundedIcon": { size: 512, drawing: ground(24) + shapes },
-  "public/icons/favicon48": { size: 48, drawing: ground(24) + shapes },
+  // Chromium asks for it at each change of screen; the build gives it a name that can be cached.
+  "assets/favicon": { size: 48, drawing: ground(24) + shapes },
   "public/icons/icon192": { size: 192, drawing: ground(24) + shapes },
   "public/icons/icon512": { size: 512, drawing: ground(24) + shapes },
   // Android's status bar shows only a white outline.

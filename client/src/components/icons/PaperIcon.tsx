@@ -15,7 +15,7 @@ interface Props {
   size: number;
 }
 
-/** Stands in for Paper's icon font (see metro.config.js), so its `icon` props take paths too. */
+/** Stands in for Paper's icon font in both bundlers' settings, so its `icon` props take paths too. */
 export default function PaperIcon({ name, color, size }: Props) {
   return <Icon path={NAMED_ICONS[name] ?? name} colour={color} size={size} />;
 }
