@@ -208,10 +208,12 @@ test("a new round copies prints, and a file lasts as long as some print has it",
   expect(await uploadedBytes(world.db, { classId })).toBe(picture.byteSize * 2 + original.byteSize);
 
   await organiser.call(closeRound);
-  await organiser.call(startRound, { body: { name: "Again", copyItemIds: [item.id] } });
+  const next = await organiser.call(startRound, {
+    body: { name: "Again", copyItemIds: [item.id] },
+  });
   const [copy] = (await organiser.call(listItems)).items;
   const [copied] = (await organiser.call(api.listPrints)).items;
-  expect(copied).toEqual({ ...first, id: copied.id, itemId: copy.id });
+  expect(copied).toEqual({ ...first, id: copied.id, itemId: copy.id, roundId: next.id });
   await organiser.call(api.removePrint, { params: { id: item.id, position: "chest" } });
   expect(await stored()).toEqual([true, true, true]);
   await organiser.call(deleteItem, one(copy));
