@@ -15,7 +15,7 @@ export const pollById = async (db: Db, id: string): Promise<PollRow | undefined>
   (await pollRows(db, { id }))[0];
 
 /** Newest first. */
-const pollRows = prepared((db, { classId, kind }: Pick<PollRow, "classId" | "kind">) =>
+const rowsOfKind = prepared((db, { classId, kind }: Pick<PollRow, "classId" | "kind">) =>
   db
     .selectFrom("polls")
     .selectAll()
@@ -25,7 +25,7 @@ const pollRows = prepared((db, { classId, kind }: Pick<PollRow, "classId" | "kin
 );
 
 export const pollsOf = (db: Db, classId: string, kind: PollRow["kind"]) =>
-  pollRows(db, { classId, kind });
+  rowsOfKind(db, { classId, kind });
 
 /** Of every class, including those whose closing time has passed unrecorded. */
 export const unsealedPolls = (db: Db) =>
