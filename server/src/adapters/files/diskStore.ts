@@ -1,4 +1,4 @@
-import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
+import { mkdir, open, rename, rm, stat, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import type { FileStore } from "./fileStore";
 import { syncFolder } from "./syncFolder";
@@ -22,8 +22,10 @@ export function diskStore(folder: string): FileStore {
       }
     },
     async open(key) {
+      // Without an end, a small file takes a whole chunk of memory, and another to find its end.
+      const end = Math.max(0, (await stat(pathOf(key))).size - 1);
       const file = await open(pathOf(key));
-      return file.createReadStream({ highWaterMark: READ_CHUNK_BYTES });
+      return file.createReadStream({ highWaterMark: READ_CHUNK_BYTES, end });
     },
     async remove(key) {
       await Promise.all([pathOf(key), partOf(key)].map((path) => rm(path, { force: true })));

@@ -34,7 +34,8 @@ export async function pack(pieces: Iterable<Buffer> | AsyncIterable<Buffer>): Pr
   for await (const piece of pieces) {
     file.crc = crc32(piece, file.crc);
     file.bytes += piece.length;
-    file.deflated.push(await deflate(piece, options));
+    // The copy lets go of zlib's larger buffer.
+    file.deflated.push(Buffer.from(await deflate(piece, options)));
   }
   return file;
 }
