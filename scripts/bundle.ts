@@ -7,7 +7,11 @@ import manifest from "../package.json";
 export async function bundle(entry: string, outdir: string): Promise<void> {
   rmSync(outdir, { recursive: true, force: true });
   await build({
-    entryPoints: { [parse(entry).name]: entry, poolThread: "server/src/workers/runTask.ts" },
+    entryPoints: {
+      [parse(entry).name]: entry,
+      poolThread: "server/src/workers/runTask.ts",
+      photoProcess: "server/src/adapters/images/encodeOnce.ts",
+    },
     outdir,
     bundle: true,
     splitting: true,

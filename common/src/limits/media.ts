@@ -7,7 +7,7 @@ export const MEDIA_LIMITS = {
    * does from 33 megapixels if it is held sideways or has full colour resolution, and from 22 if both.
    */
   photoMemoryBytes: 192 * 2 ** 20,
-  /** A process works on one photo at a time that takes more memory than this. */
+  /** Photos that take more memory than this are read one at a time, each in a process of its own. */
   largePhotoMemoryBytes: 72 * 2 ** 20,
   photoSidePixels: 20_000,
   /** How many photos the app takes from one pick. Each is a request of its own. */

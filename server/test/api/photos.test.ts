@@ -238,6 +238,21 @@ test.each([
   }, PATIENCE);
 });
 
+test("a photo that needs a process of its own is turned upright, or refused if it is damaged", async () => {
+  const { mia, args, upload } = await newAlbum();
+  const large = await sharp({
+    create: { width: 4000, height: 3000, channels: 3, background: "teal" },
+  })
+    .withMetadata({ orientation: 6 })
+    .jpeg({ progressive: true, chromaSubsampling: "4:4:4" })
+    .toBuffer();
+  const cutOff = large.subarray(0, large.length / 2);
+  expect((await mia.refusal(api.uploadPhoto, args(cutOff))).code).toBe("photo_damaged");
+  const { id } = await upload(large);
+  const stored = await mia.download(api.getPhotoFile, { params: { id }, query: { size: "full" } });
+  expect(await sharp(stored).metadata()).toMatchObject({ width: 3000, height: 4000 });
+});
+
 test("a progressive photo is refused, with its cause, where it would take too much memory", async () => {
   const { mia, args, upload } = await newAlbum();
   const progressive = (width: number, height: number) =>

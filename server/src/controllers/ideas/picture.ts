@@ -1,7 +1,7 @@
 import type * as api from "@yearbook/common/endpoints/classMotto";
 import { leaders } from "@yearbook/common/rules/polls";
 import type { MottoPictureQuery, Words } from "@yearbook/common/schemas/ideas";
-import { svgToPng } from "../../adapters/images";
+import { svgToPng } from "../../adapters/images/encoders";
 import { downloadName } from "../../exports/downloadName";
 import { classById } from "../../models/classes";
 import { classMotto } from "../../models/classMotto";

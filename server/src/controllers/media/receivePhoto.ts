@@ -1,5 +1,5 @@
 import { photoSizeSchema, type Photo } from "@yearbook/common/schemas/media";
-import { preparePhoto } from "../../adapters/images";
+import { prepareImage } from "../../adapters/images/prepare";
 import { newId } from "../../adapters/ids";
 import { insertPhoto } from "../../models/photos";
 import type { MemberContext, Upload } from "../call";
@@ -28,7 +28,7 @@ export async function receivePhoto(call: UploadCall, destination: Destination): 
   const id = newId();
   const storageKey = `${classId}/${id}`;
   const { keep, ...facts } = await file.use(async (bytes) => {
-    const { sizes, ...picture } = await preparePhoto(bytes);
+    const { sizes, ...picture } = await prepareImage(bytes, "photo");
     const contents = photoSizeSchema.options.map(
       (size) => [keyOfSize(storageKey, size), sizes[size]] as const,
     );

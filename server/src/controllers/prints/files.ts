@@ -4,7 +4,7 @@ import { Refusal } from "@yearbook/common/refusals/refusal";
 import { HOUR, later } from "@yearbook/common/rules/durations";
 import type { PrintFile } from "@yearbook/common/schemas/prints";
 import { newId } from "../../adapters/ids";
-import { preparePrintPicture } from "../../adapters/images";
+import { prepareImage } from "../../adapters/images/prepare";
 import { originalFormatOf } from "../../adapters/originals";
 import { countRecords } from "../../models/classes";
 import type { MemberKey } from "../../models/members";
@@ -67,7 +67,10 @@ async function receive(
 }
 
 export const uploadPrintPicture: SlowController<typeof api.uploadPrintPicture> = (call) =>
-  receive(call, async (bytes) => ({ kind: "picture", ...(await preparePrintPicture(bytes)) }));
+  receive(call, async (bytes) => {
+    const { sizes, ...picture } = await prepareImage(bytes, "printPicture");
+    return { kind: "picture", ...picture, ...sizes };
+  });
 
 export const uploadPrintOriginal: SlowController<typeof api.uploadPrintOriginal> = (call) =>
   receive(call, (full, name) => ({
