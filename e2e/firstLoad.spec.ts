@@ -31,3 +31,9 @@ test("an invitation leads to a usable sign-in within the transfer budget", async
   expect(first).toBeLessThanOrEqual(FIRST_VISIT_BYTES);
   expect(repeat).toBeLessThanOrEqual(REPEAT_VISIT_BYTES);
 });
+
+test("the compile hint comes before all of the app's code", async ({ open }) => {
+  const page = await open(null, "/");
+  const script = await page.request.get(await page.locator("script[src]").getAttribute("src"));
+  expect((await script.text()).split("\n", 1)).toEqual(["//# allFunctionsCalledOnLoad"]);
+});
