@@ -17,6 +17,7 @@ import { MottoPoster } from "./MottoPoster";
 import { QueryBox } from "../../components/mottos/QueryBox";
 import { Label } from "../../components/text/Typography";
 import { useClassArchive } from "../../hooks/mottos/useMottos";
+import { useLettering } from "../../hooks/prints/useLettering";
 import { serverNow } from "../../hooks/api/useServerNow";
 import type { ScreenProps } from "../../routes/types";
 import { useLanguage } from "../../translations/i18n";
@@ -29,6 +30,8 @@ export function MottoArchiveScreen({ navigation, route }: ScreenProps<"Mottos">)
   const ownLanguage = useLanguage();
   const archive = useClassArchive();
   const { data } = archive;
+  // A motto's page needs it before it can ask for its hoodie. Unread, each fetch would redraw this.
+  void useLettering().data;
   const [query, setQuery] = useState("");
   const [language, setLanguage] = useState<Language>();
   const tag = route.params?.tag;

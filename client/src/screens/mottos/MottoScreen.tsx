@@ -10,7 +10,7 @@ import { splitDescription } from "@yearbook/common/rules/mottos/description";
 import { surprise } from "@yearbook/common/rules/mottos/order";
 import { similarMottos } from "@yearbook/common/rules/mottos/similar";
 import type { Motto } from "@yearbook/common/schemas/mottos";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
@@ -44,7 +44,9 @@ function MottoPage({ motto, mottos, navigation }: PageProps) {
   const { designIdea } = splitDescription(motto.description);
   const words = mottoWords(motto);
   const isMember = useSession().allowed.member;
-  const similar = useMemo(() => similarMottos(motto, mottos, SIMILAR_SHOWN), [motto, mottos]);
+  // They lie below the fold, so they are drawn while the server letters the hoodie.
+  const others = useDeferredValue(mottos, []);
+  const similar = useMemo(() => similarMottos(motto, others, SIMILAR_SHOWN), [motto, others]);
   const showAnother = () =>
     navigation.setParams({ id: (surprise(mottos, motto, Math.random()) ?? motto).id });
 
