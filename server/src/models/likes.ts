@@ -17,7 +17,7 @@ type LikeTable = {
   [Name in keyof Tables]: Tables[Name] extends LikeRow ? Name : never;
 }[keyof Tables];
 
-const asLikes = (row?: { likeCount: number; mine: number }): Likes => ({
+const asLikes = (row?: { likeCount: number; mine: number | null }): Likes => ({
   likeCount: row?.likeCount ?? 0,
   liked: row?.mine === 1,
 });
@@ -31,10 +31,14 @@ export function likesOn(likeTable: LikeTable, subjectTable: ClassRecordTable) {
   const tally = (db: Db, userId: string) =>
     db
       .selectFrom(table)
-      .select(({ fn }) => [
+      .select(({ fn, selectFrom }) => [
         "subjectId",
         fn.countAll<number>().as("likeCount"),
-        sql<number>`max(case when "userId" = ${userId} then 1 else 0 end)`.as("mine"),
+        selectFrom(`${table} as own`)
+          .select(fn.countAll<number>().as("count"))
+          .whereRef("own.subjectId", "=", `${table}.subjectId`)
+          .where("own.userId", "=", userId)
+          .as("mine"),
       ])
       .groupBy("subjectId");
   const ofSubject = prepared((db, { subjectId, userId }: LikeRow) =>

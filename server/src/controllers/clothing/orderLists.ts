@@ -6,6 +6,7 @@ import type { NamedOrder, Order } from "@yearbook/common/schemas/orders";
 import { offerOf } from "../../models/clothing/items";
 import { orderById } from "../../models/clothing/orders";
 import { keyOf, type RoundRow } from "../../models/clothing/rounds";
+import { giveWay } from "../../models/database/database";
 import { nameLookup, shownName } from "../../models/members";
 import { activeOrdersOf, priced, pricedOrdersOf, type PricedOrder } from "../../views/activeOrders";
 import {
@@ -66,8 +67,10 @@ async function ownOrders(
   );
 }
 
-const everyonesOrders = async ({ db }: MemberContext, round: RoundRow): Promise<NamedOrder[]> =>
-  (await activeOrdersOf(db, keyOf(round))).map((order) =>
+async function everyonesOrders({ db }: MemberContext, round: RoundRow): Promise<NamedOrder[]> {
+  const orders = await activeOrdersOf(db, keyOf(round));
+  await giveWay(db);
+  return orders.map((order) =>
     Object.assign(orderReply(order), {
       standing: standingOf(order, round),
       ownerName: order.owner.distinctName,
@@ -77,6 +80,7 @@ const everyonesOrders = async ({ db }: MemberContext, round: RoundRow): Promise<
       enteredByName: order.enteredByName,
     }),
   );
+}
 
 export const isForEveryone = ({ role, query }: Call<typeof api.listOrders>) =>
   role === "organiser" && query.whose !== "mine";

@@ -1,3 +1,4 @@
+import { breathe } from "../../adapters/breathe";
 import { commentsWhere } from "../../models/comments";
 import { membersOf } from "../../models/members";
 import { profileCardsOf } from "../../models/profiles";
@@ -17,6 +18,7 @@ export const exportComments: Exporter = async ({ db, classId, language }) => {
     profiles.map(({ id, owner }) => [id, { owner, rows: [] as (string | null)[][] }]),
   );
   for (const { profileId, authorId, text } of await commentsWhere(db, { classId })) {
+    await breathe();
     const page = pages.get(profileId);
     page?.rows.push([nameOf(page.owner.userId), nameOf(authorId), text]);
   }

@@ -1,5 +1,6 @@
 import { withNamesakeNumber } from "@yearbook/common/rules/names";
 import { answerInWords } from "@yearbook/common/rules/profileAnswers";
+import { breathe } from "../../adapters/breathe";
 import { membersOf } from "../../models/members";
 import { submittedProfilesOf } from "../../models/profiles";
 import { templateOf } from "../../models/profileTemplates";
@@ -16,6 +17,7 @@ const WORDS = {
 export const exportProfiles: Exporter = async ({ db, classId, language, folder }) => {
   const { fields, photoSlots } = await templateOf(db, classId);
   const profiles = withOwners(await submittedProfilesOf(db, classId), await membersOf(db, classId));
+  await breathe();
   const photosOf = await photoLookup(db, classId, "profileId");
   // Photos stay when the template's slots are reduced.
   const length = Math.max(photoSlots, ...profiles.map(({ id }) => photosOf(id).length));
