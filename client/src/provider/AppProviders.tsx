@@ -6,6 +6,7 @@ import { BehindOverlays } from "../components/overlays/BehindOverlays";
 import { ConfirmHost } from "../components/overlays/ConfirmHost";
 import { queryClient } from "../services/storage/queryClient";
 import { DeviceFrame } from "./DeviceFrame";
+import { LanguageProvider } from "./LanguageProvider";
 import { TapWatcher } from "./TapWatcher";
 import { ThemeProvider } from "./ThemeProvider";
 
@@ -15,11 +16,13 @@ export function AppProviders({ children }: PropsWithChildren) {
       <QueryClientProvider client={queryClient}>
         <DeviceFrame>
           <TapWatcher>
-            <ThemeProvider>
-              <BehindOverlays>{children}</BehindOverlays>
-              <ConfirmHost />
-              <ToastHost />
-            </ThemeProvider>
+            <LanguageProvider>
+              <ThemeProvider>
+                <BehindOverlays>{children}</BehindOverlays>
+                <ConfirmHost />
+                <ToastHost />
+              </ThemeProvider>
+            </LanguageProvider>
           </TapWatcher>
         </DeviceFrame>
       </QueryClientProvider>

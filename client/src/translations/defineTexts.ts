@@ -1,7 +1,6 @@
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { FlatNamespace, TFunction } from "i18next";
-import { useTranslation } from "react-i18next";
-import { i18n } from "./i18n";
+import { i18n, useLanguage } from "./i18n";
 
 /** The keys of the English texts, no more and no fewer, with any wording. */
 export type Translated<Texts> = {
@@ -16,7 +15,10 @@ export function defineTexts<Name extends FlatNamespace>(
   for (const [language, bundle] of Object.entries(texts)) {
     i18n.addResourceBundle(language, name, bundle);
   }
+  const readerIn = (language: Language) =>
+    i18n.getFixedT<FlatNamespace>(language, name) as unknown as TFunction<Name>;
+  const readers = { en: readerIn("en"), de: readerIn("de") };
   return function useTexts() {
-    return useTranslation<FlatNamespace>(name).t as unknown as TFunction<Name>;
+    return readers[useLanguage()];
   };
 }

@@ -1,6 +1,7 @@
 import type { Language } from "@yearbook/common/schemas/basics";
 import { createInstance } from "i18next";
-import { initReactI18next, useTranslation } from "react-i18next";
+import { createContext, useContext } from "react";
+import { initReactI18next } from "react-i18next";
 
 export const i18n = createInstance();
 
@@ -16,7 +17,6 @@ void i18n.use(initReactI18next).init({
 
 export const currentLanguage = (): Language => (i18n.language === "de" ? "de" : "en");
 
-export function useLanguage(): Language {
-  useTranslation();
-  return currentLanguage();
-}
+export const LanguageContext = createContext<Language>("en");
+
+export const useLanguage = () => useContext(LanguageContext);
