@@ -62,11 +62,14 @@ export function useApiQuery<E extends Endpoint, Data = OutputOf<E>>(
   options: WholeOptions<OutputOf<E>, Data> = {},
 ) {
   const [shared, filled] = useSharedOptions(endpoint, args as AnyArgs, "whole", options);
-  return useQuery<OutputOf<E>, Error, Data>({
+  const query = useQuery<OutputOf<E>, Error, Data>({
     ...options,
     ...shared,
     queryFn: ({ signal }) => send(endpoint, filled, { signal }) as Promise<OutputOf<E>>,
   });
+  // React Query redraws for the fields that were read, and for every field if none was.
+  void query.data;
+  return query;
 }
 
 /** Reads a paged endpoint. `nextQuery` gives the query fields of the page after, if there is one. */

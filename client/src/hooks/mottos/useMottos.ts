@@ -2,7 +2,8 @@ import { queryOptions, useQuery, type QueryKey } from "@tanstack/react-query";
 import { getArchive } from "@yearbook/common/endpoints/mottos";
 import { browsingOrder } from "@yearbook/common/rules/mottos/order";
 import { mottoSearch, type MottoSearch } from "@yearbook/common/rules/mottos/search";
-import { forClass } from "@yearbook/common/rules/mottos/year";
+import { forClass, type ClassYears } from "@yearbook/common/rules/mottos/year";
+import type { Language } from "@yearbook/common/schemas/basics";
 import type { Motto } from "@yearbook/common/schemas/mottos";
 import {
   forgetArchive,
@@ -10,10 +11,10 @@ import {
   saveArchive,
   type Archive,
 } from "../../services/storage/archiveStorage";
-import { userStore } from "../../services/account/session";
+import { currentClass, userStore } from "../../services/account/session";
 import { call } from "../../services/api/http";
 import { queryClient } from "../../services/storage/queryClient";
-import { useLanguage } from "../../translations/i18n";
+import { currentLanguage, useLanguage } from "../../translations/i18n";
 import { useCurrentClass, useMe } from "../account/useSession";
 
 async function refreshArchive(queryKey: QueryKey, signal: AbortSignal): Promise<Archive> {
@@ -43,11 +44,6 @@ function archiveQuery(userId: string) {
 /** The archive as stored: from the device at once, and from the server only if it has changed. */
 export const useStoredArchive = () => useQuery(archiveQuery(useMe().id));
 
-export async function prefetchArchive() {
-  const user = userStore.get();
-  if (user) await queryClient.prefetchQuery(archiveQuery(user.id));
-}
-
 interface ClassArchive {
   key: string;
   mottos: Motto[];
@@ -57,18 +53,32 @@ interface ClassArchive {
 // Shared by the list and every detail page, since indexing is the one costly step.
 const prepared = new WeakMap<Archive, ClassArchive>();
 
-/** The archive as this class reads it: with its years, and the reader's language first. */
-export function useClassArchive() {
-  const query = useStoredArchive();
-  const { id: classId, year, schoolYears } = useCurrentClass();
-  const language = useLanguage();
-  const key = `${classId} ${year} ${schoolYears} ${language}`;
-  const stored = query.data;
-  if (stored && prepared.get(stored)?.key !== key) {
-    const mottos = browsingOrder(stored.items, language, classId).map((motto) =>
-      forClass(motto, { year, schoolYears }),
+function prepare(stored: Archive, schoolClass: ClassYears & { id: string }, language: Language) {
+  const key = `${schoolClass.id} ${schoolClass.year} ${schoolClass.schoolYears} ${language}`;
+  if (prepared.get(stored)?.key !== key) {
+    const mottos = browsingOrder(stored.items, language, schoolClass.id).map((motto) =>
+      forClass(motto, schoolClass),
     );
     prepared.set(stored, { key, mottos, search: mottoSearch(mottos) });
   }
-  return { data: stored && prepared.get(stored), error: query.error, refetch: query.refetch };
+  return prepared.get(stored);
+}
+
+/** The archive as this class reads it: with its years, and the reader's language first. */
+export function useClassArchive() {
+  const { data, error, refetch } = useStoredArchive();
+  const schoolClass = useCurrentClass();
+  const language = useLanguage();
+  return { data: data && prepare(data, schoolClass, language), error, refetch };
+}
+
+/** Has the archive ready before it is opened. */
+export async function prefetchArchive() {
+  const user = userStore.get();
+  if (!user) return;
+  const query = archiveQuery(user.id);
+  await queryClient.prefetchQuery(query);
+  const stored = queryClient.getQueryData(query.queryKey);
+  const schoolClass = currentClass();
+  if (stored && schoolClass) prepare(stored, schoolClass, currentLanguage());
 }

@@ -1,14 +1,15 @@
 import { THEME_KEYS, tagKey, tagLabel, themeOf } from "@yearbook/common/rules/mottos/themes";
 import type { Language } from "@yearbook/common/schemas/basics";
 import type { Motto } from "@yearbook/common/schemas/mottos";
-import { memo, useMemo } from "react";
-import { Platform, ScrollView, View } from "react-native";
+import { memo, useEffect, useMemo, useRef, useState } from "react";
+import { Platform, ScrollView, View, useWindowDimensions } from "react-native";
 import { useLanguage } from "../../translations/i18n";
 import { useMottosText } from "../../translations/mottos";
 import { Chip } from "../../components/inputs/Chip";
 import { ThemeTile } from "../../components/mottos/ThemeTile";
 
 const MOST_OTHER_TAGS = 20;
+const NARROWEST_CHIP = 80;
 
 interface TagChipProps {
   value: string;
@@ -53,17 +54,23 @@ export function TagChips({ mottos, counts, value, onChange }: TagProps) {
     ...(value ? [value] : []),
     ...offered.slice(0, THEME_KEYS.length + MOST_OTHER_TAGS),
   ];
+  const row = useRef<ScrollView>(null);
+  useEffect(() => row.current?.scrollTo({ x: 0, animated: false }), [value]);
+  // As in a list, what lies out of sight is drawn once the row moves.
+  const [hasMoved, setMoved] = useState(false);
+  const inSight = Math.ceil(useWindowDimensions().width / NARROWEST_CHIP);
   return (
     <ScrollView
-      key={value}
+      ref={row}
       horizontal
+      onScroll={() => setMoved(true)}
       keyboardShouldPersistTaps="handled"
       // A mouse needs the bar.
       showsHorizontalScrollIndicator={Platform.OS === "web"}
       className="-mx-4"
     >
       <View role="group" aria-label={t("themes")} className="flex-row gap-2 px-4">
-        {keys.map((key) => (
+        {(hasMoved ? keys : keys.slice(0, inSight)).map((key) => (
           <TagChip
             key={key}
             value={key}

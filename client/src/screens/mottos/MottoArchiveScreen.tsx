@@ -30,8 +30,8 @@ export function MottoArchiveScreen({ navigation, route }: ScreenProps<"Mottos">)
   const ownLanguage = useLanguage();
   const archive = useClassArchive();
   const { data } = archive;
-  // A motto's page needs it before it can ask for its hoodie. Unread, each fetch would redraw this.
-  void useLettering().data;
+  // A motto's page needs it before it can ask for its hoodie.
+  useLettering();
   const [query, setQuery] = useState("");
   const [language, setLanguage] = useState<Language>();
   const tag = route.params?.tag;

@@ -8,9 +8,7 @@ import {
 import { mottoWords } from "@yearbook/common/rules/ideas";
 import { splitDescription } from "@yearbook/common/rules/mottos/description";
 import { surprise } from "@yearbook/common/rules/mottos/order";
-import { similarMottos } from "@yearbook/common/rules/mottos/similar";
 import type { Motto } from "@yearbook/common/schemas/mottos";
-import { useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
@@ -29,10 +27,8 @@ import { useMottosText } from "../../translations/mottos";
 import { HoodiePreview } from "../ideas/HoodiePreview";
 import { SaveIdeaButton } from "../ideas/SaveIdeaButton";
 import { ShareButton } from "../ideas/ShareButton";
-import { SaveableMotto } from "./SaveableMotto";
+import { SimilarMottos } from "./SimilarMottos";
 import { ThemeButtons } from "./ThemeButtons";
-
-const SIMILAR_SHOWN = 4;
 
 interface PageProps extends Pick<ScreenProps<"Motto">, "navigation"> {
   motto: Motto;
@@ -44,9 +40,6 @@ function MottoPage({ motto, mottos, navigation }: PageProps) {
   const { designIdea } = splitDescription(motto.description);
   const words = mottoWords(motto);
   const isMember = useSession().allowed.member;
-  // They lie below the fold, so they are drawn while the server letters the hoodie.
-  const others = useDeferredValue(mottos, []);
-  const similar = useMemo(() => similarMottos(motto, others, SIMILAR_SHOWN), [motto, others]);
   const showAnother = () =>
     navigation.setParams({ id: (surprise(mottos, motto, Math.random()) ?? motto).id });
 
@@ -84,15 +77,7 @@ function MottoPage({ motto, mottos, navigation }: PageProps) {
         label={t("adapt")}
         onPress={() => navigation.navigate("IdeaForm", words)}
       />
-      {similar.length > 0 && (
-        <Section title={t("similar")}>
-          <View className="gap-3">
-            {similar.map((other) => (
-              <SaveableMotto key={other.id} motto={other} />
-            ))}
-          </View>
-        </Section>
-      )}
+      <SimilarMottos motto={motto} archive={mottos} />
     </Screen>
   );
 }
