@@ -5,7 +5,7 @@ import {
   type ListRenderItem,
 } from "@shopify/flash-list";
 import { useCallback, useState, type ReactNode, type Ref } from "react";
-import { Platform, View } from "react-native";
+import { Platform, View, type NativeScrollEvent } from "react-native";
 import { useSteadyRows } from "../../hooks/screen/useSteadyRows";
 import { QueryView, isShowable, type Loadable } from "../feedback/QueryView";
 import { Spinner } from "../feedback/Spinner";
@@ -42,11 +42,16 @@ interface Props<Item> extends FrameProps {
 
 // With the padding of a cell, the usual margins.
 const CONTENT = { paddingHorizontal: 10, paddingTop: 2, paddingBottom: 18 };
-// Rows out of sight cost as much as those in it, so few are drawn until the list moves.
-const DRAW_DISTANCE = { atTop: 30, scrolled: 250 };
+// Rows out of sight cost as much as those in it, so few are drawn where a list opens.
+const DRAW_DISTANCE = { atAnEnd: 30, between: 250 };
 // FlashList would measure the first screenful two rows at a time, with a layout after each pair.
 const IN_ONE_GO = { initialDrawBatchSize: 12 };
 const KEEP_SCROLL_OFFSET = { disabled: true };
+
+function drawDistanceAt({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
+  const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
+  return Math.min(contentOffset.y, below) < 1 ? DRAW_DISTANCE.atAnEnd : DRAW_DISTANCE.between;
+}
 
 /** Hears each finger or mouse button that comes down inside, and takes none from its target. */
 const onTouch = (hear: () => void) => ({
@@ -77,7 +82,7 @@ export function ListScreen<Item>(props: Props<Item>) {
     steady.release();
     return query.refetch();
   });
-  const [isScrolled, setScrolled] = useState(false);
+  const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCE.atAnEnd);
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => <>{renderItem(item, index)}</>,
     [renderItem],
@@ -93,7 +98,7 @@ export function ListScreen<Item>(props: Props<Item>) {
             keyExtractor={keyOf}
             CellRendererComponent={ListCell}
             numColumns={columns}
-            drawDistance={isScrolled ? DRAW_DISTANCE.scrolled : DRAW_DISTANCE.atTop}
+            drawDistance={drawDistance}
             overrideProps={IN_ONE_GO}
             renderItem={renderCell}
             ListHeaderComponent={
@@ -116,7 +121,7 @@ export function ListScreen<Item>(props: Props<Item>) {
             {...(Platform.OS !== "web" && pull)}
             {...listProps}
             onScroll={(event) => {
-              setScrolled(event.nativeEvent.contentOffset.y > 0);
+              setDrawDistance(drawDistanceAt(event.nativeEvent));
               if (steady.isHeld) steady.hold();
               listProps?.onScroll?.(event);
             }}

@@ -12,6 +12,7 @@ export function useFreshUser() {
     queryKey: queryKeyOf(getMe, {}),
     enabled: user !== null,
     persister: undefined,
+    notifyOnChangeProps: [],
     async queryFn({ signal }) {
       const before = userStore.get();
       const fresh = await call(getMe, { signal });

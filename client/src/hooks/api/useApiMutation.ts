@@ -4,6 +4,7 @@ import type { Endpoint, OutputOf } from "@yearbook/common/endpoints/endpoint";
 import { useCallback, useContext, useEffect, useRef } from "react";
 import { isOffline } from "../../services/api/apiError";
 import type { AnyArgs, CallArgs } from "../../services/api/callArgs";
+import { afterPaint } from "../../services/device/afterPaint";
 import { queryClient, refreshAfterWrite } from "../../services/storage/queryClient";
 import { ReplyCache } from "../../services/storage/replyCache";
 import { sendNow, type Label } from "../../services/writes/writes";
@@ -62,7 +63,8 @@ export function useApiMutation<E extends Endpoint>(endpoint: E, options: Options
     onSettled() {
       // Fetching between quick taps would briefly take the later ones back.
       const moreFollow = options.optimistic && queryClient.isMutating({ mutationKey }) > 1;
-      if (!moreFollow) void refreshAfterWrite();
+      // The outcome is painted first, and a screen that the write closes is not fetched again.
+      if (!moreFollow) afterPaint(refreshAfterWrite);
     },
   });
   useOnReconnect(() => isOffline(error) && reset());

@@ -22,9 +22,12 @@ function orderingOf(round: Round | undefined): Ordering {
 /** The arguments that name a round. Without an id they mean the newest. */
 export const ofRound = (roundId?: string) => (roundId ? { query: { roundId } } : {});
 
+/** Screens use `serverNow`. This time differs in every reply, and would only redraw them. */
+export const timeless = (round: Round): Round => ({ ...round, serverTime: "" });
+
 /** Whether ordering is open by the server's clock. Renders again the moment the deadline passes. */
 export function useOrdering(roundId?: string) {
-  const query = useApiQuery(api.getRound, ofRound(roundId));
+  const query = useApiQuery(api.getRound, ofRound(roundId), { select: timeless });
   const clockOffset = useStore(clockOffsetStore);
   const [wakings, wake] = useReducer((count: number) => count + 1, 0);
   const ordering = orderingOf(query.data);

@@ -5,9 +5,11 @@ import type { ReplyCache } from "../../services/storage/replyCache";
 import { useApiMutation } from "../api/useApiMutation";
 import { useApiQuery } from "../api/useApiQuery";
 import { useDownload } from "../api/useDownload";
+import { timeless } from "./useRound";
 
 /** Newest first. */
-export const useRounds = () => useApiQuery(api.listRounds, {}, { select: ({ items }) => items });
+export const useRounds = () =>
+  useApiQuery(api.listRounds, {}, { select: ({ items }) => items.map(timeless) });
 
 /** A round's name, once the class has another to tell it from. */
 export function useRoundName(roundId?: string) {

@@ -99,7 +99,7 @@ function EditOrder({ item, order }: { item: ClothingItem; order: NamedOrder }) {
           </Card>
         </>
       ) : (
-        <OrderFields {...{ item, form, isFrozen }} />
+        <OrderFields {...form.fieldProps} isFrozen={isFrozen} />
       )}
       {isOpen && !isFrozen && (
         <Button variant="destructive" label={t("order.cancel")} onPress={cancel} />

@@ -76,7 +76,7 @@ function NewOrder({ item, navigation, route }: Props & { item: ClothingItem }) {
           })}
         />
       )}
-      <OrderFields {...{ item, form, isFrozen }} />
+      <OrderFields {...form.fieldProps} isFrozen={isFrozen} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { mdiChevronUp, mdiRuler } from "@mdi/js";
-import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
-import { useState } from "react";
+import { unitPriceFor } from "@yearbook/common/rules/clothing/price";
+import type { ItemOption } from "@yearbook/common/schemas/clothing";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../../components/buttons/Button";
 import { Backdrop } from "../../../components/clothing/Backdrop";
@@ -14,27 +15,21 @@ import { MinimumProgress } from "../MinimumProgress";
 import { useFormats } from "../useFormats";
 import { PersonalTextField } from "./PersonalTextField";
 import { SizeTableView } from "./SizeTableView";
-import type { OrderForm } from "./useOrderForm";
+import type { OrderFieldProps } from "./useOrderForm";
 
-interface Props {
-  item: ClothingItem;
-  form: OrderForm;
-  /** While an order is unconfirmed, its choices must stay what was sent. */
-  isFrozen: boolean;
-}
-
-export function OrderFields({ item, form, isFrozen }: Props) {
+export const OrderFields = memo(function OrderFields(props: OrderFieldProps) {
+  const { item, control, sizeId, colourId, quantity, maxQuantity, isFrozen } = props;
+  const form = { control };
   const t = useClothingText();
   const { money, surcharge } = useFormats();
   const [showsTable, setShowsTable] = useState(false);
-  const values = form.watch();
-  const colour = colourToShow(item, values.colour);
+  const colour = colourToShow(item, colourId);
 
   const choiceOf = ({ id, name, unavailable, surchargeCents }: ItemOption) => ({
     value: id,
     label: name,
     detail: surcharge(surchargeCents),
-    disabled: unavailable || (isFrozen && id !== values.size && id !== values.colour),
+    disabled: unavailable || (isFrozen && id !== sizeId && id !== colourId),
   });
   function unavailableIn(options: ItemOption[]) {
     const names = options.flatMap(({ name, unavailable }) => (unavailable ? name : [])).join(", ");
@@ -86,24 +81,20 @@ export function OrderFields({ item, form, isFrozen }: Props) {
           choices={item.sizeOptions.map(choiceOf)}
         />
         {item.sizeTable && showsTable && (
-          <SizeTableView table={item.sizeTable} sizes={item.sizeOptions} chosenId={values.size} />
+          <SizeTableView table={item.sizeTable} sizes={item.sizeOptions} chosenId={sizeId} />
         )}
       </View>
       {item.personalText && (
-        <PersonalTextField
-          offer={item.personalText}
-          swatch={colour?.swatch}
-          {...{ form, isFrozen }}
-        />
+        <PersonalTextField offer={item.personalText} swatch={colour?.swatch} {...props} />
       )}
       <View className="flex-row flex-wrap items-end gap-x-6 gap-y-3">
         <StepperField
           form={form}
           name="quantity"
           label={t("quantity")}
-          hint={t("order.each", { price: money(form.unitPriceCents()) })}
-          min={isFrozen ? values.quantity : 1}
-          max={isFrozen ? values.quantity : form.maxQuantity}
+          hint={t("order.each", { price: money(unitPriceFor(item, props)) })}
+          min={isFrozen ? quantity : 1}
+          max={isFrozen ? quantity : maxQuantity}
         />
         <View className="grow basis-[7.5rem] pb-1">
           <MinimumProgress item={item} track="card" />
@@ -111,4 +102,4 @@ export function OrderFields({ item, form, isFrozen }: Props) {
       </View>
     </>
   );
-}
+});

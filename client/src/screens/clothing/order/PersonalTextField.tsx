@@ -6,26 +6,25 @@ import { TextField } from "../../../components/fields/TextField";
 import { Caption, Title } from "../../../components/text/Typography";
 import { useClothingText } from "../../../translations/clothing";
 import { useFormats } from "../useFormats";
-import type { OrderForm } from "./useOrderForm";
+import type { OrderFieldProps } from "./useOrderForm";
 
-interface Props {
+interface Props extends OrderFieldProps {
   offer: NonNullable<ClothingItem["personalText"]>;
-  form: OrderForm;
   swatch?: string | null;
-  isFrozen: boolean;
 }
 
-export function PersonalTextField({ offer, form, swatch, isFrozen }: Props) {
+export function PersonalTextField(props: Props) {
+  const { offer, swatch, control, quantity, personalText, isFrozen } = props;
   const t = useClothingText();
   const { money } = useFormats();
   const { label, maxLength, surchargeCents } = offer;
   const cloth = swatch ?? UNDYED;
-  const used = printedLength(form.printedText);
+  const used = printedLength(personalText);
   return (
     <View className="gap-2">
       <TextField
         optional
-        form={form}
+        form={{ control }}
         name="personalText"
         label={label}
         hint={
@@ -48,10 +47,10 @@ export function PersonalTextField({ offer, form, swatch, isFrozen }: Props) {
           style={{ backgroundColor: cloth }}
         >
           <Caption className="text-center" style={{ color: inkOn(cloth) }}>
-            {t(form.watch("quantity") > 1 ? "order.printedOnEach" : "order.printed")}
+            {t(quantity > 1 ? "order.printedOnEach" : "order.printed")}
           </Caption>
           <Title className="max-w-full text-center" style={{ color: inkOn(cloth) }}>
-            {form.printedText}
+            {personalText}
           </Title>
         </View>
       )}

@@ -73,18 +73,19 @@ export function useOrderForm(item: ClothingItem, order: Choice, isOpen: boolean)
   // A tapped size is no loss, but a typed text is.
   useLeaveGuard(() => isOpen && !!dirtyFields.personalText && !form.isSubmitting);
 
-  const choiceOf = ({ size, quantity, personalText }: z.input<typeof schema>) => ({
+  const choiceOf = ({ size, colour, quantity, personalText }: z.input<typeof schema>) => ({
     sizeId: size,
+    colourId: colour,
     quantity,
     personalText: printed(personalText),
   });
   const shown = choiceOf(form.watch());
+  const maxQuantity = item.withdrawn ? order.quantity : CLOTHING_LIMITS.piecesPerOrder;
   return {
     ...form,
-    maxQuantity: item.withdrawn ? order.quantity : CLOTHING_LIMITS.piecesPerOrder,
+    fieldProps: { item, control: form.control, maxQuantity, ...shown },
     // Shown by the button too, as the field may be below the fold.
     missing: errors.size?.message ?? errors.colour?.message,
-    printedText: shown.personalText,
     sumCents: orderSumFor(item, shown),
     /** Of the fields as they are now, which a save may have merged with another's change. */
     unitPriceCents: () => unitPriceFor(item, choiceOf(form.getValues())),
@@ -92,6 +93,11 @@ export function useOrderForm(item: ClothingItem, order: Choice, isOpen: boolean)
 }
 
 export type OrderForm = ReturnType<typeof useOrderForm>;
+
+export type OrderFieldProps = OrderForm["fieldProps"] & {
+  /** While an order is unconfirmed, its choices must stay what was sent. */
+  isFrozen: boolean;
+};
 
 /** The form locks at the tap, and stays so until it is known what became of the order. */
 export const awaitsOutcome = (form: OrderForm, writes: readonly Write[]) =>

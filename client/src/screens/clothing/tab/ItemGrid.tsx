@@ -1,6 +1,7 @@
 import { mdiChevronRight } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import type { ClothingItem } from "@yearbook/common/schemas/clothing";
+import { memo } from "react";
 import { View, useWindowDimensions } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Section } from "../../../components/cards/Section";
@@ -24,7 +25,7 @@ interface CardProps {
   isOpen: boolean;
 }
 
-function ItemCard({ item, isWide, isOpen }: CardProps) {
+const ItemCard = memo(function ItemCard({ item, isWide, isOpen }: CardProps) {
   const t = useClothingText();
   const navigation = useNavigation();
   const price = useFormats().money(item.priceCents);
@@ -70,7 +71,7 @@ function ItemCard({ item, isWide, isOpen }: CardProps) {
       </View>
     </Card>
   );
-}
+});
 
 export function ItemGrid({ items, isOpen }: { items: ClothingItem[]; isOpen: boolean }) {
   const t = useClothingText();

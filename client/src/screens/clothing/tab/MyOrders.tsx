@@ -29,14 +29,15 @@ export function OrdersNotLoaded({ title, query }: { title: string; query: Loadab
   );
 }
 
+const UnsettledOrders = () => <WriteNotices writes={useOrderWrites()} />;
+
 export function MyOrders({ query, items, canChange }: Props) {
   const title = useClothingText()("tab.myOrders");
-  const writes = useOrderWrites();
   const lines = withItems(query.data ?? [], items);
   const round = useRounds().data?.find(({ id }) => id === lines[0]?.item.roundId);
   return (
     <>
-      <WriteNotices writes={writes} />
+      <UnsettledOrders />
       {!query.data && !!query.error && <OrdersNotLoaded {...{ title, query }} />}
       {lines.length > 0 && <OrderList {...{ title, round, lines, canChange }} />}
     </>
