@@ -19,6 +19,15 @@ const compileHint: Plugin = {
   },
 };
 
+/** In parts, which the browser compiles side by side and keeps from one release to the next. */
+const FIRST_LOAD = Object.entries({
+  react: /node_modules[\\/]react(-dom)?[\\/]/,
+  native: /node_modules[\\/]react-native-web/,
+  controls: /node_modules[\\/](@react-navigation|react-native-paper)/,
+  libraries: /node_modules/,
+  index: /./,
+}).map(([name, test]) => ({ name, test, tags: ["$initial" as const] }));
+
 export default defineConfig({
   plugins: [compileHint],
   // What Metro gives React Native's libraries.
@@ -48,7 +57,7 @@ export default defineConfig({
       output: {
         codeSplitting: {
           groups: [
-            { name: "index", tags: ["$initial"] },
+            ...FIRST_LOAD,
             // Otherwise a screen would need dozens of small files.
             { name: "shared", minShareCount: 2 },
           ],
