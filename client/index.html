@@ -27,85 +27,9 @@
       #root {
         display: flex;
       }
-      /* The server adds this to an invitation's page. It shows until the app draws. */
-      #invitation {
-        position: fixed;
-        inset: 0;
-        display: flex;
-        flex-direction: column;
-        align-items: center;
-        justify-content: safe center;
-        gap: 12px;
-        box-sizing: border-box;
-        max-width: 448px;
-        margin: auto;
-        padding: 8px 24px 24px;
-        overflow: auto;
-        overflow-wrap: anywhere;
-        background: inherit;
-        color: #000;
-        font:
-          1rem/1.5 -apple-system,
-          "Segoe UI",
-          Roboto,
-          Helvetica,
-          Arial,
-          sans-serif;
-        text-align: center;
-      }
-      #root:not(:empty) ~ #invitation {
-        display: none;
-      }
-      #invitation * {
-        margin: 0;
-      }
-      #invitation h1 {
-        font-size: 1.875rem;
-        font-weight: 800;
-        line-height: 1.2;
-      }
-      #invitation h2 {
-        font-size: 1.125rem;
-        font-weight: 700;
-        line-height: 1.5rem;
-      }
-      #invitation small {
-        display: block;
-        font-size: 0.875rem;
-        line-height: 1.25rem;
-      }
-      #invitation :is(p, small, footer) {
-        color: #3b4658;
-      }
-      #invitation section {
-        align-self: stretch;
-        margin-top: 12px;
-        padding: 16px;
-        border-radius: 16px;
-        background: #acbed8;
-      }
-      /* As high as the form that takes its place, so that nothing jumps. */
-      #invitation footer {
-        flex: 0 1 232px;
-        padding-top: 16px;
-      }
-      @media (scripting: none) {
-        #invitation footer span {
-          display: none;
-        }
-      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #1e1e24;
-        }
-        #invitation {
-          color: #fff;
-        }
-        #invitation :is(p, small, footer) {
-          color: #c3cbda;
-        }
-        #invitation section {
-          background: #3a4c5d;
         }
       }
     </style>

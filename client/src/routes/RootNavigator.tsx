@@ -17,6 +17,7 @@ import { useLanguage } from "../translations/i18n";
 import { useKitText } from "../translations/kit";
 import { frontScreenRouter } from "./frontScreenRouter";
 import { guardedScreen } from "./guardedScreen";
+import { closeInvitationPage } from "../services/links/invitationPage";
 import { navigationRef } from "../services/links/navigationRef";
 import { linkingFrom, useIncomingLinks } from "./linking";
 import { isOfClass, type StackScreen } from "./stackScreen";
@@ -83,7 +84,10 @@ export function RootNavigator() {
       ref={navigationRef}
       theme={theme.navigation}
       linking={linking}
-      onReady={() => setReady(true)}
+      onReady={() => {
+        closeInvitationPage();
+        setReady(true);
+      }}
       documentTitle={{
         formatter: (options) => [options?.title, t("appName")].filter(Boolean).join(" · "),
       }}

@@ -1,6 +1,7 @@
-/** Pages of the app that mail and push lead to. The app's router uses the same paths. */
+/** Pages of the app that the server links to. The app's router uses the same paths. */
 export const APP_PAGES = {
   signIn: "/app/sign-in",
+  privacy: "/app/privacy",
   yearbook: "/app/yearbook",
   clothing: "/app/clothing",
   orderOverview: "/app/clothing/overview",

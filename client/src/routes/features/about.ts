@@ -1,3 +1,4 @@
+import { APP_PAGES } from "@yearbook/common/rules/links";
 import type { StackScreens } from "../stackScreen";
 
 export type AboutParams = Record<
@@ -19,7 +20,7 @@ export const aboutScreens: StackScreens<AboutParams> = {
     load: () => import("../../screens/about/HouseRulesScreen"),
   },
   Privacy: {
-    path: "/app/privacy",
+    path: APP_PAGES.privacy,
     title: { en: "Privacy", de: "Datenschutz" },
     access: "public",
     load: () => import("../../screens/about/PrivacyScreen"),

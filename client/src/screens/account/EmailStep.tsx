@@ -1,5 +1,3 @@
-import { signInRequestSchema } from "@yearbook/common/schemas/accounts";
-import { useState } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/buttons/Button";
 import { Notice } from "../../components/feedback/Notice";
@@ -8,7 +6,7 @@ import { SubmitButton } from "../../components/fields/SubmitButton";
 import { TextField } from "../../components/fields/TextField";
 import { Caption } from "../../components/text/Typography";
 import { isRefusal, useErrorText } from "../../hooks/api/useErrorText";
-import { useForm } from "../../hooks/forms/useForm";
+import { useAddressForm } from "../../hooks/account/useAddressForm";
 import {
   forgetInvitation,
   sendCode,
@@ -35,16 +33,10 @@ export function EmailStep({ inviteCode }: { inviteCode?: string }) {
   const wasSignedOut = useWasSignedOut();
   const wasDeleted = useWasDeleted();
   const publicLinks = useMoreLinks("about");
-  const [hadTooMany, setHadTooMany] = useState(false);
-  const form = useForm(signInRequestSchema, { email: "" }, { guard: false });
+  const { form, autoFocus } = useAddressForm();
   const send = form.submit(async ({ email }) => {
     if (isRefusal(invitation.error)) await forgetInvitation();
-    await slowCall
-      .watch(() => sendCode(email))
-      .catch((error: unknown) => {
-        setHadTooMany(isRefusal(error, "too_often"));
-        throw error;
-      });
+    await slowCall.watch(() => sendCode(email));
   });
 
   return (
@@ -64,12 +56,13 @@ export function EmailStep({ inviteCode }: { inviteCode?: string }) {
         {...EMAIL_INPUT}
         form={form}
         name="email"
+        autoFocus={autoFocus}
         label={t("signIn.email")}
         hint={t("signIn.emailHint")}
         onSubmitEditing={send}
       />
       <SubmitButton form={form} label={t("signIn.send")} onPress={send} />
-      {hadTooMany && <Notice text={t("signIn.codesSent")} />}
+      {isRefusal(form.failure, "too_often") && <Notice text={t("signIn.codesSent")} />}
       <SlowNotice retry={slowCall.retry} />
       <DemoAccounts />
       <View className="flex-row flex-wrap justify-center">

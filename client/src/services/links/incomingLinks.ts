@@ -1,4 +1,5 @@
 import { APP_PAGES } from "@yearbook/common/rules/links";
+import { readInvitationPage } from "./invitationPage";
 import { watchLinkSource } from "./linkSource";
 import { chosenClassStore, isInClass } from "../account/session";
 import { createSavedStore, createStore } from "../storage/store";
@@ -55,4 +56,8 @@ export function openPath(link: string) {
   }
 }
 
-export const watchIncomingLinks = () => watchLinkSource(openPath);
+export function watchIncomingLinks() {
+  const { email, validUntil } = readInvitationPage()?.posted ?? {};
+  if (email && validUntil) void changeArrival({ codeSent: { email, validUntil } });
+  return watchLinkSource(openPath);
+}

@@ -1,7 +1,7 @@
 import { getInvitation } from "@yearbook/common/endpoints/classes";
 import { send } from "../api/http";
 import { arrivalStore } from "./incomingLinks";
-import { pageInvitation } from "./pageInvitation";
+import { readInvitationPage } from "./invitationPage";
 import { queryClient } from "../storage/queryClient";
 import { queryKeyOf } from "../storage/replyCache";
 
@@ -13,7 +13,7 @@ export function prefetchInvitation() {
   void queryClient.prefetchQuery({
     queryKey: queryKeyOf(getInvitation, args),
     queryFn: () => send(getInvitation, args),
-    initialData: pageInvitation,
+    initialData: readInvitationPage()?.invited,
     persister: undefined,
   });
 }

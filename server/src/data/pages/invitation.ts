@@ -1,9 +1,8 @@
-import type { invitationSchema } from "@yearbook/common/schemas/accounts";
+import { APP_PAGES } from "@yearbook/common/rules/links";
 import type { Language } from "@yearbook/common/schemas/basics";
+import type { InvitationPageData } from "@yearbook/common/schemas/invitationPage";
 import escape from "escape-html";
-import type { z } from "zod";
-
-type Invitation = z.output<typeof invitationSchema>;
+import { INVITATION_STYLE } from "./invitationStyle";
 
 const APP_NAME = "Yearbook Planner";
 
@@ -12,29 +11,50 @@ const TEXTS = {
     tagline: "Clothing, motto and yearbook: your graduating class gets it all done here.",
     invited: "You're invited to",
     classOf: "Class of",
-    loading: "Loading the app …",
+    email: "E-mail address",
+    emailHint: "No password. We send you a six-digit code.",
+    send: "Send code",
+    sent: "Your code is on its way. The app is loading …",
+    refused: "No code was sent. Check the address, or try again later.",
+    privacy: "Privacy",
     noScripts: "Turn on JavaScript to join.",
   },
   de: {
     tagline: "Kleidung, Motto und Jahrbuch: Hier bekommt dein Abschlussjahrgang alles geregelt.",
     invited: "Du bist eingeladen",
     classOf: "Abschluss",
-    loading: "Die App lädt …",
+    email: "E-Mail-Adresse",
+    emailHint: "Kein Passwort. Wir schicken dir einen sechsstelligen Code.",
+    send: "Code senden",
+    sent: "Dein Code ist unterwegs. Die App lädt …",
+    refused: "Es wurde kein Code gesendet. Prüf die Adresse oder versuch es später noch mal.",
+    privacy: "Datenschutz",
     noScripts: "Schalte JavaScript ein, um beizutreten.",
   },
 };
 
 const STYLE_SHEETS = /<link rel="stylesheet"[^>]*>/g;
 
+function addressForm(texts: (typeof TEXTS)[Language], { posted }: InvitationPageData) {
+  if (posted?.validUntil) return `<p role="status">${texts.sent}</p>`;
+  return `<form method="post" novalidate>
+<label>${texts.email}<input name="email" type="email" autocomplete="email" enterkeyhint="send" value="${escape(posted?.email ?? "")}"></label>
+${posted ? `<small role="alert">${texts.refused}</small>` : `<small>${texts.emailHint}</small>`}
+<button>${texts.send}</button>
+</form>
+<a href="${APP_PAGES.privacy}">${texts.privacy}</a>`;
+}
+
 /**
- * The web app's page with the class named in it: for chat apps in its head, and for the visitor
- * until the app has started. The page itself holds the styles of `#invitation`.
+ * The web app's page with the class named in it: for chat apps in its head, and with a form for
+ * the visitor until the app has started.
  */
 export function invitationPage(
   page: string,
-  { school, label, year }: Invitation,
+  data: InvitationPageData,
   { language, publicUrl }: { language: Language; publicUrl: string },
 ) {
+  const { school, label, year } = data.invited;
   const texts = TEXTS[language];
   const className = `${label} · ${texts.classOf} ${year}`;
   const title = `${school} · ${className}`;
@@ -51,13 +71,14 @@ export function invitationPage(
     ...Object.entries(preview).map(
       ([name, value]) => `<meta property="og:${name}" content="${escape(value)}">`,
     ),
+    `<style>${INVITATION_STYLE}</style>`,
   ];
-  const body = `<main id="invitation" data-class="${escape(JSON.stringify({ school, label, year }))}">
+  const body = `<main id="invitation" data-page="${escape(JSON.stringify(data))}">
 <img src="/icons/icon192.png" alt="" width="72" height="72">
 <h1>${APP_NAME}</h1>
 <p>${texts.tagline}</p>
 <section><small>${texts.invited}</small><h2 dir="auto">${escape(school)}</h2><p>${escape(className)}</p></section>
-<footer><span>${texts.loading}</span><noscript>${texts.noScripts}</noscript></footer>
+<footer><div>${addressForm(texts, data)}</div><noscript>${texts.noScripts}</noscript></footer>
 </main>`;
 
   // A style sheet holds back whatever follows it, so the app's goes after the class's name.
