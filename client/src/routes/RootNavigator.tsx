@@ -2,9 +2,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator, type StackNavigationOptions } from "@react-navigation/stack";
 import { useMemo, useState } from "react";
 import { Platform } from "react-native";
-import { ClassLine } from "./frame/ClassLine";
 import { Header } from "./frame/Header";
-import { HeaderAction } from "./frame/HeaderAction";
 import { OnceFocused } from "./frame/OnceFocused";
 import { ReachableWhenFocused } from "./frame/ReachableWhenFocused";
 import { useFreshUser } from "../hooks/account/useFreshUser";
@@ -59,9 +57,11 @@ const STACK_OPTIONS: StackNavigationOptions = {
   // In a browser a detached list measures each row as nothing, and so draws all of them too.
   detachPreviousScreen: Platform.OS !== "web",
   header: ({ options, navigation, route, back }) => (
-    <Header title={options.title} onBack={back && navigation.goBack} action={<HeaderAction />}>
-      {CLASS_SCREENS.has(route.name) && <ClassLine />}
-    </Header>
+    <Header
+      title={options.title}
+      onBack={back && navigation.goBack}
+      namesClass={CLASS_SCREENS.has(route.name)}
+    />
   ),
 };
 

@@ -15,7 +15,6 @@ import { useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon } from "../components/icons/Icon";
 import { Header } from "./frame/Header";
-import { HeaderAction } from "./frame/HeaderAction";
 import { ReachableWhenFocused } from "./frame/ReachableWhenFocused";
 import { COLUMN_WIDTH } from "../components/screen/ScreenFrame";
 import { useTextScale } from "../hooks/screen/useTextScale";
@@ -95,7 +94,7 @@ export function TabNavigator() {
       screenLayout={({ children }) => <ReachableWhenFocused>{children}</ReachableWhenFocused>}
       backBehavior="history"
       screenOptions={{
-        header: ({ options }) => <Header title={options.title} action={<HeaderAction />} />,
+        header: ({ options }) => <Header title={options.title} />,
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: "below-icon",
         tabBarInactiveTintColor: colours.muted,

@@ -74,6 +74,7 @@ export const profileCardSchema = z.object({
   photoId: z.string().nullable(),
   commentCount: z.int(),
 });
+export type ProfileCard = z.infer<typeof profileCardSchema>;
 
 export const commentInputSchema = z.object({ text: paragraphs(PROFILE_LIMITS.commentLength) });
 

@@ -2,7 +2,7 @@ import { mdiMagnifyPlusOutline } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { SIDES } from "@yearbook/common/rules/prints/garmentShapes";
 import type { ClothingItem, ItemOption } from "@yearbook/common/schemas/clothing";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { View } from "react-native";
 import { useHasBackPrint, useItemParams } from "../../hooks/prints/usePrints";
 import { usePrintsText } from "../../translations/prints";
@@ -15,7 +15,13 @@ const EDGE = 8;
 const SHARE_USED = 0.88;
 
 /** Fills its parent with an item's front, and its back if that is printed. A tap leads closer. */
-export function BothSides({ item, colour }: { item: ClothingItem; colour?: ItemOption }) {
+export const BothSides = memo(function BothSides({
+  item,
+  colour,
+}: {
+  item: ClothingItem;
+  colour?: ItemOption;
+}) {
   const t = usePrintsText();
   const navigation = useNavigation();
   const params = useItemParams(item);
@@ -44,4 +50,4 @@ export function BothSides({ item, colour }: { item: ClothingItem; colour?: ItemO
       </View>
     </Touchable>
   );
-}
+});

@@ -1,21 +1,22 @@
 import { mdiImageOutline } from "@mdi/js";
-import type { PropsWithChildren } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { View } from "react-native";
 import { usePhotoSource } from "../../hooks/photos/usePhotoSource";
 import type { PhotoKind } from "../../services/photos/photoRequest";
 import { Icon } from "../icons/Icon";
 import { Picture, type PictureProps } from "./Picture";
 
-/** A square for a picture. Its icon shows until one covers it. */
+/** A square for a picture. Its placeholder shows until one covers it. */
 export function PhotoFrame({
   className = "rounded-xl",
+  placeholder = <Icon path={mdiImageOutline} size={32} tone="line" />,
   children,
-}: PropsWithChildren<{ className?: string }>) {
+}: PropsWithChildren<{ className?: string; placeholder?: ReactNode }>) {
   return (
     <View
       className={`aspect-square items-center justify-center overflow-hidden bg-raised ${className}`}
     >
-      <Icon path={mdiImageOutline} size={32} tone="line" />
+      {placeholder}
       {children}
     </View>
   );

@@ -90,7 +90,10 @@ export function usePending<E extends Endpoint>(endpoint: E, list: List, naming?:
 /** Gives the function that queues a write, which then also works offline. */
 export function useEnqueue<E extends Endpoint>(endpoint: E) {
   const classId = useCurrentClass().id;
-  return (args: CallArgs<E> & Label) => queueWrite(endpoint, args as Label, classId);
+  return useCallback(
+    (args: CallArgs<E> & Label) => queueWrite(endpoint, args as Label, classId),
+    [endpoint, classId],
+  );
 }
 
 /** The failed and the unconfirmed writes that the screen in view does not show itself. */

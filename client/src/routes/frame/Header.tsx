@@ -1,10 +1,12 @@
 import { mdiArrowLeft } from "@mdi/js";
 import { useIsFocused } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { memo } from "react";
 import { Text, View, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useKitText } from "../../translations/kit";
 import { IconButton } from "../../components/buttons/IconButton";
+import { ClassLine } from "./ClassLine";
+import { HeaderAction } from "./HeaderAction";
 import { OfflineBanner } from "./OfflineBanner";
 import { allowSecondTap } from "../../hooks/screen/secondTap";
 import { useScreenFocus } from "../../hooks/screen/useScreenFocus";
@@ -17,12 +19,10 @@ const NARROW = 256;
 interface Props {
   title?: string;
   onBack?: () => void;
-  action?: ReactNode;
-  /** A line below the title. */
-  children?: ReactNode;
+  namesClass?: boolean;
 }
 
-export function Header({ title, onBack, action, children }: Props) {
+export const Header = memo(function Header({ title, onBack, namesClass }: Props) {
   const t = useKitText();
   const isFocused = useIsFocused();
   const titleRef = useScreenFocus(isFocused);
@@ -52,12 +52,14 @@ export function Header({ title, onBack, action, children }: Props) {
           >
             {title}
           </Text>
-          <View className="flex-row items-center">{action}</View>
+          <View className="flex-row items-center">
+            <HeaderAction />
+          </View>
         </View>
       )}
-      {children}
+      {namesClass && <ClassLine />}
       {isFocused && <OfflineBanner />}
       {isFocused && <WritesBanner />}
     </View>
   );
-}
+});

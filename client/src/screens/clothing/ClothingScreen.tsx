@@ -5,6 +5,7 @@ import {
   type NavigationProp,
   type RouteProp,
 } from "@react-navigation/native";
+import { useCallback } from "react";
 import { Button } from "../../components/buttons/Button";
 import { IconButton } from "../../components/buttons/IconButton";
 import { EmptyState } from "../../components/feedback/EmptyState";
@@ -63,6 +64,7 @@ export default function ClothingScreen() {
   const isClosed = ordering.phase === "closed";
   const canAdd = isOrganiser && !earlierId;
   const addItem = () => navigation.navigate("NewItem");
+  const openDeadline = useCallback(() => navigation.navigate("Deadline"), [navigation]);
 
   const empty = (
     <EmptyState
@@ -102,10 +104,7 @@ export default function ClothingScreen() {
                   <>
                     {isOrganiser && <NextStepCard round={round} query={overview} />}
                     {!earlierId && !(isOrganiser && ordering.phase === "notOpened") && (
-                      <RoundCard
-                        ordering={ordering}
-                        onPress={() => navigation.navigate("Deadline")}
-                      />
+                      <RoundCard ordering={ordering} onPress={openDeadline} />
                     )}
                   </>
                 )}

@@ -1,6 +1,7 @@
 import { mdiSend } from "@mdi/js";
 import { postInputSchema } from "@yearbook/common/schemas/forum";
 import { useWatch } from "react-hook-form";
+import { memo } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../components/buttons/IconButton";
 import { TextField } from "../../components/fields/TextField";
@@ -18,7 +19,11 @@ const linesFor = (text: string) =>
     Math.max(text.split("\n").length, Math.ceil(text.length / LETTERS_PER_LINE)),
   );
 
-export function ReplyBox({ onSend }: { onSend: (post: { body: string }) => Promise<unknown> }) {
+export const ReplyBox = memo(function ReplyBox({
+  onSend,
+}: {
+  onSend: (post: { body: string }) => Promise<unknown>;
+}) {
   const t = useForumText();
   const form = useForm(postInputSchema, { body: "" });
   const text = useWatch({ control: form.control, name: "body" });
@@ -56,4 +61,4 @@ export function ReplyBox({ onSend }: { onSend: (post: { body: string }) => Promi
       </View>
     </View>
   );
-}
+});

@@ -54,12 +54,15 @@ export default function ThreadScreen({ navigation, route }: ScreenProps<"Thread"
   const { cards, sheet } = useUnsentCards(unsent);
   const isUnanswered = posts.every((post) => post.deleted || isOwn(post));
   const mayDelete = thread && (isOrganiser || (isOwn(thread) && isUnanswered));
-  const end = useListEnd<Post>(posts.length, unsent.at(-1)?.id ?? posts.at(-1)?.id);
+  const { follow, ...end } = useListEnd<Post>(posts.length, unsent.at(-1)?.id ?? posts.at(-1)?.id);
 
-  async function reply(body: { body: string }) {
-    end.follow();
-    await enqueue({ params: { id }, body });
-  }
+  const reply = useCallback(
+    async (body: { body: string }) => {
+      follow();
+      await enqueue({ params: { id }, body });
+    },
+    [follow, enqueue, id],
+  );
 
   const remove = useCallback(
     async (post: Post) => {

@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 
 const NEAR_END = 120;
 const KEEP_VISIBLE_ROWS = { disabled: false };
@@ -31,5 +31,6 @@ export function useListEnd<Item>(count: number, lastId: string | undefined) {
     },
   };
 
-  return { listRef, listProps, follow: () => void (isFollowing.current = true) };
+  const follow = useCallback(() => void (isFollowing.current = true), []);
+  return { listRef, listProps, follow };
 }

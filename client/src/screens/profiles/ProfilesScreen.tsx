@@ -1,13 +1,9 @@
 import { mdiAccountEditOutline, mdiAccountGroupOutline, mdiFormatListChecks } from "@mdi/js";
-import { View } from "react-native";
 import { Row } from "../../components/cards/Row";
 import { RowGroup } from "../../components/cards/RowGroup";
 import { EmptyState } from "../../components/feedback/EmptyState";
-import { Avatar } from "../../components/icons/Avatar";
 import { ListScreen } from "../../components/screen/ListScreen";
 import { useColumns } from "../../hooks/screen/useColumns";
-import { Photo } from "../../components/photos/Photo";
-import { PhotoCard } from "../../components/photos/PhotoCard";
 import { Heading } from "../../components/text/Typography";
 import { useMyProfile } from "../../hooks/yearbook/useMyProfile";
 import { useProfiles, useTemplate } from "../../hooks/yearbook/useProfiles";
@@ -15,6 +11,7 @@ import { useCurrentClass } from "../../hooks/account/useSession";
 import type { ScreenProps } from "../../routes/types";
 import { useProfilesText } from "../../translations/profiles";
 import { NoTemplate } from "./NoTemplate";
+import { ProfileTile } from "./ProfileTile";
 
 export default function ProfilesScreen({ navigation }: ScreenProps<"Profiles">) {
   const t = useProfilesText();
@@ -58,18 +55,7 @@ export default function ProfilesScreen({ navigation }: ScreenProps<"Profiles">) 
       keyOf={({ id }) => id}
       columns={columns}
       header={header}
-      renderItem={({ id, name, photoId, commentCount }) => (
-        <PhotoCard
-          title={name}
-          detail={t("comments.count", { count: commentCount })}
-          onPress={() => navigation.navigate("Profile", { id })}
-        >
-          <View className="absolute inset-0 items-center justify-center">
-            <Avatar name={name} size={72} />
-          </View>
-          {photoId && <Photo id={photoId} />}
-        </PhotoCard>
-      )}
+      renderItem={(profile) => <ProfileTile profile={profile} />}
       empty={
         lacksTemplate ? (
           <NoTemplate />

@@ -28,7 +28,11 @@ export const keptForGood = experimental_createQueryPersister({
 }).persisterFn;
 
 // Replies that arrive within one frame draw their screen once.
-notifyManager.setScheduler((notify) => requestAnimationFrame(notify));
+const news: (() => void)[] = [];
+notifyManager.setScheduler((notify) => {
+  news.push(notify);
+  requestAnimationFrame(() => news.splice(0).forEach((tell) => tell()));
+});
 
 /** Calls are always tried, because `call` fails at once when offline and says so. */
 export const queryClient = new QueryClient({

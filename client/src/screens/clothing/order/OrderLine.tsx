@@ -9,6 +9,7 @@ import {
 } from "@mdi/js";
 import { useNavigation } from "@react-navigation/native";
 import { orderSumFor, unitPriceFor } from "@yearbook/common/rules/clothing/price";
+import { memo } from "react";
 import { View } from "react-native";
 import { Touchable } from "../../../components/buttons/Touchable";
 import { Badge } from "../../../components/feedback/Badge";
@@ -29,7 +30,9 @@ const STANDINGS = {
 
 const LAYOUT = "gap-2 rounded-2xl py-3 pl-3 pr-4";
 
-export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolean }) {
+export const OrderLine = memo(function OrderLine(
+  props: Line & { canChange: boolean; showOwner?: boolean },
+) {
   const { order, item, canChange, showOwner } = props;
   const t = useClothingText();
   const navigation = useNavigation();
@@ -90,4 +93,4 @@ export function OrderLine(props: Line & { canChange: boolean; showOwner?: boolea
   ) : (
     <View className={LAYOUT}>{content}</View>
   );
-}
+});

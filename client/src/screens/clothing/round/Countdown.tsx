@@ -3,6 +3,7 @@ import { wallClockAt } from "@yearbook/common/rules/wallClock";
 import { differenceInSeconds } from "date-fns/differenceInSeconds";
 import { secondsToHours } from "date-fns/secondsToHours";
 import { secondsToMinutes } from "date-fns/secondsToMinutes";
+import { memo } from "react";
 import { Text, View } from "react-native";
 import { Card } from "../../../components/cards/Card";
 import { Icon } from "../../../components/icons/Icon";
@@ -39,7 +40,13 @@ const URGENCY = {
 const TABULAR = { fontVariant: ["tabular-nums" as const] };
 
 /** Follows the server's clock. On the last day it turns red and counts seconds. */
-export function Countdown({ deadline, onPress }: { deadline: string; onPress?: () => void }) {
+export const Countdown = memo(function Countdown({
+  deadline,
+  onPress,
+}: {
+  deadline: string;
+  onPress?: () => void;
+}) {
   const t = useClothingText();
   const rounds = useRoundsText();
   const { timeZone } = useCurrentClass();
@@ -91,4 +98,4 @@ export function Countdown({ deadline, onPress }: { deadline: string; onPress?: (
       <Caption>{when(deadline, "zoned")}</Caption>
     </Card>
   );
-}
+});
