@@ -83,6 +83,9 @@ export function ListScreen<Item>(props: Props<Item>) {
     return query.refetch();
   });
   const [drawDistance, setDrawDistance] = useState(DRAW_DISTANCE.atAnEnd);
+  // Laying out an empty list would only hold back the request for its rows.
+  const [hasBegun, setBegun] = useState(false);
+  if (!hasBegun && (isShowable(query) || query.error)) setBegun(true);
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => <>{renderItem(item, index)}</>,
     [renderItem],
@@ -92,40 +95,44 @@ export function ListScreen<Item>(props: Props<Item>) {
       <View className="w-full max-w-2xl flex-1 self-center">
         {!!pinned && <View className="gap-3 px-4 pb-2 pt-1">{pinned}</View>}
         <View className="flex-1" {...(!movesRows && onTouch(steady.hold))}>
-          <FlashList
-            ref={listRef}
-            data={isShowable(query) ? steady.rows : []}
-            keyExtractor={keyOf}
-            CellRendererComponent={ListCell}
-            numColumns={columns}
-            drawDistance={drawDistance}
-            overrideProps={IN_ONE_GO}
-            renderItem={renderCell}
-            ListHeaderComponent={
-              header ? (
-                <View className="gap-4 p-1.5" {...onTouch(steady.release)}>
-                  {header}
-                </View>
-              ) : null
-            }
-            ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
-            ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
-            onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
-            onEndReachedThreshold={1}
-            // FlashList would follow a row that moves, and hide a new first row above the fold.
-            maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
-            // Lets the keyboard scroll a list whose rows are only text.
-            tabIndex={Platform.OS === "web" ? 0 : undefined}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={CONTENT}
-            {...(Platform.OS !== "web" && pull)}
-            {...listProps}
-            onScroll={(event) => {
-              setDrawDistance(drawDistanceAt(event.nativeEvent));
-              if (steady.isHeld) steady.hold();
-              listProps?.onScroll?.(event);
-            }}
-          />
+          {!hasBegun ? (
+            <Spinner />
+          ) : (
+            <FlashList
+              ref={listRef}
+              data={isShowable(query) ? steady.rows : []}
+              keyExtractor={keyOf}
+              CellRendererComponent={ListCell}
+              numColumns={columns}
+              drawDistance={drawDistance}
+              overrideProps={IN_ONE_GO}
+              renderItem={renderCell}
+              ListHeaderComponent={
+                header ? (
+                  <View className="gap-4 p-1.5" {...onTouch(steady.release)}>
+                    {header}
+                  </View>
+                ) : null
+              }
+              ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+              ListFooterComponent={query.isFetchingNextPage ? <Spinner /> : null}
+              onEndReached={() => query.hasNextPage && !query.isFetching && query.fetchNextPage?.()}
+              onEndReachedThreshold={1}
+              // FlashList would follow a row that moves, and hide a new first row above the fold.
+              maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+              // Lets the keyboard scroll a list whose rows are only text.
+              tabIndex={Platform.OS === "web" ? 0 : undefined}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={CONTENT}
+              {...(Platform.OS !== "web" && pull)}
+              {...listProps}
+              onScroll={(event) => {
+                setDrawDistance(drawDistanceAt(event.nativeEvent));
+                if (steady.isHeld) steady.hold();
+                listProps?.onScroll?.(event);
+              }}
+            />
+          )}
         </View>
       </View>
     </ScreenFrame>
