@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { listIdeas } from "@yearbook/common/endpoints/ideas";
 import { createMotto, removeMotto } from "@yearbook/common/endpoints/mottos";
+import { THEMES } from "@yearbook/common/rules/mottos/themes";
 import {
   OPERATOR,
   expect,
@@ -157,4 +158,21 @@ test("the list under an opened motto draws no more rows, and keeps its place", a
   expect(await rows.count()).toBeLessThan(40);
   await tap(page, "Back");
   await expect.poll(inMiddle).toBe(opened);
+});
+
+test("the keyboard reaches the last theme, which then leads its row", async ({ people, open }) => {
+  const { students } = await people.newClass(["Lena Müller"]);
+  const page = await open(students[0], "/app/mottos");
+  await chip(page, /^Party/).focus();
+  for (const { en } of Object.values(THEMES).slice(1)) {
+    const next = chip(page, new RegExp(`^${en} `));
+    await expect(next).toBeAttached();
+    await page.keyboard.press("Tab");
+    await expect(next).toBeFocused();
+  }
+  await page.keyboard.press("Space");
+  const first = page.getByRole("group", { name: "Themes" }).getByRole("checkbox").first();
+  await expect(first).toHaveAccessibleName(/^Literature/);
+  await expect(first).toBeChecked();
+  await expect(first).toBeInViewport({ ratio: 1 });
 });

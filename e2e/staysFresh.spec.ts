@@ -61,12 +61,18 @@ test("a deadline that cannot be loaded is an error with a retry", async ({ peopl
   const page = await open(students[0], "/app/imprint");
   const json = { code: "storage_unavailable", message: "Away" };
   await page.route("**/changes*", () => {});
-  await page.route("**/round", (route) => route.fulfill({ status: 503, json }));
+  // Until the tap, since a tab that is drawn ahead asks for it too.
+  await page.addInitScript(`addEventListener("click", () => (window.wasTapped = true), true)`);
+  await page.route("**/round", async (route) =>
+    (await page.evaluate("window.wasTapped"))
+      ? route.continue()
+      : route.fulfill({ status: 503, json }),
+  );
   await page.goto("/app/clothing");
   await appears(page, "This could not be loaded");
-  await page.unroute("**/round");
   await tap(page, "Try again");
-  await expect(shown(page, "This could not be loaded")).toBeHidden();
+  await expect(page.getByRole("timer")).toBeVisible();
+  await page.unrouteAll({ behavior: "ignoreErrors" });
 });
 
 test("a tab keeps its class and draft beside another class's link", async ({ people, open }) => {

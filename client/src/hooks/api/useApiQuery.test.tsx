@@ -2,10 +2,12 @@ import { focusManager } from "@tanstack/react-query";
 import { act, screen } from "@testing-library/react-native";
 import { getChanges } from "@yearbook/common/endpoints/changes";
 import { getRound } from "@yearbook/common/endpoints/clothing";
+import { getLettering } from "@yearbook/common/endpoints/prints";
 import { Refusal } from "@yearbook/common/refusals/refusal";
 import { Text } from "react-native";
 import { navigationRef, renderScreen, serve } from "../../../test/render";
 import { followChanges } from "../../services/changes/followChanges";
+import { useOrdering } from "../clothing/useRound";
 import { useApiQuery } from "./useApiQuery";
 
 const turns = (count: number) => act(() => jest.advanceTimersByTimeAsync(count * 5000 + 100));
@@ -75,4 +77,23 @@ test("what is gone is not asked for again and again", async () => {
   const reads = changeRound(new Refusal("not_found"));
   await turns(4);
   expect(reads).toHaveLength(1);
+});
+
+test("a refresh that brings nothing new redraws nothing", async () => {
+  function Ordering() {
+    renders++;
+    useApiQuery(getLettering, {});
+    return <Text>{useOrdering().phase}</Text>;
+  }
+  const round = { state: "closed", deadline: "2027-01-01T12:00:00.000Z" };
+  serve(getChanges, { stamp: "1" });
+  serve(getLettering, { style: "college" });
+  serve(getRound, { ...round, serverTime: "2027-01-02T12:00:00.000Z" });
+  await renderScreen(Ordering);
+  await turns(1);
+  const rendersBefore = renders;
+  const reads = changeRound({ ...round, serverTime: "2027-01-02T12:00:05.000Z" });
+  await turns(1);
+  expect([reads.length, renders]).toEqual([1, rendersBefore]);
+  expect(screen.getByText("closed")).toBeTruthy();
 });

@@ -55,7 +55,9 @@ export function TagChips({ mottos, counts, value, onChange }: TagProps) {
     ...offered.slice(0, THEME_KEYS.length + MOST_OTHER_TAGS),
   ];
   const row = useRef<ScrollView>(null);
-  useEffect(() => row.current?.scrollTo({ x: 0, animated: false }), [value]);
+  useEffect(() => {
+    row.current?.scrollTo({ x: 0, animated: false });
+  }, [value]);
   // As in a list, what lies out of sight is drawn once the row moves.
   const [hasMoved, setMoved] = useState(false);
   const inSight = Math.ceil(useWindowDimensions().width / NARROWEST_CHIP);
