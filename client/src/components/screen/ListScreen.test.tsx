@@ -14,6 +14,7 @@ function Members() {
       items={members.data?.items}
       keyOf={(member) => member.userId}
       renderItem={(member) => <Body>{member.distinctName}</Body>}
+      header={<Body>Invite someone</Body>}
       empty={<Body>Nobody yet</Body>}
     />
   );
@@ -32,6 +33,13 @@ test("a timeout is explained, and a retry brings the rows of the current class",
     Authorization: "Bearer token-1",
     "Accept-Language": "en",
   });
+});
+
+test("the header does not wait for a reply that hangs", async () => {
+  serve(listMembers, () => new Promise(() => {}));
+  await renderScreen(Members);
+  await screen.findByText("Invite someone", {}, { timeout: 10_000 });
+  expect(screen.getByLabelText("Loading")).toBeOnTheScreen();
 });
 
 test("offline it says so without calling the server", async () => {

@@ -4,7 +4,7 @@ import {
   type FlashListRef,
   type ListRenderItem,
 } from "@shopify/flash-list";
-import { useCallback, useState, type ReactNode, type Ref } from "react";
+import { useCallback, useEffect, useState, type ReactNode, type Ref } from "react";
 import { Platform, View, type NativeScrollEvent } from "react-native";
 import { useSteadyRows } from "../../hooks/screen/useSteadyRows";
 import { QueryView, isShowable, type Loadable } from "../feedback/QueryView";
@@ -47,6 +47,8 @@ const DRAW_DISTANCE = { atAnEnd: 30, between: 250 };
 // FlashList would measure the first screenful two rows at a time, with a layout after each pair.
 const IN_ONE_GO = { initialDrawBatchSize: 12 };
 const KEEP_SCROLL_OFFSET = { disabled: true };
+/** After this, the header and any unsent writes show without them. */
+const WAIT_FOR_ROWS_MS = 700;
 
 function drawDistanceAt({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
   const below = contentSize.height - layoutMeasurement.height - contentOffset.y;
@@ -86,6 +88,11 @@ export function ListScreen<Item>(props: Props<Item>) {
   // Laying out an empty list would only hold back the request for its rows.
   const [hasBegun, setBegun] = useState(false);
   if (!hasBegun && (isShowable(query) || query.error)) setBegun(true);
+  useEffect(() => {
+    if (hasBegun) return;
+    const timer = setTimeout(() => setBegun(true), WAIT_FOR_ROWS_MS);
+    return () => clearTimeout(timer);
+  }, [hasBegun]);
   const renderCell = useCallback<ListRenderItem<Item>>(
     ({ item, index }) => <>{renderItem(item, index)}</>,
     [renderItem],
