@@ -60,12 +60,13 @@ export function useApiMutation<E extends Endpoint>(endpoint: E, options: Options
     },
     onError: (_error, _args, cache) => cache?.undo(),
     onSuccess: (reply, args) => options.onSuccess?.(reply, new ReplyCache(), args),
-    onSettled() {
-      // Fetching between quick taps would briefly take the later ones back.
-      const moreFollow = options.optimistic && queryClient.isMutating({ mutationKey }) > 1;
-      // The outcome is painted first, and a screen that the write closes is not fetched again.
-      if (!moreFollow) afterPaint(refreshAfterWrite);
-    },
+    // The outcome is painted first, and a screen that the write closes is not fetched again.
+    onSettled: () =>
+      afterPaint(() => {
+        // Fetching between quick taps would briefly take the later ones back.
+        const moreFollow = options.optimistic && queryClient.isMutating({ mutationKey }) > 0;
+        if (!moreFollow) void refreshAfterWrite();
+      }),
   });
   useOnReconnect(() => isOffline(error) && reset());
 
