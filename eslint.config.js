@@ -25,7 +25,9 @@ const forbid = (files, group, message, ignores = []) => ({
 });
 
 export default defineConfig(
-  { ignores: ["**/dist/", "data/", "**/.expo/", "client/ios/", "client/android/"] },
+  {
+    ignores: ["**/dist/", "data/", "**/.expo/", "client/ios/", "client/android/", "test-results/"],
+  },
   js.configs.recommended,
   tseslint.configs.recommended,
   { files: ["**/*.{js,cjs,mjs}"], languageOptions: { globals: globals.node } },
